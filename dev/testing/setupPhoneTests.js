@@ -1,0 +1,17 @@
+import "react-native-gesture-handler/jestSetup";
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+
+let consoleErrorSpy;
+
+beforeEach(() => {
+  consoleErrorSpy = jest.spyOn(console, "error");
+});
+
+afterEach(() => {
+  const errorCalls = [...consoleErrorSpy.mock.calls];
+  consoleErrorSpy.mockRestore();
+  expect(errorCalls).toEqual([]);
+});
