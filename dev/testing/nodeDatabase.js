@@ -1,0 +1,74 @@
+import { mkdir } from "node:fs/promises";
+import { dirname } from "node:path";
+import { DatabaseSync, backup } from "node:sqlite";
+import { fileURLToPath } from "node:url";
+
+// node:sqlite binds every number as REAL, as expo-sqlite does on iOS.
+function toBindValue(value) {
+  if (typeof value === "boolean") return Number(value);
+  if (value !== null && typeof value === "object" && !ArrayBuffer.isView(value)) {
+    throw new Error(`SQL parameter must be a primitive or bytes, received ${JSON.stringify(value)}`);
+  }
+  return value ?? null;
+}
+
+// Errors from node:sqlite belong to another realm under Jest, where `instanceof Error` is false for them.
+const toAsync =
+  (operation) =>
+  async (sql, params = []) => {
+    try {
+      return operation(sql, params.map(toBindValue));
+    } catch (error) {
+      throw new Error(error.message, { cause: error });
+    }
+  };
+
+function openConnection(path) {
+  const database = new DatabaseSync(path, { enableForeignKeyConstraints: false });
+  database.exec("PRAGMA synchronous = OFF");
+  return {
+    nativeDatabase: database,
+    execAsync: toAsync((sql) => database.exec(sql)),
+    runAsync: toAsync((sql, params) => {
+      const { changes, lastInsertRowid } = database.prepare(sql).run(...params);
+      return { changes, lastInsertRowId: lastInsertRowid };
+    }),
+    getAllAsync: toAsync((sql, params) => Array.from(database.prepare(sql).all(...params), (row) => ({ ...row }))),
+    getFirstAsync: toAsync((sql, params) => {
+      const row = database.prepare(sql).get(...params);
+      return row ? { ...row } : null;
+    }),
+    closeAsync: toAsync(() => database.close()),
+  };
+}
+
+/** The database adapter on node:sqlite, with the live database at `path`. */
+export function createNodeDatabase(path) {
+  const connections = [];
+  let liveConnection;
+
+  function openTracked(connectionPath) {
+    connections.push(openConnection(connectionPath));
+    return connections.at(-1);
+  }
+
+  return {
+    adapter: {
+      async open() {
+        liveConnection = openTracked(path);
+        return liveConnection;
+      },
+      openFile: async (uri) => openTracked(fileURLToPath(uri)),
+      async exportDatabase(uri) {
+        await mkdir(dirname(fileURLToPath(uri)), { recursive: true });
+        liveConnection.nativeDatabase.prepare("VACUUM INTO ?").run(fileURLToPath(uri));
+      },
+      async importDatabase(sourceConnection) {
+        await backup(sourceConnection.nativeDatabase, path, { rate: 1_000_000 });
+      },
+    },
+    closeAll() {
+      for (const { nativeDatabase } of connections) if (nativeDatabase.isOpen) nativeDatabase.close();
+    },
+  };
+}
