@@ -1,0 +1,5 @@
+export const INVOICES_SCHEMA = `
+CREATE TABLE invoices (
+  id TEXT PRIMARY KEY
+) STRICT;
+`;

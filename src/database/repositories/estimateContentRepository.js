@@ -1,0 +1,39 @@
+import { extraFeesTable, lineItemsTable, optionGroupsTable } from "../tables/estimateTables";
+import { measurementsTable } from "../tables/measurementTables";
+
+const BY_ESTIMATE = "WHERE estimateId = ? ORDER BY sortIndex, rowid";
+
+/** Returns the `{ lineItems, optionGroups, extraFees }` that an estimate's totals are calculated from. */
+export async function findPricedContent(handle, estimateId) {
+  return {
+    lineItems: await lineItemsTable.findAll(handle, BY_ESTIMATE, [estimateId]),
+    optionGroups: await optionGroupsTable.findAll(handle, BY_ESTIMATE, [estimateId]),
+    extraFees: await extraFeesTable.findAll(handle, BY_ESTIMATE, [estimateId]),
+  };
+}
+
+export function findMeasurements(handle, measurementSetId) {
+  return measurementsTable.findAll(handle, "WHERE measurementSetId = ? ORDER BY sortIndex", [measurementSetId]);
+}
+
+/** Returns an estimate's photos with their paths, without the strokes of a sketch. */
+export function findEstimatePhotos(handle, estimateId) {
+  return handle.getAll(
+    `SELECT photos.id, kind, caption, fileId, thumbnailFileId,
+       file.relativePath, thumbnail.relativePath AS thumbnailPath
+     FROM photos
+     JOIN files AS file ON file.id = fileId
+     JOIN files AS thumbnail ON thumbnail.id = thumbnailFileId
+     WHERE estimateId = ? ORDER BY photos.createdAt, photos.rowid`,
+    [estimateId],
+  );
+}
+
+export async function deleteEmptyOptionGroups(handle, estimateId) {
+  await handle.run(
+    `DELETE FROM optionGroups WHERE estimateId = ?
+       AND NOT EXISTS (SELECT 1 FROM lineItems WHERE optionGroupId = optionGroups.id)
+       AND NOT EXISTS (SELECT 1 FROM extraFees WHERE optionGroupId = optionGroups.id)`,
+    [estimateId],
+  );
+}

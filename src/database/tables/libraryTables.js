@@ -1,0 +1,3 @@
+import { defineTable } from "../defineTable";
+
+export const libraryItemsTable = defineTable("libraryItems");

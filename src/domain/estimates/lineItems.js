@@ -1,0 +1,47 @@
+import { formatDecimal } from "../../utils/decimal";
+import { formatMoney } from "../../utils/money";
+import { RuleError } from "../../utils/RuleError";
+import { MAX_AMOUNT_CENTS, MAX_LINE_ITEM_COUNT } from "../limits";
+import { calculateLineAmount } from "../pricing/calculateTotals";
+
+export const LINE_ITEM_DEFAULTS = {
+  libraryItemId: null,
+  pricingMode: "unit",
+  unit: "each",
+  potSize: null,
+  quantity: "1",
+  unitPriceCents: null,
+  unitCostCents: null,
+  costClass: "materials",
+  isTaxExempt: false,
+  optionGroupId: null,
+  quantityRule: null,
+  formulaNote: null,
+};
+
+/** "Boxwood, #3 pot" */
+export function formatLineName({ description, potSize }) {
+  if (!potSize) return description;
+  return /^#|\d ?(gal|mm|cm|in|l)$/i.test(potSize) ? `${description}, ${potSize} pot` : `${description}, ${potSize}`;
+}
+
+/** "2.75 cu yd", or "8" for a count. */
+export function formatLineQuantity({ quantity, unit }) {
+  const amount = formatDecimal(quantity, { maxDigits: 4 });
+  return unit === "each" || unit === "" ? amount : `${amount} ${unit}`;
+}
+
+export function assertLineItemLimits(lineItems) {
+  if (lineItems.length > MAX_LINE_ITEM_COUNT) {
+    throw new RuleError(`lineItems.length must be at most ${MAX_LINE_ITEM_COUNT}, received ${lineItems.length}`, {
+      userMessage: `An estimate holds up to ${formatDecimal(MAX_LINE_ITEM_COUNT)} lines. Split the job in two.`,
+    });
+  }
+  const oversizedLine = lineItems.find((line) => calculateLineAmount(line) > MAX_AMOUNT_CENTS);
+  if (oversizedLine) {
+    const { quantity, unitPriceCents, description } = oversizedLine;
+    throw new RuleError(`quantity ${quantity} × unitPriceCents ${unitPriceCents} exceeds ${MAX_AMOUNT_CENTS}`, {
+      userMessage: `“${description}” would come to more than ${formatMoney(MAX_AMOUNT_CENTS)}. Check its quantity and price.`,
+    });
+  }
+}

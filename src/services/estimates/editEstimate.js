@@ -1,0 +1,47 @@
+import { deleteEmptyOptionGroups, findPricedContent } from "../../database/repositories/estimateContentRepository";
+import { estimatesTable } from "../../database/tables/estimateTables";
+import { calculateEstimateTotals } from "../../domain/estimates/calculateEstimateTotals";
+import { assertLineItemLimits } from "../../domain/estimates/lineItems";
+import { NO_AMOUNT } from "../../domain/pricing/calculateTotals";
+import { RuleError } from "../../utils/RuleError";
+import { getTimestamp } from "../clock";
+import { loadEstimate, loadEstimateRecord } from "./getEstimateRecord";
+
+/** A discount that depends on an option is removed with that option. */
+function getOrphanedDiscountChanges({ discountOptionGroupId }, optionGroups) {
+  const isOrphaned = discountOptionGroupId !== null && !optionGroups.some(({ id }) => id === discountOptionGroupId);
+  return isOrphaned ? { discount: NO_AMOUNT, discountOptionGroupId: null } : {};
+}
+
+/** Checks the limits and stores the totals of an unlocked estimate after its content changed. */
+export async function reconcileEstimate(handle, context, estimateId) {
+  await deleteEmptyOptionGroups(handle, estimateId);
+  const estimate = await loadEstimate(handle, estimateId);
+  const content = await findPricedContent(handle, estimateId);
+  assertLineItemLimits(content.lineItems);
+  const discountChanges = getOrphanedDiscountChanges(estimate, content.optionGroups);
+  const totals = calculateEstimateTotals({ ...content, estimate: { ...estimate, ...discountChanges } });
+  await estimatesTable.update(handle, estimateId, {
+    ...discountChanges,
+    subtotalCents: totals.subtotalCents,
+    taxCents: totals.taxCents,
+    totalCents: totals.totalCents,
+    lastActivityAt: getTimestamp(context),
+  });
+}
+
+/** Runs `applyChanges(handle, record)` in one transaction and returns its result. Refuses an accepted estimate. */
+export function editEstimate(context, estimateId, applyChanges) {
+  return context.database.runTransaction(async (handle) => {
+    const record = await loadEstimateRecord(handle, estimateId);
+    if (record.isLocked) {
+      throw new RuleError(`estimate ${estimateId} is locked by snapshot ${record.estimate.snapshotId}`, {
+        userMessage: "This estimate was accepted, so it is locked. To change the work, create a variant.",
+        code: "locked",
+      });
+    }
+    const result = await applyChanges(handle, record);
+    await reconcileEstimate(handle, context, estimateId);
+    return result;
+  });
+}

@@ -1,0 +1,42 @@
+import { useIsFocused } from "@react-navigation/native";
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useCallback, useId } from "react";
+
+import { useServiceContext } from "./ServiceProvider";
+
+const PAGE_SIZE = 30;
+
+// The key is private to one hook instance, so a new screen never starts from a covered screen's outdated result.
+function useQueryOptions(params, isEnabled) {
+  const instanceId = useId();
+  const isFocused = useIsFocused();
+  return { queryKey: [instanceId, params], enabled: isEnabled && isFocused, placeholderData: keepPreviousData };
+}
+
+/** Runs a read-only service, and again after each commit while the screen is focused. */
+export function useServiceQuery(service, params = {}, { isEnabled = true } = {}) {
+  const context = useServiceContext();
+  return useQuery({ ...useQueryOptions(params, isEnabled), queryFn: () => service(context, params) });
+}
+
+function getNextOffset(lastPage, pages, lastOffset) {
+  return lastPage.length < PAGE_SIZE ? undefined : lastOffset + PAGE_SIZE;
+}
+
+function flattenPages({ pages }) {
+  return pages.flat();
+}
+
+/** Like `useServiceQuery`, for a service that takes `offset` and `limit` and returns an array. */
+export function usePagedServiceQuery(service, params = {}, { isEnabled = true } = {}) {
+  const context = useServiceContext();
+  const { data, isPending, error, refetch, fetchNextPage } = useInfiniteQuery({
+    ...useQueryOptions(params, isEnabled),
+    queryFn: ({ pageParam }) => service(context, { ...params, offset: pageParam, limit: PAGE_SIZE }),
+    initialPageParam: 0,
+    getNextPageParam: getNextOffset,
+    select: flattenPages,
+  });
+  const loadNextPage = useCallback(() => fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
+  return { items: data ?? [], isPending, error, refetch, loadNextPage };
+}

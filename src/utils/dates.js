@@ -1,0 +1,72 @@
+import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { endOfMonth } from "date-fns/endOfMonth";
+import { format } from "date-fns/format";
+import { lightFormat } from "date-fns/lightFormat";
+
+// A date is a local "yyyy-MM-dd" string and a month is "yyyy-MM". Both compare correctly as strings.
+
+const MONTH_FIRST_PATTERNS = {
+  short: "MMM d",
+  weekday: "EEE, MMM d",
+  monthDay: "MMMM d",
+  medium: "MMM d, yyyy",
+  long: "MMMM d, yyyy",
+};
+const DAY_FIRST_PATTERNS = {
+  short: "d MMM",
+  weekday: "EEE d MMM",
+  monthDay: "d MMMM",
+  medium: "d MMM yyyy",
+  long: "d MMMM yyyy",
+};
+const MONTH_PATTERNS = { short: "MMM", medium: "MMM yyyy", long: "MMMM yyyy" };
+
+export function toDateString(dateTime) {
+  return lightFormat(dateTime, "yyyy-MM-dd");
+}
+
+/** Returns local midnight of a date, or of the first day of a month. */
+export function parseDateString(date) {
+  const [year, month, day = 1] = date.split("-").map(Number);
+  return new Date(year, month - 1, day);
+}
+
+export function addDaysToDate(date, dayCount) {
+  return toDateString(addDays(parseDateString(date), dayCount));
+}
+
+/** Returns `endDate` minus `startDate` in calendar days. */
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(parseDateString(endDate), parseDateString(startDate));
+}
+
+export function toMonth(date) {
+  return date.slice(0, 7);
+}
+
+export function addMonthsToMonth(month, monthCount) {
+  return toMonth(toDateString(addMonths(parseDateString(month), monthCount)));
+}
+
+export function getLastDateOfMonth(month) {
+  return toDateString(endOfMonth(parseDateString(month)));
+}
+
+/** Lists the months from `firstMonth` through `lastMonth`. */
+export function listMonths(firstMonth, lastMonth) {
+  const months = [];
+  for (let month = firstMonth; month <= lastMonth; month = addMonthsToMonth(month, 1)) months.push(month);
+  return months;
+}
+
+/** Formats a date in the regional order of `currency`. `style` is a key of MONTH_FIRST_PATTERNS. */
+export function formatDate(date, currency, style = "medium") {
+  const patterns = currency === "AUD" ? DAY_FIRST_PATTERNS : MONTH_FIRST_PATTERNS;
+  return format(parseDateString(date), patterns[style]);
+}
+
+export function formatMonth(month, style = "long") {
+  return format(parseDateString(month), MONTH_PATTERNS[style]);
+}

@@ -1,0 +1,14 @@
+/** Folds case, accents and typographic apostrophes, so that "nunez" matches "Núñez". */
+export function normalizeSearchText(text) {
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[‘’]/g, "'")
+    .toLowerCase()
+    .trim();
+}
+
+/** Returns a substring pattern for `LIKE ? ESCAPE '\'`, in which the wildcards of `text` match literally. */
+export function toLikePattern(text) {
+  return `%${normalizeSearchText(text).replace(/[\\%_]/g, "\\$&")}%`;
+}
