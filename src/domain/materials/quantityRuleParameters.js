@@ -1,0 +1,53 @@
+import { decimalField, integerField, percentField } from "../fields";
+import { UNITS } from "../units";
+import { RATE_AREAS } from "./areaCalculators";
+import { formatOperand } from "./working";
+
+const MAX_SIZE = 1000;
+const MAX_BURIED_COURSE_COUNT = 10;
+
+const PARAMETER_NAMES = {
+  area: [],
+  coverage: ["wastePercent"],
+  volume: ["depth", "compactionPercent"],
+  weight: ["depth", "compactionPercent", "density"],
+  plants: ["spacing"],
+  rate: ["rate"],
+  rows: ["spacing"],
+  length: [],
+  wallBlocks: ["height", "buriedCourseCount", "blockLength", "blockHeight"],
+  wallCaps: ["capLength"],
+};
+
+function createParameters(unitSystem) {
+  const units = UNITS[unitSystem];
+  const createSize = (label, noun) => ({ label, unit: units.depth, field: decimalField({ noun, max: MAX_SIZE }) });
+  const createPercent = (label) => ({ label, unit: "%", field: percentField({ isOptional: true }) });
+  return {
+    depth: createSize("Depth", "depth"),
+    spacing: createSize("Spacing", "spacing"),
+    height: createSize("Wall height", "height"),
+    blockLength: createSize("Block length", "length"),
+    blockHeight: createSize("Block height", "height"),
+    capLength: createSize("Cap length", "length"),
+    wastePercent: createPercent("Waste"),
+    compactionPercent: createPercent("Extra for compaction"),
+    buriedCourseCount: { label: "Buried courses", field: integerField({ min: 0, max: MAX_BURIED_COURSE_COUNT }) },
+    density: {
+      label: "Weight",
+      unit: `${units.bulkWeight}s/${units.volume}`,
+      field: decimalField({ noun: "weight", max: 10 }),
+    },
+    rate: {
+      label: `Rate per ${formatOperand(RATE_AREAS[unitSystem])} ${units.area}`,
+      unit: units.weight,
+      field: decimalField({ noun: "rate", max: MAX_SIZE }),
+    },
+  };
+}
+
+/** The typed parameters of a kind of quantity rule, as [{ name, label, unit, field }] with a zod `field`. */
+export function listRuleParameters(kind, unitSystem) {
+  const parameters = createParameters(unitSystem);
+  return PARAMETER_NAMES[kind].map((name) => ({ name, ...parameters[name] }));
+}

@@ -1,0 +1,102 @@
+// A quantity rule is { kind, measurementIds, ...parameters }; docs/measuring.md lists the parameters of each kind.
+import { toBig } from "../../utils/decimal";
+import { sumLengths, sumNetAreas } from "../measurement/measurementTotals";
+import { DEPTH_UNITS_PER_LENGTH } from "../measurement/unitConversion";
+import { UNITS } from "../units";
+import {
+  calculateApplicationWeight,
+  calculateBulkVolume,
+  calculateBulkWeight,
+  calculateCoverage,
+  calculatePlantCount,
+  calculateRowLength,
+} from "./areaCalculators";
+import { calculateEdgingLength, calculateWallBlocks, calculateWallCaps } from "./lengthCalculators";
+import { assertPositive, formatOperand, prependSteps, roundUpResult } from "./working";
+
+// `input` is what the calculator takes, and `output` the key of its unit in UNITS; a count has none.
+const RULE_KINDS = {
+  area: { input: "area", output: "area", calculate: calculateCoverage },
+  coverage: { input: "area", output: "area", calculate: calculateCoverage },
+  volume: { input: "area", output: "volume", calculate: calculateBulkVolume },
+  weight: { input: "area", output: "bulkWeight", calculate: calculateBulkWeight },
+  plants: { input: "area", calculate: calculatePlantCount },
+  rate: { input: "area", output: "weight", calculate: calculateApplicationWeight },
+  rows: { input: "area", output: "length", calculate: calculateRowLength },
+  length: { input: "length", output: "length", calculate: calculateEdgingLength },
+  wallBlocks: { input: "length", calculate: calculateWallBlocks },
+  wallCaps: { input: "length", calculate: calculateWallCaps },
+};
+
+/** What a rule reads from its measurements: "area" or "length". */
+export function getQuantityRuleBasis(rule) {
+  return rule.stripWidth ? "length" : RULE_KINDS[rule.kind].input;
+}
+
+export function getQuantityRuleUnit(rule, unitSystem) {
+  return rule.derived?.unit ?? UNITS[unitSystem][RULE_KINDS[rule.kind].output] ?? "each";
+}
+
+function resolveLength(rule, selectedMeasurements, unitSystem) {
+  const measuredLength = sumLengths(selectedMeasurements, unitSystem);
+  const adjustment = toBig(rule.lengthAdjustment ?? 0);
+  const adjustedLength = measuredLength.plus(adjustment);
+  const length = adjustedLength.gt(0) ? adjustedLength : toBig(0);
+  if (adjustment.eq(0) || measuredLength.eq(0)) return { length, steps: [] };
+
+  const format = (value) => `${formatOperand(value)} ${UNITS[unitSystem].length}`;
+  const operator = adjustment.gt(0) ? "+" : "−";
+  return { length, steps: [`${format(measuredLength)} measured ${operator} ${format(adjustment.abs())}`] };
+}
+
+function resolveInput(rule, selectedMeasurements, measurements, unitSystem) {
+  if (getQuantityRuleBasis(rule) === "area") {
+    return { area: sumNetAreas(selectedMeasurements, measurements, unitSystem), steps: [] };
+  }
+  const { length, steps } = resolveLength(rule, selectedMeasurements, unitSystem);
+  if (!rule.stripWidth) return { length, steps };
+
+  const units = UNITS[unitSystem];
+  const area = length.times(rule.stripWidth).div(DEPTH_UNITS_PER_LENGTH[unitSystem]).round(2);
+  const product = `${formatOperand(length)} ${units.length} × ${formatOperand(rule.stripWidth)} ${units.depth}`;
+  return { length, area, steps: [...steps, `${product} = ${formatOperand(area)} ${units.area}`] };
+}
+
+// Hours or loads: the base quantity divided by the amount that one hour or load handles.
+function deriveResult(baseResult, { unit, amountPerUnit, step }) {
+  assertPositive({ amountPerUnit });
+  const baseUnit = baseResult.unit === "each" ? "" : ` ${baseResult.unit}`;
+  const divisor = `${formatOperand(amountPerUnit)}${baseUnit} ${unit === "hr" ? "per hour" : "each"}`;
+  const result = roundUpResult({
+    expression: `${formatOperand(baseResult.quantity)}${baseUnit} ÷ ${divisor}`,
+    exactQuantity: toBig(baseResult.quantity).div(amountPerUnit),
+    unit,
+    noun: unit === "each" ? "" : unit,
+    step,
+  });
+  return prependSteps(baseResult.steps, result);
+}
+
+/**
+ * Returns { quantity, unit, formulaNote, … } in unitSystem, or null if one of the rule's measurements was deleted.
+ * `measurements` is the whole set, so that cut-outs are subtracted.
+ */
+export function evaluateQuantityRule(rule, measurements, unitSystem) {
+  const selectedMeasurements = rule.measurementIds.map((id) => measurements.find((item) => item.id === id));
+  if (selectedMeasurements.includes(undefined)) return null;
+
+  const { steps, ...input } = resolveInput(rule, selectedMeasurements, measurements, unitSystem);
+  const result = prependSteps(steps, RULE_KINDS[rule.kind].calculate({ ...rule, ...input, unitSystem }));
+  return rule.derived ? deriveResult(result, rule.derived) : result;
+}
+
+/** The lines whose rule no longer gives their quantity or working, as [{ lineItem, quantity, formulaNote }]. */
+export function listOutdatedLineItems({ estimate, lineItems, measurements }) {
+  return lineItems.flatMap((lineItem) => {
+    const result = lineItem.quantityRule && evaluateQuantityRule(lineItem.quantityRule, measurements, estimate.unitSystem);
+    if (!result) return [];
+    const { quantity, formulaNote } = result;
+    const isCurrent = toBig(quantity).eq(lineItem.quantity) && formulaNote === lineItem.formulaNote;
+    return isCurrent ? [] : [{ lineItem, quantity, formulaNote }];
+  });
+}
