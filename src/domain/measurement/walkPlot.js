@@ -1,0 +1,31 @@
+import { UNITS } from "../units";
+import { formatMeasure } from "./describeMeasurement";
+import { fitToBox, serializePath } from "./outline";
+import { convertLength } from "./unitConversion";
+
+const MAX_PIXELS_PER_METER = 24;
+const MAX_SCALE_BAR_WIDTH = 110;
+
+// The longest bar of 1, 2 or 5 times a power of ten that fits.
+function createScaleBar(pixelsPerMeter, unitSystem) {
+  const maxLength = Number(convertLength(MAX_SCALE_BAR_WIDTH / pixelsPerMeter, "metric", unitSystem));
+  const magnitude = 10 ** Math.floor(Math.log10(maxLength));
+  const length = magnitude * [5, 2, 1].find((multiple) => multiple * magnitude <= maxLength);
+  return {
+    width: (MAX_SCALE_BAR_WIDTH * length) / maxLength,
+    label: `${formatMeasure(length, unitSystem)} ${UNITS[unitSystem].length}`,
+  };
+}
+
+/** Fits a result of measureWalk, with at least one fix, into a box of { width, height, padding } in pixels. */
+export function buildWalkPlot({ track, outline, position }, box, unitSystem) {
+  const points = [...outline, track.at(-1)];
+  const { scale, transformPoint } = fitToBox([...points, position], { ...box, maxScale: MAX_PIXELS_PER_METER });
+  return {
+    path: serializePath(points.map(transformPoint), { isClosed: false }),
+    start: transformPoint(track[0]),
+    end: transformPoint(track.at(-1)),
+    position: transformPoint(position),
+    scaleBar: createScaleBar(scale, unitSystem),
+  };
+}
