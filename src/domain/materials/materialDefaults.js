@@ -25,7 +25,9 @@ function mapDensities(getValue) {
 /** Densities and package sizes in unitSystem. `overrides` is the profile's materialDefaults, keyed by unit system. */
 export function getMaterialDefaults(overrides, unitSystem) {
   return {
-    ...mapDensities((material) => toBig(TONS_PER_CU_YD[material]).times(DENSITY_FACTORS[unitSystem]).round(3).toFixed()),
+    ...mapDensities((material) =>
+      toBig(TONS_PER_CU_YD[material]).times(DENSITY_FACTORS[unitSystem]).round(3).toFixed(),
+    ),
     ...PACKAGE_SIZES[unitSystem],
     ...overrides?.[unitSystem],
   };
@@ -46,8 +48,8 @@ export function listMaterialDefaultFields(unitSystem) {
 }
 
 export const materialDefaultsSchema = z.object({
-  ...mapDensities(() => decimalField({ noun: "weight", max: 10 })),
-  bagVolume: decimalField({ noun: "size", max: 10_000 }),
-  rollArea: decimalField({ noun: "size", max: 10_000 }),
-  palletArea: decimalField({ noun: "size", max: 10_000 }),
+  ...mapDensities(() => decimalField({ noun: "a weight", max: 10 })),
+  bagVolume: decimalField({ noun: "a size", max: 10_000 }),
+  rollArea: decimalField({ noun: "a size", max: 10_000 }),
+  palletArea: decimalField({ noun: "a size", max: 10_000 }),
 });

@@ -24,24 +24,24 @@ function createParameters(unitSystem) {
   const createSize = (label, noun) => ({ label, unit: units.depth, field: decimalField({ noun, max: MAX_SIZE }) });
   const createPercent = (label) => ({ label, unit: "%", field: percentField({ isOptional: true }) });
   return {
-    depth: createSize("Depth", "depth"),
-    spacing: createSize("Spacing", "spacing"),
-    height: createSize("Wall height", "height"),
-    blockLength: createSize("Block length", "length"),
-    blockHeight: createSize("Block height", "height"),
-    capLength: createSize("Cap length", "length"),
+    depth: createSize("Depth", "a depth"),
+    spacing: createSize("Spacing", "a spacing"),
+    height: createSize("Wall height", "a height"),
+    blockLength: createSize("Block length", "a length"),
+    blockHeight: createSize("Block height", "a height"),
+    capLength: createSize("Cap length", "a length"),
     wastePercent: createPercent("Waste"),
     compactionPercent: createPercent("Extra for compaction"),
     buriedCourseCount: { label: "Buried courses", field: integerField({ min: 0, max: MAX_BURIED_COURSE_COUNT }) },
     density: {
       label: "Weight",
       unit: `${units.bulkWeight}s/${units.volume}`,
-      field: decimalField({ noun: "weight", max: 10 }),
+      field: decimalField({ noun: "a weight", max: 10 }),
     },
     rate: {
       label: `Rate per ${formatOperand(RATE_AREAS[unitSystem])} ${units.area}`,
       unit: units.weight,
-      field: decimalField({ noun: "rate", max: MAX_SIZE }),
+      field: decimalField({ noun: "a rate", max: MAX_SIZE }),
     },
   };
 }

@@ -93,7 +93,8 @@ export function evaluateQuantityRule(rule, measurements, unitSystem) {
 /** The lines whose rule no longer gives their quantity or working, as [{ lineItem, quantity, formulaNote }]. */
 export function listOutdatedLineItems({ estimate, lineItems, measurements }) {
   return lineItems.flatMap((lineItem) => {
-    const result = lineItem.quantityRule && evaluateQuantityRule(lineItem.quantityRule, measurements, estimate.unitSystem);
+    const result =
+      lineItem.quantityRule && evaluateQuantityRule(lineItem.quantityRule, measurements, estimate.unitSystem);
     if (!result) return [];
     const { quantity, formulaNote } = result;
     const isCurrent = toBig(quantity).eq(lineItem.quantity) && formulaNote === lineItem.formulaNote;

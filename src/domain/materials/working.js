@@ -51,7 +51,7 @@ export function prependSteps(steps, result) {
 
 /** Rounds exactQuantity up to `step`, and writes the working as "<expression> = 1.85 cu yd. Rounded up to 2.00 cu yd". */
 export function roundUpResult({ expression, exactQuantity, unit, noun = unit, step = ORDER_STEPS[unit] }) {
-  const quantity = toBig(roundUpToStep(exactQuantity, step));
+  const quantity = roundUpToStep(exactQuantity, step);
   const orderText = `${formatOrderQuantity(quantity, unit)} ${noun}`.trim();
   const equate = (text) => (expression ? `${expression} = ${text}` : text);
   if (quantity.eq(exactQuantity)) return createResult({ quantity, unit, steps: [equate(orderText)] });

@@ -52,7 +52,15 @@ export function calculateShape(values) {
     return dimension;
   });
   return {
-    area: calculateArea?.(...dimensions).round(STORED_DIGITS).toFixed() ?? null,
-    perimeter: calculatePerimeter?.(...dimensions).round(2 * STORED_DIGITS).toFixed() ?? values.perimeter ?? null,
+    area:
+      calculateArea?.(...dimensions)
+        .round(STORED_DIGITS)
+        .toFixed() ?? null,
+    perimeter:
+      calculatePerimeter?.(...dimensions)
+        .round(2 * STORED_DIGITS)
+        .toFixed() ??
+      values.perimeter ??
+      null,
   };
 }
