@@ -1,3 +1,5 @@
 import { defineTable } from "../defineTable";
 
 export const libraryItemsTable = defineTable("libraryItems");
+export const seededTradesTable = defineTable("seededTrades");
+export const jobTemplatesTable = defineTable("jobTemplates", { jsonColumns: ["lines"] });

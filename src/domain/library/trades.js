@@ -17,3 +17,8 @@ export const TRADE_DESCRIPTIONS = {
   irrigation: "Sprinklers, valves and drip line",
   cleanup: "Seasonal cleanups, shrubs and stumps",
 };
+
+/** An imported item can carry a trade of the owner's own, which is its own label. */
+export function getTradeLabel(trade) {
+  return TRADES.includes(trade) ? TRADE_LABELS[trade] : trade;
+}

@@ -2,7 +2,7 @@ export const LIBRARY_SCHEMA = `
 CREATE TABLE libraryItems (
   id TEXT PRIMARY KEY,
   section TEXT NOT NULL,
-  trade TEXT NOT NULL DEFAULT '',
+  trade TEXT,
   name TEXT NOT NULL CHECK (name <> ''),
   pricingMode TEXT NOT NULL CHECK (pricingMode IN ('unit', 'hour', 'potSize')),
   unit TEXT NOT NULL,
@@ -12,6 +12,24 @@ CREATE TABLE libraryItems (
   costClass TEXT NOT NULL CHECK (costClass IN ('materials', 'labor')),
   material TEXT,
   previousPriceCents INTEGER,
-  searchText TEXT NOT NULL
+  searchText TEXT NOT NULL,
+  sortKey TEXT NOT NULL
+) STRICT;
+CREATE INDEX libraryItemsInOrder ON libraryItems (sortKey, searchText, section, priceCents);
+CREATE INDEX libraryItemsByMaterial ON libraryItems (material, unit) WHERE material IS NOT NULL;
+
+-- id is the trade, and unitSystem the one it was last seeded in.
+CREATE TABLE seededTrades (
+  id TEXT PRIMARY KEY,
+  unitSystem TEXT NOT NULL CHECK (unitSystem IN ('imperial', 'metric'))
+) STRICT;
+
+CREATE TABLE jobTemplates (
+  id TEXT PRIMARY KEY,
+  seedKey TEXT,
+  name TEXT NOT NULL CHECK (name <> ''),
+  unitSystem TEXT NOT NULL CHECK (unitSystem IN ('imperial', 'metric')),
+  lines TEXT NOT NULL CHECK (json_array_length(lines) > 0),
+  sortIndex INTEGER NOT NULL
 ) STRICT;
 `;

@@ -1,0 +1,123 @@
+import { getLibrarySearchText, getLibrarySortKey } from "../../domain/library/libraryOrder";
+import { toLikePattern } from "../../utils/searchText";
+
+const ITEM_COLUMNS = [
+  "id",
+  "section",
+  "trade",
+  "name",
+  "pricingMode",
+  "unit",
+  "potSize",
+  "priceCents",
+  "costCents",
+  "costClass",
+  "material",
+];
+const WRITTEN_COLUMNS = [...ITEM_COLUMNS, "searchText", "sortKey"];
+const SELECT_ITEMS = `SELECT ${ITEM_COLUMNS.join(", ")} FROM libraryItems`;
+const HAS_LISTED_ID = "id IN (SELECT value FROM json_each(?))";
+
+/**
+ * Inserts or replaces any number of items in one statement. A replaced item leaves the undo point of the last price
+ * adjustment, so that Undo cannot overwrite a later edit.
+ */
+export async function upsertLibraryItems(handle, items) {
+  const rows = items.map((item) => [
+    ...ITEM_COLUMNS.map((column) => item[column] ?? null),
+    getLibrarySearchText(item),
+    getLibrarySortKey(item),
+  ]);
+  // SQLite needs the WHERE clause to tell ON CONFLICT from a join condition.
+  await handle.run(
+    `INSERT INTO libraryItems (${WRITTEN_COLUMNS.join(", ")})
+     SELECT ${WRITTEN_COLUMNS.map((column, index) => `value ->> ${index}`).join(", ")} FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET previousPriceCents = NULL,
+       ${WRITTEN_COLUMNS.slice(1).map((column) => `${column} = excluded.${column}`)}`,
+    [JSON.stringify(rows)],
+  );
+}
+
+export function findAllLibraryItems(handle) {
+  return handle.getAll(`${SELECT_ITEMS} ORDER BY sortKey`, []);
+}
+
+export function findLibraryItem(handle, id) {
+  return handle.getFirst(`${SELECT_ITEMS} WHERE id = ?`, [id]);
+}
+
+export function findLibraryItemsByIds(handle, ids) {
+  return handle.getAll(`${SELECT_ITEMS} WHERE ${HAS_LISTED_ID} ORDER BY sortKey`, [JSON.stringify(ids)]);
+}
+
+/** Finds an item with the same section, name, pot size and unit, in any letter case. */
+export function findEquivalentLibraryItem(handle, item) {
+  return handle.getFirst(`${SELECT_ITEMS} WHERE sortKey = ? AND unit = ?`, [getLibrarySortKey(item), item.unit]);
+}
+
+export function findLibraryItemsForMaterial(handle, { material, unit }) {
+  return handle.getAll(`${SELECT_ITEMS} WHERE material = ? AND unit = ? ORDER BY priceCents IS NULL, rowid`, [
+    material,
+    unit,
+  ]);
+}
+
+function buildFilter({ searchText = "", section = null, isUnpricedOnly = false }) {
+  const patterns = searchText.split(/\s+/).filter(Boolean).map(toLikePattern);
+  const conditions = [
+    ...patterns.map(() => "searchText LIKE ? ESCAPE '\\'"),
+    section === null ? "true" : "section = ?",
+    isUnpricedOnly ? "priceCents IS NULL" : "true",
+  ];
+  return { clause: `WHERE ${conditions.join(" AND ")}`, params: section === null ? patterns : [...patterns, section] };
+}
+
+export function findLibraryItemPage(handle, { offset, limit, ...filter }) {
+  const { clause, params } = buildFilter(filter);
+  return handle.getAll(`${SELECT_ITEMS} ${clause} ORDER BY sortKey LIMIT ? OFFSET ?`, [...params, limit, offset]);
+}
+
+export async function findLibraryItemIds(handle, filter) {
+  const { clause, params } = buildFilter(filter);
+  const rows = await handle.getAll(`SELECT id FROM libraryItems ${clause} ORDER BY sortKey`, params);
+  return rows.map((row) => row.id);
+}
+
+export function countLibraryItems(handle) {
+  return handle.getFirst(
+    `SELECT COUNT(*) AS itemCount, COUNT(priceCents) AS pricedCount, COUNT(previousPriceCents) AS undoableCount
+     FROM libraryItems`,
+    [],
+  );
+}
+
+export async function removeUnpricedLibraryItems(handle, ids) {
+  await handle.run(`DELETE FROM libraryItems WHERE ${HAS_LISTED_ID} AND priceCents IS NULL AND costCents IS NULL`, [
+    JSON.stringify(ids),
+  ]);
+}
+
+export function findLibraryPrices(handle) {
+  return handle.getAll("SELECT id, priceCents FROM libraryItems WHERE priceCents IS NOT NULL", []);
+}
+
+export async function clearPriceUndoPoint(handle) {
+  await handle.run("UPDATE libraryItems SET previousPriceCents = NULL WHERE previousPriceCents IS NOT NULL", []);
+}
+
+/** Sets each `{ id, priceCents }`, and keeps the price that it replaces as the undo point. */
+export async function replaceLibraryPrices(handle, prices) {
+  await handle.run(
+    `UPDATE libraryItems SET previousPriceCents = priceCents, priceCents = prices.value ->> 'priceCents'
+     FROM json_each(?) AS prices WHERE libraryItems.id = prices.value ->> 'id'`,
+    [JSON.stringify(prices)],
+  );
+}
+
+export async function restorePreviousPrices(handle) {
+  await handle.run(
+    `UPDATE libraryItems SET priceCents = previousPriceCents, previousPriceCents = NULL
+     WHERE previousPriceCents IS NOT NULL`,
+    [],
+  );
+}

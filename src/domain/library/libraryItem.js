@@ -1,0 +1,34 @@
+import { formatMoney } from "../../utils/money";
+import { formatLineName } from "../estimates/lineItems";
+
+export function inferPricingMode({ unit, potSize }) {
+  if (potSize) return "potSize";
+  return unit === "hr" ? "hour" : "unit";
+}
+
+export function getLibraryItemTitle({ name, potSize }) {
+  return formatLineName({ description: name, potSize });
+}
+
+export function describePricingUnit(unit) {
+  return unit === "each" ? "each" : `per ${unit}`;
+}
+
+export function describeLibraryPrice({ priceCents, unit }) {
+  return priceCents === null ? "No price yet" : `${formatMoney(priceCents)} ${describePricingUnit(unit)}`;
+}
+
+export function createLineItemFromLibraryItem(libraryItem, quantity) {
+  return {
+    section: libraryItem.section,
+    libraryItemId: libraryItem.id,
+    description: libraryItem.name,
+    pricingMode: libraryItem.pricingMode,
+    unit: libraryItem.unit,
+    potSize: libraryItem.potSize,
+    quantity,
+    unitPriceCents: libraryItem.priceCents,
+    unitCostCents: libraryItem.costCents,
+    costClass: libraryItem.costClass,
+  };
+}
