@@ -1,6 +1,6 @@
 import { projectFixes } from "./geodesy";
 import { calculateDistance, calculatePathLength, calculatePolygonArea, sampleEnclosedAreas } from "./geometry";
-import { removeJumps, removeOvershoot, thinTrack } from "./walkTrack";
+import { removeJumps, splitOvershoot, thinTrack } from "./walkTrack";
 
 export const MAX_FIX_COUNT = 20_000;
 
@@ -8,6 +8,7 @@ const MAX_ACCURACY_M = 15;
 const MIN_FIX_COUNT = 3;
 const MIN_AREA_PER_PERIMETER_M = 0.2;
 const MAX_CROSSED_AREA_RATIO = 0.25;
+const MAX_RETRACED_LENGTH_M = 10;
 const UNDO_DISTANCE_M = 3;
 
 export function isFixAccepted({ latitude, longitude, accuracyM }) {
@@ -24,16 +25,18 @@ function findErrorCode({ fixCount, outline, perimeterM }) {
 
 /**
  * Measures the outline that fixes [{ latitude, longitude, accuracyM, timestampMs }] trace; see docs/measuring.md.
- * `track` (every usable point, for the area) and `outline` (thinned, for the perimeter) hold projected points.
+ * `track` (for the area), `outline` (thinned, for the perimeter), its `end` and the latest `position` are projected.
  */
 export function measureWalk(fixes) {
   const points = removeJumps(projectFixes(fixes.filter(isFixAccepted)));
-  const track = removeOvershoot(points);
-  const outline = thinTrack(track);
+  const { loop, overshootM } = splitOvershoot(points);
+  const outline = thinTrack(loop);
+  // A short overshoot retraces the first edge and encloses nothing, so keeping it loses no accuracy to the cut.
+  const track = overshootM <= MAX_RETRACED_LENGTH_M ? points : loop;
 
   const fixCount = points.length;
   const areaSqM = calculatePolygonArea(track);
-  const gapM = fixCount > 0 ? calculateDistance(track.at(-1), track[0]) : 0;
+  const end = loop.at(-1) ?? null;
   const perimeterM = calculatePathLength([...outline, ...outline.slice(0, 1)]);
   const meanAccuracyM = points.reduce((sum, { fix }) => sum + fix.accuracyM, 0) / Math.max(fixCount, 1);
 
@@ -43,9 +46,10 @@ export function measureWalk(fixes) {
     plusMinusSqM: perimeterM * meanAccuracyM,
     errorCode: findErrorCode({ fixCount, outline, perimeterM }),
     fixCount,
-    gapM,
+    gapM: end ? calculateDistance(end, loop[0]) : 0,
     track,
     outline,
+    end,
     position: points.at(-1) ?? null,
   };
 }

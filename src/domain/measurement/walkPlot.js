@@ -18,13 +18,13 @@ function createScaleBar(pixelsPerMeter, unitSystem) {
 }
 
 /** Fits a result of measureWalk, with at least one fix, into a box of { width, height, padding } in pixels. */
-export function buildWalkPlot({ track, outline, position }, box, unitSystem) {
-  const points = [...outline, track.at(-1)];
+export function buildWalkPlot({ outline, end, position }, box, unitSystem) {
+  const points = [...outline, end];
   const { scale, transformPoint } = fitToBox([...points, position], { ...box, maxScale: MAX_PIXELS_PER_METER });
   return {
     path: serializePath(points.map(transformPoint), { isClosed: false }),
-    start: transformPoint(track[0]),
-    end: transformPoint(track.at(-1)),
+    start: transformPoint(outline[0]),
+    end: transformPoint(end),
     position: transformPoint(position),
     scaleBar: createScaleBar(scale, unitSystem),
   };

@@ -42,8 +42,8 @@ export function thinTrack(points) {
   return filterByPreviousPoint(points, (previous, point) => calculateDistance(previous, point) >= THINNING_DISTANCE_M);
 }
 
-/** Ends the track at its closest return to the start. A long remainder is part of the outline, and is kept. */
-export function removeOvershoot(points) {
+/** Cuts the track at its closest return to the start. A long remainder is part of the outline, not an overshoot. */
+export function splitOvershoot(points) {
   let maxDistance = 0;
   let returnDistance = Infinity;
   let returnIndex = 0;
@@ -55,9 +55,9 @@ export function removeOvershoot(points) {
       returnIndex = index;
     }
   }
-  if (returnDistance > RETURN_RADIUS_M) return points;
-
   const loop = points.slice(0, returnIndex + 1);
-  const overshootLength = calculatePathLength(thinTrack(points.slice(returnIndex)));
-  return overshootLength <= MAX_OVERSHOOT_RATIO * calculatePathLength(thinTrack(loop)) ? loop : points;
+  const overshootM = calculatePathLength(thinTrack(points.slice(returnIndex)));
+  const isOvershoot =
+    returnDistance <= RETURN_RADIUS_M && overshootM <= MAX_OVERSHOOT_RATIO * calculatePathLength(thinTrack(loop));
+  return isOvershoot ? { loop, overshootM } : { loop: points, overshootM: 0 };
 }
