@@ -1,0 +1,84 @@
+import { invoicesTable } from "../tables/invoiceTables";
+
+const FILTER_CONDITIONS = {
+  open: "invoices.status = 'open'",
+  overdue: "invoices.status = 'open'",
+  paid: "invoices.status = 'paid'",
+  void: "invoices.status = 'void'",
+};
+
+// The customer's current name is searched, so that renaming a customer hides none of their invoices.
+const SEARCH_CONDITION = `(invoices.searchText LIKE ? ESCAPE '\\'
+  OR invoices.customerId IN (SELECT id FROM customers WHERE searchText LIKE ? ESCAPE '\\'))`;
+
+const INVOICE_SELECTION = `
+  SELECT invoices.*, customers.name AS customerName, estimates.quoteNumber
+  FROM invoices
+  JOIN customers ON customers.id = invoices.customerId
+  LEFT JOIN estimates ON estimates.id = invoices.estimateId`;
+
+async function selectInvoices(handle, clause, params) {
+  const rows = await handle.getAll(`${INVOICE_SELECTION} ${clause}`, params);
+  return rows.map(invoicesTable.parseRow);
+}
+
+export async function findInvoice(handle, invoiceId) {
+  const [invoice] = await selectInvoices(handle, "WHERE invoices.id = ?", [invoiceId]);
+  return invoice ?? null;
+}
+
+/** The job's one invoice that is not void, or null. */
+export async function findJobInvoice(handle, measurementSetId) {
+  const [invoice] = await selectInvoices(handle, "WHERE invoices.measurementSetId = ? AND invoices.status <> 'void'", [
+    measurementSetId,
+  ]);
+  return invoice ?? null;
+}
+
+export function findInvoicePage(handle, { filter, currentDate, likePattern, contractId, customerId, offset, limit }) {
+  const criteria = [
+    filter && [FILTER_CONDITIONS[filter]],
+    filter === "overdue" && ["invoices.dueDate < ?", currentDate],
+    likePattern && [SEARCH_CONDITION, likePattern, likePattern],
+    contractId && ["invoices.contractId = ?", contractId],
+    customerId && ["invoices.customerId = ?", customerId],
+  ].filter(Boolean);
+  const condition = criteria.map(([sql]) => sql).join(" AND ") || "1";
+
+  // The subquery pages over an index alone; only the page's rows are read and joined.
+  return selectInvoices(
+    handle,
+    `WHERE invoices.invoiceNumber IN (
+       SELECT invoiceNumber FROM invoices WHERE ${condition} ORDER BY invoiceNumber DESC LIMIT ? OFFSET ?)
+     ORDER BY invoices.invoiceNumber DESC`,
+    [...criteria.flatMap(([, ...params]) => params), limit, offset],
+  );
+}
+
+export function findInvoicesIssuedBetween(handle, { startDate, endDate }) {
+  return selectInvoices(handle, "WHERE invoices.issueDate BETWEEN ? AND ? ORDER BY invoices.invoiceNumber", [
+    startDate,
+    endDate,
+  ]);
+}
+
+export async function countInvoicesIssuedBetween(handle, { startDate, endDate }) {
+  const sql = "SELECT count(*) AS invoiceCount FROM invoices WHERE issueDate BETWEEN ? AND ?";
+  return (await handle.getFirst(sql, [startDate, endDate])).invoiceCount;
+}
+
+export async function hasAnyInvoice(handle) {
+  return (await handle.getFirst("SELECT 1 FROM invoices LIMIT 1", [])) !== null;
+}
+
+export function sumOpenInvoicesByCurrency(handle, currentDate) {
+  return handle.getAll(
+    `SELECT currency,
+       count(*) AS openCount,
+       sum(totalCents - receivedCents) AS owedCents,
+       sum(dueDate < ?) AS overdueCount,
+       sum(iif(dueDate < ?, totalCents - receivedCents, 0)) AS overdueCents
+     FROM invoices WHERE status = 'open' GROUP BY currency ORDER BY openCount DESC`,
+    [currentDate, currentDate],
+  );
+}

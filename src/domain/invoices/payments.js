@@ -1,0 +1,25 @@
+import { z } from "zod";
+
+import { moneyField, textField } from "../fields";
+import { describeAmountLimit } from "./account";
+
+export const PAYMENT_KIND_LABELS = { deposit: "Deposit", payment: "Payment", refund: "Refund" };
+
+export const PAYMENT_METHODS = ["cash", "check", "card", "transfer", "other"];
+
+const PAYMENT_METHOD_LABELS = { cash: "Cash", check: "Check", card: "Card", transfer: "Transfer", other: "Other" };
+
+export function formatPaymentMethod(method, currency) {
+  return method === "check" && currency !== "USD" ? "Cheque" : PAYMENT_METHOD_LABELS[method];
+}
+
+export function createPaymentSchema({ kind, maxAmountCents }) {
+  return z.object({
+    amountCents: moneyField({ allowsZero: false }).pipe(
+      z.number().max(maxAmountCents, describeAmountLimit(kind, maxAmountCents)),
+    ),
+    date: z.iso.date("Choose a date"),
+    method: z.enum(PAYMENT_METHODS),
+    note: textField(),
+  });
+}

@@ -1,0 +1,18 @@
+import { findInvoicePage, hasAnyInvoice, sumOpenInvoicesByCurrency } from "../../database/repositories/invoiceRepository";
+import { toLikePattern } from "../../utils/searchText";
+import { getCurrentDate } from "../clock";
+
+/** Lists invoices, newest first. `filter` is open, overdue, paid or void; open includes overdue. */
+export function listInvoices(context, { search = "", ...criteria }) {
+  const likePattern = search.trim() === "" ? null : toLikePattern(search);
+  const currentDate = getCurrentDate(context);
+  return context.database.runQuery((handle) => findInvoicePage(handle, { ...criteria, likePattern, currentDate }));
+}
+
+/** `receivables` has one entry for each currency in which something is owed. */
+export function getInvoiceSummary(context) {
+  return context.database.runQuery(async (handle) => ({
+    hasInvoices: await hasAnyInvoice(handle),
+    receivables: await sumOpenInvoicesByCurrency(handle, getCurrentDate(context)),
+  }));
+}
