@@ -21,7 +21,11 @@ export async function insertInvoice(handle, context, { work, quoteNumber = null,
   const id = context.device.ids.createId();
   const invoiceNumber = await allocateNumber(handle, "invoice");
   const issueDate = getCurrentDate(context);
-  const searchTerms = [formatInvoiceNumber(invoiceNumber), quoteNumber && formatQuoteNumber(quoteNumber), columns.title];
+  const searchTerms = [
+    formatInvoiceNumber(invoiceNumber),
+    quoteNumber && formatQuoteNumber(quoteNumber),
+    columns.title,
+  ];
   await invoicesTable.insert(handle, {
     ...columns,
     id,

@@ -1,4 +1,8 @@
-import { findInvoicePage, hasAnyInvoice, sumOpenInvoicesByCurrency } from "../../database/repositories/invoiceRepository";
+import {
+  findInvoicePage,
+  hasAnyInvoice,
+  sumOpenInvoicesByCurrency,
+} from "../../database/repositories/invoiceRepository";
 import { toLikePattern } from "../../utils/searchText";
 import { getCurrentDate } from "../clock";
 

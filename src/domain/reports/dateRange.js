@@ -1,0 +1,36 @@
+import { addMonthsToMonth, getLastDateOfMonth, toMonth } from "../../utils/dates";
+
+export const DATE_RANGE_PRESETS = {
+  thisMonth: "This month",
+  lastMonth: "Last month",
+  lastQuarter: "Last quarter",
+  thisYear: "This year",
+  last12Months: "Last 12 months",
+  lastYear: "Last year",
+  allTime: "All time",
+};
+
+const ALL_TIME = { startDate: "0001-01-01", endDate: "9999-12-31" };
+
+function createMonthRange(firstMonth, monthCount) {
+  return {
+    startDate: `${firstMonth}-01`,
+    endDate: getLastDateOfMonth(addMonthsToMonth(firstMonth, monthCount - 1)),
+  };
+}
+
+/** Returns `{ startDate, endDate }`, both inclusive. */
+export function getPresetDateRange(preset, currentDate) {
+  const month = toMonth(currentDate);
+  const monthIndex = Number(month.slice(5)) - 1;
+  const ranges = {
+    thisMonth: createMonthRange(month, 1),
+    lastMonth: createMonthRange(addMonthsToMonth(month, -1), 1),
+    lastQuarter: createMonthRange(addMonthsToMonth(month, -(monthIndex % 3) - 3), 3),
+    thisYear: createMonthRange(addMonthsToMonth(month, -monthIndex), 12),
+    last12Months: createMonthRange(addMonthsToMonth(month, -11), 12),
+    lastYear: createMonthRange(addMonthsToMonth(month, -monthIndex - 12), 12),
+    allTime: ALL_TIME,
+  };
+  return ranges[preset];
+}
