@@ -1,0 +1,71 @@
+const toWordSet = (text) => new Set(text.trim().split(/\s+/));
+
+/** Words that start a description only as an instruction. */
+export const VERBS = toWordSet(`
+  add adjust aerate amend apply assemble blow build compact construct core create cut deliver demolish dethatch dig
+  dispose divide excavate extend fertilize fertilise fix grind haul inspect install lay mow move overseed paint pour
+  prepare prune rebuild regrade reinstall relay relocate remove renovate replace replant reseed reset restore sow spread
+  supply sweep till transplant winterize winterise
+`);
+
+/** Words that are an instruction on a labor line ("Seed and rake in") and a noun on a materials line ("Seed mix"). */
+export const AMBIGUOUS_VERBS = toWordSet(`
+  backfill bag check clean clear edge fill grade level mulch pin place plant rake repair roll run screed seal seed set
+  shape spray stake strip test tidy trench trim wash water weed wire
+`);
+
+export const VERB_PARTICLES = toWordSet("away back down in off out up");
+
+/** Words that qualify the action itself: "Core aeration", "fine grade". */
+export const MANNER_WORDS = toWordSet("core fine hand power pressure rough");
+
+/** The verb behind a service's noun: "Hedge trimming" is to trim hedges. */
+export const VERBS_BY_ACTION_NOUN = new Map(
+  Object.entries({
+    aeration: "aerate",
+    cleaning: "clean",
+    clearing: "clear",
+    demolition: "demolish",
+    dethatching: "dethatch",
+    excavation: "excavate",
+    grading: "grade",
+    grinding: "grind",
+    install: "install",
+    installation: "install",
+    mowing: "mow",
+    mulching: "mulch",
+    overseeding: "overseed",
+    planting: "plant",
+    pruning: "prune",
+    removal: "remove",
+    repair: "repair",
+    replacement: "replace",
+    sealing: "seal",
+    seeding: "seed",
+    transplanting: "transplant",
+    trimming: "trim",
+    washing: "wash",
+    weeding: "weed",
+  }),
+);
+
+/** Last words that make a description the name of a service, whatever it starts with: "Weed control". */
+export const SERVICE_NOUNS = toWordSet("care cleanup control labor labour maintenance service treatment");
+
+export const LAWN_VERBS = toWordSet("aerate dethatch fertilise fertilize mow overseed reseed");
+
+export const UNCOUNTABLE_NOUNS = toWordSet(`
+  arborvitae bamboo brush buxus concrete debris drainage edging fabric fence groundcover irrigation ivy lawn mulch sod
+  snow soil turf waste
+`);
+
+export const IRREGULAR_PLURALS = new Map([
+  ["leaf", "leaves"],
+  ["foot", "feet"],
+]);
+
+/** Words that keep their capital letter inside a sentence. */
+export const PROPER_WORDS = toWordSet(`
+  African American Australian Bahia Belgian Bermuda Canadian Chinese Christmas Colorado Dutch English French Italian
+  Japanese Kentucky Korean Leyland Mexican Norway Russian Spanish
+`);
