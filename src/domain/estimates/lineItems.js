@@ -31,6 +31,12 @@ export function formatLineQuantity({ quantity, unit }) {
   return unit === "each" || unit === "" ? amount : `${amount} ${unit}`;
 }
 
+/** "2.75 cu yd × $48.00", or only the quantity of an unpriced line. */
+export function formatLineRate(lineItem) {
+  const quantity = formatLineQuantity(lineItem);
+  return lineItem.unitPriceCents === null ? quantity : `${quantity} × ${formatMoney(lineItem.unitPriceCents)}`;
+}
+
 export function assertLineItemLimits(lineItems) {
   if (lineItems.length > MAX_LINE_ITEM_COUNT) {
     throw new RuleError(`lineItems.length must be at most ${MAX_LINE_ITEM_COUNT}, received ${lineItems.length}`, {

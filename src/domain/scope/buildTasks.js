@@ -26,7 +26,8 @@ function chooseMaterialVerb({ noun, unit, potSize }, hasLabor) {
   if (!hasLabor && (BULK_UNITS.has(unit) || WEIGHT_UNITS.has(unit))) return "supply";
   if (/\bseed$/.test(noun)) return "sow";
   if (/\bjoint sand$/.test(noun)) return "sweep in";
-  if (WEIGHT_UNITS.has(unit) || /\b(fertili[sz]er|preventer|herbicide)$/.test(noun) && unit !== "each") return "apply";
+  if (WEIGHT_UNITS.has(unit) || (/\b(fertili[sz]er|preventer|herbicide)$/.test(noun) && unit !== "each"))
+    return "apply";
   if (BULK_UNITS.has(unit) || /\b(mulch|straw)\b/.test(noun)) return "spread";
   return /\b(sod|turf|fabric|pavers|flagstone)$/.test(noun) ? "lay" : "install";
 }

@@ -7,7 +7,7 @@ import { isOne } from "./spellAmount";
 import { writeClause } from "./writeClause";
 
 const MAX_CLAUSES_PER_SENTENCE = 3;
-const DEFAULT_MEASUREMENT_LABEL = /^(area|length|walk|cut-out) \d+$/i;
+const DEFAULT_MEASUREMENT_LABEL = /^(area|length) \d+$/i;
 const FEE_NAMES = { dump: "dump fees", delivery: "delivery", rental: "equipment rental", permit: "permits" };
 
 const getVisitCount = (task) => (task.unit === "visit" && !isOne(task.quantity) ? task.quantity : null);

@@ -7,8 +7,7 @@ const NOUN_PHRASE_PARTS = /^(.*?)([a-z]+)((?: (?:along|and|around|at|by|for|from
 export function toMidSentenceCase(text) {
   const [firstWord, ...otherWords] = text.split(" ");
   const isTitleCase = otherWords.length > 0 && [firstWord, ...otherWords].every((word) => /^[A-Z][a-z-]+$/.test(word));
-  const lowerWord = (word) =>
-    /^[A-Z][a-z-]+,?$/.test(word) && !PROPER_WORDS.has(word) ? word.toLowerCase() : word;
+  const lowerWord = (word) => (/^[A-Z][a-z-]+,?$/.test(word) && !PROPER_WORDS.has(word) ? word.toLowerCase() : word);
   return [lowerWord(firstWord), ...(isTitleCase ? otherWords.map(lowerWord) : otherWords)].join(" ");
 }
 

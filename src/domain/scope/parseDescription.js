@@ -1,5 +1,12 @@
 import { toMidSentenceCase } from "./grammar";
-import { AMBIGUOUS_VERBS, MANNER_WORDS, SERVICE_NOUNS, VERB_PARTICLES, VERBS, VERBS_BY_ACTION_NOUN } from "./vocabulary";
+import {
+  AMBIGUOUS_VERBS,
+  MANNER_WORDS,
+  SERVICE_NOUNS,
+  VERB_PARTICLES,
+  VERBS,
+  VERBS_BY_ACTION_NOUN,
+} from "./vocabulary";
 
 const CONJUNCTIONS = new Set(["and", "&", "or"]);
 const SIZE_QUALIFIERS = new Set(["small", "medium", "large"]);
@@ -49,7 +56,12 @@ function parseServiceName(text) {
   const modifiers = words.slice(0, -1);
   if (!verb || modifiers.some((word) => CONJUNCTIONS.has(word))) return null;
   if (MANNER_WORDS.has(modifiers.at(-1))) {
-    return { verb: `${modifiers.at(-1)} ${verb}`, noun: modifiers.slice(0, -1).join(" "), qualifier, isNounGeneric: true };
+    return {
+      verb: `${modifiers.at(-1)} ${verb}`,
+      noun: modifiers.slice(0, -1).join(" "),
+      qualifier,
+      isNounGeneric: true,
+    };
   }
   return { verb, noun: modifiers.join(" "), qualifier, isNounGeneric: true };
 }

@@ -24,7 +24,8 @@ function writeObject(task) {
   const groupNoun = isNounGeneric ? pluralize(noun) : noun;
   if (UNMEASURED_UNITS.has(unit)) return noun && addDefiniteArticle(groupNoun);
   if (LUMP_SUM_UNITS.has(unit) && isOne(quantity)) return noun && addDefiniteArticle(noun);
-  if (unit === "each") return noun ? `${formatDecimal(quantity)} ${pluralize(noun)}` : `${formatDecimal(quantity)} times`;
+  if (unit === "each")
+    return noun ? `${formatDecimal(quantity)} ${pluralize(noun)}` : `${formatDecimal(quantity)} times`;
   return joinWords(spellAmount(quantity, unit), noun && `of ${groupNoun.replace(/^the /, "")}`);
 }
 

@@ -1,0 +1,22 @@
+import { z } from "zod";
+
+import { formatMoneyInput } from "../../utils/money";
+import { EXTRA_FEE_LABELS } from "../estimates/extraFees";
+import { moneyField, textField } from "../fields";
+import { OPTION_SHAPE, toOptionFormValues } from "./options";
+
+export const extraFeeSchema = z.object({
+  ...OPTION_SHAPE,
+  kind: z.enum(Object.keys(EXTRA_FEE_LABELS)),
+  description: textField(),
+  amountCents: moneyField(),
+});
+
+export function toExtraFeeFormValues({ kind, description = "", amountCents = null, optionGroupId }, optionGroups) {
+  return {
+    ...toOptionFormValues(optionGroups, optionGroupId),
+    kind,
+    description,
+    amountCents: formatMoneyInput(amountCents),
+  };
+}

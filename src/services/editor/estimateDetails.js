@@ -1,0 +1,60 @@
+import { estimatesTable } from "../../database/tables/estimateTables";
+import { generateScopeText } from "../../domain/scope/generateScopeText";
+import { RuleError } from "../../utils/RuleError";
+import { getCurrentDate } from "../clock";
+import { editEstimate } from "../estimates/editEstimate";
+import { findEstimateRow } from "./findEstimateRow";
+
+const EDITABLE_COLUMNS = [
+  "title",
+  "variantLabel",
+  "scopeText",
+  "deposit",
+  "paymentTerms",
+  "warranty",
+  "validUntil",
+  "priceDetail",
+  "fuel",
+  "taxes",
+];
+
+function assertEditableChanges(changes, currentDate) {
+  const otherColumn = Object.keys(changes).find((column) => !EDITABLE_COLUMNS.includes(column));
+  if (otherColumn) throw new RangeError(`changes may hold ${EDITABLE_COLUMNS.join(", ")}; received ${otherColumn}`);
+  if (changes.validUntil < currentDate) {
+    throw new RuleError(`validUntil ${changes.validUntil} is before currentDate ${currentDate}`, {
+      userMessage: "That day has passed. Choose today or a later day.",
+    });
+  }
+}
+
+export function updateEstimateDetails(context, { estimateId, changes }) {
+  return editEstimate(context, estimateId, (handle, { estimate }) => {
+    assertEditableChanges(changes, getCurrentDate(context));
+    const isScopeChanged = changes.scopeText !== undefined && changes.scopeText !== estimate.scopeText;
+    const isScopeEdited = isScopeChanged ? changes.scopeText !== "" : estimate.isScopeEdited;
+    return estimatesTable.update(handle, estimateId, { ...changes, isScopeEdited });
+  });
+}
+
+/** A fixed discount with an `optionGroupId` applies only while that option is ticked. */
+export function setDiscount(context, { estimateId, discount, optionGroupId = null }) {
+  return editEstimate(context, estimateId, (handle, record) => {
+    const isConditional = discount.mode === "fixed" && optionGroupId !== null;
+    const discountOptionGroupId = isConditional ? findEstimateRow(record.optionGroups, optionGroupId).id : null;
+    return estimatesTable.update(handle, estimateId, { discount, discountOptionGroupId });
+  });
+}
+
+/** Replaces the scope of work with text generated from the priced lines. */
+export function generateScope(context, { estimateId }) {
+  return editEstimate(context, estimateId, (handle, record) => {
+    const scopeText = generateScopeText(record);
+    if (scopeText === "") {
+      throw new RuleError(`estimate ${estimateId} has no priced line`, {
+        userMessage: "The scope is written from your priced lines. Add or price a line first.",
+      });
+    }
+    return estimatesTable.update(handle, estimateId, { scopeText, isScopeEdited: false });
+  });
+}

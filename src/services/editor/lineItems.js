@@ -1,0 +1,80 @@
+import { upsertLibraryItems } from "../../database/repositories/libraryRepository";
+import { lineItemsTable } from "../../database/tables/estimateTables";
+import { LINE_ITEM_DEFAULTS } from "../../domain/estimates/lineItems";
+import { toBig } from "../../utils/decimal";
+import { insertLineItems, insertOptionGroup } from "../estimates/addLineItems";
+import { editEstimate } from "../estimates/editEstimate";
+import { findEstimateRow } from "./findEstimateRow";
+import { saveMemberOption } from "./optionGroups";
+
+/** Returns the id of the new library item. */
+async function insertLibraryCopy(handle, context, lineItem) {
+  const { section, description, pricingMode, unit, potSize, unitPriceCents, unitCostCents, costClass } = lineItem;
+  const id = context.device.ids.createId();
+  const prices = { priceCents: unitPriceCents, costCents: unitCostCents };
+  await upsertLibraryItems(handle, [
+    { id, section, name: description, pricingMode, unit, potSize, costClass, ...prices, trade: null, material: null },
+  ]);
+  return id;
+}
+
+/** A typed quantity, or another unit, no longer follows the measurements. */
+function getRuleChanges(storedLine, { quantity, unit }) {
+  const keepsRule = toBig(quantity).eq(storedLine.quantity) && unit === storedLine.unit;
+  return keepsRule ? {} : { quantityRule: null, formulaNote: null };
+}
+
+/**
+ * Adds a line, or with `lineItemId` changes one, and returns its id. `option` is `{ id, name, isAccepted }`, with a null
+ * `id` for a new option, or null for a line that is always included.
+ */
+export function saveLineItem(context, { estimateId, lineItemId, fields, option = null, savesToLibrary = false }) {
+  return editEstimate(context, estimateId, async (handle, record) => {
+    const storedLine = lineItemId ? findEstimateRow(record.lineItems, lineItemId) : null;
+    const optionGroupId = await saveMemberOption(handle, context, record, { option, memberId: lineItemId });
+    const lineItem = { ...LINE_ITEM_DEFAULTS, ...storedLine, ...fields, optionGroupId };
+    if (savesToLibrary) lineItem.libraryItemId = await insertLibraryCopy(handle, context, lineItem);
+
+    if (!storedLine) return (await insertLineItems(handle, context, record, { lineItems: [lineItem] }))[0];
+    await lineItemsTable.update(handle, lineItemId, { ...lineItem, ...getRuleChanges(storedLine, lineItem) });
+    return lineItemId;
+  });
+}
+
+export function saveLineItemToLibrary(context, { estimateId, lineItemId }) {
+  return editEstimate(context, estimateId, async (handle, record) => {
+    const libraryItemId = await insertLibraryCopy(handle, context, findEstimateRow(record.lineItems, lineItemId));
+    await lineItemsTable.update(handle, lineItemId, { libraryItemId });
+  });
+}
+
+/** Puts a copy right below a line and returns its id. The copy of a lone optional line is an option of its own. */
+export function duplicateLineItem(context, { estimateId, lineItemId }) {
+  return editEstimate(context, estimateId, async (handle, record) => {
+    const lineItem = findEstimateRow(record.lineItems, lineItemId);
+    const optionGroup = record.optionGroups.find(({ id }) => id === lineItem.optionGroupId);
+    const optionGroupId =
+      optionGroup?.name === "" ? await insertOptionGroup(handle, context, record, optionGroup) : lineItem.optionGroupId;
+    for (const { id, sortIndex } of record.lineItems.filter((line) => line.sortIndex > lineItem.sortIndex)) {
+      await lineItemsTable.update(handle, id, { sortIndex: sortIndex + 1 });
+    }
+    const copy = { ...lineItem, id: context.device.ids.createId(), optionGroupId, sortIndex: lineItem.sortIndex + 1 };
+    await lineItemsTable.insert(handle, copy);
+    return copy.id;
+  });
+}
+
+/** Orders the lines in `positions` (`[{ id, section }]`) among themselves. Every other line stays where it is. */
+export function reorderLineItems(context, { estimateId, positions }) {
+  return editEstimate(context, estimateId, async (handle, record) => {
+    const linesById = new Map(record.lineItems.map((line) => [line.id, line]));
+    const pendingPositions = positions.filter(({ id }) => linesById.has(id));
+    const movedIds = new Set(pendingPositions.map(({ id }) => id));
+    for (const [sortIndex, line] of record.lineItems.entries()) {
+      const { id, section } = movedIds.has(line.id) ? pendingPositions.shift() : line;
+      const storedLine = linesById.get(id);
+      const isChanged = storedLine.sortIndex !== sortIndex || storedLine.section !== section;
+      if (isChanged) await lineItemsTable.update(handle, id, { section, sortIndex });
+    }
+  });
+}

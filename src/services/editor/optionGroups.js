@@ -1,0 +1,38 @@
+import { estimatesTable, optionGroupsTable } from "../../database/tables/estimateTables";
+import { getOptionName, listOptionMembers } from "../../domain/lineItems/options";
+import { insertOptionGroup } from "../estimates/addLineItems";
+import { editEstimate } from "../estimates/editEstimate";
+import { findEstimateRow } from "./findEstimateRow";
+
+/** Only an option of one line or fee can go without a name. `memberId` is the row that is joining or staying. */
+function chooseOptionName(record, optionGroup, name, memberId) {
+  const { lineItems, extraFees } = listOptionMembers(record, optionGroup.id);
+  const hasSeveralMembers = [...lineItems, ...extraFees].some(({ id }) => id !== memberId);
+  return name === "" && hasSeveralMembers ? getOptionName(record, optionGroup) : name;
+}
+
+/** Creates or updates the option `{ id, name, isAccepted }` of a line or fee, and returns its id. Null gives null. */
+export async function saveMemberOption(handle, context, record, { option, memberId }) {
+  if (option === null) return null;
+  if (option.id === null) return insertOptionGroup(handle, context, record, option);
+  const optionGroup = findEstimateRow(record.optionGroups, option.id);
+  const name = chooseOptionName(record, optionGroup, option.name, memberId);
+  await optionGroupsTable.update(handle, option.id, { name, isAccepted: option.isAccepted });
+  return option.id;
+}
+
+export function renameOption(context, { estimateId, optionGroupId, name }) {
+  return editEstimate(context, estimateId, (handle, record) =>
+    optionGroupsTable.update(handle, findEstimateRow(record.optionGroups, optionGroupId).id, { name }),
+  );
+}
+
+/** Makes the lines and fees of an option part of the job. A discount that went with it then always applies. */
+export function makeOptionRequired(context, { estimateId, optionGroupId }) {
+  return editEstimate(context, estimateId, async (handle, record) => {
+    await optionGroupsTable.remove(handle, findEstimateRow(record.optionGroups, optionGroupId).id);
+    if (record.estimate.discountOptionGroupId === optionGroupId) {
+      await estimatesTable.update(handle, estimateId, { discountOptionGroupId: null });
+    }
+  });
+}
