@@ -4,6 +4,8 @@ import fs from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 
+import { createTaskQueue } from "../../src/utils/createTaskQueue";
+
 const HASH_CHUNK_BYTE_COUNT = 1 << 20;
 
 const toUri = (...segments) => pathToFileURL(join(...segments)).href;
@@ -22,9 +24,9 @@ function assertBytes(bytes) {
 /** The files adapter on real directories under `rootDirectory`. */
 export function createNodeFiles(rootDirectory) {
   const hashBuffer = new Uint8Array(HASH_CHUNK_BYTE_COUNT);
+  const enqueueHashTask = createTaskQueue();
   const directoryQueue = [];
   let freeByteCount = Number.MAX_SAFE_INTEGER;
-  let hashQueue = Promise.resolve();
 
   async function hashFile(uri) {
     const hash = createHash("sha256");
@@ -50,11 +52,7 @@ export function createNodeFiles(rootDirectory) {
     getSize: async (uri) => (await fs.stat(fileURLToPath(uri))).size,
     getModifiedAt: async (uri) => new Date((await fs.stat(fileURLToPath(uri))).mtimeMs),
     getFreeByteCount: async () => freeByteCount,
-    getSha256(uri) {
-      const digest = hashQueue.then(() => hashFile(uri));
-      hashQueue = digest.catch(() => {});
-      return digest;
-    },
+    getSha256: (uri) => enqueueHashTask(() => hashFile(uri)),
     async listFiles(directoryUri) {
       const directory = fileURLToPath(directoryUri);
       if (!existsSync(directory)) return [];

@@ -9,7 +9,9 @@ const toPickResult = (result) => ({ status: result.canceled ? "cancelled" : "pic
 export const imagePicker = {
   async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    return granted ? toPickResult(await ImagePicker.launchCameraAsync(IMAGE_OPTIONS)) : { status: "denied", images: [] };
+    return granted
+      ? toPickResult(await ImagePicker.launchCameraAsync(IMAGE_OPTIONS))
+      : { status: "denied", images: [] };
   },
   // The system photo picker needs no permission.
   async pickImages({ selectionLimit = 1 } = {}) {

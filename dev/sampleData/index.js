@@ -1,0 +1,16 @@
+import { addBusiness, addSampleBusiness } from "./business";
+
+// In dependency order. Each part receives the service context, and an object for the ids that later parts need.
+const SAMPLE_PARTS = [addSampleBusiness];
+
+async function addSampleSeason(context) {
+  const sample = {};
+  for (const addPart of SAMPLE_PARTS) await addPart(context, sample);
+}
+
+/** The data that the dev entry and the tests can start from. */
+export const SCENARIOS = {
+  firstRun: async () => {},
+  business: addBusiness,
+  sample: addSampleSeason,
+};

@@ -1,0 +1,69 @@
+import { expect } from "@playwright/test";
+
+import { renderPdf } from "./pdf";
+
+const LAUNCH_TIMEOUT_MS = 90_000;
+// These describe the phone and not the running app, so they are applied again at each launch.
+const PERSISTENT_CONTROLS = ["setDate", "setPermission", "setLocationServicesEnabled", "setMailAvailable"];
+
+/** Launches the dev entry in `page`, and operates its fake device. */
+export function createAppDriver(page, testInfo) {
+  const launchControls = [];
+  let scenario;
+
+  async function launch() {
+    await page.addInitScript((settings) => (globalThis.testSettings = settings), { scenario, launchControls });
+    await page.goto("/");
+    const launchResult = await page.waitForFunction(() => globalThis.testLaunch, null, { timeout: LAUNCH_TIMEOUT_MS });
+    expect(await launchResult.evaluate(({ error }) => error?.stack)).toBeUndefined();
+  }
+
+  function callControl(name, ...args) {
+    if (PERSISTENT_CONTROLS.includes(name)) launchControls.push([name, ...args]);
+    return page.evaluate(([name, args]) => globalThis.testLaunch.device.controls[name](...args), [name, args]);
+  }
+
+  async function waitForCall(methodName) {
+    await expect.poll(() => callControl("getCalls", methodName), `a call to ${methodName}`).not.toHaveLength(0);
+    return (await callControl("getCalls", methodName)).at(-1)[0];
+  }
+
+  async function readFile(uri) {
+    return Buffer.from(await page.evaluate((uri) => globalThis.testLaunch.device.files.readBase64(uri), uri), "base64");
+  }
+
+  return {
+    /** `scenario` is "firstRun", "business" or "sample". `controls` are [name, ...args], applied before the app starts. */
+    async open({ scenario: scenarioName = "business", date, controls = [] } = {}) {
+      scenario = scenarioName;
+      launchControls.push(...(date ? [["setDate", date]] : []), ...controls);
+      await launch();
+    },
+    /** Closes the app and opens it again on the same data. */
+    relaunch: launch,
+    controls: new Proxy(
+      {},
+      {
+        get:
+          (_target, name) =>
+          (...args) =>
+            callControl(name, ...args),
+      },
+    ),
+    /** Sends the app to the background and brings it back on `date`. */
+    async resumeOn(date) {
+      await callControl("setForeground", false);
+      await callControl("setDate", date);
+      await callControl("setForeground", true);
+    },
+    waitForCall,
+    readFile,
+    async waitForSharedFile() {
+      const { uri, mimeType } = await waitForCall("sharing.shareFile");
+      return { name: decodeURIComponent(uri.split("/").at(-1)), mimeType, bytes: await readFile(uri) };
+    },
+    async waitForPdf(path = testInfo.outputPath("document.pdf")) {
+      return renderPdf(page.context().browser(), await waitForCall("printing.printToFile"), path);
+    },
+  };
+}

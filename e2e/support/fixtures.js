@@ -1,0 +1,60 @@
+import AxeBuilder from "@axe-core/playwright";
+import { test as baseTest, expect } from "@playwright/test";
+
+import { createAppDriver } from "./appDriver";
+
+const LOCAL_URL_PATTERN = /^(data:|about:|(blob:)?http:\/\/127\.0\.0\.1[:/])/;
+const ACCESSIBILITY_RULES = [
+  "aria-command-name",
+  "aria-input-field-name",
+  "aria-progressbar-name",
+  "aria-toggle-field-name",
+  "button-name",
+  "color-contrast",
+  "image-alt",
+  "label",
+];
+const MAX_ANIMATION_MS = 350;
+
+const appsByPage = new WeakMap();
+
+/** The `app` fixture, for steps that receive only the page. */
+export function getApp(page) {
+  return appsByPage.get(page);
+}
+
+/** Collects console errors, uncaught exceptions and requests that leave the machine. */
+function watchForProblems(page) {
+  const problems = [];
+  page.on("console", (message) => message.type() === "error" && problems.push(message.text()));
+  page.on("pageerror", (error) => problems.push(error.stack ?? error.message));
+  page.on("request", (request) => LOCAL_URL_PATTERN.test(request.url()) || problems.push(`Request: ${request.url()}`));
+  return problems;
+}
+
+async function listAccessibilityViolations(page) {
+  const axe = new AxeBuilder({ page }).withRules(ACCESSIBILITY_RULES).exclude("iframe").setLegacyMode();
+  const { violations } = await axe.analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+}
+
+export const test = baseTest.extend({
+  app: async ({ page }, provide, testInfo) => {
+    const problems = watchForProblems(page);
+    appsByPage.set(page, createAppDriver(page, testInfo));
+    await provide(getApp(page));
+    expect(problems).toEqual([]);
+  },
+
+  /** Writes screenshots/<size>/<name>.png, and checks labels and contrast at the phone size. */
+  captureScreen: async ({ page }, provide, testInfo) => {
+    const size = testInfo.project.name.replace("screenshots-", "");
+    await provide(async (name) => {
+      await page.waitForTimeout(MAX_ANIMATION_MS);
+      await page.screenshot({ path: `screenshots/${size}/${name}.png` });
+      if (size === "phone") expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
+    });
+  },
+});
+
+export { expect };
