@@ -1,0 +1,84 @@
+import { toLikePattern } from "../../utils/searchText";
+import { estimatesTable } from "../tables/estimateTables";
+
+// The sent or expired variants of a job are one offer, so a list shows only the first of them.
+const GROUPED_STATUSES = ["sent", "expired"];
+const SIBLINGS = `FROM estimates AS sibling INDEXED BY estimatesByJob
+  WHERE sibling.measurementSetId = estimate.measurementSetId AND sibling.status = estimate.status`;
+const IS_FIRST_VARIANT = `NOT EXISTS (SELECT 1 ${SIBLINGS} AND sibling.quoteNumber < estimate.quoteNumber)`;
+
+const LIST_COLUMNS = `estimate.id, estimate.quoteNumber, estimate.title, estimate.variantLabel, estimate.status,
+  estimate.declineReason, estimate.currency, estimate.totalCents, estimate.validUntil, estimate.decidedDate,
+  estimate.lastActivityAt, estimate.signatureFileId, estimate.replacedByEstimateId, customer.name AS customerName,
+  (SELECT quoteNumber FROM estimates WHERE id = estimate.replacedByEstimateId) AS replacedByQuoteNumber`;
+const LIST_SOURCE = "estimates AS estimate JOIN customers AS customer ON customer.id = estimate.customerId";
+
+const MATCHES_SEARCH = `(customer.searchText LIKE ? ESCAPE '\\' OR estimate.title LIKE ? ESCAPE '\\'
+  OR estimate.quoteNumber = ?)`;
+
+function getSearchParams({ searchText, quoteNumber }) {
+  const pattern = toLikePattern(searchText);
+  return [pattern, pattern, quoteNumber];
+}
+
+/** Returns a page of one status, newest first. `variantCount` is the number of estimates that a row represents. */
+export function findEstimatePage(handle, { status, offset, limit }) {
+  const isGrouped = GROUPED_STATUSES.includes(status);
+  return handle.getAll(
+    `SELECT ${LIST_COLUMNS}, ${isGrouped ? `(SELECT count(*) ${SIBLINGS})` : "1"} AS variantCount
+     FROM ${LIST_SOURCE} WHERE estimate.status = ? ${isGrouped ? `AND ${IS_FIRST_VARIANT}` : ""}
+     ORDER BY estimate.quoteNumber DESC LIMIT ? OFFSET ?`,
+    [status, limit, offset],
+  );
+}
+
+/** Returns a page of the estimates of every status that match `searchText` or `quoteNumber`, newest first. */
+export function searchEstimatePage(handle, { offset, limit, ...search }) {
+  return handle.getAll(
+    `SELECT ${LIST_COLUMNS}, 1 AS variantCount FROM ${LIST_SOURCE} WHERE ${MATCHES_SEARCH}
+     ORDER BY estimate.quoteNumber DESC LIMIT ? OFFSET ?`,
+    [...getSearchParams(search), limit, offset],
+  );
+}
+
+export function findJobListRows(handle, measurementSetId) {
+  return handle.getAll(
+    `SELECT ${LIST_COLUMNS}, 1 AS variantCount FROM ${LIST_SOURCE}
+     WHERE estimate.measurementSetId = ? ORDER BY estimate.quoteNumber`,
+    [measurementSetId],
+  );
+}
+
+/**
+ * Returns `{ currency, jobCount, totalCents }` for each currency of one status. A job counts once, with its first
+ * variant; an estimate that another variant replaced or outbid does not count.
+ */
+export function sumJobsByCurrency(handle, status) {
+  // With min(), SQLite takes the other columns of a group from the row that holds the minimum.
+  return handle.getAll(
+    `SELECT currency, count(*) AS jobCount, sum(totalCents) AS totalCents
+     FROM (SELECT currency, totalCents, min(quoteNumber) FROM estimates
+           WHERE status = ? AND replacedByEstimateId IS NULL AND declineReason IS NOT 'otherVariant'
+           GROUP BY measurementSetId)
+     GROUP BY currency ORDER BY jobCount DESC`,
+    [status],
+  );
+}
+
+export async function findLatestEstimateStatus(handle) {
+  const row = await handle.getFirst("SELECT status FROM estimates ORDER BY quoteNumber DESC LIMIT 1");
+  return row?.status ?? null;
+}
+
+export function findJobEstimates(handle, measurementSetId) {
+  return estimatesTable.findAll(handle, "WHERE measurementSetId = ? ORDER BY quoteNumber", [measurementSetId]);
+}
+
+/** Expires the sent estimates that are valid until before `currentDate`, as of the day after `validUntil`. */
+export function expireSentEstimates(handle, currentDate) {
+  return handle.run(
+    `UPDATE estimates SET status = 'expired', decidedDate = date(validUntil, '+1 day')
+     WHERE status = 'sent' AND validUntil < ?`,
+    [currentDate],
+  );
+}

@@ -1,0 +1,69 @@
+import { findJobEstimates } from "../../database/repositories/estimateRepository";
+import { estimatesTable } from "../../database/tables/estimateTables";
+import { filesTable } from "../../database/tables/fileTables";
+import { assertActionAllowed, isActionAllowed } from "../../domain/estimates/estimateStatus";
+import { assertEstimateReady } from "../../domain/estimates/readiness";
+import { RuleError } from "../../utils/RuleError";
+import { getCurrentDate, getTimestamp } from "../clock";
+import { insertSnapshot } from "../files/insertSnapshot";
+import { storeFile } from "../files/storeFile";
+import { loadEstimateRecord } from "./getEstimateRecord";
+
+function assertAcceptanceEvidence({ signatureUri, signerName, acceptanceNote }) {
+  if (signatureUri ? signerName?.trim() : acceptanceNote?.trim()) return;
+  throw new RuleError("acceptance needs signatureUri with signerName, or acceptanceNote; received neither", {
+    userMessage: signatureUri ? "Enter the name of the person signing." : "Enter a note on how the customer accepted.",
+  });
+}
+
+function insertRecordSnapshot(handle, context, record) {
+  const { isLocked, signatureFile, ...content } = record;
+  const photoFileIds = record.photos.flatMap((photo) => [photo.fileId, photo.thumbnailFileId]);
+  return insertSnapshot(handle, context, { content, fileIds: [record.business.logoFileId, ...photoFileIds] });
+}
+
+/** Replaces the job's accepted estimate, if it has one, and declines its undecided variants. */
+async function closeOtherVariants(handle, estimate, decidedDate) {
+  const variants = await findJobEstimates(handle, estimate.measurementSetId);
+  for (const variant of variants.filter(({ id }) => id !== estimate.id)) {
+    if (variant.status === "accepted" && variant.replacedByEstimateId === null) {
+      await estimatesTable.update(handle, variant.id, { replacedByEstimateId: estimate.id });
+    } else if (isActionAllowed(variant, "decline")) {
+      await estimatesTable.update(handle, variant.id, {
+        status: "declined",
+        declineReason: "otherVariant",
+        decidedDate,
+      });
+    }
+  }
+}
+
+/**
+ * Accepts and locks an estimate. Takes either `signatureUri`, a temporary PNG, with `signerName`, or `acceptanceNote`
+ * for an acceptance without a signature.
+ */
+export async function acceptEstimate(context, { estimateId, signatureUri, signerName, acceptanceNote }) {
+  assertAcceptanceEvidence({ signatureUri, signerName, acceptanceNote });
+  const signatureFile = signatureUri && (await storeFile(context, { sourceUri: signatureUri, mimeType: "image/png" }));
+
+  await context.database.runTransaction(async (handle) => {
+    const record = await loadEstimateRecord(handle, estimateId);
+    assertActionAllowed(record.estimate, "accept");
+    assertEstimateReady(record);
+
+    const timestamp = getTimestamp(context);
+    const decidedDate = getCurrentDate(context);
+    if (signatureFile) await filesTable.insert(handle, signatureFile);
+    await closeOtherVariants(handle, record.estimate, decidedDate);
+    await estimatesTable.update(handle, estimateId, {
+      status: "accepted",
+      snapshotId: await insertRecordSnapshot(handle, context, record),
+      signatureFileId: signatureFile?.id,
+      signerName,
+      acceptanceNote,
+      acceptedAt: timestamp,
+      lastActivityAt: timestamp,
+      decidedDate,
+    });
+  });
+}

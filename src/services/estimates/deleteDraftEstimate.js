@@ -1,0 +1,16 @@
+import { findJobEstimates } from "../../database/repositories/estimateRepository";
+import { estimatesTable } from "../../database/tables/estimateTables";
+import { measurementSetsTable } from "../../database/tables/measurementTables";
+import { assertActionAllowed } from "../../domain/estimates/estimateStatus";
+import { loadEstimate } from "./getEstimateRecord";
+
+/** Deletes a draft, and its measurements unless a variant shares them. Its quote number is not reused. */
+export function deleteDraftEstimate({ database }, { estimateId }) {
+  return database.runTransaction(async (handle) => {
+    const estimate = await loadEstimate(handle, estimateId);
+    assertActionAllowed(estimate, "delete");
+    await estimatesTable.remove(handle, estimateId);
+    const variants = await findJobEstimates(handle, estimate.measurementSetId);
+    if (variants.length === 0) await measurementSetsTable.remove(handle, estimate.measurementSetId);
+  });
+}
