@@ -92,7 +92,9 @@ export function duplicateEstimate(context, { estimateId, customerId }) {
       quantityRule: quantityRule && { ...quantityRule, measurementIds: quantityRule.measurementIds.map(mapId) },
     }));
     const isSameCustomer = customerId === record.estimate.customerId;
-    const photos = (await findPhotoRows(handle, estimateId)).filter(({ kind }) => isSameCustomer || kind === "pastWork");
+    const photos = (await findPhotoRows(handle, estimateId)).filter(
+      ({ kind }) => isSameCustomer || kind === "pastWork",
+    );
     return insertCopy(handle, context, { ...record, lineItems, photos }, { customerId, measurementSetId });
   });
 }

@@ -7,6 +7,7 @@ import { assertEstimateReady, findReadinessProblem } from "../../domain/estimate
 import { addDaysToDate } from "../../utils/dates";
 import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate, getTimestamp } from "../clock";
+import { voidJobInvoice } from "../invoices/voidInvoice";
 import { loadEstimate } from "./getEstimateRecord";
 
 /**
@@ -20,7 +21,8 @@ function changeStatus(context, { estimateId, includesVariants = false }, action,
     const candidates = includesVariants ? await findJobEstimates(handle, estimate.measurementSetId) : [estimate];
     for (const variant of candidates.filter((candidate) => isActionAllowed(candidate, action))) {
       const changes = await getChanges(handle, variant);
-      if (changes) await estimatesTable.update(handle, variant.id, { ...changes, lastActivityAt: getTimestamp(context) });
+      if (changes)
+        await estimatesTable.update(handle, variant.id, { ...changes, lastActivityAt: getTimestamp(context) });
     }
   });
 }
@@ -77,6 +79,7 @@ export function reopenEstimate(context, { estimateId }) {
 /** Moves an accepted job to Declined. It keeps its snapshot and payments, and its invoice is voided. */
 export function cancelEstimate(context, { estimateId }) {
   return changeStatus(context, { estimateId }, "cancel", async (handle, estimate) => {
+    await voidJobInvoice(handle, context, estimate.measurementSetId);
     return { status: "declined", declineReason: "cancelled", decidedDate: getCurrentDate(context) };
   });
 }
