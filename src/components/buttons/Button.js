@@ -1,0 +1,83 @@
+import { useEffect, useState } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { colors, radii, shadows, sizes, spacing, tones, withOpacity } from "../../theme";
+import { Icon } from "../basics/Icon";
+import { Text } from "../basics/Text";
+import { Touchable } from "./Touchable";
+
+const SPINNER_DELAY_MS = 400;
+
+const VARIANTS = {
+  primary: { color: colors.textOnColor, surface: { backgroundColor: colors.green, boxShadow: shadows.action } },
+  tinted: { color: colors.blueText, surface: { backgroundColor: withOpacity(colors.blue, 0.1) } },
+  neutral: { color: colors.text, surface: { backgroundColor: colors.track } },
+  destructive: { color: tones.red.text, surface: { backgroundColor: tones.red.background } },
+  plain: { color: colors.blueText },
+  plainDestructive: { color: colors.red },
+};
+
+/** Shows `children` first, so that a fast action never flashes a spinner. */
+function DelayedSpinner({ color, children }) {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isVisible ? <ActivityIndicator aria-hidden color={color} /> : children;
+}
+
+export function Button({
+  title,
+  label = title,
+  variant = "primary",
+  size = "regular",
+  icon,
+  trailingIcon,
+  isLoading,
+  onPress,
+  style,
+  ...props
+}) {
+  const { color, surface } = VARIANTS[variant];
+  const isSmall = size === "small";
+  const leadingIcon = icon ? <Icon name={icon} size={isSmall ? 18 : 20} color={color} /> : null;
+  const titleStyle = isSmall ? styles.smallTitle : variant === "primary" && styles.primaryTitle;
+
+  return (
+    <Touchable
+      label={label}
+      haptic={variant === "primary" ? "confirm" : undefined}
+      aria-busy={isLoading}
+      onPress={isLoading ? undefined : onPress}
+      style={[styles.button, isSmall && styles.small, surface, style]}
+      {...props}
+    >
+      {({ isPending }) => (
+        <>
+          {isPending || isLoading ? <DelayedSpinner color={color}>{leadingIcon}</DelayedSpinner> : leadingIcon}
+          <Text variant="row" weight="bold" align="center" color={color} style={[styles.title, titleStyle]}>
+            {title}
+          </Text>
+          {trailingIcon ? <Icon name={trailingIcon} color={color} /> : null}
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 7,
+    minHeight: sizes.control,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
+  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, borderRadius: radii.track },
+  title: { flexShrink: 1 },
+  primaryTitle: { fontSize: 17 },
+  smallTitle: { fontSize: 15 },
+});

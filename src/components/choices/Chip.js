@@ -1,0 +1,42 @@
+import { StyleSheet } from "react-native";
+import { colors, radii, shadows, spacing } from "../../theme";
+import { Icon } from "../basics/Icon";
+import { Text } from "../basics/Text";
+import { Touchable } from "../buttons/Touchable";
+
+export function Chip({ label, isSelected = false, icon, role = "checkbox", style, ...props }) {
+  const color = isSelected ? "textOnColor" : "text";
+  const iconName = isSelected && role === "checkbox" ? "checkmark" : icon;
+  return (
+    <Touchable
+      role={role}
+      label={label}
+      aria-checked={role === "button" ? undefined : isSelected}
+      haptic="toggle"
+      style={[styles.chip, isSelected && styles.selected, style]}
+      {...props}
+    >
+      {iconName ? <Icon name={iconName} size={16} color={color} /> : null}
+      <Text variant="subhead" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 5,
+    maxWidth: "100%",
+    paddingHorizontal: 13,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.input,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  selected: { backgroundColor: colors.blue },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,49 @@
+import { useState } from "react";
+import { openDialog } from "../../state/dialogStore";
+import { Row } from "../basics/Row";
+import { Button } from "../buttons/Button";
+import { NumberField } from "../fields/NumberField";
+import { TextField } from "../fields/TextField";
+import { DialogHeading } from "./DialogHeading";
+
+function PromptDialog({ heading, initialValue = "", confirmTitle = "Save", schema, isNumeric, fieldProps, onClose }) {
+  const [text, setText] = useState(initialValue);
+  const [error, setError] = useState(null);
+  const Field = isNumeric ? NumberField : TextField;
+
+  function changeText(nextText) {
+    setText(nextText);
+    setError(null);
+  }
+
+  function submit() {
+    const result = schema ? schema.safeParse(text) : { success: true, data: text.trim() };
+    if (result.success) onClose(result.data);
+    else setError(result.error.issues[0].message);
+  }
+
+  return (
+    <>
+      <DialogHeading {...heading} />
+      <Field autoFocus value={text} onChange={changeText} onSubmit={submit} error={error} {...fieldProps} />
+      <Row isEven>
+        <Button title="Cancel" variant="neutral" onPress={() => onClose(null)} />
+        <Button title={confirmTitle} onPress={submit} />
+      </Row>
+    </>
+  );
+}
+
+/** Resolves with the text as parsed by `schema`, or with null when cancelled. Other options go to the field. */
+export function showPrompt({ title, message, icon, initialValue, confirmTitle, schema, isNumeric, ...fieldProps }) {
+  return openDialog(PromptDialog, {
+    title,
+    hasInput: true,
+    heading: { title, message, icon },
+    initialValue,
+    confirmTitle,
+    schema,
+    isNumeric,
+    fieldProps,
+  });
+}

@@ -1,0 +1,18 @@
+import { FieldFrame } from "./FieldFrame";
+import { InputBox } from "./InputBox";
+
+const INPUT_PROPS_BY_KIND = {
+  text: { autoCapitalize: "sentences" },
+  name: { autoCapitalize: "words", autoCorrect: false },
+  email: { inputMode: "email", autoCapitalize: "none", autoCorrect: false },
+  phone: { inputMode: "tel" },
+  code: { autoCapitalize: "characters", autoCorrect: false },
+};
+
+export function TextField({ label, accessibleLabel = label, kind = "text", error, hint, style, ...props }) {
+  return (
+    <FieldFrame label={label} error={error} hint={hint} style={style}>
+      <InputBox label={accessibleLabel} error={error} {...INPUT_PROPS_BY_KIND[kind]} {...props} />
+    </FieldFrame>
+  );
+}

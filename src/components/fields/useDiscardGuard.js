@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { showConfirm } from "../dialogs/messageDialogs";
+
+/** Asks before the screen closes while `hasChanges`. Call the returned function before navigating after a save. */
+export function useDiscardGuard(hasChanges) {
+  const navigation = useNavigation();
+  const isLeavingAllowedRef = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const shouldLeave =
+      isLeavingAllowedRef.current ||
+      (await showConfirm({
+        title: "Discard changes?",
+        message: "What you entered here has not been saved.",
+        confirmTitle: "Discard",
+        cancelTitle: "Keep editing",
+        isDestructive: true,
+      }));
+    if (shouldLeave) navigation.dispatch(data.action);
+  });
+
+  return function allowLeaving() {
+    isLeavingAllowedRef.current = true;
+  };
+}

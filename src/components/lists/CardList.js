@@ -1,0 +1,17 @@
+import { Children } from "react";
+import { View } from "react-native";
+import { cardSurface } from "./Card";
+import { GroupedRow } from "./GroupedRow";
+
+export function CardList({ style, children, ...props }) {
+  const rows = Children.toArray(children);
+  return (
+    <View style={[cardSurface, style]} {...props}>
+      {rows.map((row, index) => (
+        <GroupedRow key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
+          {row}
+        </GroupedRow>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import { isValidElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../theme";
+import { Icon } from "../basics/Icon";
+import { IconTile } from "../basics/IconTile";
+import { Text } from "../basics/Text";
+import { Touchable } from "../buttons/Touchable";
+
+function renderText(content, textProps) {
+  if (isValidElement(content)) return content;
+  return content || content === 0 ? <Text {...textProps}>{content}</Text> : null;
+}
+
+/** `right` is part of the pressable row; `accessory` is outside it and can be a control of its own. */
+export function ListRow({
+  title,
+  subtitle,
+  left,
+  icon,
+  iconColor,
+  titleAccessory,
+  value,
+  valueCaption,
+  right,
+  accessory,
+  hasChevron,
+  isDestructive,
+  onPress,
+  style,
+  ...touchableProps
+}) {
+  const rowStyle = [styles.row, accessory && styles.besideAccessory, style];
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} color={isDestructive ? "red" : iconColor} size={44} /> : left}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text variant="row" color={isDestructive ? "red" : "text"} numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
+          {titleAccessory}
+        </View>
+        {renderText(subtitle, { variant: "caption" })}
+      </View>
+      {value || value === 0 || valueCaption ? (
+        <View style={styles.values}>
+          {renderText(value, { variant: "row", align: "right", isTabular: true })}
+          {renderText(valueCaption, { variant: "caption", align: "right" })}
+        </View>
+      ) : null}
+      {right}
+      {hasChevron ? <Icon name="chevron-forward" size={18} color="outline" style={styles.chevron} /> : null}
+    </>
+  );
+
+  return (
+    <View style={styles.container}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={rowStyle} {...touchableProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={rowStyle}>{content}</View>
+      )}
+      {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: "row", alignItems: "center" },
+  row: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  besideAccessory: { paddingRight: 0 },
+  texts: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6, rowGap: 2 },
+  title: { flexShrink: 1 },
+  values: { alignItems: "flex-end", gap: 3, maxWidth: "50%" },
+  chevron: { marginHorizontal: -spacing.xs },
+  accessory: { paddingHorizontal: spacing.xs },
+});

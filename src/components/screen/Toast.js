@@ -1,0 +1,64 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { hideToast, useToastStore } from "../../state/toastStore";
+import { colors, illustrationColors, motion, radii, shadows, spacing } from "../../theme";
+import { Text } from "../basics/Text";
+import { Touchable } from "../buttons/Touchable";
+
+const MESSAGE_DURATION_MS = 3000;
+const UNDO_DURATION_MS = 8000;
+
+/** Every screen renders one; only that of the focused screen is visible. */
+export function Toast() {
+  const isFocused = useIsFocused();
+  const toast = useToastStore((state) => (isFocused ? state.toast : null));
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, toast.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+
+  function undo() {
+    hideToast();
+    return toast.onUndo();
+  }
+
+  return (
+    <Animated.View
+      role="status"
+      entering={FadeIn.duration(motion.durationMs)}
+      style={[styles.toast, !toast.onUndo && styles.passive]}
+    >
+      <Text variant="subhead" color="textOnColor" style={styles.message}>
+        {toast.message}
+      </Text>
+      {toast.onUndo ? (
+        <Touchable label="Undo" haptic="toggle" onPress={undo} style={styles.undo}>
+          <Text variant="row" weight="bold" color={illustrationColors.leafLight}>
+            Undo
+          </Text>
+        </Touchable>
+      ) : null}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "stretch",
+    borderRadius: radii.button,
+    backgroundColor: colors.text,
+    boxShadow: shadows.bar,
+  },
+  passive: { pointerEvents: "none" },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  undo: { alignSelf: "stretch", justifyContent: "center", paddingHorizontal: spacing.lg },
+});
