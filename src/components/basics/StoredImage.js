@@ -1,6 +1,6 @@
-import { Image } from "expo-image";
-import { useDevice } from "../../state/useDevice";
 import { useQuery } from "@tanstack/react-query";
+import { Image } from "expo-image";
+import { useDevice } from "../../state/DeviceProvider";
 
 /** Shows a file by its path relative to the document directory. */
 export function StoredImage({ relativePath, label, contentFit = "cover", style }) {

@@ -11,7 +11,14 @@ function Segment({ option, role, isSelected, onPress }) {
   const color = isSelected ? colors.blue : colors.textSecondary;
   const selectionProps = role === "tab" ? { "aria-selected": isSelected } : { "aria-checked": isSelected };
   return (
-    <Touchable role={role} label={option.label} haptic="toggle" onPress={onPress} style={styles.segment} {...selectionProps}>
+    <Touchable
+      role={role}
+      label={option.label}
+      haptic="toggle"
+      onPress={onPress}
+      style={styles.segment}
+      {...selectionProps}
+    >
       <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
         {option.icon ? <Icon name={option.icon} size={22} color={color} /> : option.renderIcon?.(color)}
         <Text variant="label" color={color} maxFontSizeMultiplier={1.5}>

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
 import { useCurrentDate } from "../../state/useCurrentDate";
-import { useDevice } from "../../state/useDevice";
+import { useDevice } from "../../state/DeviceProvider";
 import { colors, spacing } from "../../theme";
 import { formatDate, parseDateString, toDateString } from "../../utils/dates";
 import { Icon } from "../basics/Icon";

@@ -33,7 +33,12 @@ export function Stepper({
   return (
     <FieldFrame label={label} error={error} hint={hint} style={style}>
       <Row align="stretch">
-        <IconButton icon="remove" label={`Decrease ${accessibleLabel}`} onPress={() => stepBy(-step)} {...buttonProps} />
+        <IconButton
+          icon="remove"
+          label={`Decrease ${accessibleLabel}`}
+          onPress={() => stepBy(-step)}
+          {...buttonProps}
+        />
         <InputBox
           isLarge
           selectTextOnFocus

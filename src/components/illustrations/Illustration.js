@@ -14,10 +14,7 @@ export function Illustration({ name, width = VIEW_WIDTH }) {
   return (
     <View aria-hidden>
       <Svg width={width} height={(width * VIEW_HEIGHT) / VIEW_WIDTH} viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}>
-        <Path
-          d="M22 132C6 104 14 58 46 32 76 8 128 4 158 28c32 26 38 72 20 104z"
-          fill={illustrationColors.backdrop}
-        />
+        <Path d="M22 132C6 104 14 58 46 32 76 8 128 4 158 28c32 26 38 72 20 104z" fill={illustrationColors.backdrop} />
         <Circle cx={166} cy={26} r={10} fill={illustrationColors.sunLight} />
         <Ellipse cx={100} cy={133} rx={90} ry={6} fill={illustrationColors.leafLight} />
         <Path

@@ -5,7 +5,15 @@ export const palette = { ...illustrationColors, ...colors };
 
 export function Stroke({ d, color = palette.border, width = 4, ...props }) {
   return (
-    <Path d={d} fill="none" stroke={color} strokeWidth={width} strokeLinecap="round" strokeLinejoin="round" {...props} />
+    <Path
+      d={d}
+      fill="none"
+      stroke={color}
+      strokeWidth={width}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      {...props}
+    />
   );
 }
 

@@ -56,7 +56,13 @@ function CustomersScene() {
   return (
     <>
       <Sheet x={48} y={68} width={76} height={64} rx={4} />
-      <Path d="M86 28l48 44H38z" fill={palette.terracotta} stroke={palette.terracotta} strokeWidth={5} strokeLinejoin="round" />
+      <Path
+        d="M86 28l48 44H38z"
+        fill={palette.terracotta}
+        stroke={palette.terracotta}
+        strokeWidth={5}
+        strokeLinejoin="round"
+      />
       <Rect x={60} y={94} width={20} height={38} rx={4} fill={palette.green} />
       <Rect x={91} y={90} width={22} height={22} rx={4} fill={palette.sky} />
       <Stroke d="M102 91v20M92 101h20" color={palette.card} width={2} />

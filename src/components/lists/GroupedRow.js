@@ -3,7 +3,9 @@ import { colors, radii } from "../../theme";
 
 /** One slice of a card, for lists that render their rows independently. */
 export function GroupedRow({ isFirst, isLast, style, children }) {
-  return <View style={[styles.row, isFirst ? styles.first : styles.divided, isLast && styles.last, style]}>{children}</View>;
+  return (
+    <View style={[styles.row, isFirst ? styles.first : styles.divided, isLast && styles.last, style]}>{children}</View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,16 @@
+import { FailureScreen } from "./FailureScreen";
+
+const DEFAULT_MESSAGE =
+  "Nothing has been erased. Free up some storage or restart the phone, then try again. Don’t delete the app: your estimates are stored inside it.";
+
+/** Offers only a retry. The database file is never replaced or reset from here. */
+export function DatabaseFailureScreen({ error, onRetry }) {
+  return (
+    <FailureScreen
+      title="Spadework can’t open your data"
+      message={error.userMessage ?? DEFAULT_MESSAGE}
+      retryTitle="Try again"
+      onRetry={onRetry}
+    />
+  );
+}
