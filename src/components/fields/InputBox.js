@@ -34,7 +34,7 @@ function CenteredAffixes({ text, prefix, unit }) {
   );
 }
 
-/** The bordered text input inside every typed field. `onNext` or `onSubmit` handles the return key. */
+/** The bordered text input inside every typed field. The return key focuses `nextRef`, or calls `onNext` or `onSubmit`. */
 export function InputBox({
   fieldId,
   label,
@@ -46,7 +46,7 @@ export function InputBox({
   isLarge,
   isMultiline,
   nextRef,
-  onNext = nextRef ? () => nextRef.current?.focus() : undefined,
+  onNext,
   onSubmit,
   onFocus,
   onBlur,
@@ -55,10 +55,18 @@ export function InputBox({
 }) {
   const defaultFieldId = useId();
   const [isFocused, setIsFocused] = useState(false);
+  const hasNextField = onNext !== undefined || nextRef !== undefined;
+
+  function handleReturnKey() {
+    if (nextRef) nextRef.current?.focus();
+    else (onNext ?? onSubmit)?.();
+  }
+
   const returnKeyProps = {
-    enterKeyHint: onNext ? "next" : "done",
-    submitBehavior: onNext ? "submit" : "blurAndSubmit",
-    onSubmitEditing: () => void (onNext ?? onSubmit)?.(),
+    enterKeyHint: hasNextField ? "next" : "done",
+    submitBehavior: hasNextField ? "submit" : "blurAndSubmit",
+    blurOnSubmit: !hasNextField,
+    onSubmitEditing: handleReturnKey,
   };
 
   return (
