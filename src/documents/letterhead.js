@@ -1,0 +1,63 @@
+import { formatMoney } from "../utils/money";
+import { html } from "./html";
+import { renderParagraph } from "./textBlocks";
+
+const joinDetails = (details) => details.filter(Boolean).join(" · ");
+
+function formatInsurance({ insurer, policyNumber }) {
+  if (!insurer) return policyNumber && `Insurance policy ${policyNumber}`;
+  return policyNumber ? `Insured by ${insurer}, policy ${policyNumber}` : `Insured by ${insurer}`;
+}
+
+function listBusinessLines(business) {
+  const isAustralian = business.currency === "AUD";
+  return [
+    joinDetails([business.address.replace(/\s*\n\s*/g, ", "), business.phone, business.email]),
+    joinDetails([
+      business.licenseNumber && `${business.currency === "USD" ? "License" : "Licence"} ${business.licenseNumber}`,
+      formatInsurance(business),
+      business.taxNumber && `${isAustralian ? "ABN" : "Tax number"} ${business.taxNumber}`,
+    ]),
+  ];
+}
+
+export function renderLetterhead({ business, logoDataUri, heading, number, stamp }) {
+  return html`<header class="letterhead">
+    ${logoDataUri && html`<img src="${logoDataUri}" alt="Logo" />`}
+    <div class="business">
+      <h1>${business.name}</h1>
+      ${listBusinessLines(business).map(renderParagraph)}
+    </div>
+    <div class="identifier">
+      <h2>${heading}</h2>
+      <p class="strong">${number}</p>
+      ${stamp && html`<p class="stamp">${stamp}</p>`}
+    </div>
+  </header>`;
+}
+
+function renderFact({ label, value }) {
+  return html`<div class="fact">
+    <p class="label">${label}</p>
+    <p>${value}</p>
+  </div>`;
+}
+
+/** The row under the letterhead. `amountLabel` and `amountCents` are optional. */
+export function renderSummaryRow({ customerLabel, customer, facts, amountLabel, amountCents }) {
+  const amount =
+    amountLabel &&
+    html`<div class="fact number">
+      <p class="label">${amountLabel}</p>
+      <p class="amount">${formatMoney(amountCents)}</p>
+    </div>`;
+
+  return html`<div class="block summary">
+    <div class="customer">
+      <p class="label">${customerLabel}</p>
+      <p class="strong">${customer.name}</p>
+      ${renderParagraph(customer.siteAddress)}
+    </div>
+    ${facts.map(renderFact)}${amount}
+  </div>`;
+}
