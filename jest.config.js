@@ -5,6 +5,8 @@ const UNTRANSPILED_PACKAGES = [
   "@shopify/flash-list",
   "@expo",
   "expo",
+  "fast-check",
+  "pure-rand",
   "standard-navigation",
   "uuid",
 ];
