@@ -46,7 +46,8 @@ function resolveLength(rule, selectedMeasurements, unitSystem) {
 
   const format = (value) => `${formatOperand(value)} ${UNITS[unitSystem].length}`;
   const operator = adjustment.gt(0) ? "+" : "−";
-  return { length, steps: [`${format(measuredLength)} measured ${operator} ${format(adjustment.abs())}`] };
+  const expression = `${format(measuredLength)} measured ${operator} ${format(adjustment.abs())}`;
+  return { length, steps: [`${expression} = ${format(length)}`] };
 }
 
 function resolveInput(rule, selectedMeasurements, measurements, unitSystem) {

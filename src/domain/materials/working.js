@@ -46,7 +46,9 @@ export function createResult({ quantity, exactQuantity = quantity, unit, steps }
 }
 
 export function prependSteps(steps, result) {
-  return createResult({ ...result, steps: [...steps, ...result.steps] });
+  // A result that only restates the last step's value adds no line.
+  const resultSteps = result.steps.filter((step) => !steps.at(-1)?.endsWith(`= ${step}`));
+  return createResult({ ...result, steps: [...steps, ...resultSteps] });
 }
 
 /** Rounds exactQuantity up to `step`, and writes the working as "<expression> = 1.85 cu yd. Rounded up to 2.00 cu yd". */

@@ -1,0 +1,98 @@
+// The calculator's form values are { material, measurementIds, length, [material]: { …parameters as text } }, so
+// each material keeps what was typed for it.
+import { z } from "zod";
+
+import { toBig } from "../../utils/decimal";
+import { lengthField } from "../fields";
+import { formatFeetAndInches } from "../measurement/describeMeasurement";
+import { hasArea, sumLengths } from "../measurement/measurementTotals";
+import { MATERIALS } from "./materials";
+import { listRuleParameters } from "./quantityRuleParameters";
+import { getQuantityRuleBasis } from "./quantityRules";
+
+// The prefilled length has two decimals, so a smaller difference is not an edit.
+const LENGTH_TOLERANCE = "0.005";
+
+function createDefaultParameters(business, unitSystem) {
+  const select = (imperial, metric) => (unitSystem === "imperial" ? imperial : metric);
+  const createBulk = (depth) => ({ depth, compactionPercent: "" });
+  return {
+    mulch: createBulk(select("3", "7.5")),
+    topsoil: createBulk(select("4", "10")),
+    compost: createBulk(select("2", "5")),
+    gravel: createBulk(select("3", "7.5")),
+    sand: createBulk(select("1", "3")),
+    sod: { wastePercent: business.sodWastePercent },
+    pavers: { wastePercent: business.paverWastePercent },
+    edging: {},
+    plants: { spacing: select("18", "45"), pattern: "grid" },
+    seed: { rate: select("6", "3") },
+    fertilizer: { rate: select("4", "2") },
+    wallBlocks: {
+      height: select("24", "60"),
+      buriedCourseCount: "1",
+      blockLength: select("12", "30"),
+      blockHeight: select("4", "10"),
+    },
+    wallCaps: { capLength: select("12", "30") },
+  };
+}
+
+export function isLengthBased(material) {
+  return getQuantityRuleBasis(MATERIALS[material]) === "length";
+}
+
+export function listUsableMeasurements(material, measurements) {
+  return measurements.filter(isLengthBased(material) ? ({ perimeter }) => perimeter : hasArea);
+}
+
+function listChosenMeasurements({ material, measurementIds }, measurements) {
+  return listUsableMeasurements(material, measurements).filter(({ id }) => measurementIds.includes(id));
+}
+
+/** The text that prefills the length field: the chosen perimeters and plain lengths, added up. */
+export function formatMeasuredLength(measurementIds, { estimate: { unitSystem }, measurements }) {
+  const chosenMeasurements = measurements.filter(({ id }) => measurementIds.includes(id));
+  const length = sumLengths(chosenMeasurements, unitSystem);
+  return length.eq(0) ? "" : (formatFeetAndInches(length, unitSystem) ?? length.round(2).toFixed());
+}
+
+/** Starts on the most recent measurement that is not a cut-out. */
+export function createCalculatorDefaults(record) {
+  const latest = record.measurements.findLast(({ parentMeasurementId }) => !parentMeasurementId);
+  const measurementIds = latest ? [latest.id] : [];
+  return {
+    material: latest && !hasArea(latest) ? "edging" : "mulch",
+    measurementIds,
+    length: formatMeasuredLength(measurementIds, record),
+    ...createDefaultParameters(record.business, record.estimate.unitSystem),
+  };
+}
+
+function createLengthAdjustment(length, chosenMeasurements, unitSystem) {
+  const adjustment = toBig(length).minus(sumLengths(chosenMeasurements, unitSystem));
+  return adjustment.abs().gt(LENGTH_TOLERANCE) ? { lengthAdjustment: adjustment.round(4).toFixed() } : {};
+}
+
+/** Validates the fields of `material`, and parses the form values into its quantity rule. */
+export function createCalculatorSchema(material, { estimate: { unitSystem }, measurements }) {
+  const { kind } = MATERIALS[material];
+  const hasLength = isLengthBased(material);
+  const listChosen = (measurementIds) => listChosenMeasurements({ material, measurementIds }, measurements);
+  const parameterFields = listRuleParameters(kind, unitSystem).map(({ name, field }) => [name, field]);
+  return z
+    .object({
+      measurementIds: z.array(z.string()).refine((ids) => hasLength || listChosen(ids).length > 0, "Choose an area"),
+      ...(hasLength && { length: lengthField({ unitSystem }) }),
+      [material]: z.looseObject(Object.fromEntries(parameterFields)),
+    })
+    .transform((values) => {
+      const chosenMeasurements = listChosen(values.measurementIds);
+      return {
+        kind,
+        measurementIds: chosenMeasurements.map(({ id }) => id),
+        ...values[material],
+        ...(hasLength && createLengthAdjustment(values.length, chosenMeasurements, unitSystem)),
+      };
+    });
+}

@@ -1,0 +1,75 @@
+import { buildMeasurement, buildRectangle } from "../../../dev/testing/measurementFixtures";
+import { evaluateQuantityRule, getQuantityRuleUnit } from "./quantityRules";
+
+const MEASUREMENTS = [
+  buildRectangle("bed", 20, 10),
+  buildRectangle("border", 10, 3),
+  buildMeasurement("ring", { method: "circle", dimensionA: "5" }),
+  buildRectangle("lawn", 80, 50),
+  buildRectangle("pool", 36, 20, { parentMeasurementId: "lawn" }),
+  buildRectangle("drive", 50, 12, { parentMeasurementId: "lawn" }),
+  buildMeasurement("wall", { method: "length", dimensionA: "19" }),
+];
+
+const evaluate = (rule, unitSystem = "imperial") => evaluateQuantityRule(rule, MEASUREMENTS, unitSystem);
+
+test("several areas are added and rounded once", () => {
+  expect(evaluate({ kind: "volume", measurementIds: ["bed", "border", "ring"], depth: "3" }).quantity).toBe("3");
+});
+
+test("cut-outs are subtracted before waste is added", () => {
+  expect(evaluate({ kind: "coverage", measurementIds: ["lawn"], wastePercent: "5" }).quantity).toBe("2814");
+});
+
+test("an area rule gives the net area without waste", () => {
+  expect(evaluate({ kind: "area", measurementIds: ["lawn"] }).quantity).toBe("2680");
+});
+
+test("a chosen cut-out counts as its own area", () => {
+  expect(evaluate({ kind: "area", measurementIds: ["pool"] }).quantity).toBe("720");
+});
+
+test("a length rule adds perimeters and plain lengths", () => {
+  expect(evaluate({ kind: "length", measurementIds: ["bed", "wall"] }).quantity).toBe("79");
+});
+
+test("a length adjustment appears in the working", () => {
+  expect(evaluate({ kind: "length", measurementIds: ["bed"], lengthAdjustment: "-20" }).formulaNote).toBe(
+    "60 ft measured − 20 ft = 40 ft",
+  );
+});
+
+test("a length adjustment never makes a quantity negative", () => {
+  expect(evaluate({ kind: "length", measurementIds: ["bed"], lengthAdjustment: "-70" }).quantity).toBe("0");
+});
+
+test("a strip width turns a length into an area", () => {
+  expect(evaluate({ kind: "area", measurementIds: ["wall"], stripWidth: "24" }).quantity).toBe("38");
+});
+
+test("hours are derived from the base quantity and rounded up to their step", () => {
+  const derived = { unit: "hr", amountPerUnit: "1.5", step: "0.25" };
+  expect(evaluate({ kind: "volume", measurementIds: ["bed"], depth: "3", derived })).toMatchObject({
+    quantity: "1.5",
+    unit: "hr",
+  });
+});
+
+test("a measurement in feet is converted for a metric estimate", () => {
+  expect(evaluate({ kind: "area", measurementIds: ["bed"] }, "metric")).toMatchObject({
+    quantity: "18.58",
+    unit: "m²",
+  });
+});
+
+test("a rule with a deleted measurement has no result", () => {
+  expect(evaluate({ kind: "area", measurementIds: ["bed", "deleted"] })).toBeNull();
+});
+
+test.each([
+  ["volume", "m³"],
+  ["weight", "tonne"],
+  ["plants", "each"],
+])("a metric %s rule is in %s", (kind, expected) => {
+  expect(getQuantityRuleUnit({ kind }, "metric")).toBe(expected);
+});
