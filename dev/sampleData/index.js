@@ -1,7 +1,8 @@
 import { addBusiness, addSampleBusiness } from "./business";
+import { addSampleEstimates } from "./estimates";
 
 // In dependency order. Each part receives the service context, and an object for the ids that later parts need.
-const SAMPLE_PARTS = [addSampleBusiness];
+const SAMPLE_PARTS = [addSampleBusiness, addSampleEstimates];
 
 async function addSampleSeason(context) {
   const sample = {};

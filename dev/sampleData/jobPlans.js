@@ -87,11 +87,7 @@ export const JOB_PLANS = {
   planting: {
     title: "Foundation planting",
     measurements: [rectangle("Foundation bed", "36", "6")],
-    lines: [
-      ["prepare-bed", AREA],
-      ...createPlantingLines("hydrangea", "14"),
-      ...createMulchLines(MULCH_VOLUME),
-    ],
+    lines: [["prepare-bed", AREA], ...createPlantingLines("hydrangea", "14"), ...createMulchLines(MULCH_VOLUME)],
     options: [{ name: "Drip line", lines: createDripLines("120"), isAccepted: false }],
   },
   drip: {
