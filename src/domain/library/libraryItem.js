@@ -32,3 +32,17 @@ export function createLineItemFromLibraryItem(libraryItem, quantity) {
     costClass: libraryItem.costClass,
   };
 }
+
+/** The inverse of createLineItemFromLibraryItem. The result has no id. */
+export function createLibraryItemFromLineItem(lineItem) {
+  return {
+    section: lineItem.section,
+    name: lineItem.description,
+    pricingMode: lineItem.pricingMode,
+    unit: lineItem.unit,
+    potSize: lineItem.potSize,
+    priceCents: lineItem.unitPriceCents,
+    costCents: lineItem.unitCostCents,
+    costClass: lineItem.costClass,
+  };
+}

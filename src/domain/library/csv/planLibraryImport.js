@@ -1,33 +1,24 @@
+import { normalizeSearchText } from "../../../utils/searchText";
 import { inferPricingMode } from "../libraryItem";
 import { findTrade, findUnit } from "./keywords";
 import { normalizeLineEndings } from "./readCsvTable";
 
-const IMPORTED_FIELDS = [
-  "name",
-  "section",
-  "trade",
-  "pricingMode",
-  "unit",
-  "potSize",
-  "priceCents",
-  "costClass",
-  "costCents",
-];
+const IDENTIFYING_FIELDS = ["name", "section", "unit", "potSize"];
+const VALUE_FIELDS = ["priceCents", "costCents", "trade", "pricingMode", "costClass"];
+const ALL_FIELDS = [...IDENTIFYING_FIELDS, ...VALUE_FIELDS];
 
 const KEYWORD_LOOKUPS = { trade: findTrade, unit: findUnit };
-
-const normalizeText = (text) => normalizeLineEndings(text).trim();
 
 /** Whether `storedValue`, written to a file and read back, would give `importedValue`. */
 function isSameValue(field, storedValue, importedValue) {
   if (storedValue === importedValue) return true;
   if (typeof storedValue !== "string") return false;
-  const text = normalizeText(storedValue);
+  const text = normalizeLineEndings(storedValue).trim();
   return (KEYWORD_LOOKUPS[field]?.(text) ?? text) === importedValue;
 }
 
 function getNameKey({ name, potSize }) {
-  return `${normalizeText(name)}\n${potSize?.trim() ?? ""}`.normalize("NFC").toLowerCase();
+  return normalizeSearchText(`${name} | ${potSize ?? ""}`).replace(/\s+/g, " ");
 }
 
 function createItemIndex(libraryItems) {
@@ -64,7 +55,7 @@ function buildNewItem({ lineNumber, ...row }) {
 /** A blank cell leaves its field as it is, except that an item no longer priced by pot size loses its pot size. */
 function findChanges(item, row) {
   const changes = {};
-  for (const field of IMPORTED_FIELDS) {
+  for (const field of row.id === null ? VALUE_FIELDS : ALL_FIELDS) {
     if (row[field] !== null && !isSameValue(field, item[field], row[field])) changes[field] = row[field];
   }
   if (item.pricingMode === "potSize" && changes.pricingMode && row.potSize === null) changes.potSize = null;
