@@ -29,7 +29,7 @@ CREATE TABLE jobTemplates (
   seedKey TEXT,
   name TEXT NOT NULL CHECK (name <> ''),
   unitSystem TEXT NOT NULL CHECK (unitSystem IN ('imperial', 'metric')),
-  lines TEXT NOT NULL CHECK (json_array_length(lines) > 0),
+  lines TEXT NOT NULL,
   sortIndex INTEGER NOT NULL
 ) STRICT;
 `;

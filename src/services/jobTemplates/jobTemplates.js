@@ -1,0 +1,49 @@
+import { findJobTemplates } from "../../database/repositories/jobTemplateRepository";
+import { findEquivalentLibraryItem, findLibraryItem } from "../../database/repositories/libraryRepository";
+import { jobTemplatesTable } from "../../database/tables/libraryTables";
+import { removePrices } from "../../domain/jobTemplates/templateLines";
+
+// The owner's templates are listed before the seeded ones, whose indexes start at 0.
+const OWN_TEMPLATE_SORT_INDEX = -1;
+
+/** Finds the library's item for `item` by id, then by name. An item now priced in another unit does not count. */
+export async function findCurrentLibraryItem(handle, item) {
+  const itemWithId = await findLibraryItem(handle, item.id);
+  return itemWithId?.unit === item.unit ? itemWithId : findEquivalentLibraryItem(handle, item);
+}
+
+export function listJobTemplates(context, { unitSystem }) {
+  return context.database.runQuery((handle) => findJobTemplates(handle, unitSystem));
+}
+
+/** Returns the template with the library's current names and prices on its lines, or null. */
+export function getJobTemplate(context, { jobTemplateId }) {
+  return context.database.runQuery(async (handle) => {
+    const template = await jobTemplatesTable.findById(handle, jobTemplateId);
+    if (!template) return null;
+    const lines = [];
+    for (const line of template.lines) {
+      lines.push({
+        ...line,
+        libraryItem: (await findCurrentLibraryItem(handle, line.libraryItem)) ?? line.libraryItem,
+      });
+    }
+    return { ...template, lines };
+  });
+}
+
+/** Inserts the template, or updates the one with that `id`. Returns the id. */
+export async function storeJobTemplate(handle, context, { id = context.device.ids.createId(), lines, ...fields }) {
+  const template = { ...fields, lines: lines.map(removePrices) };
+  if (await jobTemplatesTable.findById(handle, id)) await jobTemplatesTable.update(handle, id, template);
+  else await jobTemplatesTable.insert(handle, { sortIndex: OWN_TEMPLATE_SORT_INDEX, ...template, id });
+  return id;
+}
+
+export function saveJobTemplate(context, template) {
+  return context.database.runTransaction((handle) => storeJobTemplate(handle, context, template));
+}
+
+export function deleteJobTemplate(context, { jobTemplateId }) {
+  return context.database.runTransaction((handle) => jobTemplatesTable.remove(handle, jobTemplateId));
+}
