@@ -1,1 +1,3 @@
-export const documentRoutes = { screens: [] };
+import { DocumentPreviewScreen } from "../../screens/documents/DocumentPreviewScreen";
+
+export const documentRoutes = { screens: [{ name: "DocumentPreview", component: DocumentPreviewScreen }] };

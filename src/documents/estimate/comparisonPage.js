@@ -1,0 +1,90 @@
+import { formatVariantName } from "../../domain/estimates/variants";
+import { formatDate } from "../../utils/dates";
+import { formatMoney } from "../../utils/money";
+import { splitIntoChunks } from "../../utils/splitIntoChunks";
+import { formatCount } from "../../utils/text";
+import { html } from "../html";
+import { renderLetterhead, renderSummaryRow } from "../letterhead";
+import { renderCallout } from "../textBlocks";
+import { listDifferenceRows, listOptionRows, listPriceRows, listWorkRows } from "./comparisonRows";
+
+const MAX_COLUMN_COUNT = 4;
+const MAX_DIFFERENCE_COUNT = 6;
+
+function renderRow({ label, cells, emphasis }) {
+  return html`<tr class="${emphasis}">
+    <td>${label}</td>
+    ${cells.map((cell) => html`<td class="number">${cell ?? html`<span class="muted">—</span>`}</td>`)}
+  </tr>`;
+}
+
+function renderGroup(label, rows) {
+  if (rows.length === 0) return null;
+  return html`<tr class="group">
+      <td class="label" colspan="${rows[0].cells.length + 1}">${label}</td>
+    </tr>
+    ${rows.map(renderRow)}`;
+}
+
+function renderColumnHeader({ name, quoteNumber, totalCents, isDraft }) {
+  return html`<th class="number">
+    <h3>${name}</h3>
+    <p class="note">${quoteNumber}${isDraft && " · Draft"}</p>
+    <p class="amount">${formatMoney(totalCents)}</p>
+  </th>`;
+}
+
+function renderComparisonTable(presentations) {
+  const differenceRows = listDifferenceRows(presentations);
+  const differenceLabel =
+    differenceRows.length > MAX_DIFFERENCE_COUNT
+      ? `What differs (first ${MAX_DIFFERENCE_COUNT} of ${differenceRows.length})`
+      : "What differs";
+  const groups = [
+    renderGroup(differenceLabel, differenceRows.slice(0, MAX_DIFFERENCE_COUNT)),
+    renderGroup("Work", listWorkRows(presentations)),
+    renderGroup("Options", listOptionRows(presentations)),
+    renderGroup("Price", listPriceRows(presentations)),
+  ];
+
+  return html`<table class="block rows comparison">
+    <thead>
+      <tr>
+        <th style="width: 34%"></th>
+        ${presentations.map(renderColumnHeader)}
+      </tr>
+    </thead>
+    <tbody>
+      ${groups}
+    </tbody>
+  </table>`;
+}
+
+/** The variants of one job side by side, in as many tables as their columns need. */
+export function renderComparisonPage({ business, logoDataUri, customer, presentations }) {
+  const [{ title, currency, issueDate }] = presentations;
+  const [earliestValidUntil] = presentations.map(({ validUntil }) => validUntil).sort();
+  const tableCount = Math.ceil(presentations.length / MAX_COLUMN_COUNT);
+  const columns = presentations.map((variant, index) => ({ ...variant, name: formatVariantName(variant, index) }));
+  const columnGroups = splitIntoChunks(columns, Math.ceil(presentations.length / tableCount));
+
+  return html`${[
+    renderLetterhead({
+      business,
+      logoDataUri,
+      heading: "Estimate",
+      number: formatCount(presentations.length, "choice"),
+      stamp: presentations.some(({ isDraft }) => isDraft) && "Draft",
+    }),
+    renderSummaryRow({
+      customerLabel: "Prepared for",
+      customer,
+      facts: [
+        { label: "Date", value: formatDate(issueDate, currency, "long") },
+        { label: "Valid until", value: formatDate(earliestValidUntil, currency, "long") },
+      ],
+    }),
+    renderCallout({ title, text: "Each choice follows in full. Sign the page of the one you would like." }),
+    columnGroups.map(renderComparisonTable),
+  ]}`;
+}

@@ -1,0 +1,32 @@
+import { html } from "../html";
+import { renderCheckbox, renderLineTable } from "../tables";
+
+function renderOptionTable(option, hasPrices) {
+  return renderLineTable({
+    title: html`${renderCheckbox(option.isAccepted)}<span class="option-name">Option: ${option.name}</span>`,
+    lines: [...option.lines, ...option.fees],
+    subtotalLabel: option.isAccepted ? "Option total" : "Option total (not included)",
+    subtotalCents: option.amountCents,
+    hasPrices,
+  });
+}
+
+/** Returns the `{ title, blocks }` that list an estimate's lines, with only the prices that `priceDetail` allows. */
+export function buildLinesPart({ priceDetail, sections, fees, options }) {
+  const hasPrices = priceDetail === "itemized";
+  const sectionTables = sections.map(({ label, lines, subtotalCents }) =>
+    renderLineTable({
+      title: label,
+      lines,
+      subtotalCents: priceDetail === "single" ? undefined : subtotalCents,
+      hasPrices,
+    }),
+  );
+  const feeTables = fees.length > 0 ? [renderLineTable({ title: "Fees", lines: fees, hasPrices })] : [];
+
+  return {
+    title: hasPrices ? "Itemized lines" : "Details of the work",
+    hasLongBlocks: true,
+    blocks: [...sectionTables, ...feeTables, ...options.map((option) => renderOptionTable(option, hasPrices))],
+  };
+}

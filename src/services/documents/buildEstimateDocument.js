@@ -1,0 +1,69 @@
+import { findJobEstimates } from "../../database/repositories/estimateRepository";
+import { composeEstimateEmail } from "../../documents/estimate/estimateEmail";
+import { renderEstimateHtml } from "../../documents/estimate/renderEstimateHtml";
+import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
+import { toDateString } from "../../utils/dates";
+import { loadEstimateRecord } from "../estimates/getEstimateRecord";
+import { readImageDataUri } from "./readImageDataUri";
+
+const OPEN_STATUSES = ["draft", "sent"];
+
+async function loadRecords(handle, { estimateId, includesVariants }) {
+  const record = await loadEstimateRecord(handle, estimateId);
+  if (!includesVariants || record.isLocked) return [record];
+
+  const records = [];
+  for (const { id, status } of await findJobEstimates(handle, record.estimate.measurementSetId)) {
+    if (id === estimateId || OPEN_STATUSES.includes(status)) records.push(await loadEstimateRecord(handle, id));
+  }
+  return records;
+}
+
+async function buildVariant(context, record) {
+  const { estimate, signatureFile, isLocked } = record;
+  const acceptance = isLocked && {
+    signerName: estimate.signerName,
+    date: toDateString(new Date(estimate.acceptedAt)),
+    signatureDataUri: await readImageDataUri(context, signatureFile?.relativePath),
+  };
+  return { presentation: buildEstimatePresentation(record), acceptance: acceptance || null };
+}
+
+/** Variants start as copies, so an image that several of them show is embedded once. */
+async function embedPhotos(context, records) {
+  const photosByFileId = new Map(records.flatMap(({ photos }) => photos.map((photo) => [photo.fileId, photo])));
+  const embeddedPhotos = [];
+  for (const { kind, caption, relativePath } of photosByFileId.values()) {
+    embeddedPhotos.push({ kind, caption, dataUri: await readImageDataUri(context, relativePath) });
+  }
+  return embeddedPhotos;
+}
+
+/**
+ * Builds the document that `sendDocument.js` prints. `includesVariants` adds the job's other open variants and a
+ * comparison; `includesPhotos: false` skips the slow part, for a preview of page one.
+ */
+export async function buildEstimateDocument(context, { estimateId, includesVariants = false, includesPhotos = true }) {
+  const records = await context.database.runQuery((handle) => loadRecords(handle, { estimateId, includesVariants }));
+  const [{ business, customer, measurements }] = records;
+  const variants = await Promise.all(records.map((record) => buildVariant(context, record)));
+  const quoteNumbers = variants.map(({ presentation }) => presentation.quoteNumber);
+  const numberRange = quoteNumbers.length > 1 ? `${quoteNumbers[0]} to ${quoteNumbers.at(-1)}` : quoteNumbers[0];
+  const fileName = `${numberRange} ${customer.name}`;
+
+  const html = renderEstimateHtml({
+    title: fileName,
+    business,
+    logoDataUri: await readImageDataUri(context, business.logoPath),
+    customer,
+    variants,
+    measurements,
+    photos: includesPhotos ? await embedPhotos(context, records) : [],
+  });
+  return {
+    html,
+    paperSize: business.paperSize,
+    fileName,
+    email: composeEstimateEmail({ business, customer, variants }),
+  };
+}
