@@ -5,6 +5,7 @@
  */
 export const DRAWING_WIDTH = 1000;
 export const LABEL_FONT_SIZE = 44;
+export const SKETCH_ASPECT_RATIO = 0.8;
 
 const MIN_POINT_DISTANCE = 4;
 const HIT_DISTANCE = 45;

@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { ActionTile, EmptyState, Row, ScreenScroll } from "../../components";
+import { spacing } from "../../theme";
+import { PhotoImportStatus } from "./PhotoImportStatus";
+import { PhotoSection } from "./PhotoSection";
+import { usePhotoImport } from "./usePhotoImport";
+
+export function MediaTab({ record }) {
+  const navigation = useNavigation();
+  const estimateId = record.estimate.id;
+  const photoImport = usePhotoImport({ estimateId, kind: "site" });
+  const { importPhotos } = photoImport;
+
+  const listPhotos = (kind) => record.photos.filter((photo) => photo.kind === kind);
+  const openPhoto = (photo) => navigation.navigate("Photo", { photoId: photo.id });
+  const openSketch = (photo) => navigation.navigate("Sketch", { estimateId, photoId: photo?.id });
+  const openPastWork = () => navigation.navigate("PastWork", { estimateId });
+
+  return (
+    <ScreenScroll>
+      <Row align="stretch" gap={spacing.sm}>
+        <ActionTile title="Camera" icon="camera-outline" color="green" onPress={() => importPhotos("camera")} />
+        <ActionTile title="Gallery" icon="image-outline" color="blue" onPress={() => importPhotos("gallery")} />
+        <ActionTile title="Sketch" icon="brush-outline" color="indigo" onPress={() => openSketch()} />
+        <ActionTile title="Past work" icon="ribbon-outline" color="amber" onPress={openPastWork} />
+      </Row>
+      <PhotoImportStatus photoImport={photoImport} />
+      {record.photos.length === 0 && (
+        <EmptyState
+          isCompact
+          illustration="media"
+          title="Show them the job"
+          message="Photograph the site, sketch the beds and paths, or add work you are proud of. It all prints with the estimate."
+        />
+      )}
+      <PhotoSection
+        title="Site photos"
+        noun="Site photo"
+        placeholder="Add a caption"
+        photos={listPhotos("site")}
+        onPressPhoto={openPhoto}
+      />
+      <PhotoSection
+        title="Sketches"
+        noun="Sketch"
+        placeholder="Tap to edit"
+        photos={listPhotos("sketch")}
+        onPressPhoto={openSketch}
+      />
+      <PhotoSection
+        title="Past work"
+        noun="Past work photo"
+        placeholder="Add a caption"
+        photos={listPhotos("pastWork")}
+        action={{ title: "Change", label: "Change past work", onPress: openPastWork }}
+        onPressPhoto={openPhoto}
+      />
+    </ScreenScroll>
+  );
+}

@@ -1,0 +1,115 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+
+import {
+  Button,
+  Checkbox,
+  EmptyState,
+  ErrorState,
+  listContentStyle,
+  LoadingState,
+  Row,
+  Screen,
+  Stack,
+} from "../../components";
+import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
+import { listPastWorkPhotos, setPastWorkPicked } from "../../services/media/pastWork";
+import { useServiceRunner } from "../../state/ServiceProvider";
+import { usePagedServiceQuery, useServiceQuery } from "../../state/useServiceQuery";
+import { spacing } from "../../theme";
+import { PhotoImportStatus } from "./PhotoImportStatus";
+import { PhotoTile } from "./PhotoTile";
+import { usePhotoImport } from "./usePhotoImport";
+
+const CELL_PADDING = spacing.md / 2;
+
+function PastWorkPlaceholder({ query }) {
+  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (query.isPending) return <LoadingState />;
+  return (
+    <EmptyState
+      illustration="media"
+      title="No past work yet"
+      message="Add photos of finished jobs once, then pick the right ones for each estimate."
+    />
+  );
+}
+
+/** The business's photos. With an `estimateId` a tap picks a photo for that estimate; without, it opens the photo. */
+export function PastWorkScreen({ navigation, route }) {
+  const estimateId = route.params?.estimateId ?? null;
+  const isPicking = estimateId !== null;
+  const runService = useServiceRunner();
+  const photoImport = usePhotoImport({ estimateId, kind: "pastWork" });
+  const query = usePagedServiceQuery(listPastWorkPhotos);
+  const { data: record } = useServiceQuery(getEstimateRecord, { estimateId }, { isEnabled: isPicking });
+  const pickedFileIds = record?.photos.filter(({ kind }) => kind === "pastWork").map(({ fileId }) => fileId) ?? [];
+
+  function getTileProps({ id: photoId, fileId }) {
+    if (!isPicking) return { placeholder: "Add a caption", onPress: () => navigation.navigate("Photo", { photoId }) };
+    const isPicked = pickedFileIds.includes(fileId);
+    return {
+      placeholder: "No caption",
+      role: "checkbox",
+      "aria-checked": isPicked,
+      haptic: "toggle",
+      onPress: () => runService(setPastWorkPicked, { estimateId, photoId, isPicked: !isPicked }),
+      children: (
+        <View style={styles.checkbox}>
+          <Checkbox isChecked={isPicked} />
+        </View>
+      ),
+    };
+  }
+
+  function renderItem({ item: photo, index }) {
+    return (
+      <View style={styles.cell}>
+        <PhotoTile photo={photo} label={photo.caption || `Past work photo ${index + 1}`} {...getTileProps(photo)} />
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      title="Past work"
+      subtitle={isPicking ? `${pickedFileIds.length} picked for this estimate` : "Photos you can add to any estimate"}
+      layout="list"
+      bottomBar={
+        <Row isEven>
+          <Button
+            title="Add photos"
+            icon="add"
+            variant={isPicking ? "tinted" : "primary"}
+            onPress={() => photoImport.importPhotos("gallery")}
+          />
+          {isPicking && <Button title="Done" onPress={() => navigation.goBack()} />}
+        </Row>
+      }
+    >
+      <Stack style={styles.status}>
+        <PhotoImportStatus photoImport={photoImport} />
+      </Stack>
+      {query.items.length === 0 ? (
+        <PastWorkPlaceholder query={query} />
+      ) : (
+        <FlashList
+          data={query.items}
+          numColumns={2}
+          renderItem={renderItem}
+          keyExtractor={(photo) => photo.id}
+          onEndReached={query.loadNextPage}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { paddingHorizontal: spacing.lg },
+  list: { ...listContentStyle, paddingHorizontal: spacing.lg - CELL_PADDING },
+  cell: { flex: 1, padding: CELL_PADDING },
+  checkbox: { position: "absolute", top: spacing.md, right: spacing.md },
+});

@@ -1,0 +1,22 @@
+import { findPhoto } from "../../database/repositories/photoRepository";
+import { photosTable } from "../../database/tables/mediaTables";
+import { RuleError } from "../../utils/RuleError";
+import { getTimestamp } from "../clock";
+import { editEstimate } from "../estimates/editEstimate";
+
+/** Runs `applyChanges(handle)` as an edit of the estimate, or on the business's photos when `estimateId` is null. */
+export function editPhotos(context, estimateId, applyChanges) {
+  return estimateId ? editEstimate(context, estimateId, applyChanges) : context.database.runTransaction(applyChanges);
+}
+
+export function insertPhoto(handle, context, { estimateId, kind, fileId, thumbnailFileId, caption = "", drawing }) {
+  const id = context.device.ids.createId();
+  const createdAt = getTimestamp(context);
+  return photosTable.insert(handle, { id, estimateId, kind, fileId, thumbnailFileId, caption, drawing, createdAt });
+}
+
+export async function loadPhoto(handle, photoId) {
+  const photo = await findPhoto(handle, photoId);
+  if (photo) return photo;
+  throw new RuleError(`photoId ${photoId} does not exist`, { userMessage: "This photo has been deleted." });
+}

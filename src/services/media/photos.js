@@ -1,0 +1,23 @@
+import { findPhoto, updatePastWorkCaption } from "../../database/repositories/photoRepository";
+import { photosTable } from "../../database/tables/mediaTables";
+import { editPhotos, loadPhoto } from "./photoRows";
+
+/** Resolves to null when the photo has been deleted. */
+export function getPhoto({ database }, { photoId }) {
+  return database.runQuery((handle) => findPhoto(handle, photoId));
+}
+
+export async function setPhotoCaption(context, { photoId, caption }) {
+  const { estimateId, kind, fileId } = await context.database.runQuery((handle) => loadPhoto(handle, photoId));
+  await editPhotos(context, estimateId, (handle) =>
+    kind === "pastWork"
+      ? updatePastWorkCaption(handle, { fileId, caption })
+      : photosTable.update(handle, photoId, { caption }),
+  );
+}
+
+/** Deletes one row. Other estimates that show the same image keep it. */
+export async function deletePhoto(context, { photoId }) {
+  const { estimateId } = await context.database.runQuery((handle) => loadPhoto(handle, photoId));
+  await editPhotos(context, estimateId, (handle) => photosTable.remove(handle, photoId));
+}
