@@ -12,7 +12,7 @@ const SEARCH_CONDITION = `(invoices.searchText LIKE ? ESCAPE '\\'
   OR invoices.customerId IN (SELECT id FROM customers WHERE searchText LIKE ? ESCAPE '\\'))`;
 
 const INVOICE_SELECTION = `
-  SELECT invoices.*, customers.name AS customerName, estimates.quoteNumber
+  SELECT invoices.*, customers.name AS customerName, customers.email AS customerEmail, estimates.quoteNumber
   FROM invoices
   JOIN customers ON customers.id = invoices.customerId
   LEFT JOIN estimates ON estimates.id = invoices.estimateId`;
