@@ -1,10 +1,10 @@
 import { addMonthsToMonth, getLastDateOfMonth, toMonth } from "../../utils/dates";
 
 export const DATE_RANGE_PRESETS = {
+  thisYear: "This year",
   thisMonth: "This month",
   lastMonth: "Last month",
   lastQuarter: "Last quarter",
-  thisYear: "This year",
   last12Months: "Last 12 months",
   lastYear: "Last year",
   allTime: "All time",
@@ -33,4 +33,8 @@ export function getPresetDateRange(preset, currentDate) {
     allTime: ALL_TIME,
   };
   return ranges[preset];
+}
+
+export function isAllTime({ startDate, endDate }) {
+  return startDate === ALL_TIME.startDate && endDate === ALL_TIME.endDate;
 }
