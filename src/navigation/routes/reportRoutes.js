@@ -1,1 +1,3 @@
-export const reportRoutes = { screens: [] };
+import { ReportsScreen } from "../../screens/reports/ReportsScreen";
+
+export const reportRoutes = { screens: [{ name: "Reports", component: ReportsScreen }] };
