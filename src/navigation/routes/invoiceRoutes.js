@@ -1,1 +1,14 @@
-export const invoiceRoutes = { screens: [] };
+import { InvoiceDetailScreen } from "../../screens/invoices/InvoiceDetailScreen";
+import { InvoiceExportScreen } from "../../screens/invoices/InvoiceExportScreen";
+import { InvoiceListScreen } from "../../screens/invoices/InvoiceListScreen";
+import { PaymentFormScreen } from "../../screens/invoices/PaymentFormScreen";
+import { FORM_OPTIONS } from "../screenOptions";
+
+export const invoiceRoutes = {
+  tab: { name: "Invoices", component: InvoiceListScreen },
+  screens: [
+    { name: "InvoiceDetail", component: InvoiceDetailScreen },
+    { name: "PaymentForm", component: PaymentFormScreen, options: FORM_OPTIONS },
+    { name: "InvoiceExport", component: InvoiceExportScreen },
+  ],
+};

@@ -1,0 +1,32 @@
+import { Badge, Card, ProgressBar, Row, Text } from "../../components";
+import { getInvoiceBadge } from "../../domain/invoices/invoiceStatus";
+import { useBusinessProfile } from "../../state/useBusinessProfile";
+import { useCurrentDate } from "../../state/useCurrentDate";
+import { formatMoney } from "../../utils/money";
+
+export function BalanceCard({ record }) {
+  const { invoice, balanceCents, excessCents } = record;
+  const { totalCents, receivedCents, currency } = invoice;
+  const profile = useBusinessProfile();
+  const badge = getInvoiceBadge(invoice, useCurrentDate());
+  const label = excessCents > 0 ? "Owed to customer" : "Balance due";
+  const isVoid = invoice.status === "void";
+
+  return (
+    <Card>
+      <Row justify="space-between" isWrapping gap={4}>
+        <Text variant="caption">{currency === profile.currency ? label : `${label} in ${currency}`}</Text>
+        <Badge {...badge} />
+      </Row>
+      <Text variant="hero" isTabular numberOfLines={1} adjustsFontSizeToFit color={isVoid ? "textSecondary" : "text"}>
+        {formatMoney(excessCents || balanceCents)}
+      </Text>
+      {!isVoid && <ProgressBar label="Share received" fraction={balanceCents === 0 ? 1 : receivedCents / totalCents} />}
+      <Text variant="caption">
+        {isVoid
+          ? `Voided. It was for ${formatMoney(totalCents)}.`
+          : `${formatMoney(receivedCents)} of ${formatMoney(totalCents)} received`}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+
+import { Badge, ListRow } from "../../components";
+import { formatInvoiceNumber } from "../../domain/documentNumbers";
+import { getInvoiceBadge } from "../../domain/invoices/invoiceStatus";
+import { useBusinessProfile } from "../../state/useBusinessProfile";
+import { useCurrentDate } from "../../state/useCurrentDate";
+import { formatMoney } from "../../utils/money";
+
+/** An open invoice shows its balance; any other shows its total. */
+export const InvoiceRow = memo(function InvoiceRow({ invoice }) {
+  const navigation = useNavigation();
+  const profile = useBusinessProfile();
+  const badge = getInvoiceBadge(invoice, useCurrentDate());
+  const amountCents = invoice.status === "open" ? invoice.totalCents - invoice.receivedCents : invoice.totalCents;
+  const currencySuffix = invoice.currency === profile.currency ? "" : ` ${invoice.currency}`;
+
+  return (
+    <ListRow
+      title={invoice.customerName}
+      subtitle={[formatInvoiceNumber(invoice.invoiceNumber), invoice.title].filter(Boolean).join(" · ")}
+      value={formatMoney(amountCents) + currencySuffix}
+      valueCaption={<Badge {...badge} />}
+      onPress={() => navigation.navigate("InvoiceDetail", { invoiceId: invoice.id })}
+    />
+  );
+});
