@@ -32,6 +32,7 @@ module.exports = {
       "expo-location",
       {
         locationWhenInUsePermission: "Spadework uses your location to measure an area while you walk its edge.",
+        locationFullAccuracyPermission: false,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

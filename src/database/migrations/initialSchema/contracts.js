@@ -13,6 +13,10 @@ CREATE TABLE contracts (
   endDate TEXT CHECK (endDate >= startDate),
   isActive INTEGER NOT NULL,
   lastBilledMonth TEXT NOT NULL,
+  -- Months in which the contract was switched off. They are billed only on request.
+  pausedMonths TEXT NOT NULL DEFAULT '[]',
+  -- Months that the owner chose not to bill.
+  waivedMonths TEXT NOT NULL DEFAULT '[]',
   -- The schedule has generated visits through this date.
   scheduledThroughDate TEXT NOT NULL,
   createdAt TEXT NOT NULL

@@ -1,0 +1,50 @@
+import { contractsTable } from "../tables/contractTables";
+
+export async function findContractPage(handle, { searchPattern, offset, limit }) {
+  const rows = await handle.getAll(
+    `SELECT contracts.id, title, billing, amountCents, currency, schedule, startDate, endDate, isActive,
+       customers.name AS customerName
+     FROM contracts JOIN customers ON customers.id = customerId
+     WHERE customers.searchText LIKE ? ESCAPE '\\'
+     ORDER BY isActive DESC, coalesce(endDate, '9999') DESC, customers.searchText, contracts.id
+     LIMIT ? OFFSET ?`,
+    [searchPattern, limit, offset],
+  );
+  return rows.map(contractsTable.parseRow);
+}
+
+export async function countContracts(handle) {
+  return (await handle.getFirst("SELECT count(*) AS rowCount FROM contracts")).rowCount;
+}
+
+/** Returns the active contracts whose dates reach past `lastBilledMonth` into a month up to `lastEndedMonth`. */
+export function findContractsDueForBilling(handle, lastEndedMonth) {
+  return contractsTable.findAll(
+    handle,
+    `WHERE isActive AND lastBilledMonth < ? AND (endDate IS NULL OR substr(endDate, 1, 7) > lastBilledMonth)
+     ORDER BY createdAt, rowid`,
+    [lastEndedMonth],
+  );
+}
+
+export function findContractsDueForScheduling(handle, horizonDate) {
+  return contractsTable.findAll(
+    handle,
+    "WHERE isActive AND scheduledThroughDate < ? AND (endDate IS NULL OR endDate > scheduledThroughDate)",
+    [horizonDate],
+  );
+}
+
+/** Returns `{ periodMonth, status }` for each invoice of a contract. */
+export function findContractInvoicePeriods(handle, contractId) {
+  return handle.getAll("SELECT periodMonth, status FROM invoices WHERE contractId = ?", [contractId]);
+}
+
+/** Counts the invoices of automatic billing that are numbered above `invoiceNumber`. */
+export function summarizeAutomaticInvoices(handle, invoiceNumber) {
+  return handle.getFirst(
+    `SELECT count(*) AS invoiceCount, max(invoiceNumber) AS lastInvoiceNumber
+     FROM invoices WHERE invoiceNumber > ? AND isAutomatic AND status <> 'void'`,
+    [invoiceNumber],
+  );
+}

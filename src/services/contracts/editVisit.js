@@ -1,0 +1,46 @@
+import { findVisit } from "../../database/repositories/visitRepository";
+import { visitsTable } from "../../database/tables/contractTables";
+import { formatInvoiceNumber } from "../../domain/documentNumbers";
+import { RuleError } from "../../utils/RuleError";
+import { loadContract } from "./loadContract";
+
+async function loadUnbilledVisit(handle, visitId) {
+  const visit = await findVisit(handle, visitId);
+  if (!visit) {
+    throw new RuleError(`visitId ${visitId} does not exist`, { userMessage: "This visit is no longer scheduled." });
+  }
+  if (visit.isBilled) {
+    throw new RuleError(`visit ${visitId} is on invoice ${visit.invoiceId}`, {
+      userMessage: `This visit is on ${formatInvoiceNumber(visit.invoiceNumber)}. Void that invoice to change it.`,
+      code: "visitBilled",
+    });
+  }
+  return visit;
+}
+
+/** `status` is "planned", "done" or "skipped". A done visit of a per-visit contract keeps the current prices. */
+export function setVisitStatus({ database }, { visitId, status }) {
+  return database.runTransaction(async (handle) => {
+    const visit = await loadUnbilledVisit(handle, visitId);
+    if (visit.status === status) return;
+    const contract = await loadContract(handle, visit.contractId);
+    const lineItems = status === "done" && contract.billing === "perVisit" ? contract.lineItems : null;
+    await visitsTable.update(handle, visitId, { status, lineItems, invoiceId: null });
+  });
+}
+
+export function moveVisit({ database }, { visitId, date }) {
+  return database.runTransaction(async (handle) => {
+    await loadUnbilledVisit(handle, visitId);
+    await visitsTable.update(handle, visitId, { date });
+  });
+}
+
+/** Returns the id of the new visit. */
+export function addVisit({ database, device }, { contractId, date }) {
+  return database.runTransaction(async (handle) => {
+    const id = device.ids.createId();
+    await visitsTable.insert(handle, { id, contractId, date, status: "planned" });
+    return id;
+  });
+}

@@ -1,0 +1,47 @@
+import { findContractInvoicePeriods } from "../../database/repositories/contractRepository";
+import { findUnbilledVisits } from "../../database/repositories/visitRepository";
+import { contractsTable } from "../../database/tables/contractTables";
+import { listManuallyBillableMonths } from "../../domain/contracts/billingMonths";
+import { sumContractLines } from "../../domain/contracts/contractLines";
+import { sumCents } from "../../utils/money";
+import { RuleError } from "../../utils/RuleError";
+import { getCurrentDate } from "../clock";
+import { invoiceMonth, invoiceVisits } from "./contractInvoices";
+import { loadContract } from "./loadContract";
+
+/** Lists what "Bill now" can bill, before tax: one `{ periodMonth }` a month, or one `{ visits }` for all visits. */
+export async function listUnbilledCharges(handle, context, contract) {
+  const invoicePeriods = await findContractInvoicePeriods(handle, contract.id);
+  const months = listManuallyBillableMonths(contract, invoicePeriods, getCurrentDate(context));
+  const visits = await findUnbilledVisits(handle, contract.id);
+  const charges = [
+    ...months.map((periodMonth) => ({ periodMonth, visits: null, amountCents: contract.amountCents })),
+    { periodMonth: null, visits, amountCents: sumCents(visits, (visit) => sumContractLines(visit.lineItems)) },
+  ];
+  return charges.filter((charge) => charge.amountCents > 0);
+}
+
+/** Bills one month of a monthly contract, or all unbilled visits if `periodMonth` is null. Returns the invoice. */
+export function billNow(context, { contractId, periodMonth = null }) {
+  return context.database.runTransaction(async (handle) => {
+    const contract = await loadContract(handle, contractId);
+    const charges = await listUnbilledCharges(handle, context, contract);
+    const charge = charges.find((candidate) => candidate.periodMonth === periodMonth);
+    if (!charge) {
+      throw new RuleError(`contract ${contractId} has no unbilled charge for periodMonth ${periodMonth}`, {
+        userMessage: "There is nothing left to bill here.",
+        code: "nothingToBill",
+      });
+    }
+    const invoiceCharge = periodMonth ? invoiceMonth : invoiceVisits;
+    return invoiceCharge(handle, context, contract, { ...charge, isAutomatic: false });
+  });
+}
+
+export function setMonthWaived({ database }, { contractId, periodMonth, isWaived }) {
+  return database.runTransaction(async (handle) => {
+    const otherMonths = (await loadContract(handle, contractId)).waivedMonths.filter((month) => month !== periodMonth);
+    const waivedMonths = isWaived ? [...otherMonths, periodMonth] : otherMonths;
+    await contractsTable.update(handle, contractId, { waivedMonths });
+  });
+}

@@ -1,0 +1,51 @@
+import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
+import { countContracts, findContractPage } from "../../database/repositories/contractRepository";
+import { countPlannedVisitsBefore } from "../../database/repositories/visitRepository";
+import { customersTable } from "../../database/tables/businessTables";
+import { listContractLinesOfEstimate } from "../../domain/contracts/contractLines";
+import { toLikePattern } from "../../utils/searchText";
+import { getCurrentDate } from "../clock";
+import { loadEstimateRecord } from "../estimates/getEstimateRecord";
+import { loadContract } from "./loadContract";
+import { listUnbilledCharges } from "./manualBilling";
+import { hasBillingHistory } from "./saveContract";
+
+export function listContracts({ database }, { searchText = "", offset, limit }) {
+  const searchPattern = toLikePattern(searchText);
+  return database.runQuery((handle) => findContractPage(handle, { searchPattern, offset, limit }));
+}
+
+export function getContractOverview(context) {
+  return context.database.runQuery(async (handle) => ({
+    contractCount: await countContracts(handle),
+    undecidedVisitCount: await countPlannedVisitsBefore(handle, getCurrentDate(context)),
+  }));
+}
+
+export function getContractRecord(context, { contractId }) {
+  return context.database.runQuery(async (handle) => {
+    const contract = await loadContract(handle, contractId);
+    return {
+      contract,
+      customer: await customersTable.findById(handle, contract.customerId),
+      unbilledCharges: await listUnbilledCharges(handle, context, contract),
+      hasBillingHistory: await hasBillingHistory(handle, contractId),
+    };
+  });
+}
+
+/** Returns `{ contract, customer }`, in which `contract` holds the starting values of a new contract. */
+export function getContractDraft({ database }, { customerId, estimateId }) {
+  return database.runQuery(async (handle) => {
+    if (!estimateId) {
+      const { currency, taxes } = await findBusinessProfile(handle);
+      return { contract: { currency, taxes }, customer: await customersTable.findById(handle, customerId) };
+    }
+    const record = await loadEstimateRecord(handle, estimateId);
+    const { title, currency, taxes } = record.estimate;
+    return {
+      contract: { title, currency, taxes, lineItems: listContractLinesOfEstimate(record) },
+      customer: await customersTable.findById(handle, record.estimate.customerId),
+    };
+  });
+}

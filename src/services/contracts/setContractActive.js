@@ -1,0 +1,38 @@
+import { contractsTable } from "../../database/tables/contractTables";
+import { getInitialLastBilledMonth, includesMonth } from "../../domain/contracts/billingMonths";
+import { toMonth } from "../../utils/dates";
+import { getCurrentDate } from "../clock";
+import { billEndedMonths } from "./billContracts";
+import { loadContract } from "./loadContract";
+import { listUnbilledCharges } from "./manualBilling";
+import { rescheduleVisits } from "./scheduleVisits";
+
+function getActivationChanges(contract, currentDate) {
+  const month = toMonth(currentDate);
+  return {
+    isActive: true,
+    lastBilledMonth: getInitialLastBilledMonth(contract, currentDate),
+    pausedMonths: contract.pausedMonths.filter((pausedMonth) => pausedMonth !== month),
+  };
+}
+
+function getDeactivationChanges(contract, currentDate) {
+  const month = toMonth(currentDate);
+  const isMonthOwed = contract.startDate <= currentDate && includesMonth(contract, month);
+  return { isActive: false, pausedMonths: isMonthOwed ? [...contract.pausedMonths, month] : contract.pausedMonths };
+}
+
+/** Switches a contract on or off, and returns the charges that "Bill now" can then bill. */
+export function setContractActive(context, { contractId, isActive }) {
+  return context.database.runTransaction(async (handle) => {
+    const currentDate = getCurrentDate(context);
+    const previous = await billEndedMonths(handle, context, await loadContract(handle, contractId));
+    if (previous.isActive === isActive) return listUnbilledCharges(handle, context, previous);
+
+    const changes = (isActive ? getActivationChanges : getDeactivationChanges)(previous, currentDate);
+    await contractsTable.update(handle, contractId, changes);
+    const contract = { ...previous, ...changes };
+    await rescheduleVisits(handle, context, contract, currentDate);
+    return listUnbilledCharges(handle, context, contract);
+  });
+}
