@@ -1,4 +1,11 @@
-import { addDaysToDate, countDaysBetween, getLastDateOfMonth, listMonths, parseDateString, toMonth } from "../../utils/dates";
+import {
+  addDaysToDate,
+  countDaysBetween,
+  getLastDateOfMonth,
+  listMonths,
+  parseDateString,
+  toMonth,
+} from "../../utils/dates";
 import { joinWithAnd } from "../../utils/text";
 
 // schedule: { kind: "weekly", weekdays: [1, 4] /* 0 is Sunday */, intervalWeeks } | { kind: "monthly", dayOfMonth }
@@ -52,5 +59,7 @@ export function describeSchedule(schedule) {
   if (schedule.kind === "monthly") return `Monthly on day ${schedule.dayOfMonth}`;
   const weekdays = WEEKDAYS_FROM_MONDAY.filter((weekday) => schedule.weekdays.includes(weekday));
   const weekdayNames = joinWithAnd(weekdays.map((weekday) => WEEKDAY_NAMES[weekday]));
-  return schedule.intervalWeeks === 1 ? `Every ${weekdayNames}` : `Every ${schedule.intervalWeeks} weeks, ${weekdayNames}`;
+  return schedule.intervalWeeks === 1
+    ? `Every ${weekdayNames}`
+    : `Every ${schedule.intervalWeeks} weeks, ${weekdayNames}`;
 }

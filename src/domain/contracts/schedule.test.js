@@ -20,7 +20,10 @@ test("a monthly visit on the 31st falls on the last day of a shorter month", () 
 });
 
 test("no visit falls outside the contract's dates", () => {
-  const contract = buildContract({ kind: "monthly", dayOfMonth: 15 }, { startDate: "2027-05-16", endDate: "2027-07-14" });
+  const contract = buildContract(
+    { kind: "monthly", dayOfMonth: 15 },
+    { startDate: "2027-05-16", endDate: "2027-07-14" },
+  );
   expect(listVisitDates(contract, "2027-01-01", "2027-12-31")).toEqual(["2027-06-15"]);
 });
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { buildContractLines, buildContractTerms, createTestContract } from "../../../dev/testing/contractFixtures";
 import { createTestContext } from "../../../dev/testing/createTestContext";
@@ -40,7 +40,11 @@ const OPERATIONS = {
   async editTerms(context, model, seed) {
     model.priceCents = 1 + seed;
     const schedule = { kind: "weekly", weekdays: [seed % 7], intervalWeeks: 1 };
-    const terms = buildContractTerms({ billing: model.billing, lineItems: buildContractLines(model.priceCents), schedule });
+    const terms = buildContractTerms({
+      billing: model.billing,
+      lineItems: buildContractLines(model.priceCents),
+      schedule,
+    });
     await updateContract(context, { contractId: model.contractId, terms });
   },
   async toggleActive(context, model) {

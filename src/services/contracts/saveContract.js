@@ -79,7 +79,12 @@ export function updateContract(context, { contractId, terms, firstBillingMonth =
     await rescheduleVisits(handle, context, contract, currentDate);
     if (firstBillingMonth !== null) {
       const addedMonths = listAddedPastMonths(terms, previous, currentDate);
-      await billAddedMonths(handle, context, contract, addedMonths.filter((month) => month >= firstBillingMonth));
+      await billAddedMonths(
+        handle,
+        context,
+        contract,
+        addedMonths.filter((month) => month >= firstBillingMonth),
+      );
     }
   });
 }

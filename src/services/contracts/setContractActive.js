@@ -11,7 +11,7 @@ function getActivationChanges(contract, currentDate) {
   const month = toMonth(currentDate);
   return {
     isActive: true,
-    lastBilledMonth: getInitialLastBilledMonth(contract, currentDate),
+    lastBilledMonth: [contract.lastBilledMonth, getInitialLastBilledMonth(contract, currentDate)].sort().at(-1),
     pausedMonths: contract.pausedMonths.filter((pausedMonth) => pausedMonth !== month),
   };
 }
