@@ -3,7 +3,7 @@ import Papa from "papaparse";
 const BYTE_ORDER_MARK = "\uFEFF";
 
 // Leading apostrophes match too, so that escaping is reversible. A plain negative number is not a formula.
-const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r]/;
+const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)'*[=+\-@\t\r\n]/;
 
 /**
  * Serializes rows of cells as spreadsheets expect them: a byte order mark, CRLF line endings, and an apostrophe before

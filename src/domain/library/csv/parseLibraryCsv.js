@@ -31,7 +31,7 @@ function assertWellFormed({ cells, lineNumber, lastLineNumber, hasMalformedQuote
 
 function parseRecord(record, { columnIndexes, columnCount }, hasDecimalComma) {
   assertWellFormed(record, columnCount);
-  const readCell = (column) => unescapeFormula((record.cells[columnIndexes[column]] ?? "").trim()).trim() || null;
+  const readCell = (column) => unescapeFormula(record.cells[columnIndexes[column]] ?? "").trim() || null;
 
   const name = readCell("name");
   if (name === null) throw new CsvError("name is blank", "The name is blank.");
