@@ -1,37 +1,13 @@
-import { formatDecimal, toBig } from "../../utils/decimal";
+import { toBig } from "../../utils/decimal";
 import { joinWithAnd } from "../../utils/text";
 import { SECTIONS } from "../sections";
+import { buildPassages } from "./buildPassages";
 import { buildTasks } from "./buildTasks";
-import { addDefiniteArticle, joinPhrases, toMidSentenceCase } from "./grammar";
-import { isOne } from "./spellAmount";
+import { joinPhrases } from "./grammar";
 import { writeClause } from "./writeClause";
 
 const MAX_CLAUSES_PER_SENTENCE = 3;
-const DEFAULT_MEASUREMENT_LABEL = /^(area|length) \d+$/i;
 const FEE_NAMES = { dump: "dump fees", delivery: "delivery", rental: "equipment rental", permit: "permits" };
-
-const getVisitCount = (task) => (task.unit === "visit" && !isOne(task.quantity) ? task.quantity : null);
-
-/** "the front bed and tree ring", or null unless every measurement behind the task has a name of its own. */
-function describeLocation(task, measurements) {
-  const measurementIds = task.quantityRule?.measurementIds ?? [];
-  const labels = measurements.filter(({ id }) => measurementIds.includes(id)).map(({ label }) => label);
-  if (labels.length === 0 || labels.some((label) => DEFAULT_MEASUREMENT_LABEL.test(label))) return null;
-  return addDefiniteArticle(joinWithAnd(labels.map(toMidSentenceCase)));
-}
-
-/** Splits tasks into runs that share an introduction, such as "for the front bed" or "on each of 28 visits". */
-function groupByIntroduction(tasks, measurements) {
-  const groups = [];
-  for (const task of tasks) {
-    const visitCount = getVisitCount(task);
-    const location = describeLocation(task, measurements);
-    const introduction = visitCount ? `on each of ${formatDecimal(visitCount)} visits` : location && `for ${location}`;
-    if (groups.at(-1)?.introduction === introduction) groups.at(-1).tasks.push(task);
-    else groups.push({ introduction, isRecurring: visitCount !== null, tasks: [task] });
-  }
-  return groups;
-}
 
 /** Neighbors with the same verb share it: "install 2 valves and the controller". */
 function writeClauses(tasks, unitSystem) {
@@ -55,18 +31,26 @@ function writeSentence(introductions, predicate) {
   return sentence[0].toUpperCase() + sentence.slice(1);
 }
 
+/** The words that open a passage. An option's condition takes the place of its location. */
+function writeOpening({ location, area }, condition) {
+  const opening = condition ?? (location && `for ${location}`);
+  if (!area) return opening;
+  return opening ? `${opening} (${area})` : `across ${area}`;
+}
+
 /** With a `condition`, every sentence refers to it, so that none promises work that the customer has unticked. */
-function writeWorkSentences(lineItems, { estimate, measurements }, condition) {
+function writeWorkSentences(lineItems, record, condition) {
   const sortedLineItems = SECTIONS.flatMap((section) => lineItems.filter((lineItem) => lineItem.section === section));
   const sentences = [];
-  for (const { introduction, isRecurring, tasks } of groupByIntroduction(buildTasks(sortedLineItems), measurements)) {
-    splitEvenly(writeClauses(tasks, estimate.unitSystem)).forEach((clauses, index) => {
+  for (const passage of buildPassages(buildTasks(sortedLineItems), record)) {
+    for (const [index, clauses] of splitEvenly(writeClauses(passage.tasks, record.estimate.unitSystem)).entries()) {
       const isFirst = sentences.length === 0;
       const sentenceCondition = isFirst ? condition : condition && "with that option";
-      const sentenceIntroduction = isRecurring || (index === 0 && !condition) ? introduction : null;
-      const adverb = isFirst || sentenceIntroduction ? "" : index % 2 === 1 ? "then " : "also ";
-      sentences.push(writeSentence([sentenceCondition, sentenceIntroduction], adverb + joinPhrases(clauses)));
-    });
+      const opening = index === 0 ? writeOpening(passage, sentenceCondition) : sentenceCondition;
+      const isIntroduced = isFirst || passage.visits || (opening && !condition);
+      const adverb = isIntroduced ? "" : ["also ", "then "][index % 2];
+      sentences.push(writeSentence([opening, passage.visits], adverb + joinPhrases(clauses)));
+    }
   }
   return sentences;
 }

@@ -25,13 +25,17 @@ export function pluralize(nounPhrase) {
   return match ? `${match[1]}${pluralizeWord(match[2])}${match[3]}` : nounPhrase;
 }
 
+export function hasDeterminer(nounPhrase) {
+  return STARTS_WITH_DETERMINER.test(nounPhrase);
+}
+
 export function addDefiniteArticle(nounPhrase) {
-  return STARTS_WITH_DETERMINER.test(nounPhrase) ? nounPhrase : `the ${nounPhrase}`;
+  return hasDeterminer(nounPhrase) ? nounPhrase : `the ${nounPhrase}`;
 }
 
 /** Joins with "and", after a comma wherever the phrases could otherwise run together. */
 export function joinPhrases(phrases) {
   if (phrases.length === 1) return phrases[0];
-  const needsComma = phrases.length > 2 || phrases.some((phrase) => phrase.includes(" and "));
+  const needsComma = phrases.length > 2 || phrases.some((phrase) => phrase.replace(/\(.*?\)/g, "").includes(" and "));
   return `${phrases.slice(0, -1).join(", ")}${needsComma ? "," : ""} and ${phrases.at(-1)}`;
 }

@@ -1,8 +1,8 @@
-import { toMidSentenceCase } from "./grammar";
+import { hasDeterminer, toMidSentenceCase } from "./grammar";
 import {
   AMBIGUOUS_VERBS,
   MANNER_WORDS,
-  SERVICE_NOUNS,
+  SERVICE_NOUNS, TIMING_WORDS,
   VERB_PARTICLES,
   VERBS,
   VERBS_BY_ACTION_NOUN,
@@ -38,15 +38,21 @@ function splitQualifier(text) {
   return { noun, qualifier };
 }
 
+/** Whether a noun phrase names work rather than a thing: "weed control", "weekly mowing". */
+export function isServiceName(nounPhrase) {
+  const lastWord = nounPhrase.split(" ").at(-1);
+  return SERVICE_NOUNS.has(lastWord) || VERBS_BY_ACTION_NOUN.has(lastWord);
+}
+
 function parseInstruction(text, costClass) {
   const words = text.split(" ");
   const verbWordCount = countVerbWords(words);
-  const isAmbiguous = !VERBS.has(toBareWord(words[0]));
-  const lastWord = words.at(-1);
-  const endsAsService = words.length > 1 && (SERVICE_NOUNS.has(lastWord) || VERBS_BY_ACTION_NOUN.has(lastWord));
-  if (verbWordCount === 0 || (isAmbiguous && (costClass !== "labor" || endsAsService))) return null;
+  if (verbWordCount === 0) return null;
+  const objectText = words.slice(verbWordCount).join(" ");
+  const isCertain = VERBS.has(toBareWord(words[0])) || verbWordCount > 1 || hasDeterminer(objectText);
+  if (!isCertain && (costClass !== "labor" || isServiceName(objectText))) return null;
   const verb = words.slice(0, verbWordCount).join(" ").replace(/,$/, "").replace("&", "and").toLowerCase();
-  return { verb, ...splitQualifier(words.slice(verbWordCount).join(" ")), isNounGeneric: false };
+  return { verb, ...splitQualifier(objectText), isNounGeneric: false };
 }
 
 function parseServiceName(text) {
@@ -54,7 +60,7 @@ function parseServiceName(text) {
   const words = serviceName.split(" ");
   const verb = VERBS_BY_ACTION_NOUN.get(words.at(-1));
   const modifiers = words.slice(0, -1);
-  if (!verb || modifiers.some((word) => CONJUNCTIONS.has(word))) return null;
+  if (!verb || modifiers.some((word) => CONJUNCTIONS.has(word) || TIMING_WORDS.has(word))) return null;
   if (MANNER_WORDS.has(modifiers.at(-1))) {
     return {
       verb: `${modifiers.at(-1)} ${verb}`,

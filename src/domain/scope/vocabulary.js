@@ -4,14 +4,14 @@ const toWordSet = (text) => new Set(text.trim().split(/\s+/));
 export const VERBS = toWordSet(`
   add adjust aerate amend apply assemble blow build compact construct core create cut deliver demolish dethatch dig
   dispose divide excavate extend fertilize fertilise fix grind haul inspect install lay mow move overseed paint pour
-  prepare prune rebuild regrade reinstall relay relocate remove renovate replace replant reseed reset restore sow spread
-  supply sweep till transplant winterize winterise
+  prepare prune rake rebuild regrade reinstall relay relocate remove renovate replace replant reseed reset restore sow spread
+  supply sweep tidy till transplant trim winterize winterise
 `);
 
 /** Words that are an instruction on a labor line ("Seed and rake in") and a noun on a materials line ("Seed mix"). */
 export const AMBIGUOUS_VERBS = toWordSet(`
-  backfill bag check clean clear edge fill grade level mulch pin place plant rake repair roll run screed seal seed set
-  shape spray stake strip test tidy trench trim wash water weed wire
+  backfill bag check clean clear edge fill grade level mulch pin place plant repair roll run screed seal seed set
+  shape spray stake strip test trench wash water weed wire
 `);
 
 export const VERB_PARTICLES = toWordSet("away back down in off out up");
@@ -50,9 +50,32 @@ export const VERBS_BY_ACTION_NOUN = new Map(
 );
 
 /** Last words that make a description the name of a service, whatever it starts with: "Weed control". */
-export const SERVICE_NOUNS = toWordSet("care cleanup control labor labour maintenance service treatment");
+export const SERVICE_NOUNS = toWordSet("care cleanup control cut delivery labor labour maintenance service treatment work");
 
-export const LAWN_VERBS = toWordSet("aerate dethatch fertilise fertilize mow overseed reseed");
+/** Words that say when a service is done, not what it is done to: "Weekly mowing". */
+export const TIMING_WORDS = toWordSet("annual autumn biweekly fall fortnightly monthly seasonal spring summer weekly winter");
+
+/** What an instruction without a noun acts on: "Dethatching" is done to the lawn. */
+export const IMPLIED_NOUNS_BY_VERB = new Map(
+  Object.entries({
+    aerate: "lawn",
+    dethatch: "lawn",
+    edge: "borders",
+    excavate: "soil",
+    fertilise: "lawn",
+    fertilize: "lawn",
+    grade: "soil",
+    mow: "lawn",
+    mulch: "beds",
+    overseed: "lawn",
+    plant: "beds",
+    prune: "shrubs",
+    reseed: "lawn",
+    seed: "lawn",
+    transplant: "plants",
+    weed: "beds",
+  }),
+);
 
 export const UNCOUNTABLE_NOUNS = toWordSet(`
   arborvitae bamboo brush buxus concrete debris drainage edging fabric fence groundcover irrigation ivy lawn mulch sod

@@ -1,31 +1,25 @@
 import { formatDecimal } from "../../utils/decimal";
 import { UNITS } from "../units";
 import { addDefiniteArticle, pluralize } from "./grammar";
+import { isServiceName } from "./parseDescription";
 import { isOne, spellAmount } from "./spellAmount";
-import { LAWN_VERBS } from "./vocabulary";
+import { IMPLIED_NOUNS_BY_VERB } from "./vocabulary";
 
-const VOLUME_UNITS = new Set(["cu yd", "m³"]);
-const UNMEASURED_UNITS = new Set(["hr", "visit"]);
 const LUMP_SUM_UNITS = new Set(["each", "job", "lot"]);
 
 const joinWords = (...words) => words.filter(Boolean).join(" ");
 
-/** What an instruction without a noun acts on: "Dethatching" is done to the lawn. */
-function getImpliedNoun({ verb, unit }) {
-  if (LAWN_VERBS.has(verb.split(" ").at(-1))) return "lawn";
-  if (verb.endsWith("weed")) return "beds";
-  if (verb === "transplant") return "plants";
-  return VOLUME_UNITS.has(unit) ? "soil" : "";
-}
+export const isTimed = ({ unit }) => unit === "hr" || unit === "visit";
 
 function writeObject(task) {
-  const { quantity, unit, isNounGeneric } = task;
-  const noun = task.noun || getImpliedNoun(task);
-  const groupNoun = isNounGeneric ? pluralize(noun) : noun;
-  if (UNMEASURED_UNITS.has(unit)) return noun && addDefiniteArticle(groupNoun);
+  const { verb, quantity, unit, isNounGeneric, isAmountStated } = task;
+  const impliedNoun = IMPLIED_NOUNS_BY_VERB.get(verb?.split(" ").at(-1)) ?? "";
+  const noun = task.noun || impliedNoun;
+  const groupNoun = isNounGeneric && task.noun ? pluralize(noun) : noun;
+  if (isAmountStated && task.costClass === "materials") return noun;
+  if (isAmountStated || isTimed(task)) return noun && addDefiniteArticle(groupNoun);
   if (LUMP_SUM_UNITS.has(unit) && isOne(quantity)) return noun && addDefiniteArticle(noun);
-  if (unit === "each")
-    return noun ? `${formatDecimal(quantity)} ${pluralize(noun)}` : `${formatDecimal(quantity)} times`;
+  if (unit === "each") return `${formatDecimal(quantity)} ${noun ? pluralize(noun) : "times"}`;
   return joinWords(spellAmount(quantity, unit), noun && `of ${groupNoun.replace(/^the /, "")}`);
 }
 
@@ -35,26 +29,35 @@ function writePlants({ quantity, noun, potSize }) {
     : `${formatDecimal(quantity)} ${pluralize(noun)} in ${potSize} pots`;
 }
 
-function writeDepth({ quantityRule, unit }, unitSystem) {
-  if (!quantityRule?.depth || quantityRule.derived || unit === "each") return "";
-  return `${spellAmount(quantityRule.depth, UNITS[unitSystem].depth)} deep`;
+function spellDepth({ quantityRule }, unitSystem) {
+  return quantityRule?.depth && !quantityRule.derived ? spellAmount(quantityRule.depth, UNITS[unitSystem].depth) : null;
 }
 
-/** A labor line that names a thing and no action: "Spring cleanup", "Hardscape crew labor". */
+/** A labor line that names no action: "Spring cleanup", "Hardscape crew labor", "Paver patio". */
 function writeServiceClause(task) {
-  if (task.unit === "visit") return { verb: "provide", object: task.noun };
-  if (task.unit === "hr") return { verb: "provide", object: `${spellAmount(task.quantity, "hr")} of ${task.noun}` };
+  const { noun, quantity, unit } = task;
+  if (unit === "hr") {
+    const work = isServiceName(noun) ? noun : `work on ${addDefiniteArticle(noun)}`;
+    return { verb: "provide", object: `${spellAmount(quantity, unit)} of ${work}` };
+  }
+  if (unit === "visit" || (isServiceName(noun) && isOne(quantity))) return { verb: "provide", object: noun };
   return { verb: "complete", object: writeObject(task) };
 }
 
-/** Words one task as `{ verb, object }`, to follow "we will". The sentence around it states any number of visits. */
+/**
+ * Words one task as `{ verb, object }`, to follow "we will". The sentence around it states any number of visits, and
+ * the amount of a task that `isAmountStated`.
+ */
 export function writeClause(task, unitSystem) {
-  const qualifier = task.qualifier && `(${task.qualifier})`;
-  if (task.verb === null) {
-    const { verb, object } = writeServiceClause(task);
-    return { verb, object: joinWords(object, qualifier) };
+  const { verb, noun, quantity, unit } = task;
+  const notes = [task.qualifier, verb && unit === "hr" && spellAmount(quantity, unit)].filter(Boolean);
+  const note = notes.length > 0 && `(${notes.join(", ")})`;
+  if (verb === null) {
+    const clause = writeServiceClause(task);
+    return { ...clause, object: joinWords(clause.object, note) };
   }
-  const object = task.potSize !== null && task.noun ? writePlants(task) : writeObject(task);
-  const duration = task.unit === "hr" && `for ${spellAmount(task.quantity, "hr")}`;
-  return { verb: task.verb, object: joinWords(object, qualifier, writeDepth(task, unitSystem), duration) };
+  const depth = spellDepth(task, unitSystem);
+  if (depth && noun === "") return { verb, object: `to a depth of ${depth} (${spellAmount(quantity, unit)})` };
+  const object = task.potSize !== null && noun ? writePlants(task) : writeObject(task);
+  return { verb, object: joinWords(object, note, depth && `${depth} deep`) };
 }
