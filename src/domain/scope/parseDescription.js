@@ -2,7 +2,8 @@ import { hasDeterminer, toMidSentenceCase } from "./grammar";
 import {
   AMBIGUOUS_VERBS,
   MANNER_WORDS,
-  SERVICE_NOUNS, TIMING_WORDS,
+  SERVICE_NOUNS,
+  TIMING_WORDS,
   VERB_PARTICLES,
   VERBS,
   VERBS_BY_ACTION_NOUN,

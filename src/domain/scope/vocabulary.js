@@ -50,10 +50,14 @@ export const VERBS_BY_ACTION_NOUN = new Map(
 );
 
 /** Last words that make a description the name of a service, whatever it starts with: "Weed control". */
-export const SERVICE_NOUNS = toWordSet("care cleanup control cut delivery labor labour maintenance service treatment work");
+export const SERVICE_NOUNS = toWordSet(
+  "care cleanup control cut delivery labor labour maintenance service treatment work",
+);
 
 /** Words that say when a service is done, not what it is done to: "Weekly mowing". */
-export const TIMING_WORDS = toWordSet("annual autumn biweekly fall fortnightly monthly seasonal spring summer weekly winter");
+export const TIMING_WORDS = toWordSet(
+  "annual autumn biweekly fall fortnightly monthly seasonal spring summer weekly winter",
+);
 
 /** What an instruction without a noun acts on: "Dethatching" is done to the lawn. */
 export const IMPLIED_NOUNS_BY_VERB = new Map(
