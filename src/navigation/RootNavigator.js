@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import * as SplashScreen from "expo-splash-screen";
 import { showError } from "../components";
 import { DatabaseFailureScreen } from "../screens/launch/DatabaseFailureScreen";
+import { SetupScreen } from "../screens/setup/SetupScreen";
+import { WelcomeScreen } from "../screens/setup/WelcomeScreen";
 import { useBusinessProfileQuery } from "../state/useBusinessProfile";
 import { useForegroundWork } from "../state/useForegroundWork";
 import { colors } from "../theme";
@@ -26,6 +28,11 @@ const THEME = {
 const FEATURE_SCREENS = FEATURE_ROUTES.flatMap((routes) => routes.screens);
 const LISTENERS = FEATURE_ROUTES.flatMap((routes) => routes.Listener ?? []);
 const MAIN_SCREENS = [{ name: "Tabs", component: TabNavigator }, ...FEATURE_SCREENS];
+const FIRST_RUN_SCREENS = [
+  { name: "Welcome", component: WelcomeScreen },
+  { name: "Setup", component: SetupScreen },
+  ...FEATURE_SCREENS.filter((screen) => screen.name === "Restore"),
+];
 
 function BackgroundTasks() {
   useForegroundWork(showError);
@@ -41,7 +48,7 @@ export function RootNavigator() {
       {/* The key discards the first-run history, which can end on Restore, once a profile exists. */}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Group navigationKey={profile ? "main" : "firstRun"}>
-          {MAIN_SCREENS.map(({ name, component, options }) => (
+          {(profile ? MAIN_SCREENS : FIRST_RUN_SCREENS).map(({ name, component, options }) => (
             <Stack.Screen key={name} name={name} component={component} options={options} />
           ))}
         </Stack.Group>

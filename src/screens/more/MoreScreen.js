@@ -1,18 +1,38 @@
-import { CardList, ListRow, Screen } from "../../components";
+import { ActionTile, CardList, Row, Screen } from "../../components";
+import { useBusinessProfile } from "../../state/useBusinessProfile";
+import { BusinessLogo } from "../settings/BusinessLogo";
+import { DataLinks } from "./DataLinks";
+import { LinkRow } from "./LinkRow";
 
 export function MoreScreen({ navigation }) {
-  const linkTo = (routeName) => ({ hasChevron: true, onPress: () => navigation.navigate(routeName) });
+  const profile = useBusinessProfile();
   return (
     <Screen header="large" title="More">
       <CardList>
-        <ListRow title="Customers" icon="people-outline" iconColor="blue" {...linkTo("CustomerList")} />
-        <ListRow title="Reports" icon="stats-chart-outline" iconColor="indigo" {...linkTo("Reports")} />
-        <ListRow title="Job templates" icon="layers-outline" iconColor="amber" {...linkTo("TemplateList")} />
-        <ListRow title="Past work" icon="images-outline" {...linkTo("PastWork")} />
-        <ListRow title="Reminders" icon="notifications-outline" {...linkTo("ReminderSettings")} />
-        <ListRow title="Backup" icon="archive-outline" {...linkTo("Backup")} />
-        <ListRow title="Restore" icon="refresh-outline" {...linkTo("Restore")} />
+        <LinkRow
+          routeName="Settings"
+          label="Settings"
+          title={profile.name}
+          subtitle="Settings, taxes and terms"
+          left={<BusinessLogo relativePath={profile.logoPath} fallbackIcon="leaf" />}
+        />
       </CardList>
+      <Row align="stretch" gap={10}>
+        <ActionTile title="Customers" icon="people-outline" color="blue" onPress={() => navigation.navigate("CustomerList")} />
+        <ActionTile title="Reports" icon="stats-chart-outline" color="indigo" onPress={() => navigation.navigate("Reports")} />
+        <ActionTile title="Past work" icon="images-outline" color="green" onPress={() => navigation.navigate("PastWork")} />
+      </Row>
+      <CardList>
+        <LinkRow
+          routeName="TemplateList"
+          title="Job templates"
+          subtitle="Price a whole job in one go"
+          icon="layers-outline"
+          iconColor="indigo"
+        />
+        <LinkRow routeName="Help" title="Help" subtitle="Every task, step by step" icon="help-buoy-outline" iconColor="blue" />
+      </CardList>
+      <DataLinks />
     </Screen>
   );
 }

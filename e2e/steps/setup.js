@@ -1,0 +1,37 @@
+import { expect } from "../support/fixtures";
+
+async function pressContinue(page, nextHeading) {
+  await page.getByRole("button", { name: "Continue", exact: true }).click();
+  await expect(page.getByRole("heading", { name: nextHeading })).toBeVisible();
+}
+
+/** Fills the text boxes named by the keys of `textByLabel`, skipping undefined values. */
+export async function fillFields(page, textByLabel) {
+  for (const [name, text] of Object.entries(textByLabel)) {
+    if (text !== undefined) await page.getByRole("textbox", { name, exact: true }).fill(text);
+  }
+}
+
+/** Goes from the first-run screen to the tabs. `trades` holds labels; `taxOn` is "Materials", "Labor" or "Both". */
+export async function completeSetup(page, options = {}) {
+  const { name = "Evergreen Yard Co.", trades = ["Beds and mulch"], taxRate, taxOn, depositPercent } = options;
+  const { licenseNumber, insurer, policyNumber } = options;
+
+  await page.getByRole("button", { name: "Get started" }).click();
+  await fillFields(page, { "Business name": name });
+  await pressContinue(page, "What do you do?");
+
+  for (const trade of trades) await page.getByRole("checkbox", { name: trade }).click();
+  await pressContinue(page, "Units and tax");
+
+  await fillFields(page, { "Tax rate": taxRate });
+  if (taxOn) await page.getByRole("radio", { name: taxOn }).click();
+  await pressContinue(page, "License and insurance");
+
+  await fillFields(page, { "License number": licenseNumber, Insurer: insurer, "Policy number": policyNumber });
+  await pressContinue(page, "Your terms");
+
+  await fillFields(page, { Deposit: depositPercent });
+  await page.getByRole("button", { name: "Finish setup" }).click();
+  await expect(page.getByRole("tab", { name: "More" })).toBeVisible();
+}

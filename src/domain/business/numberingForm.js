@@ -1,0 +1,16 @@
+import { z } from "zod";
+import { integerField } from "../fields";
+
+const MAX_DOCUMENT_NUMBER = 999_999_999;
+
+function forwardNumberField(currentNumber) {
+  return integerField({ min: 1, max: MAX_DOCUMENT_NUMBER }).refine(
+    (number) => number >= currentNumber,
+    `Numbers only move forward. Enter ${currentNumber} or more`,
+  );
+}
+
+/** `nextNumbers` is the current `{ quote, invoice }`. */
+export function createNumberingSchema(nextNumbers) {
+  return z.object({ quote: forwardNumberField(nextNumbers.quote), invoice: forwardNumberField(nextNumbers.invoice) });
+}

@@ -1,0 +1,57 @@
+import { formatInvoiceNumber, formatQuoteNumber } from "../../domain/documentNumbers";
+import { getEstimateBadge } from "../../domain/estimates/estimateBadge";
+import { getInvoiceBadge } from "../../domain/invoices/invoiceStatus";
+import { formatDate } from "../../utils/dates";
+
+const EDITABLE_STATUS = "draft";
+
+function toEstimateItem(estimate, currentDate) {
+  return {
+    id: estimate.id,
+    title: [estimate.title || "Estimate", estimate.variantLabel].filter(Boolean).join(" · "),
+    subtitle: `${formatQuoteNumber(estimate.quoteNumber)} · ${formatDate(estimate.issueDate, estimate.currency)}`,
+    amountCents: estimate.totalCents,
+    badge: getEstimateBadge(estimate, currentDate),
+    routeName: estimate.status === EDITABLE_STATUS ? "EstimateEditor" : "EstimateDetail",
+    routeParams: { estimateId: estimate.id },
+  };
+}
+
+function toInvoiceItem(invoice, currentDate) {
+  return {
+    id: invoice.id,
+    title: invoice.title || "Invoice",
+    subtitle: `${formatInvoiceNumber(invoice.invoiceNumber)} · ${formatDate(invoice.issueDate, invoice.currency)}`,
+    amountCents: invoice.totalCents,
+    badge: getInvoiceBadge(invoice, currentDate),
+    routeName: "InvoiceDetail",
+    routeParams: { invoiceId: invoice.id },
+  };
+}
+
+function getContractBadge({ isActive, endDate }, currentDate) {
+  if (endDate !== null && endDate < currentDate) return { label: "Ended", tone: "neutral" };
+  return isActive ? { label: "Active", tone: "green" } : { label: "Paused", tone: "neutral" };
+}
+
+function toContractItem(contract, currentDate) {
+  return {
+    id: contract.id,
+    title: contract.title,
+    subtitle: contract.billing === "monthly" ? "Per month" : "Per visit",
+    amountCents: contract.amountCents,
+    badge: getContractBadge(contract, currentDate),
+    routeName: "ContractDetail",
+    routeParams: { contractId: contract.id },
+  };
+}
+
+/** Flattens a customer record into list items, with a `{ heading }` item before each kind that has rows. */
+export function listHistoryItems({ contracts, estimates, invoices }, currentDate) {
+  const groups = [
+    ["Contracts", contracts.map((contract) => toContractItem(contract, currentDate))],
+    ["Estimates", estimates.map((estimate) => toEstimateItem(estimate, currentDate))],
+    ["Invoices", invoices.map((invoice) => toInvoiceItem(invoice, currentDate))],
+  ];
+  return groups.flatMap(([heading, items]) => (items.length > 0 ? [{ id: heading, heading }, ...items] : []));
+}

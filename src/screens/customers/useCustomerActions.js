@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { showActionMenu, showConfirm, showToast } from "../../components";
+import { deleteCustomer, restoreCustomer, setCustomerArchived } from "../../services/customers/editCustomer";
+import { createEstimate } from "../../services/estimates/createEstimate";
+import { useServiceRunner } from "../../state/ServiceProvider";
+
+export function useCustomerActions({ customer, hasHistory }) {
+  const navigation = useNavigation();
+  const runService = useServiceRunner();
+  const customerId = customer.id;
+
+  const editCustomer = () => navigation.navigate("CustomerForm", { customerId });
+  const unarchiveCustomer = () => runService(setCustomerArchived, { customerId, isArchived: false });
+
+  async function archiveCustomer() {
+    await runService(setCustomerArchived, { customerId, isArchived: true });
+    showToast({ message: `${customer.name} archived`, onUndo: unarchiveCustomer });
+  }
+
+  async function offerArchive() {
+    const isConfirmed = await showConfirm({
+      title: "Archive instead?",
+      message: `${customer.name} has estimates, invoices or contracts, so they can’t be deleted. Archiving takes them off your customer list and keeps the records.`,
+      confirmTitle: "Archive",
+      icon: "archive",
+    });
+    if (isConfirmed) await archiveCustomer();
+  }
+
+  async function deleteWithUndo() {
+    const deletedCustomer = await runService(deleteCustomer, { customerId });
+    navigation.goBack();
+    showToast({
+      message: `${customer.name} deleted`,
+      onUndo: () => runService(restoreCustomer, { customer: deletedCustomer }),
+    });
+  }
+
+  async function startEstimate() {
+    navigation.push("EstimateEditor", { estimateId: await runService(createEstimate, { customerId }) });
+  }
+
+  function openMenu() {
+    const isDeleteOffered = !(hasHistory && customer.isArchived);
+    return showActionMenu({
+      title: customer.name,
+      actions: [
+        { title: "Edit customer", icon: "create-outline", onPress: editCustomer },
+        { title: "New contract", icon: "calendar-outline", onPress: () => navigation.navigate("ContractForm", { customerId }) },
+        customer.isArchived
+          ? { title: "Unarchive", icon: "arrow-undo-outline", onPress: unarchiveCustomer }
+          : { title: "Archive", icon: "archive-outline", onPress: archiveCustomer },
+        isDeleteOffered && {
+          title: "Delete customer",
+          icon: "trash-outline",
+          isDestructive: true,
+          onPress: hasHistory ? offerArchive : deleteWithUndo,
+        },
+      ],
+    });
+  }
+
+  return { editCustomer, unarchiveCustomer, startEstimate, openMenu };
+}

@@ -1,0 +1,79 @@
+import { useFieldArray } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import {
+  Button,
+  CardList,
+  FormNumberField,
+  FormSegmentedControl,
+  FormSwitchRow,
+  FormTextField,
+  Row,
+  SectionHeader,
+  Stack,
+} from "../../components";
+import { createBlankTax, MAX_TAX_COUNT, TAX_TARGET_LABELS } from "../../domain/business/taxForm";
+
+const TAX_TARGET_OPTIONS = Object.entries(TAX_TARGET_LABELS).map(([value, label]) => ({ value, label }));
+
+function SingleTaxFields({ form, index, onRemove }) {
+  const title = index === 0 ? "Tax" : "Second tax";
+  const path = `taxes.${index}`;
+  return (
+    <Stack>
+      <SectionHeader
+        title={title}
+        action={index > 0 ? { title: "Remove", label: "Remove second tax", onPress: onRemove } : undefined}
+      />
+      <Row align="flex-start">
+        <FormTextField
+          form={form}
+          name={`${path}.name`}
+          nextName={`${path}.ratePercent`}
+          label="Name"
+          accessibleLabel={`${title} name`}
+          placeholder={title}
+          kind="name"
+          style={styles.name}
+        />
+        <FormNumberField
+          form={form}
+          name={`${path}.ratePercent`}
+          label="Rate"
+          accessibleLabel={`${title} rate`}
+          placeholder="None"
+          unit="%"
+          style={styles.rate}
+        />
+      </Row>
+      <FormSegmentedControl form={form} name={`${path}.taxOn`} label={`${title} applies to`} options={TAX_TARGET_OPTIONS} />
+      <CardList>
+        <FormSwitchRow
+          form={form}
+          name={`${path}.includesFees`}
+          title="Also tax fees and fuel"
+          subtitle="Dump, delivery, rental and permits"
+        />
+      </CardList>
+    </Stack>
+  );
+}
+
+/** Edits the `taxes` field of `form`, whose schema is `taxesSchema`. */
+export function TaxFields({ form }) {
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: "taxes" });
+  return (
+    <>
+      {fields.map((field, index) => (
+        <SingleTaxFields key={field.id} form={form} index={index} onRemove={() => remove(index)} />
+      ))}
+      {fields.length < MAX_TAX_COUNT ? (
+        <Button title="Add a second tax" icon="add" variant="tinted" onPress={() => append(createBlankTax())} />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flex: 3 },
+  rate: { flex: 2 },
+});

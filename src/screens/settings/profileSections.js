@@ -1,0 +1,84 @@
+import { describeTaxes } from "../../domain/business/taxForm";
+import { formatCount } from "../../utils/text";
+import {
+  BusinessFields,
+  CredentialFields,
+  EstimateTermsFields,
+  InvoiceFields,
+  RegionFields,
+  WasteFields,
+} from "./profileFields";
+import { TaxFields } from "./TaxFields";
+
+const NEW_ESTIMATES_NOTE = "Changes apply to new estimates. The ones you have already made stay as they are.";
+
+function joinFacts(facts, fallback) {
+  return facts.filter(Boolean).join(" · ") || fallback;
+}
+
+/** The pages of Settings that edit the profile. `describe(profile)` summarizes the current values. */
+export const PROFILE_SECTIONS = {
+  business: {
+    title: "Business details",
+    icon: "storefront-outline",
+    color: "green",
+    Fields: BusinessFields,
+    describe: (profile) => joinFacts([profile.name, profile.phone]),
+  },
+  credentials: {
+    title: "License and insurance",
+    icon: "shield-checkmark-outline",
+    color: "green",
+    Fields: CredentialFields,
+    note: "These print on page one of your estimates.",
+    describe: (profile) => joinFacts([profile.licenseNumber, profile.insurer, profile.taxNumber], "Not entered"),
+  },
+  region: {
+    title: "Units and currency",
+    icon: "globe-outline",
+    color: "blue",
+    Fields: RegionFields,
+    note: "Changes apply to new estimates. Your library prices are never converted: new units add items for you to price.",
+    describe: (profile) => joinFacts([profile.unitSystem === "metric" ? "Metres" : "Feet and yards", profile.currency]),
+  },
+  taxes: {
+    title: "Taxes",
+    icon: "calculator-outline",
+    color: "blue",
+    Fields: TaxFields,
+    note: NEW_ESTIMATES_NOTE,
+    describe: (profile) => describeTaxes(profile.taxes),
+  },
+  terms: {
+    title: "Estimate terms",
+    icon: "document-text-outline",
+    color: "indigo",
+    Fields: EstimateTermsFields,
+    note: NEW_ESTIMATES_NOTE,
+    describe: ({ depositPercent, validDays }) =>
+      joinFacts([
+        depositPercent === "0" ? "No deposit" : `${depositPercent}% deposit`,
+        `valid ${formatCount(validDays, "day")}`,
+      ]),
+  },
+  invoices: {
+    title: "Invoices and paper",
+    icon: "receipt-outline",
+    color: "indigo",
+    Fields: InvoiceFields,
+    note: "Invoices you have already issued stay as they are.",
+    describe: ({ dueDays, paperSize }) =>
+      joinFacts([
+        dueDays === 0 ? "Due on receipt" : `Due in ${formatCount(dueDays, "day")}`,
+        paperSize === "a4" ? "A4" : "Letter",
+      ]),
+  },
+  waste: {
+    title: "Waste",
+    icon: "cut-outline",
+    color: "amber",
+    Fields: WasteFields,
+    note: "Added to the area for cuts and breakage when you calculate sod or pavers.",
+    describe: (profile) => joinFacts([`Sod ${profile.sodWastePercent}%`, `pavers ${profile.paverWastePercent}%`]),
+  },
+};
