@@ -63,6 +63,15 @@ export const sectionStyles = {
   cleanup: { icon: "trash", color: "#C2410C" },
 };
 
+export const tradeStyles = {
+  lawnCare: sectionStyles.lawn,
+  bedsAndMulch: sectionStyles.bedPreparation,
+  planting: sectionStyles.planting,
+  hardscape: sectionStyles.hardscape,
+  irrigation: sectionStyles.irrigation,
+  cleanup: sectionStyles.cleanup,
+};
+
 /** Appends an alpha channel to a six-digit `hexColor`. `opacity` is in the range 0 to 1. */
 export function withOpacity(hexColor, opacity) {
   const alpha = Math.round(opacity * 255);

@@ -1,17 +1,26 @@
 import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
+import { Icon } from "../basics/Icon";
 import { IconTile } from "../basics/IconTile";
 import { Text } from "../basics/Text";
 import { cardSurface } from "../lists/Card";
+import { DelayedSpinner } from "./DelayedSpinner";
 import { Touchable } from "./Touchable";
 
-export function ActionTile({ title, label = title, icon, color, style, ...props }) {
+export function ActionTile({ title, label = title, icon, color = "green", style, ...props }) {
+  const glyph = <Icon name={icon} size={24} color={color} />;
   return (
     <Touchable label={label} style={[cardSurface, styles.tile, style]} {...props}>
-      <IconTile icon={icon} color={color} />
-      <Text variant="subhead" weight="semibold" align="center" maxFontSizeMultiplier={1.4}>
-        {title}
-      </Text>
+      {({ isPending }) => (
+        <>
+          <IconTile color={color}>
+            {isPending ? <DelayedSpinner color={color}>{glyph}</DelayedSpinner> : glyph}
+          </IconTile>
+          <Text variant="subhead" weight="semibold" align="center" maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+        </>
+      )}
     </Touchable>
   );
 }

@@ -1,11 +1,9 @@
-import { useEffect, useState } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { colors, radii, shadows, sizes, spacing, tones, withOpacity } from "../../theme";
 import { Icon } from "../basics/Icon";
 import { Text } from "../basics/Text";
+import { DelayedSpinner } from "./DelayedSpinner";
 import { Touchable } from "./Touchable";
-
-const SPINNER_DELAY_MS = 400;
 
 const VARIANTS = {
   primary: { color: colors.textOnColor, surface: { backgroundColor: colors.green, boxShadow: shadows.action } },
@@ -15,16 +13,6 @@ const VARIANTS = {
   plain: { color: colors.blueText },
   plainDestructive: { color: colors.red },
 };
-
-/** Shows `children` first, so that a fast action never flashes a spinner. */
-function DelayedSpinner({ color, children }) {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isVisible ? <ActivityIndicator aria-hidden color={color} /> : children;
-}
 
 export function Button({
   title,

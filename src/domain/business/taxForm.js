@@ -20,7 +20,9 @@ const isCharged = (tax) => tax.ratePercent !== null && Number(tax.ratePercent) >
 export const taxesSchema = z
   .array(taxSchema)
   .max(MAX_TAX_COUNT)
-  .transform((taxes) => taxes.filter(isCharged).map((tax, index) => ({ ...tax, name: tax.name || DEFAULT_TAX_NAMES[index] })));
+  .transform((taxes) =>
+    taxes.filter(isCharged).map((tax, index) => ({ ...tax, name: tax.name || DEFAULT_TAX_NAMES[index] })),
+  );
 
 export function createBlankTax() {
   return { name: "", ratePercent: "", taxOn: "both", includesFees: false };

@@ -77,7 +77,11 @@ function CustomerDetail({ record }) {
   const header = (
     <>
       {customer.isArchived ? (
-        <Notice tone="amber" icon="archive" message="Archived. They aren’t offered for new work, and their records are kept." />
+        <Notice
+          tone="amber"
+          icon="archive"
+          message="Archived. They aren’t offered for new work, and their records are kept."
+        />
       ) : null}
       <ContactCard customer={customer} />
       <ContactActions customer={customer} onEdit={editCustomer} />

@@ -16,7 +16,13 @@ export function CustomerListScreen({ navigation }) {
 
   function renderEmptyState() {
     if (searchText.trim()) {
-      return <EmptyState illustration="search" title="No one matches" message="Try part of a name, street or phone number." />;
+      return (
+        <EmptyState
+          illustration="search"
+          title="No one matches"
+          message="Try part of a name, street or phone number."
+        />
+      );
     }
     return (
       <EmptyState
@@ -57,7 +63,10 @@ export function CustomerListScreen({ navigation }) {
         query={query}
         empty={renderEmptyState()}
         renderRow={(customer) => (
-          <CustomerRow customer={customer} onPress={() => navigation.navigate("CustomerDetail", { customerId: customer.id })} />
+          <CustomerRow
+            customer={customer}
+            onPress={() => navigation.navigate("CustomerDetail", { customerId: customer.id })}
+          />
         )}
       />
     </Screen>

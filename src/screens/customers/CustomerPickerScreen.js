@@ -1,7 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { Button, CardList, FormTextField, Screen, SectionHeader, Text, useDiscardGuard, useGuardedHandler } from "../../components";
+import {
+  Button,
+  CardList,
+  FormTextField,
+  Screen,
+  SectionHeader,
+  Text,
+  useDiscardGuard,
+  useGuardedHandler,
+} from "../../components";
 import { customerSchema, toCustomerFormValues } from "../../domain/customers/customerForm";
 import { createCustomer } from "../../services/customers/createCustomer";
 import { updateCustomer } from "../../services/customers/editCustomer";

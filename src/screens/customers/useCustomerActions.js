@@ -46,7 +46,11 @@ export function useCustomerActions({ customer, hasHistory }) {
       title: customer.name,
       actions: [
         { title: "Edit customer", icon: "create-outline", onPress: editCustomer },
-        { title: "New contract", icon: "calendar-outline", onPress: () => navigation.navigate("ContractForm", { customerId }) },
+        {
+          title: "New contract",
+          icon: "calendar-outline",
+          onPress: () => navigation.navigate("ContractForm", { customerId }),
+        },
         customer.isArchived
           ? { title: "Unarchive", icon: "arrow-undo-outline", onPress: unarchiveCustomer }
           : { title: "Archive", icon: "archive-outline", onPress: archiveCustomer },

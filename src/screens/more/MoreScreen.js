@@ -18,9 +18,24 @@ export function MoreScreen({ navigation }) {
         />
       </CardList>
       <Row align="stretch" gap={10}>
-        <ActionTile title="Customers" icon="people-outline" color="blue" onPress={() => navigation.navigate("CustomerList")} />
-        <ActionTile title="Reports" icon="stats-chart-outline" color="indigo" onPress={() => navigation.navigate("Reports")} />
-        <ActionTile title="Past work" icon="images-outline" color="green" onPress={() => navigation.navigate("PastWork")} />
+        <ActionTile
+          title="Customers"
+          icon="people-outline"
+          color="blue"
+          onPress={() => navigation.navigate("CustomerList")}
+        />
+        <ActionTile
+          title="Reports"
+          icon="stats-chart-outline"
+          color="indigo"
+          onPress={() => navigation.navigate("Reports")}
+        />
+        <ActionTile
+          title="Past work"
+          icon="images-outline"
+          color="green"
+          onPress={() => navigation.navigate("PastWork")}
+        />
       </Row>
       <CardList>
         <LinkRow
@@ -30,7 +45,13 @@ export function MoreScreen({ navigation }) {
           icon="layers-outline"
           iconColor="indigo"
         />
-        <LinkRow routeName="Help" title="Help" subtitle="Every task, step by step" icon="help-buoy-outline" iconColor="blue" />
+        <LinkRow
+          routeName="Help"
+          title="Help"
+          subtitle="Every task, step by step"
+          icon="help-buoy-outline"
+          iconColor="blue"
+        />
       </CardList>
       <DataLinks />
     </Screen>

@@ -20,7 +20,14 @@ export function NumberingScreen() {
         >
           {(form) => (
             <>
-              <FormNumberField form={form} name="quote" nextName="invoice" label="Next quote number" prefix="Q-" isInteger />
+              <FormNumberField
+                form={form}
+                name="quote"
+                nextName="invoice"
+                label="Next quote number"
+                prefix="Q-"
+                isInteger
+              />
               <FormNumberField form={form} name="invoice" label="Next invoice number" prefix="INV-" isInteger />
             </>
           )}

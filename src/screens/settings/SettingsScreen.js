@@ -32,7 +32,12 @@ export function SettingsScreen({ navigation }) {
       <CardList>
         {renderSectionRow("business")}
         {renderSectionRow("credentials")}
-        <LinkRow routeName="AddTrade" title="Trades" subtitle={profile.trades.map(getTradeLabel).join(", ")} icon="leaf-outline" />
+        <LinkRow
+          routeName="AddTrade"
+          title="Trades"
+          subtitle={profile.trades.map(getTradeLabel).join(", ")}
+          icon="leaf-outline"
+        />
       </CardList>
       <SectionHeader title="Estimates and invoices" />
       <CardList>
@@ -43,7 +48,10 @@ export function SettingsScreen({ navigation }) {
         <LinkRow
           routeName="Numbering"
           title="Numbering"
-          subtitle={nextNumbers && `Next ${formatQuoteNumber(nextNumbers.quote)} and ${formatInvoiceNumber(nextNumbers.invoice)}`}
+          subtitle={
+            nextNumbers &&
+            `Next ${formatQuoteNumber(nextNumbers.quote)} and ${formatInvoiceNumber(nextNumbers.invoice)}`
+          }
           icon="list-outline"
           iconColor="indigo"
         />

@@ -45,7 +45,12 @@ function SingleTaxFields({ form, index, onRemove }) {
           style={styles.rate}
         />
       </Row>
-      <FormSegmentedControl form={form} name={`${path}.taxOn`} label={`${title} applies to`} options={TAX_TARGET_OPTIONS} />
+      <FormSegmentedControl
+        form={form}
+        name={`${path}.taxOn`}
+        label={`${title} applies to`}
+        options={TAX_TARGET_OPTIONS}
+      />
       <CardList>
         <FormSwitchRow
           form={form}

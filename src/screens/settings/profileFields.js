@@ -102,7 +102,14 @@ export function InvoiceFields({ form }) {
     <>
       <Row align="flex-start" isEven>
         <FormTextField form={form} name="invoiceTitle" nextName="dueDays" label="Invoice title" kind="name" />
-        <FormNumberField form={form} name="dueDays" nextName="paymentInstructions" label="Due in" unit="days" isInteger />
+        <FormNumberField
+          form={form}
+          name="dueDays"
+          nextName="paymentInstructions"
+          label="Due in"
+          unit="days"
+          isInteger
+        />
       </Row>
       <FormTextField
         form={form}

@@ -46,8 +46,12 @@ function SetupWizard({ draft }) {
     <Screen
       title={`Step ${stepIndex + 1} of ${SETUP_STEPS.length}`}
       layout="list"
-      headerRight={isSkippable ? <Button title="Skip the rest" variant="plain" size="small" onPress={finishSetup} /> : null}
-      toolbar={<ProgressBar fraction={(stepIndex + 1) / SETUP_STEPS.length} label="Setup progress" style={styles.progress} />}
+      headerRight={
+        isSkippable ? <Button title="Skip the rest" variant="plain" size="small" onPress={finishSetup} /> : null
+      }
+      toolbar={
+        <ProgressBar fraction={(stepIndex + 1) / SETUP_STEPS.length} label="Setup progress" style={styles.progress} />
+      }
       bottomBar={
         isLastStep ? (
           <Button title="Finish setup" icon="checkmark" haptic="save" onPress={finishSetup} />

@@ -1,7 +1,7 @@
 import { useController } from "react-hook-form";
 import { Notice, OptionCard } from "../../components";
 import { TRADE_DESCRIPTIONS, TRADE_LABELS, TRADES } from "../../domain/library/trades";
-import { TRADE_APPEARANCE } from "../library/tradeAppearance";
+import { tradeStyles } from "../../theme";
 
 export function TradeFields({ form }) {
   const { field, fieldState } = useController({ control: form.control, name: "trades" });
@@ -20,7 +20,7 @@ export function TradeFields({ form }) {
           role="checkbox"
           title={TRADE_LABELS[trade]}
           description={TRADE_DESCRIPTIONS[trade]}
-          {...TRADE_APPEARANCE[trade]}
+          {...tradeStyles[trade]}
           isSelected={trades.includes(trade)}
           onPress={() => toggleTrade(trade)}
         />

@@ -13,15 +13,26 @@ export function WelcomeScreen({ navigation }) {
 
   const bottomBar = (
     <>
-      <Button title={draft?.values.name ? "Continue setup" : "Get started"} onPress={() => navigation.navigate("Setup")} />
-      <Button title="Restore from a backup" variant="plain" size="small" onPress={() => navigation.navigate("Restore")} />
+      <Button
+        title={draft?.values.name ? "Continue setup" : "Get started"}
+        onPress={() => navigation.navigate("Setup")}
+      />
+      <Button
+        title="Restore from a backup"
+        variant="plain"
+        size="small"
+        onPress={() => navigation.navigate("Restore")}
+      />
     </>
   );
 
   return (
     <Screen header="none" bottomBar={bottomBar}>
       <Stack gap={spacing.xs} style={styles.hero}>
-        <Illustration name="welcome" width={Math.min(height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT, MAX_ILLUSTRATION_WIDTH)} />
+        <Illustration
+          name="welcome"
+          width={Math.min(height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT, MAX_ILLUSTRATION_WIDTH)}
+        />
         <Text role="heading" variant="hero" align="center">
           Spadework
         </Text>
@@ -30,8 +41,18 @@ export function WelcomeScreen({ navigation }) {
         </Text>
       </Stack>
       <CardList>
-        <ListRow icon="shapes-outline" iconColor="blue" title="Measure and price" subtitle="Materials worked out for you" />
-        <ListRow icon="create-outline" iconColor="indigo" title="Sign and invoice" subtitle="On your phone, on the spot" />
+        <ListRow
+          icon="shapes-outline"
+          iconColor="blue"
+          title="Measure and price"
+          subtitle="Materials worked out for you"
+        />
+        <ListRow
+          icon="create-outline"
+          iconColor="indigo"
+          title="Sign and invoice"
+          subtitle="On your phone, on the spot"
+        />
         <ListRow icon="cloud-offline-outline" title="No signal needed" subtitle="No account. The app sends nothing." />
       </CardList>
     </Screen>
