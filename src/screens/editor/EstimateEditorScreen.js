@@ -1,0 +1,113 @@
+import { memo, useDeferredValue, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { Button, IconButton, Notice, Screen, SegmentedControl, showActionMenu } from "../../components";
+import { formatQuoteNumber } from "../../domain/documentNumbers";
+import { useDevice } from "../../state/DeviceProvider";
+import { MediaTab } from "../media/MediaTab";
+import { DetailsTab } from "./details/DetailsTab";
+import { EstimateRecordScreen } from "./EstimateRecordScreen";
+import { ExtrasTab } from "./extras/ExtrasTab";
+import { LinesTab } from "./lines/LinesTab";
+import { TotalsBar } from "./TotalsBar";
+
+const TABS = [
+  { value: "lines", label: "Lines", Content: memo(LinesTab) },
+  { value: "extras", label: "Extras", Content: memo(ExtrasTab) },
+  { value: "details", label: "Details", Content: memo(DetailsTab) },
+  { value: "media", label: "Media", Content: memo(MediaTab) },
+];
+
+function getHeaderProps({ customer, estimate }) {
+  const subtitleParts = [formatQuoteNumber(estimate.quoteNumber), estimate.variantLabel, estimate.title];
+  return { title: customer.name, subtitle: subtitleParts.filter(Boolean).join(" · ") };
+}
+
+/** The selected tab. Route params select one when the editor opens, and again whenever a screen returns with new ones. */
+function useSelectedTab(params, defaultTab) {
+  const requestedTab = params.lineItemId ? "lines" : params.initialTab;
+  const [tab, setTab] = useState(requestedTab ?? defaultTab);
+  const [previousParams, setPreviousParams] = useState(params);
+  if (params !== previousParams) {
+    setPreviousParams(params);
+    if (requestedTab) setTab(requestedTab);
+  }
+
+  function selectTab(nextTab) {
+    Keyboard.dismiss();
+    setTab(nextTab);
+  }
+
+  return [tab, selectTab];
+}
+
+function EstimateEditor({ record, navigation, route }) {
+  const { Pager } = useDevice().views;
+  const hasLines = record.lineItems.length > 0;
+  const [tab, selectTab] = useSelectedTab(route.params, hasLines ? "lines" : TABS[0].value);
+  const [isDraggingLine, setIsDraggingLine] = useState(false);
+  // Hidden tabs catch up in the background, so that an edit first renders only the tab in view and the totals.
+  const deferredRecord = useDeferredValue(record);
+  const estimateId = record.estimate.id;
+
+  function openMenu() {
+    const openRoute = (name) => () => navigation.navigate(name, { estimateId });
+    return showActionMenu({
+      title: "Estimate",
+      actions: [
+        { title: "Preview and share", icon: "document-text-outline", onPress: openRoute("EstimateDetail") },
+        { title: "Add line", icon: "add", onPress: openRoute("LibraryPicker") },
+      ],
+    });
+  }
+
+  return (
+    <Screen
+      {...getHeaderProps(record)}
+      layout="list"
+      headerRight={<IconButton icon="ellipsis-horizontal" label="More actions" onPress={openMenu} />}
+      toolbar={<SegmentedControl role="tab" label="Estimate" options={TABS} value={tab} onChange={selectTab} />}
+      bottomBar={<TotalsBar record={record} onPresent={() => navigation.navigate("Present", { estimateId })} />}
+    >
+      <Pager
+        pageIndex={TABS.findIndex(({ value }) => value === tab)}
+        onPageChange={(index) => selectTab(TABS[index].value)}
+        isSwipeEnabled={!isDraggingLine}
+        style={styles.page}
+      >
+        {TABS.map(({ value, Content }) => (
+          <View key={value} collapsable={false} aria-hidden={value !== tab} style={styles.page}>
+            <Content record={value === tab ? record : deferredRecord} onDraggingChange={setIsDraggingLine} />
+          </View>
+        ))}
+      </Pager>
+    </Screen>
+  );
+}
+
+function LockedEstimate({ record, navigation }) {
+  const openDetail = () => navigation.popTo("EstimateDetail", { estimateId: record.estimate.id });
+  return (
+    <Screen {...getHeaderProps(record)} bottomBar={<Button title="View estimate" onPress={openDetail} />}>
+      <Notice tone="amber" message="This estimate was accepted, so it is locked." />
+    </Screen>
+  );
+}
+
+export function EstimateEditorScreen({ navigation, route }) {
+  return (
+    <EstimateRecordScreen title="Estimate">
+      {(record) =>
+        record.isLocked ? (
+          <LockedEstimate record={record} navigation={navigation} />
+        ) : (
+          <EstimateEditor key={record.estimate.id} record={record} navigation={navigation} route={route} />
+        )
+      }
+    </EstimateRecordScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import { Card, CardList, ListRow, Notice, Screen, SectionHeader, Text, ValueRow } from "../../components";
+import { formatLineName, formatLineRate } from "../../domain/estimates/lineItems";
+import { calculateEstimateMargin } from "../../domain/lineItems/margin";
+import { listTotalRows } from "../../domain/pricing/listTotalRows";
+import { formatMoney } from "../../utils/money";
+import { formatCount } from "../../utils/text";
+import { EstimateRecordScreen } from "./EstimateRecordScreen";
+import { UnpricedNotice } from "./lines/UnpricedNotice";
+
+const MAX_UNCOSTED_ROW_COUNT = 20;
+
+function TotalsCard({ record: { estimate, totals } }) {
+  const rows = [
+    { key: "materials", label: "Materials", amountCents: totals.materialsCents },
+    { key: "labor", label: "Labor", amountCents: totals.laborCents },
+    ...(totals.extraFeesCents > 0 ? [{ key: "fees", label: "Fees", amountCents: totals.extraFeesCents }] : []),
+    ...listTotalRows(estimate, totals).filter(({ key }) => key !== "subtotal"),
+  ];
+  return (
+    <Card>
+      {rows.map(({ key, label, amountCents }) => (
+        <ValueRow key={key} label={label} value={formatMoney(amountCents)} />
+      ))}
+      <ValueRow label="Total" value={formatMoney(totals.totalCents)} isStrong />
+      {totals.depositCents > 0 ? <ValueRow label="Deposit" value={formatMoney(totals.depositCents)} /> : null}
+    </Card>
+  );
+}
+
+function MarginCard({ margin }) {
+  const { marginCents, marginPercent, costCents, costedLineCount } = margin;
+  if (costedLineCount === 0) {
+    return <Notice icon="trending-up" message="Give a line your cost to see what you make on this job." />;
+  }
+  return (
+    <Card>
+      <Text variant="title" color={marginCents < 0 ? "red" : "green"}>
+        {formatMoney(marginCents)}
+      </Text>
+      {marginPercent === null ? null : <ValueRow label="Margin" value={`${marginPercent}%`} />}
+      <ValueRow label="Your cost" value={formatMoney(costCents)} />
+      <Text variant="caption">
+        From {formatCount(costedLineCount, "line")} with a cost, after any discount. Fees, fuel and tax are left out.
+      </Text>
+    </Card>
+  );
+}
+
+function UncostedLines({ lineItems, onOpenLine }) {
+  const hiddenCount = lineItems.length - MAX_UNCOSTED_ROW_COUNT;
+  return (
+    <>
+      <SectionHeader title="No cost yet" value={formatCount(lineItems.length, "line")} />
+      <CardList>
+        {lineItems.slice(0, MAX_UNCOSTED_ROW_COUNT).map((lineItem) => (
+          <ListRow
+            key={lineItem.id}
+            title={formatLineName(lineItem)}
+            subtitle={formatLineRate(lineItem)}
+            hasChevron
+            onPress={() => onOpenLine(lineItem.id)}
+          />
+        ))}
+      </CardList>
+      {hiddenCount > 0 ? (
+        <Text variant="caption">{formatCount(hiddenCount, "more line")} will follow these.</Text>
+      ) : null}
+    </>
+  );
+}
+
+function EstimateTotals({ record, navigation }) {
+  const margin = calculateEstimateMargin(record);
+  const openLine = (lineItemId) => navigation.navigate("LineItemForm", { estimateId: record.estimate.id, lineItemId });
+  return (
+    <Screen title="Breakdown" subtitle={record.customer.name} header="close">
+      <UnpricedNotice record={record} />
+      <TotalsCard record={record} />
+      <SectionHeader title="Your margin, never shown to customers" icon="eye-off-outline" iconColor="textSecondary" />
+      <MarginCard margin={margin} />
+      {margin.uncostedLines.length > 0 ? (
+        <UncostedLines lineItems={margin.uncostedLines} onOpenLine={openLine} />
+      ) : null}
+    </Screen>
+  );
+}
+
+export function EstimateTotalsScreen({ navigation }) {
+  return (
+    <EstimateRecordScreen title="Breakdown" header="close">
+      {(record) => <EstimateTotals record={record} navigation={navigation} />}
+    </EstimateRecordScreen>
+  );
+}

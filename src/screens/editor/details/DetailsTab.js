@@ -1,0 +1,63 @@
+import { AutosaveField, DateField, ScreenScroll, SectionHeader, SegmentedControl } from "../../../components";
+import { textField } from "../../../domain/fields";
+import { useCurrentDate } from "../../../state/useCurrentDate";
+import { AmountRuleCard } from "../AmountRuleCard";
+import { useEstimateEditing } from "../useEstimateEditing";
+import { ScopeSection } from "./ScopeSection";
+
+const TITLE_FIELD = textField({ maxLength: 120 });
+const VARIANT_LABEL_FIELD = textField({ maxLength: 40 });
+const TERMS_FIELD = textField({ maxLength: 5000 });
+
+const DEPOSIT_LABELS = { fixed: "Amount, up to the total", percent: "Percent of the total" };
+const PRICE_DETAIL_OPTIONS = [
+  { value: "itemized", label: "Itemized", hint: "Every line shows its quantity and price." },
+  { value: "sections", label: "By section", hint: "One price for each section. Options always show a price." },
+  { value: "single", label: "One price", hint: "One price for the job. Options always show a price." },
+];
+
+export function DetailsTab({ record }) {
+  const { estimate, totals } = record;
+  const { updateDetails } = useEstimateEditing(estimate.id);
+  const currentDate = useCurrentDate();
+  const bindText = (name) => ({ value: estimate[name], onSave: (text) => updateDetails({ [name]: text }) });
+
+  return (
+    <ScreenScroll>
+      <AutosaveField label="Job title" placeholder="Front beds and patio" schema={TITLE_FIELD} {...bindText("title")} />
+      <ScopeSection record={record} />
+      <AmountRuleCard
+        title="Deposit"
+        labels={DEPOSIT_LABELS}
+        rule={estimate.deposit}
+        amountCents={totals.depositCents}
+        onSave={(deposit) => updateDetails({ deposit })}
+      />
+      <SectionHeader title="Terms" />
+      <DateField
+        label="Valid until"
+        value={estimate.validUntil}
+        minimumDate={currentDate}
+        currency={estimate.currency}
+        onChange={(validUntil) => updateDetails({ validUntil })}
+      />
+      <AutosaveField label="Payment terms" isMultiline schema={TERMS_FIELD} {...bindText("paymentTerms")} />
+      <AutosaveField label="Plant warranty" isMultiline schema={TERMS_FIELD} {...bindText("warranty")} />
+      <SectionHeader title="What the customer sees" />
+      <SegmentedControl
+        label="Price detail"
+        options={PRICE_DETAIL_OPTIONS}
+        value={estimate.priceDetail}
+        hint={PRICE_DETAIL_OPTIONS.find(({ value }) => value === estimate.priceDetail).hint}
+        onChange={(priceDetail) => updateDetails({ priceDetail })}
+      />
+      <AutosaveField
+        label="Variant label"
+        placeholder="Good, Better or Best"
+        hint="Tells this version apart when a job has several."
+        schema={VARIANT_LABEL_FIELD}
+        {...bindText("variantLabel")}
+      />
+    </ScreenScroll>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { Keyboard } from "react-native";
+
+import { AutosaveField, Button, Notice, showConfirm } from "../../../components";
+import { textField } from "../../../domain/fields";
+import { generateScopeText } from "../../../domain/scope/generateScopeText";
+import { generateScope } from "../../../services/editor/estimateDetails";
+import { useEstimateEditing } from "../useEstimateEditing";
+
+// Room for the generated text of an estimate with the most lines.
+const SCOPE_FIELD = textField({ maxLength: 100_000 });
+
+export function ScopeSection({ record }) {
+  const { id, scopeText, isScopeEdited } = record.estimate;
+  const { runEdit, updateDetails } = useEstimateEditing(id);
+  // AutosaveField keeps its own text while it has focus or an error. A new key makes it take the generated text.
+  const [generationCount, setGenerationCount] = useState(0);
+  const isOutdated = scopeText !== "" && !isScopeEdited && scopeText !== generateScopeText(record);
+
+  async function writeScope() {
+    Keyboard.dismiss();
+    const isConfirmed =
+      !isScopeEdited ||
+      (await showConfirm({
+        title: "Replace your wording?",
+        message: "You edited this scope of work. Writing it again from the lines replaces your changes.",
+        confirmTitle: "Replace",
+        cancelTitle: "Keep mine",
+        isDestructive: true,
+      }));
+    if (!isConfirmed) return;
+    await runEdit(generateScope);
+    setGenerationCount(generationCount + 1);
+  }
+
+  return (
+    <>
+      <AutosaveField
+        key={generationCount}
+        label="Scope of work"
+        placeholder="What you will do, in a few sentences"
+        isMultiline
+        value={scopeText}
+        schema={SCOPE_FIELD}
+        onSave={(text) => updateDetails({ scopeText: text })}
+      />
+      {isOutdated ? (
+        <Notice tone="amber" icon="alert-circle" message="The lines have changed since this was written." />
+      ) : null}
+      <Button
+        title={scopeText === "" ? "Write scope from lines" : "Rewrite scope from lines"}
+        icon="create-outline"
+        variant="tinted"
+        haptic="confirm"
+        onPress={writeScope}
+      />
+    </>
+  );
+}

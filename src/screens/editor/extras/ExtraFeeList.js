@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { CardList, ListRow } from "../../../components";
+import { EXTRA_FEE_LABELS } from "../../../domain/estimates/extraFees";
+import { formatMoney } from "../../../utils/money";
+import { OptionBadge } from "../options/OptionBadge";
+import { FEE_APPEARANCE } from "./feeAppearance";
+
+/** A fee that belongs to one of `optionGroups` is marked as optional. */
+export function ExtraFeeList({ estimateId, extraFees, optionGroups = [] }) {
+  const navigation = useNavigation();
+  if (extraFees.length === 0) return null;
+
+  function renderFee({ id, kind, description, amountCents, optionGroupId }) {
+    const optionGroup = optionGroups.find((group) => group.id === optionGroupId);
+    return (
+      <ListRow
+        key={id}
+        icon={FEE_APPEARANCE[kind].icon}
+        iconColor={FEE_APPEARANCE[kind].color}
+        title={EXTRA_FEE_LABELS[kind]}
+        titleAccessory={optionGroup && <OptionBadge isAccepted={optionGroup.isAccepted} />}
+        subtitle={[description, optionGroup?.name && `With ${optionGroup.name}`].filter(Boolean).join(" · ")}
+        value={formatMoney(amountCents)}
+        onPress={() => navigation.navigate("ExtraFeeForm", { estimateId, extraFeeId: id })}
+      />
+    );
+  }
+
+  return <CardList>{extraFees.map(renderFee)}</CardList>;
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { ActionTile, CardList, ListRow, Row, ScreenScroll, SectionHeader } from "../../../components";
+import { EXTRA_FEE_LABELS } from "../../../domain/estimates/extraFees";
+import { formatTaxLabel } from "../../../domain/pricing/listTotalRows";
+import { spacing } from "../../../theme";
+import { formatMoney } from "../../../utils/money";
+import { AmountRuleCard } from "../AmountRuleCard";
+import { useEstimateEditing } from "../useEstimateEditing";
+import { DiscountCard } from "./DiscountCard";
+import { ExtraFeeList } from "./ExtraFeeList";
+import { FEE_APPEARANCE } from "./feeAppearance";
+
+const FUEL_LABELS = { fixed: "Amount", percent: "Percent of materials and labor" };
+
+function TaxList({ record: { estimate, totals }, onEdit }) {
+  if (estimate.taxes.length === 0) {
+    return (
+      <CardList>
+        <ListRow title="No tax" subtitle="Add one for this estimate" hasChevron onPress={onEdit} />
+      </CardList>
+    );
+  }
+  return (
+    <CardList>
+      {estimate.taxes.map((tax, index) => (
+        <ListRow
+          key={index}
+          title={formatTaxLabel(tax)}
+          subtitle={tax.includesFees ? "Also on fees and fuel" : "Not on fees or fuel"}
+          value={formatMoney(totals.taxes[index].amountCents)}
+          hasChevron
+          onPress={onEdit}
+        />
+      ))}
+    </CardList>
+  );
+}
+
+export function ExtrasTab({ record }) {
+  const navigation = useNavigation();
+  const { estimate, extraFees, optionGroups, totals } = record;
+  const estimateId = estimate.id;
+  const { updateDetails } = useEstimateEditing(estimateId);
+  const editTaxes = () => navigation.navigate("EstimateTaxes", { estimateId });
+
+  return (
+    <ScreenScroll>
+      <SectionHeader title="Fees" value={extraFees.length > 0 ? formatMoney(totals.extraFeesCents) : null} />
+      <Row gap={spacing.sm} align="stretch">
+        {Object.entries(FEE_APPEARANCE).map(([kind, { label, icon, color }]) => (
+          <ActionTile
+            key={kind}
+            title={label}
+            label={`Add ${EXTRA_FEE_LABELS[kind].toLowerCase()}`}
+            icon={icon}
+            color={color}
+            onPress={() => navigation.navigate("ExtraFeeForm", { estimateId, kind })}
+          />
+        ))}
+      </Row>
+      <ExtraFeeList estimateId={estimateId} extraFees={extraFees} optionGroups={optionGroups} />
+      <AmountRuleCard
+        title="Fuel surcharge"
+        labels={FUEL_LABELS}
+        rule={estimate.fuel}
+        amountCents={totals.fuelCents}
+        onSave={(fuel) => updateDetails({ fuel })}
+      />
+      <DiscountCard record={record} />
+      <SectionHeader title="Tax" action={{ title: "Edit", label: "Edit tax", onPress: editTaxes }} />
+      <TaxList record={record} onEdit={editTaxes} />
+    </ScreenScroll>
+  );
+}

@@ -1,0 +1,92 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+
+import { Button, CardList, FormSwitchRow, IconButton, Screen, useDiscardGuard } from "../../../components";
+import { PricedItemFields } from "../../../components/PricedItemFields";
+import { lineItemSchema, toLineItemFormValues } from "../../../domain/lineItems/lineItemSchema";
+import { splitOptionValues } from "../../../domain/lineItems/options";
+import { SECTIONS } from "../../../domain/sections";
+import { saveLineItem } from "../../../services/editor/lineItems";
+import { EstimateRecordScreen } from "../EstimateRecordScreen";
+import { OptionFields } from "../options/OptionFields";
+import { useEstimateEditing } from "../useEstimateEditing";
+import { LineTotal, QuantityWorking } from "./LineSummary";
+
+/** A new line starts in the section of the last one, and in the option that it is being added to. */
+function getInitialLine({ lineItems }, { lineItemId, optionGroupId }) {
+  const storedLine = lineItems.find(({ id }) => id === lineItemId);
+  const previousLine = lineItems.findLast((line) => !optionGroupId || line.optionGroupId === optionGroupId);
+  return storedLine ?? { section: previousLine?.section ?? SECTIONS[0], optionGroupId };
+}
+
+function LineItemForm({ record, navigation, route }) {
+  const { runEdit, deleteWithUndo } = useEstimateEditing(record.estimate.id);
+  const [lineItem] = useState(() => getInitialLine(record, route.params));
+  const isNew = lineItem.id === undefined;
+  const form = useForm({
+    resolver: zodResolver(lineItemSchema),
+    defaultValues: toLineItemFormValues(lineItem, record.optionGroups),
+  });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  function close() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  async function save({ savesToLibrary, ...values }) {
+    await runEdit(saveLineItem, { lineItemId: lineItem.id, savesToLibrary, ...splitOptionValues(values) });
+    close();
+  }
+
+  async function deleteLine() {
+    await deleteWithUndo({ lineItemIds: [lineItem.id] }, "1 line deleted");
+    close();
+  }
+
+  return (
+    <Screen
+      title={isNew ? "Custom line" : "Edit line"}
+      header="close"
+      headerRight={
+        isNew ? null : <IconButton icon="trash-outline" label="Delete line" color="red" onPress={deleteLine} />
+      }
+      bottomBar={
+        <>
+          <LineTotal form={form} />
+          <Button title="Save line" haptic="save" onPress={form.handleSubmit(save)} />
+        </>
+      }
+    >
+      <PricedItemFields
+        form={form}
+        unitSystem={record.estimate.unitSystem}
+        hasQuantity
+        autoFocus={lineItem.unitPriceCents === null ? "price" : isNew}
+      >
+        <QuantityWorking form={form} lineItem={lineItem} />
+      </PricedItemFields>
+      <OptionFields form={form} record={record} />
+      <CardList>
+        <FormSwitchRow form={form} name="isTaxExempt" title="Tax exempt" subtitle="No tax is charged on this line" />
+        {lineItem.libraryItemId ? null : (
+          <FormSwitchRow
+            form={form}
+            name="savesToLibrary"
+            title="Save to library"
+            subtitle="Use it on other estimates"
+          />
+        )}
+      </CardList>
+    </Screen>
+  );
+}
+
+export function LineItemFormScreen(screenProps) {
+  return (
+    <EstimateRecordScreen title="Line" header="close">
+      {(record) => <LineItemForm record={record} {...screenProps} />}
+    </EstimateRecordScreen>
+  );
+}
