@@ -1,5 +1,6 @@
 // A quantity rule is { kind, measurementIds, ...parameters }; docs/measuring.md lists the parameters of each kind.
 import { toBig } from "../../utils/decimal";
+import { WALK_DISCLAIMER } from "../measurement/describeMeasurement";
 import { sumLengths, sumNetAreas } from "../measurement/measurementTotals";
 import { DEPTH_UNITS_PER_LENGTH } from "../measurement/unitConversion";
 import { UNITS } from "../units";
@@ -12,7 +13,7 @@ import {
   calculateRowLength,
 } from "./areaCalculators";
 import { calculateEdgingLength, calculateWallBlocks, calculateWallCaps } from "./lengthCalculators";
-import { assertPositive, formatOperand, prependSteps, roundUpResult } from "./working";
+import { assertPositive, createResult, formatOperand, prependSteps, roundUpResult } from "./working";
 
 // `input` is what the calculator takes, and `output` the key of its unit in UNITS; a count has none.
 const RULE_KINDS = {
@@ -87,8 +88,10 @@ export function evaluateQuantityRule(rule, measurements, unitSystem) {
   if (selectedMeasurements.includes(undefined)) return null;
 
   const { steps, ...input } = resolveInput(rule, selectedMeasurements, measurements, unitSystem);
-  const result = prependSteps(steps, RULE_KINDS[rule.kind].calculate({ ...rule, ...input, unitSystem }));
-  return rule.derived ? deriveResult(result, rule.derived) : result;
+  const baseResult = prependSteps(steps, RULE_KINDS[rule.kind].calculate({ ...rule, ...input, unitSystem }));
+  const result = rule.derived ? deriveResult(baseResult, rule.derived) : baseResult;
+  const isWalked = selectedMeasurements.some(({ method }) => method === "walk");
+  return isWalked ? createResult({ ...result, steps: [...result.steps, WALK_DISCLAIMER] }) : result;
 }
 
 /** The lines whose rule no longer gives their quantity or working, as [{ lineItem, quantity, formulaNote }]. */

@@ -9,6 +9,7 @@ const MEASUREMENTS = [
   buildRectangle("pool", 36, 20, { parentMeasurementId: "lawn" }),
   buildRectangle("drive", 50, 12, { parentMeasurementId: "lawn" }),
   buildMeasurement("wall", { method: "length", dimensionA: "19" }),
+  buildMeasurement("field", { method: "walk", area: "12400", perimeter: "452" }),
 ];
 
 const evaluate = (rule, unitSystem = "imperial") => evaluateQuantityRule(rule, MEASUREMENTS, unitSystem);
@@ -60,6 +61,10 @@ test("a measurement in feet is converted for a metric estimate", () => {
     quantity: "18.58",
     unit: "m²",
   });
+});
+
+test("the working of a walked area says that it is not a survey", () => {
+  expect(evaluate({ kind: "area", measurementIds: ["field"] }).formulaNote).toContain("not a survey");
 });
 
 test("a rule with a deleted measurement has no result", () => {

@@ -23,7 +23,7 @@ export function buildMeasurementColumns(values) {
     ...Object.fromEntries(listDimensionNames(method).map((name) => [name, values[name]])),
     ...figures,
     method,
-    parentMeasurementId: values.parentMeasurementId ?? null,
+    parentMeasurementId: hasArea(values) ? (values.parentMeasurementId ?? null) : null,
   };
 }
 

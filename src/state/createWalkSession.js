@@ -1,0 +1,110 @@
+import { createStore } from "zustand";
+
+import { isFixAccepted, MAX_FIX_COUNT, measureWalk, removeLastSegment } from "../domain/measurement/measureWalk";
+
+const FIX_TIMEOUT_MS = 15_000;
+
+async function requestAccess(location) {
+  const { status, isPrecise } = await location.requestPermission();
+  // With location services off, iOS reports the permission as denied.
+  if (!(await location.hasServicesEnabled())) return "servicesOff";
+  if (status !== "granted") return "denied";
+  return isPrecise ? "granted" : "approximate";
+}
+
+const withWalk = (fixes) => ({ fixes, walk: measureWalk(fixes) });
+
+/**
+ * The store of one visit to the Walk screen. `open()` asks for location and returns the function that releases it.
+ * The receiver runs from then on, so that it has settled, and delivered any cached fix, before recording starts.
+ *
+ * access: requesting | granted | denied | approximate | servicesOff | failed
+ * signal: searching | usable | poor | lost
+ * phase: ready | recording | paused | interrupted | stopped
+ */
+export function createWalkSession({ appState, keepAwake, links, location }) {
+  let activeWatch = null;
+  let fixTimer;
+  let isInSettings = false;
+
+  return createStore((set, get) => {
+    function restartFixTimer() {
+      clearTimeout(fixTimer);
+      fixTimer = setTimeout(() => set({ signal: "lost" }), FIX_TIMEOUT_MS);
+    }
+
+    function receiveFix(fix) {
+      restartFixTimer();
+      if (!isFixAccepted(fix)) return set({ signal: "poor" });
+      const signal = { signal: "usable", accuracyM: fix.accuracyM };
+      if (get().phase !== "recording") return set(signal);
+      const fixes = [...get().fixes, fix];
+      return set({ ...signal, ...withWalk(fixes), phase: fixes.length < MAX_FIX_COUNT ? "recording" : "stopped" });
+    }
+
+    function stopWatching() {
+      clearTimeout(fixTimer);
+      activeWatch?.unsubscribe?.();
+      activeWatch = null;
+    }
+
+    async function startWatching() {
+      stopWatching();
+      const watch = {};
+      activeWatch = watch;
+      set({ access: "requesting" });
+      try {
+        const access = await requestAccess(location);
+        if (activeWatch !== watch) return;
+        if (access === "granted") {
+          watch.unsubscribe = await location.watchFixes(receiveFix, () => set({ signal: "lost" }));
+          // The subscription can arrive after the screen has closed.
+          if (activeWatch !== watch) return watch.unsubscribe();
+          restartFixTimer();
+        }
+        set({ access });
+      } catch {
+        set({ access: "failed" });
+      }
+    }
+
+    // Android leaves the foreground for a permission request, so only a return from Settings asks again.
+    function handleAppStateChange(isForeground) {
+      if (!isForeground && get().phase === "recording") set({ phase: "interrupted" });
+      if (isForeground && isInSettings) {
+        isInSettings = false;
+        startWatching();
+      }
+    }
+
+    return {
+      access: "requesting",
+      signal: "searching",
+      accuracyM: null,
+      phase: "ready",
+      ...withWalk([]),
+      open() {
+        const unsubscribe = appState.subscribe(handleAppStateChange);
+        // Without keep-awake the walk still works: a screen lock interrupts it.
+        keepAwake.activate().catch(() => {});
+        startWatching();
+        return () => {
+          unsubscribe();
+          stopWatching();
+          keepAwake.deactivate().catch(() => {});
+        };
+      },
+      retryAccess: startWatching,
+      openSettings() {
+        isInSettings = true;
+        return links.openSettings();
+      },
+      record: () => set({ phase: "recording" }),
+      pause: () => set({ phase: "paused" }),
+      stop: () => set({ phase: "stopped" }),
+      // Undo pauses, so that the walk back to the last good point is not recorded.
+      undo: () => set({ ...withWalk(removeLastSegment(get().fixes)), phase: "paused" }),
+      reset: () => set({ ...withWalk([]), phase: "ready" }),
+    };
+  });
+}
