@@ -2,6 +2,7 @@ import { findJobEstimates } from "../../database/repositories/estimateRepository
 import { composeEstimateEmail } from "../../documents/estimate/estimateEmail";
 import { renderEstimateHtml } from "../../documents/estimate/renderEstimateHtml";
 import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
+import { findReadinessProblem } from "../../domain/estimates/readiness";
 import { toDateString } from "../../utils/dates";
 import { loadEstimateRecord } from "../estimates/getEstimateRecord";
 import { readImageDataUri } from "./readImageDataUri";
@@ -16,7 +17,7 @@ async function loadRecords(handle, { estimateId, includesVariants }) {
   for (const { id, status } of await findJobEstimates(handle, record.estimate.measurementSetId)) {
     if (id === estimateId || OPEN_STATUSES.includes(status)) records.push(await loadEstimateRecord(handle, id));
   }
-  return records;
+  return records.filter((variant) => variant.estimate.id === estimateId || findReadinessProblem(variant) === null);
 }
 
 async function buildVariant(context, record) {
@@ -40,8 +41,8 @@ async function embedPhotos(context, records) {
 }
 
 /**
- * Builds the document that `sendDocument.js` prints. `includesVariants` adds the job's other open variants and a
- * comparison; `includesPhotos: false` skips the slow part, for a preview of page one.
+ * Builds the document that `sendDocument.js` prints. `includesVariants` adds the job's other open, fully priced
+ * variants and a comparison; `includesPhotos: false` skips the slow part, for a preview of page one.
  */
 export async function buildEstimateDocument(context, { estimateId, includesVariants = false, includesPhotos = true }) {
   const records = await context.database.runQuery((handle) => loadRecords(handle, { estimateId, includesVariants }));

@@ -1,0 +1,32 @@
+import { BUSINESS_PROFILE_ID } from "../../src/database/repositories/businessProfileRepository";
+import { businessProfileTable } from "../../src/database/tables/businessTables";
+import { filesTable } from "../../src/database/tables/fileTables";
+import { getEstimateRecord } from "../../src/services/estimates/getEstimateRecord";
+import { addPhotos } from "../../src/services/media/addPhotos";
+import { importImage } from "../../src/services/media/importImage";
+import { setPhotoCaption } from "../../src/services/media/photos";
+import { createPngBytes } from "../fakes/createPngBytes";
+
+/** Writes `bytes` to the cache as a picker would, and returns `{ uri }`. */
+export async function createPickedImage({ device: { files, ids } }, bytes = createPngBytes()) {
+  const uri = files.getCacheUri(`picked/${ids.createId()}.png`);
+  await files.writeBytes(uri, bytes);
+  return { uri };
+}
+
+/** Adds a photo to an estimate, and returns it as the estimate's record lists it. */
+export async function addTestPhoto(context, { estimateId, kind = "site", caption = "", bytes }) {
+  const [failure] = await addPhotos(context, { estimateId, kind, images: [await createPickedImage(context, bytes)] });
+  if (failure) throw failure.error;
+  const photo = (await getEstimateRecord(context, { estimateId })).photos.at(-1);
+  await setPhotoCaption(context, { photoId: photo.id, caption });
+  return { ...photo, caption };
+}
+
+export async function setTestLogo(context, bytes) {
+  const file = await importImage(context, { image: await createPickedImage(context, bytes), kind: "logo" });
+  await context.database.runTransaction(async (handle) => {
+    await filesTable.insert(handle, file);
+    await businessProfileTable.update(handle, BUSINESS_PROFILE_ID, { logoFileId: file.id });
+  });
+}
