@@ -1,8 +1,9 @@
 import { addBusiness, addSampleBusiness } from "./business";
 import { addSampleEstimates } from "./estimates";
+import { addSampleLogo, addSampleMedia } from "./media";
 
 // In dependency order. Each part receives the service context, and an object for the ids that later parts need.
-const SAMPLE_PARTS = [addSampleBusiness, addSampleEstimates];
+const SAMPLE_PARTS = [addSampleBusiness, addSampleLogo, addSampleEstimates, addSampleMedia];
 
 async function addSampleSeason(context) {
   const sample = {};

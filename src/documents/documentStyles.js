@@ -6,7 +6,7 @@ export const DOCUMENT_STYLES = styleSheet`
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
   body {
-    font: 10pt/1.42 Inter, -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
+    font: 9.5pt/1.42 Inter, -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
     color: ${colors.text};
     overflow-wrap: break-word;
   }
@@ -15,14 +15,14 @@ export const DOCUMENT_STYLES = styleSheet`
   h1, h2, h3, .label { break-after: avoid; }
   .page + .page { break-before: page; }
   .unbreakable { break-inside: avoid; }
-  .block { margin-top: 15pt; }
+  .block { margin-top: 13pt; }
   .multiline { white-space: pre-wrap; }
   .muted { color: ${colors.textSecondary}; }
   .note { font-size: 8.5pt; color: ${colors.textSecondary}; }
   .strong { font-weight: 600; }
   .number { text-align: right; font-variant-numeric: tabular-nums; }
   .label {
-    font-size: 8.5pt;
+    font-size: 8pt;
     font-weight: 700;
     letter-spacing: 0.06em;
     text-transform: uppercase;
@@ -30,7 +30,7 @@ export const DOCUMENT_STYLES = styleSheet`
     padding-bottom: 2pt;
   }
 
-  .letterhead { display: flex; align-items: flex-start; padding-bottom: 15pt; border-bottom: 2.5pt solid ${colors.green}; }
+  .letterhead { display: flex; align-items: flex-start; padding-bottom: 12pt; border-bottom: 2.5pt solid ${colors.green}; }
   .letterhead img { max-width: 110pt; max-height: 46pt; margin-right: 11pt; }
   .letterhead .business { flex: 1; min-width: 0; }
   .letterhead .identifier { margin-left: 14pt; max-width: 38%; text-align: right; }
@@ -56,7 +56,7 @@ export const DOCUMENT_STYLES = styleSheet`
   .callout h3 { font-size: 12.5pt; font-weight: 600; }
   .callout h3 + p { margin-top: 3pt; }
 
-  .rows td, .rows th { padding: 5.5pt 0; border-bottom: 0.75pt solid ${colors.border}; }
+  .rows td, .rows th { padding: 4.75pt 0; border-bottom: 0.75pt solid ${colors.border}; }
   .rows tr { break-inside: avoid; }
   .rows tr.breakable { break-inside: auto; }
   .rows .number { padding-left: 8pt; }
@@ -68,9 +68,9 @@ export const DOCUMENT_STYLES = styleSheet`
   .checkbox { float: left; width: 12pt; height: 12pt; margin-top: 1pt; }
   .checkbox + * { margin-left: 18pt; }
 
-  .closing { display: flex; align-items: flex-start; margin-top: 11pt; }
+  .closing { display: flex; align-items: flex-start; margin-top: 10pt; }
   .closing .aside { flex: 1; min-width: 0; padding-right: 36pt; }
-  .closing .aside > :first-child { margin-top: 5.5pt; }
+  .closing .aside > :first-child { margin-top: 5pt; }
   .closing .aside .block + .block { margin-top: 9pt; }
   .totals { width: 43%; }
   .totals table { table-layout: auto; }

@@ -11,8 +11,12 @@ function formatInsurance({ insurer, policyNumber }) {
 
 function listBusinessLines(business) {
   const isAustralian = business.currency === "AUD";
+  const address = business.address.replace(/\s*\n\s*/g, ", ");
+  const contactLines = business.email
+    ? [address, joinDetails([business.phone, business.email])]
+    : [joinDetails([address, business.phone])];
   return [
-    joinDetails([business.address.replace(/\s*\n\s*/g, ", "), business.phone, business.email]),
+    ...contactLines,
     joinDetails([
       business.licenseNumber && `${business.currency === "USD" ? "License" : "Licence"} ${business.licenseNumber}`,
       formatInsurance(business),

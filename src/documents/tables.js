@@ -2,8 +2,9 @@ import { colors } from "../theme/colors";
 import { formatMoney } from "../utils/money";
 import { html } from "./html";
 
-// A row is kept on one page unless its text is so long that doing so would leave most of a page empty.
+// A row or a table is kept on one page unless it is so long that doing so would leave much of a page empty.
 const MAX_UNBREAKABLE_LENGTH = 400;
+const MAX_UNBREAKABLE_LINE_COUNT = 6;
 
 const getRowClass = (text) => (text.length > MAX_UNBREAKABLE_LENGTH ? "breakable" : "");
 
@@ -48,10 +49,11 @@ function renderPriceCells({ unitPriceCents, amountCents }) {
 }
 
 function renderLineRow(line, hasPrices) {
+  const hasWorking = hasPrices && line.formulaNote && line.formulaNote !== line.quantityText;
   return html`<tr class="${getRowClass(line.name)}">
     <td>
       <span class="multiline">${line.name}</span>
-      ${hasPrices && line.formulaNote && html`<p class="note multiline">${line.formulaNote}</p>`}
+      ${hasWorking && html`<p class="note multiline">${line.formulaNote}</p>`}
     </td>
     <td class="number">${line.quantityText}</td>
     ${hasPrices && renderPriceCells(line)}
@@ -71,8 +73,9 @@ export function renderLineTable({ title, lines, subtotalCents, subtotalLabel = "
       <td class="number" colspan="${hasPrices ? 3 : 1}">${subtotalLabel}</td>
       <td class="number">${formatMoney(subtotalCents)}</td>
     </tr>`;
+  const isShort = lines.length <= MAX_UNBREAKABLE_LINE_COUNT && !lines.some(({ name }) => getRowClass(name));
 
-  return html`<table class="block rows">
+  return html`<table class="block rows ${isShort && "unbreakable"}">
     <thead>
       <tr>
         <th><h3>${title}</h3></th>

@@ -26,7 +26,8 @@ const createShape = (color, points) => ({ type: "shape", color, points: points.m
 const createText = (color, text, x, y) => ({ type: "label", color, text, x, y });
 const getBoxScale = (angle) => (Math.cos(angle) ** 12 + Math.sin(angle) ** 12) ** (-1 / 12);
 const getKidneyScale = (angle) => 1 + 0.14 * Math.sin(3 * angle);
-const listPathEdge = (x) => Array.from({ length: 20 }, (_, step) => [Math.round(x + 40 * Math.sin(step / 3)), 700 + step * 25]);
+const listPathEdge = (x) =>
+  Array.from({ length: 20 }, (_, step) => [Math.round(x + 40 * Math.sin(step / 3)), 700 + step * 25]);
 
 export const SAMPLE_DRAWING = [
   createShape("gray", listEllipsePoints([620, 220], [280, 140], getBoxScale)),

@@ -20,7 +20,8 @@ function drawFoliage(raster, center, radius, colors = ["#2F6B35", "#3E8442", "#5
 
 function drawHouse(raster, wallColor) {
   raster.fillRectangle(50, 80, 340, 140, wallColor);
-  for (let y = 94; y < 220; y += 14) raster.fillPolygon(toPoints([50, y, 390, y, 390, y + 1, 50, y + 1]), "#000000", 0.1);
+  for (let y = 94; y < 220; y += 14)
+    raster.fillPolygon(toPoints([50, y, 390, y, 390, y + 1, 50, y + 1]), "#000000", 0.1);
   raster.fillPolygon(toPoints([30, 84, 90, 22, 350, 22, 410, 84]), "#565C66");
   raster.fillRectangle(196, 124, 48, 96, "#7C3F2C");
   for (const x of [84, 290]) {

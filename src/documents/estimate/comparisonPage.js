@@ -9,7 +9,8 @@ import { renderCallout } from "../textBlocks";
 import { listDifferenceRows, listOptionRows, listPriceRows, listWorkRows } from "./comparisonRows";
 
 const MAX_COLUMN_COUNT = 4;
-const MAX_DIFFERENCE_COUNT = 6;
+const ROWS_PER_PAGE = 16;
+const MIN_DIFFERENCE_COUNT = 3;
 
 function renderRow({ label, cells, emphasis }) {
   return html`<tr class="${emphasis}">
@@ -26,6 +27,11 @@ function renderGroup(label, rows) {
     ${rows.map(renderRow)}`;
 }
 
+function renderDifferences(rows, maxRowCount) {
+  const label = rows.length > maxRowCount ? `What differs (first ${maxRowCount} of ${rows.length})` : "What differs";
+  return renderGroup(label, rows.slice(0, maxRowCount));
+}
+
 function renderColumnHeader({ name, quoteNumber, totalCents, isDraft }) {
   return html`<th class="number">
     <h3>${name}</h3>
@@ -35,16 +41,15 @@ function renderColumnHeader({ name, quoteNumber, totalCents, isDraft }) {
 }
 
 function renderComparisonTable(presentations) {
-  const differenceRows = listDifferenceRows(presentations);
-  const differenceLabel =
-    differenceRows.length > MAX_DIFFERENCE_COUNT
-      ? `What differs (first ${MAX_DIFFERENCE_COUNT} of ${differenceRows.length})`
-      : "What differs";
+  const workRows = listWorkRows(presentations);
+  const optionRows = listOptionRows(presentations);
+  const priceRows = listPriceRows(presentations);
+  const freeRowCount = ROWS_PER_PAGE - workRows.length - optionRows.length - priceRows.length;
   const groups = [
-    renderGroup(differenceLabel, differenceRows.slice(0, MAX_DIFFERENCE_COUNT)),
-    renderGroup("Work", listWorkRows(presentations)),
-    renderGroup("Options", listOptionRows(presentations)),
-    renderGroup("Price", listPriceRows(presentations)),
+    renderDifferences(listDifferenceRows(presentations), Math.max(freeRowCount, MIN_DIFFERENCE_COUNT)),
+    renderGroup("Work", workRows),
+    renderGroup("Options", optionRows),
+    renderGroup("Price", priceRows),
   ];
 
   return html`<table class="block rows comparison">

@@ -12,7 +12,7 @@ function renderOptionTable(option, hasPrices) {
 }
 
 /** Returns the `{ title, blocks }` that list an estimate's lines, with only the prices that `priceDetail` allows. */
-export function buildLinesPart({ priceDetail, sections, fees, options }) {
+export function buildLinesPart({ priceDetail, sections, options }) {
   const hasPrices = priceDetail === "itemized";
   const sectionTables = sections.map(({ label, lines, subtotalCents }) =>
     renderLineTable({
@@ -22,11 +22,10 @@ export function buildLinesPart({ priceDetail, sections, fees, options }) {
       hasPrices,
     }),
   );
-  const feeTables = fees.length > 0 ? [renderLineTable({ title: "Fees", lines: fees, hasPrices })] : [];
 
   return {
     title: hasPrices ? "Itemized lines" : "Details of the work",
     hasLongBlocks: true,
-    blocks: [...sectionTables, ...feeTables, ...options.map((option) => renderOptionTable(option, hasPrices))],
+    blocks: [...sectionTables, ...options.map((option) => renderOptionTable(option, hasPrices))],
   };
 }
