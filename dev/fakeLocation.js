@@ -10,8 +10,12 @@ const SMALL_BED = [[0, 0], [6, 0], [6, 4], [0, 4], [0, 0]];
 // prettier-ignore
 const CROSSED_LAWN = [[0, 0], [20, 15], [20, 0], [0, 15], [0, 0]];
 
+// The fake plays from the moment the screen opens, so a script stands still for long enough to tap Start.
+const STANDING_FIX_COUNT = 30;
+
 function createScript(label, waypoints, accuracyM) {
-  return { label, createFixes: (startMs) => createFixes(traceRoute(waypoints), { startMs, accuracyM }) };
+  const positions = [...Array(STANDING_FIX_COUNT).fill(waypoints[0]), ...traceRoute(waypoints)];
+  return { label, createFixes: (startMs) => createFixes(positions, { startMs, accuracyM }) };
 }
 
 /** The walks that the fake location adapter plays. Its permission and services controls script the denials. */

@@ -1,5 +1,5 @@
-// The calculator's form values are { material, measurementIds, length, [material]: { …parameters as text } }, so
-// each material keeps what was typed for it.
+// The calculator's form values are { material, [selection name]: { measurementIds, length }, [material]: parameters },
+// so each material keeps what was typed for it.
 import { z } from "zod";
 
 import { toBig } from "../../utils/decimal";
@@ -46,8 +46,9 @@ export function listUsableMeasurements(material, measurements) {
   return measurements.filter(isLengthBased(material) ? ({ perimeter }) => perimeter : hasArea);
 }
 
-function listChosenMeasurements({ material, measurementIds }, measurements) {
-  return listUsableMeasurements(material, measurements).filter(({ id }) => measurementIds.includes(id));
+/** A wall has a selection of its own, so that it does not follow the edge of the bed chosen for mulch. */
+export function getSelectionName(material) {
+  return material === "wallBlocks" || material === "wallCaps" ? "wallSelection" : "selection";
 }
 
 /** The text that prefills the length field: the chosen perimeters and plain lengths, added up. */
@@ -57,14 +58,19 @@ export function formatMeasuredLength(measurementIds, { estimate: { unitSystem },
   return length.eq(0) ? "" : (formatFeetAndInches(length, unitSystem) ?? length.round(2).toFixed());
 }
 
-/** Starts on the most recent measurement that is not a cut-out. */
+function createSelection(measurement, record) {
+  const measurementIds = measurement ? [measurement.id] : [];
+  return { measurementIds, length: formatMeasuredLength(measurementIds, record) };
+}
+
+/** Starts on the latest area that is not a cut-out, and for a wall on the latest plain length. */
 export function createCalculatorDefaults(record) {
-  const latest = record.measurements.findLast(({ parentMeasurementId }) => !parentMeasurementId);
-  const measurementIds = latest ? [latest.id] : [];
+  const latestArea = record.measurements.findLast((item) => hasArea(item) && !item.parentMeasurementId);
+  const latestLength = record.measurements.findLast((item) => !hasArea(item));
   return {
-    material: latest && !hasArea(latest) ? "edging" : "mulch",
-    measurementIds,
-    length: formatMeasuredLength(measurementIds, record),
+    material: latestLength && !latestArea ? "edging" : "mulch",
+    selection: createSelection(latestArea ?? latestLength, record),
+    wallSelection: createSelection(latestLength, record),
     ...createDefaultParameters(record.business, record.estimate.unitSystem),
   };
 }
@@ -78,21 +84,25 @@ function createLengthAdjustment(length, chosenMeasurements, unitSystem) {
 export function createCalculatorSchema(material, { estimate: { unitSystem }, measurements }) {
   const { kind } = MATERIALS[material];
   const hasLength = isLengthBased(material);
-  const listChosen = (measurementIds) => listChosenMeasurements({ material, measurementIds }, measurements);
+  const selectionName = getSelectionName(material);
+  const listChosen = (ids) => listUsableMeasurements(material, measurements).filter(({ id }) => ids.includes(id));
+  const selectionFields = hasLength
+    ? { measurementIds: z.array(z.string()), length: lengthField({ unitSystem }) }
+    : { measurementIds: z.array(z.string()).refine((ids) => listChosen(ids).length > 0, "Choose an area") };
   const parameterFields = listRuleParameters(kind, unitSystem).map(({ name, field }) => [name, field]);
   return z
     .object({
-      measurementIds: z.array(z.string()).refine((ids) => hasLength || listChosen(ids).length > 0, "Choose an area"),
-      ...(hasLength && { length: lengthField({ unitSystem }) }),
+      [selectionName]: z.object(selectionFields),
       [material]: z.looseObject(Object.fromEntries(parameterFields)),
     })
     .transform((values) => {
-      const chosenMeasurements = listChosen(values.measurementIds);
+      const { measurementIds, length } = values[selectionName];
+      const chosenMeasurements = listChosen(measurementIds);
       return {
         kind,
         measurementIds: chosenMeasurements.map(({ id }) => id),
         ...values[material],
-        ...(hasLength && createLengthAdjustment(values.length, chosenMeasurements, unitSystem)),
+        ...(hasLength && createLengthAdjustment(length, chosenMeasurements, unitSystem)),
       };
     });
 }

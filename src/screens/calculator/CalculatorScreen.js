@@ -3,15 +3,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
-import { Button, playHaptic, QueryScreen, QueryView, Screen, showToast } from "../../components";
+import { Button, playHaptic, QueryView, Screen, showToast } from "../../components";
 import { createCalculatedLineItem } from "../../domain/materials/calculatedLineItems";
 import { createCalculatorDefaults, createCalculatorSchema } from "../../domain/materials/calculatorForm";
 import { addLineItems } from "../../services/estimates/addLineItems";
-import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
 import { getCalculatorItems } from "../../services/measurements/getCalculatorItems";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { joinWithAnd } from "../../utils/text";
+import { EstimateRecordScreen } from "../editor/EstimateRecordScreen";
 import { MaterialSelector } from "./MaterialSelector";
 import { MeasurementSelector } from "./MeasurementSelector";
 import { OrderCard } from "./OrderCard";
@@ -77,7 +77,7 @@ function Calculator({ record }) {
       title={TITLE}
       bottomBar={<Button title="Add as line" onPress={form.handleSubmit(addLines)} />}
     >
-      <MeasurementSelector form={form} material={material} record={record} />
+      <MeasurementSelector key={`${material}Selection`} form={form} material={material} record={record} />
       <MaterialSelector form={form} />
       <ParameterFields key={`${material}Parameters`} {...fieldProps} />
       <QueryView query={itemsQuery}>{(items) => <Calculation form={form} items={items} record={record} />}</QueryView>
@@ -86,11 +86,10 @@ function Calculator({ record }) {
   );
 }
 
-export function CalculatorScreen({ route }) {
-  const query = useServiceQuery(getEstimateRecord, { estimateId: route.params.estimateId });
+export function CalculatorScreen() {
   return (
-    <QueryScreen query={query} header="close" title={TITLE}>
+    <EstimateRecordScreen header="close" title={TITLE}>
       {(record) => <Calculator record={record} />}
-    </QueryScreen>
+    </EstimateRecordScreen>
   );
 }

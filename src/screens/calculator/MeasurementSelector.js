@@ -2,18 +2,24 @@ import { useNavigation } from "@react-navigation/native";
 import { useController } from "react-hook-form";
 
 import { Notice } from "../../components";
-import { formatMeasuredLength, isLengthBased, listUsableMeasurements } from "../../domain/materials/calculatorForm";
+import {
+  formatMeasuredLength,
+  getSelectionName,
+  isLengthBased,
+  listUsableMeasurements,
+} from "../../domain/materials/calculatorForm";
 import { MeasurementChips } from "../measure/MeasurementChips";
 
 export function MeasurementSelector({ form, material, record }) {
   const navigation = useNavigation();
-  const { field, fieldState } = useController({ control: form.control, name: "measurementIds" });
+  const selectionName = getSelectionName(material);
+  const { field, fieldState } = useController({ control: form.control, name: `${selectionName}.measurementIds` });
   const measurements = listUsableMeasurements(material, record.measurements);
 
   function selectMeasurements(measurementIds) {
     field.onChange(measurementIds);
-    form.setValue("length", formatMeasuredLength(measurementIds, record));
-    form.clearErrors("length");
+    form.setValue(`${selectionName}.length`, formatMeasuredLength(measurementIds, record));
+    form.clearErrors(`${selectionName}.length`);
   }
 
   if (measurements.length > 0) {

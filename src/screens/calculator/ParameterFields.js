@@ -1,5 +1,5 @@
 import { FormNumberField, FormSegmentedControl, FormStepper, Row } from "../../components";
-import { isLengthBased } from "../../domain/materials/calculatorForm";
+import { getSelectionName, isLengthBased } from "../../domain/materials/calculatorForm";
 import { MATERIALS } from "../../domain/materials/materials";
 import { listRuleParameters } from "../../domain/materials/quantityRuleParameters";
 import { UNITS } from "../../domain/units";
@@ -49,7 +49,7 @@ export function ParameterFields({ form, material, unitSystem }) {
         <FormNumberField
           isLarge
           form={form}
-          name="length"
+          name={`${getSelectionName(material)}.length`}
           nextName={mainField?.props.name}
           label={material === "edging" ? "Edging length" : "Wall length"}
           hint={material === "edging" ? "Leave out any side along a house or path." : undefined}

@@ -1,15 +1,14 @@
 import { useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 
-import { Button, FormNumberField, FormTextField, IconButton, Notice, QueryScreen, Screen } from "../../../components";
+import { Button, FormNumberField, FormTextField, IconButton, Notice, Screen } from "../../../components";
 import { formatArea, WALK_DISCLAIMER } from "../../../domain/measurement/describeMeasurement";
 import { createDefaultLabel } from "../../../domain/measurement/measurementRecord";
 import { hasArea, listCutOutParents } from "../../../domain/measurement/measurementTotals";
 import { hasTypedPerimeter } from "../../../domain/measurement/shapes";
 import { UNITS } from "../../../domain/units";
-import { getEstimateRecord } from "../../../services/estimates/getEstimateRecord";
-import { useServiceQuery } from "../../../state/useServiceQuery";
 import { getMeasurementColors } from "../../../theme";
+import { EstimateRecordScreen } from "../../editor/EstimateRecordScreen";
 import { CutOutFields } from "./CutOutFields";
 import { DimensionFields } from "./DimensionFields";
 import { MethodSelector } from "./MethodSelector";
@@ -81,11 +80,10 @@ function MeasurementForm({ record, params }) {
   );
 }
 
-export function MeasurementFormScreen({ route: { params } }) {
-  const query = useServiceQuery(getEstimateRecord, { estimateId: params.estimateId });
+export function MeasurementFormScreen({ route }) {
   return (
-    <QueryScreen query={query} header="close">
-      {(record) => <MeasurementForm record={record} params={params} />}
-    </QueryScreen>
+    <EstimateRecordScreen header="close">
+      {(record) => <MeasurementForm record={record} params={route.params} />}
+    </EstimateRecordScreen>
   );
 }

@@ -2,17 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 
-import { playHaptic, QueryScreen, Screen, showPrompt, useDiscardGuard } from "../../../components";
+import { playHaptic, Screen, showPrompt, useDiscardGuard } from "../../../components";
 import { measurementLabelField } from "../../../domain/measurement/measurementForm";
 import { createDefaultLabel } from "../../../domain/measurement/measurementRecord";
 import { createWalkMeasurement } from "../../../domain/measurement/walkMeasurement";
-import { getEstimateRecord } from "../../../services/estimates/getEstimateRecord";
 import { saveMeasurement } from "../../../services/measurements/saveMeasurement";
 import { createWalkSession } from "../../../state/createWalkSession";
 import { useDevice } from "../../../state/DeviceProvider";
 import { useServiceRunner } from "../../../state/ServiceProvider";
-import { useServiceQuery } from "../../../state/useServiceQuery";
 import { getMeasurementColors } from "../../../theme";
+import { EstimateRecordScreen } from "../../editor/EstimateRecordScreen";
 import { SignalBadge } from "./SignalBadge";
 import { WalkAccessScreen } from "./WalkAccessScreen";
 import { WalkControls } from "./WalkControls";
@@ -78,11 +77,10 @@ function Walk({ record }) {
   );
 }
 
-export function WalkScreen({ route }) {
-  const query = useServiceQuery(getEstimateRecord, { estimateId: route.params.estimateId });
+export function WalkScreen() {
   return (
-    <QueryScreen query={query} header="close" title="Walk the edge">
+    <EstimateRecordScreen header="close" title="Walk the edge">
       {(record) => <Walk record={record} />}
-    </QueryScreen>
+    </EstimateRecordScreen>
   );
 }
