@@ -1,14 +1,26 @@
 import { calculateEstimateMargin, calculateMargin } from "./margin";
 
-const buildLine = (unitPriceCents, unitCostCents, overrides) => ({ quantity: "2", unitPriceCents, unitCostCents, ...overrides });
+const buildLine = (unitPriceCents, unitCostCents, overrides) => ({
+  quantity: "2",
+  unitPriceCents,
+  unitCostCents,
+  ...overrides,
+});
 
 test("margin is the price less the cost, as a share of the price", () => {
-  expect(calculateMargin([buildLine(50_00, 30_00)])).toMatchObject({ costCents: 60_00, marginCents: 40_00, marginPercent: 40 });
+  expect(calculateMargin([buildLine(50_00, 30_00)])).toMatchObject({
+    costCents: 60_00,
+    marginCents: 40_00,
+    marginPercent: 40,
+  });
 });
 
 test("a line without a cost is listed and does not count as profit", () => {
   const uncostedLine = buildLine(500_00, null);
-  expect(calculateMargin([buildLine(50_00, 30_00), uncostedLine])).toMatchObject({ marginCents: 40_00, uncostedLines: [uncostedLine] });
+  expect(calculateMargin([buildLine(50_00, 30_00), uncostedLine])).toMatchObject({
+    marginCents: 40_00,
+    uncostedLines: [uncostedLine],
+  });
 });
 
 test("costed lines bear their share of the discount", () => {

@@ -12,7 +12,10 @@ test("a price of zero is a price", () => {
 });
 
 test("pricing by the hour sets the unit and drops a pot size", () => {
-  expect(parseValues({ pricingMode: "hour", unit: "sq ft", potSize: "#3" }).data).toMatchObject({ unit: "hr", potSize: null });
+  expect(parseValues({ pricingMode: "hour", unit: "sq ft", potSize: "#3" }).data).toMatchObject({
+    unit: "hr",
+    potSize: null,
+  });
 });
 
 test.each([
@@ -27,6 +30,16 @@ test.each([
 });
 
 test("a stored item parses back from its form values unchanged", () => {
-  const item = { description: "Boxwood", section: "planting", pricingMode: "potSize", unit: "each", potSize: "#3", quantity: "2.125", unitPriceCents: 1250_05, unitCostCents: null, costClass: "materials" };
+  const item = {
+    description: "Boxwood",
+    section: "planting",
+    pricingMode: "potSize",
+    unit: "each",
+    potSize: "#3",
+    quantity: "2.125",
+    unitPriceCents: 1250_05,
+    unitCostCents: null,
+    costClass: "materials",
+  };
   expect(schema.parse(toPricedItemFormValues(item))).toEqual(item);
 });

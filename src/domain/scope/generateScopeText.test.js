@@ -13,7 +13,11 @@ function writeScope(lines, { unitSystem = "imperial", ...content } = {}) {
 }
 
 function buildSeedLine(key, quantity, overrides = {}) {
-  return { ...createLineItemFromLibraryItem(getSeedItem(key, "imperial"), quantity), unitPriceCents: 100, ...overrides };
+  return {
+    ...createLineItemFromLibraryItem(getSeedItem(key, "imperial"), quantity),
+    unitPriceCents: 100,
+    ...overrides,
+  };
 }
 
 function writeTemplateScope(seedKey, measurement, unitSystem = "imperial") {
@@ -58,7 +62,9 @@ describe("template jobs", () => {
   });
 
   test("a measurement's default name is left out", () => {
-    expect(writeTemplateScope("mulch-bed", { label: "Area 1", area: "200", perimeter: "60" })).toMatch(/^We will spread/);
+    expect(writeTemplateScope("mulch-bed", { label: "Area 1", area: "200", perimeter: "60" })).toMatch(
+      /^We will spread/,
+    );
   });
 });
 

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { Button, IconButton, Notice, Screen, SegmentedControl, showActionMenu } from "../../components";
 import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { useDevice } from "../../state/DeviceProvider";
+import { MeasureTab } from "../measure/MeasureTab";
 import { MediaTab } from "../media/MediaTab";
 import { DetailsTab } from "./details/DetailsTab";
 import { EstimateRecordScreen } from "./EstimateRecordScreen";
@@ -12,6 +13,7 @@ import { LinesTab } from "./lines/LinesTab";
 import { TotalsBar } from "./TotalsBar";
 
 const TABS = [
+  { value: "measure", label: "Measure", Content: memo(MeasureTab) },
   { value: "lines", label: "Lines", Content: memo(LinesTab) },
   { value: "extras", label: "Extras", Content: memo(ExtrasTab) },
   { value: "details", label: "Details", Content: memo(DetailsTab) },
@@ -44,7 +46,7 @@ function useSelectedTab(params, defaultTab) {
 function EstimateEditor({ record, navigation, route }) {
   const { Pager } = useDevice().views;
   const hasLines = record.lineItems.length > 0;
-  const [tab, selectTab] = useSelectedTab(route.params, hasLines ? "lines" : TABS[0].value);
+  const [tab, selectTab] = useSelectedTab(route.params, hasLines ? "lines" : "measure");
   const [isDraggingLine, setIsDraggingLine] = useState(false);
   // Hidden tabs catch up in the background, so that an edit first renders only the tab in view and the totals.
   const deferredRecord = useDeferredValue(record);

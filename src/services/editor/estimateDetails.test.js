@@ -18,7 +18,10 @@ test("generating the scope replaces an edit", async () => {
   const { runEdit, getRecord } = await createEstimateSubject([{ description: "Remove old fence" }]);
   await runEdit(updateEstimateDetails, { changes: { scopeText: "My words" } });
   await runEdit(generateScope);
-  expect((await getRecord()).estimate).toMatchObject({ scopeText: "We will remove the old fence.", isScopeEdited: false });
+  expect((await getRecord()).estimate).toMatchObject({
+    scopeText: "We will remove the old fence.",
+    isScopeEdited: false,
+  });
 });
 
 test("generating the scope is refused without a priced line", async () => {

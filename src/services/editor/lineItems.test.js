@@ -58,7 +58,9 @@ describe("saveLineItem", () => {
 });
 
 test("a custom line is saved to the library with its price and cost", async () => {
-  const { context, runEdit, lineItemIds } = await createEstimateSubject([{ description: "Gate", unitCostCents: 40_00 }]);
+  const { context, runEdit, lineItemIds } = await createEstimateSubject([
+    { description: "Gate", unitCostCents: 40_00 },
+  ]);
   await runEdit(saveLineItemToLibrary, { lineItemId: lineItemIds[0] });
   expect(await listLibrary(context)).toMatchObject([{ name: "Gate", priceCents: 100_00, costCents: 40_00 }]);
 });

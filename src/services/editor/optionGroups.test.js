@@ -11,7 +11,10 @@ const FIXED_DISCOUNT = { mode: "fixed", amountCents: 20_00 };
 /** A $100 line, and a $100 line in the option "Patio". */
 async function createSubjectWithOption() {
   const subject = await createEstimateSubject();
-  await subject.runEdit(saveLineItem, { fields: buildLineItem(), option: { id: null, name: "Patio", isAccepted: true } });
+  await subject.runEdit(saveLineItem, {
+    fields: buildLineItem(),
+    option: { id: null, name: "Patio", isAccepted: true },
+  });
   const [option] = (await subject.getRecord()).optionGroups;
   const untickOption = () => subject.runEdit(setOptionAccepted, { optionGroupId: option.id, isAccepted: false });
   const getTotal = async () => (await subject.getRecord()).totals.totalCents;

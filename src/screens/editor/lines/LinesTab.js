@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 
 import { Button, EmptyState, Row, ScreenScroll } from "../../../components";
 import { spacing } from "../../../theme";
+import { MeasurementsChangedNotice } from "../../measure/MeasurementsChangedNotice";
 import { LineList } from "./LineList";
 import { UnpricedNotice } from "./UnpricedNotice";
 
@@ -33,6 +34,7 @@ export function LinesTab({ record, onDraggingChange }) {
       onDraggingChange={onDraggingChange}
       header={
         <>
+          <MeasurementsChangedNotice record={record} />
           <UnpricedNotice record={record} />
         </>
       }
