@@ -35,13 +35,18 @@ export async function findJobInvoice(handle, measurementSetId) {
   return invoice ?? null;
 }
 
-export function findInvoicePage(handle, { filter, currentDate, likePattern, contractId, customerId, offset, limit }) {
+export function findInvoicePage(handle, { offset, limit, ...params }) {
+  const { filter, currentDate, likePattern, contractId, customerId, automaticAfterNumber } = params;
   const criteria = [
     filter && [FILTER_CONDITIONS[filter]],
     filter === "overdue" && ["invoices.dueDate < ?", currentDate],
     likePattern && [SEARCH_CONDITION, likePattern, likePattern],
     contractId && ["invoices.contractId = ?", contractId],
     customerId && ["invoices.customerId = ?", customerId],
+    automaticAfterNumber !== undefined && [
+      "invoices.isAutomatic AND invoices.status <> 'void' AND invoices.invoiceNumber > ?",
+      automaticAfterNumber,
+    ],
   ].filter(Boolean);
   const condition = criteria.map(([sql]) => sql).join(" AND ") || "1";
 
@@ -51,7 +56,7 @@ export function findInvoicePage(handle, { filter, currentDate, likePattern, cont
     `WHERE invoices.invoiceNumber IN (
        SELECT invoiceNumber FROM invoices WHERE ${condition} ORDER BY invoiceNumber DESC LIMIT ? OFFSET ?)
      ORDER BY invoices.invoiceNumber DESC`,
-    [...criteria.flatMap(([, ...params]) => params), limit, offset],
+    [...criteria.flatMap(([, ...values]) => values), limit, offset],
   );
 }
 
