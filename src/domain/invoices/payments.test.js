@@ -18,5 +18,9 @@ test.each([
 });
 
 test("spells cheque for Canada and Australia", () => {
-  expect(["USD", "CAD", "AUD"].map((currency) => formatPaymentMethod("check", currency))).toEqual(["Check", "Cheque", "Cheque"]);
+  expect(["USD", "CAD", "AUD"].map((currency) => formatPaymentMethod("check", currency))).toEqual([
+    "Check",
+    "Cheque",
+    "Cheque",
+  ]);
 });

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { EmptyState, IconButton, PagedList, Row, Screen, SearchField, SegmentedControl, Stack } from "../../components";
 import { getInvoiceSummary, listInvoices } from "../../services/invoices/listInvoices";
 import { usePagedServiceQuery, useServiceQuery } from "../../state/useServiceQuery";
+import { BillingBanner } from "../contracts/BillingBanner";
 import { InvoiceRow } from "./InvoiceRow";
 import { ReceivablesCard } from "./ReceivablesCard";
 
@@ -72,11 +73,12 @@ export function InvoiceListScreen({ navigation }) {
     </Stack>
   );
   const listHeader = (
-    <Stack>
+    <>
+      <BillingBanner />
       {receivables.map((entry) => (
         <ReceivablesCard key={entry.currency} receivables={entry} />
       ))}
-    </Stack>
+    </>
   );
 
   return (

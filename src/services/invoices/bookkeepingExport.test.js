@@ -69,7 +69,9 @@ test("writes a payment once, against the reissued invoice", async () => {
   await recordTestPayment(context, { invoiceId, amountCents: 250_00, note: "No. 1042" });
   await voidInvoice(context, { invoiceId });
   await convertEstimateToInvoice(context, { estimateId });
-  expect(await exportRows(exportPaymentsCsv)).toMatchObject([{ Invoice: "INV-0002", Amount: "250.00", Note: "No. 1042" }]);
+  expect(await exportRows(exportPaymentsCsv)).toMatchObject([
+    { Invoice: "INV-0002", Amount: "250.00", Note: "No. 1042" },
+  ]);
 });
 
 test("writes the deposit and the negative refund of a job that was never invoiced", async () => {

@@ -82,7 +82,10 @@ describe("converting", () => {
     context.device.controls.failNext("database.runAsync", { skipCount: 3 });
     await expect(convertEstimateToInvoice(context, { estimateId, deposit })).rejects.toThrow();
 
-    expect(await convertEstimateToInvoice(context, { estimateId })).toMatchObject({ invoiceNumber: 1, receivedCents: 0 });
+    expect(await convertEstimateToInvoice(context, { estimateId })).toMatchObject({
+      invoiceNumber: 1,
+      receivedCents: 0,
+    });
   });
 });
 

@@ -12,7 +12,9 @@ beforeEach(async () => {
 const runTransaction = (callback) => context.database.runTransaction(callback);
 
 test("taxes a contract invoice by name", async () => {
-  const invoice = await createContractInvoice(context, 300_00, { taxes: [buildTax({ name: "GST", ratePercent: "5" })] });
+  const invoice = await createContractInvoice(context, 300_00, {
+    taxes: [buildTax({ name: "GST", ratePercent: "5" })],
+  });
   expect(invoice).toMatchObject({ totalCents: 315_00, taxAmounts: [{ name: "GST", amountCents: 15_00 }] });
 });
 
@@ -34,7 +36,9 @@ describe("the schema rejects", () => {
     ["a paid status with a balance", { status: "paid" }, "CHECK"],
   ])("%s", async (_, changes, expectedMessage) => {
     const { id } = await createJobInvoice(context, 100_00);
-    await expect(runTransaction((handle) => invoicesTable.update(handle, id, changes))).rejects.toThrow(expectedMessage);
+    await expect(runTransaction((handle) => invoicesTable.update(handle, id, changes))).rejects.toThrow(
+      expectedMessage,
+    );
   });
 
   test("reopening a void invoice", async () => {
@@ -52,7 +56,9 @@ describe("the schema rejects", () => {
   test("a payment in a second currency", async () => {
     const { id } = await createJobInvoice(context, 100_00);
     const payment = await recordTestPayment(context, { invoiceId: id, amountCents: 10_00 });
-    const insertion = runTransaction((handle) => paymentsTable.insert(handle, { ...payment, id: "2", currency: "CAD" }));
+    const insertion = runTransaction((handle) =>
+      paymentsTable.insert(handle, { ...payment, id: "2", currency: "CAD" }),
+    );
     await expect(insertion).rejects.toThrow("currency");
   });
 });

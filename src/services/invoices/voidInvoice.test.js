@@ -59,6 +59,9 @@ describe("a void contract invoice with a payment", () => {
 
   test("stays void after the refund", async () => {
     await recordTestPayment(context, { invoiceId, kind: "refund", amountCents: 120_00 });
-    expect(await getInvoiceRecord(context, { invoiceId })).toMatchObject({ invoice: { status: "void" }, excessCents: 0 });
+    expect(await getInvoiceRecord(context, { invoiceId })).toMatchObject({
+      invoice: { status: "void" },
+      excessCents: 0,
+    });
   });
 });

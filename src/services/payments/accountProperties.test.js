@@ -1,7 +1,12 @@
 import * as fc from "fast-check";
 
 import { createTestContext } from "../../../dev/testing/createTestContext";
-import { acceptReplacement, buildPayment, createAcceptedJob, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
+import {
+  acceptReplacement,
+  buildPayment,
+  createAcceptedJob,
+  recordTestPayment,
+} from "../../../dev/testing/invoiceFixtures";
 import { sumReceivedCents } from "../../domain/invoices/account";
 import { sumCents } from "../../utils/money";
 import { RuleError } from "../../utils/RuleError";

@@ -21,7 +21,9 @@ describe("with a balance of 1,150.35", () => {
   const readAccount = () => getAccount(context, { invoiceId });
 
   test("a payment of 1,150.36 is blocked", async () => {
-    await expect(payAmount(1150_36)).rejects.toMatchObject({ userMessage: "That is more than the $1,150.35 still owed." });
+    await expect(payAmount(1150_36)).rejects.toMatchObject({
+      userMessage: "That is more than the $1,150.35 still owed.",
+    });
   });
 
   test("a payment of 1,150.35 leaves zero and marks the invoice paid", async () => {
@@ -62,7 +64,9 @@ describe("with a balance of 1,150.35", () => {
 
 test("a deposit above the accepted total is blocked", async () => {
   const estimateId = await createAcceptedJob(context, 100_00);
-  await expect(recordTestPayment(context, { estimateId, kind: "deposit", amountCents: 100_01 })).rejects.toThrow("exceeds");
+  await expect(recordTestPayment(context, { estimateId, kind: "deposit", amountCents: 100_01 })).rejects.toThrow(
+    "exceeds",
+  );
 });
 
 describe("on a cancelled job with a partly refunded deposit", () => {
@@ -75,7 +79,9 @@ describe("on a cancelled job with a partly refunded deposit", () => {
   });
 
   test("a refund above the rest is blocked", async () => {
-    await expect(recordTestPayment(context, { estimateId, kind: "refund", amountCents: 100_01 })).rejects.toThrow("exceeds");
+    await expect(recordTestPayment(context, { estimateId, kind: "refund", amountCents: 100_01 })).rejects.toThrow(
+      "exceeds",
+    );
   });
 
   test("the deposit cannot be deleted", async () => {

@@ -36,7 +36,11 @@ describe("a job won from three variants", () => {
   let estimateIds;
   beforeEach(async () => {
     const estimateId = await createTestEstimate(context);
-    estimateIds = [estimateId, await createVariant(context, { estimateId }), await createVariant(context, { estimateId })];
+    estimateIds = [
+      estimateId,
+      await createVariant(context, { estimateId }),
+      await createVariant(context, { estimateId }),
+    ];
     await markEstimateSent(context, { estimateId, includesVariants: true });
     await acceptTestEstimate(context, estimateIds[1]);
   });
@@ -46,9 +50,13 @@ describe("a job won from three variants", () => {
   });
 
   test("can be invoiced once", async () => {
-    const attempts = [...estimateIds, ...estimateIds].map((estimateId) => convertEstimateToInvoice(context, { estimateId }));
+    const attempts = [...estimateIds, ...estimateIds].map((estimateId) =>
+      convertEstimateToInvoice(context, { estimateId }),
+    );
     const results = await Promise.allSettled(attempts);
-    expect(results.filter(({ status }) => status === "fulfilled")).toMatchObject([{ value: { estimateId: estimateIds[1] } }]);
+    expect(results.filter(({ status }) => status === "fulfilled")).toMatchObject([
+      { value: { estimateId: estimateIds[1] } },
+    ]);
   });
 });
 
