@@ -51,7 +51,7 @@ export function findJobListRows(handle, measurementSetId) {
 
 /**
  * Returns `{ currency, jobCount, totalCents }` for each currency of one status. A job counts once, with its first
- * variant; an estimate that another variant replaced or outbid does not count.
+ * variant; an estimate that another variant replaced or was chosen over does not count.
  */
 export function sumJobsByCurrency(handle, status) {
   // With min(), SQLite takes the other columns of a group from the row that holds the minimum.
@@ -65,9 +65,8 @@ export function sumJobsByCurrency(handle, status) {
   );
 }
 
-export async function findLatestEstimateStatus(handle) {
-  const row = await handle.getFirst("SELECT status FROM estimates ORDER BY quoteNumber DESC LIMIT 1");
-  return row?.status ?? null;
+export async function hasAnyEstimate(handle) {
+  return (await handle.getFirst("SELECT 1 FROM estimates LIMIT 1")) !== null;
 }
 
 export function findJobEstimates(handle, measurementSetId) {

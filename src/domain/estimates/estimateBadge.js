@@ -39,7 +39,7 @@ function getDeclinedBadge(estimate) {
 }
 
 const BADGE_GETTERS = {
-  draft: () => ({ label: "Draft", tone: "neutral" }),
+  draft: (estimate) => ({ label: `Draft · until ${formatShortDate(estimate.validUntil, estimate)}`, tone: "neutral" }),
   sent: getSentBadge,
   accepted: getAcceptedBadge,
   declined: getDeclinedBadge,

@@ -1,1 +1,10 @@
-export const presentRoutes = { screens: [] };
+import { PresentScreen } from "../../screens/present/PresentScreen";
+import { SignScreen } from "../../screens/present/SignScreen";
+import { FORM_OPTIONS, NO_SWIPE_BACK_OPTIONS } from "../screenOptions";
+
+export const presentRoutes = {
+  screens: [
+    { name: "Present", component: PresentScreen, options: { ...FORM_OPTIONS, ...NO_SWIPE_BACK_OPTIONS } },
+    { name: "Sign", component: SignScreen, options: NO_SWIPE_BACK_OPTIONS },
+  ],
+};

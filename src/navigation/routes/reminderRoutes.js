@@ -1,1 +1,7 @@
-export const reminderRoutes = { screens: [] };
+import { ReminderSettingsScreen } from "../../screens/reminders/ReminderSettingsScreen";
+import { ReminderSync } from "../../screens/reminders/ReminderSync";
+
+export const reminderRoutes = {
+  screens: [{ name: "ReminderSettings", component: ReminderSettingsScreen }],
+  Listener: ReminderSync,
+};

@@ -1,7 +1,7 @@
 import {
   findEstimatePage,
   findJobListRows,
-  findLatestEstimateStatus,
+  hasAnyEstimate,
   searchEstimatePage,
   sumJobsByCurrency,
 } from "../../database/repositories/estimateRepository";
@@ -29,7 +29,7 @@ export function listJobVariants({ database }, { measurementSetId }) {
 export function getEstimateSummary({ database }, { status }) {
   return database.runQuery(async (handle) => ({
     status,
-    hasEstimates: (await findLatestEstimateStatus(handle)) !== null,
+    hasEstimates: await hasAnyEstimate(handle),
     totals: await sumJobsByCurrency(handle, status),
   }));
 }

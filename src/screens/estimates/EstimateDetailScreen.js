@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button, IconButton, QueryScreen, Row, Screen, SectionHeader } from "../../components";
+import { formatQuoteNumber } from "../../domain/documentNumbers";
+import { isActionAllowed, isOpen } from "../../domain/estimates/estimateStatus";
+import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
+import { listJobVariants } from "../../services/estimates/listEstimates";
+import { useServiceQuery } from "../../state/useServiceQuery";
+import { DocumentActions } from "../documents/DocumentActions";
+import { DocumentPreview } from "../documents/DocumentPreview";
+import { JobBillingCard } from "../invoices/JobBillingCard";
+import { useJobBilling } from "../invoices/useJobBilling";
+import { EstimateNotice } from "./EstimateNotice";
+import { EstimateTotalCard } from "./EstimateTotalCard";
+import { JobVariantList } from "./JobVariantList";
+import { NextStepList } from "./NextStepList";
+import { useEstimateActions } from "./useEstimateActions";
+
+function getMainButton(estimate, actions, billingAction) {
+  if (isOpen(estimate)) return { title: "Present", trailingIcon: "arrow-forward", onPress: actions.present };
+  if (estimate.status === "expired") return { title: "Extend", icon: "hourglass-outline", onPress: actions.extend };
+  if (isActionAllowed(estimate, "reopen")) return { title: "Reopen", icon: "refresh", onPress: actions.reopen };
+  return billingAction && { title: billingAction.label, onPress: billingAction.onPress };
+}
+
+function EstimateDetail({ record, navigation }) {
+  const { estimate, customer } = record;
+  const actions = useEstimateActions(record);
+  const { mainAction: billingAction } = useJobBilling(record);
+  const { data: variants = [] } = useServiceQuery(listJobVariants, { measurementSetId: estimate.measurementSetId });
+  const [isCombined, setIsCombined] = useState(true);
+
+  const canCombine = isOpen(estimate) && variants.filter(isOpen).length > 1;
+  const documentParams = { estimateId: estimate.id, includesVariants: canCombine && isCombined };
+  const mainButton = getMainButton(estimate, actions, billingAction);
+  const customerItem = {
+    title: "View customer",
+    icon: "person-outline",
+    onPress: () => navigation.navigate("CustomerDetail", { customerId: estimate.customerId }),
+  };
+
+  return (
+    <Screen
+      title={customer.name}
+      subtitle={[formatQuoteNumber(estimate.quoteNumber), estimate.variantLabel, estimate.title]
+        .filter(Boolean)
+        .join(" · ")}
+      headerRight={
+        <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => actions.openMenu([customerItem])} />
+      }
+      bottomBar={
+        <Row gap={8} isWrapping>
+          <Button title="Edit" variant="tinted" onPress={actions.edit} style={styles.editButton} />
+          {mainButton ? <Button {...mainButton} style={styles.mainButton} /> : null}
+        </Row>
+      }
+    >
+      <EstimateTotalCard
+        record={record}
+        replacedByQuoteNumber={variants.find(({ id }) => id === estimate.replacedByEstimateId)?.quoteNumber}
+      />
+      <DocumentActions kind="estimate" params={documentParams} onShared={() => actions.handleShared(documentParams)} />
+      <EstimateNotice record={record} onOpenProblem={actions.openProblem} />
+      {variants.length > 1 ? (
+        <JobVariantList
+          variants={variants}
+          estimateId={estimate.id}
+          sharingSwitch={canCombine ? { value: isCombined, onChange: setIsCombined } : null}
+        />
+      ) : null}
+      <JobBillingCard record={record} />
+      <NextStepList record={record} actions={actions} />
+      <SectionHeader title="What the customer gets" />
+      <DocumentPreview kind="estimate" params={documentParams} />
+    </Screen>
+  );
+}
+
+export function EstimateDetailScreen({ navigation, route }) {
+  const query = useServiceQuery(getEstimateRecord, { estimateId: route.params.estimateId });
+  return (
+    <QueryScreen query={query} title="Estimate">
+      {(record) => <EstimateDetail record={record} navigation={navigation} />}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  editButton: { flexGrow: 1 },
+  mainButton: { flexGrow: 5 },
+});

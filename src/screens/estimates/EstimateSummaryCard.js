@@ -1,0 +1,38 @@
+import { StyleSheet } from "react-native";
+
+import { Card, IconTile, Row, Stack, Text } from "../../components";
+import { formatDecimal } from "../../utils/decimal";
+import { formatCount } from "../../utils/text";
+
+const SUMMARIES = {
+  draft: { icon: "create", color: "blue", describe: (count) => `${formatCount(count, "job")} being priced` },
+  sent: { icon: "paper-plane", color: "green", describe: (count) => `Waiting on ${formatCount(count, "customer")}` },
+  accepted: { icon: "trophy", color: "green", describe: (count) => `${formatCount(count, "job")} won` },
+  declined: { icon: "close-circle", color: "red", describe: (count) => `${formatCount(count, "job")} lost` },
+  expired: { icon: "hourglass", color: "amber", describe: (count) => `${formatCount(count, "job")} to follow up` },
+};
+
+/** `totals` has one entry for each currency, since amounts in different currencies are never added. */
+export function EstimateSummaryCard({ status, totals }) {
+  const { icon, color, describe } = SUMMARIES[status];
+  return (
+    <Card>
+      <Row>
+        <Stack gap={0} style={styles.texts}>
+          <Text variant="caption">{describe(totals.reduce((count, total) => count + total.jobCount, 0))}</Text>
+          {totals.map(({ currency, totalCents }) => (
+            <Text key={currency} variant="title">
+              ${formatDecimal(totalCents / 100, { maxDigits: 0 })}
+              {totals.length > 1 ? ` ${currency}` : ""}
+            </Text>
+          ))}
+        </Stack>
+        <IconTile icon={icon} color={color} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+});

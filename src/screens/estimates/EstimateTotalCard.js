@@ -1,0 +1,33 @@
+import { Badge, Card, Row, Text } from "../../components";
+import { getEstimateBadge } from "../../domain/estimates/estimateBadge";
+import { useCurrentDate } from "../../state/useCurrentDate";
+import { formatMoney } from "../../utils/money";
+import { formatCount } from "../../utils/text";
+
+function describeTotal({ totals, optionGroups }) {
+  const acceptedCount = optionGroups.filter((group) => group.isAccepted).length;
+  return [
+    totals.taxCents > 0 && `${formatMoney(totals.taxCents)} tax`,
+    totals.depositCents > 0 && `${formatMoney(totals.depositCents)} deposit`,
+    optionGroups.length > 0 && `${acceptedCount} of ${formatCount(optionGroups.length, "option")}`,
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+export function EstimateTotalCard({ record, replacedByQuoteNumber }) {
+  const badge = getEstimateBadge({ ...record.estimate, replacedByQuoteNumber }, useCurrentDate());
+  const description = describeTotal(record);
+  return (
+    <Card>
+      <Row justify="space-between" isWrapping>
+        <Text variant="caption">Total</Text>
+        <Badge {...badge} />
+      </Row>
+      <Text variant="hero" numberOfLines={1} adjustsFontSizeToFit>
+        {formatMoney(record.totals.totalCents)}
+      </Text>
+      {description ? <Text variant="caption">{description}</Text> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { Notice } from "../../components";
+import { formatQuoteNumber } from "../../domain/documentNumbers";
+import { formatDate, toDateString } from "../../utils/dates";
+import { useEstimateActions } from "./useEstimateActions";
+
+function describeAcceptance({ acceptedAt, currency, signerName, acceptanceNote }) {
+  const date = formatDate(toDateString(new Date(acceptedAt)), currency, "monthDay");
+  return signerName ? `Signed ${date} by ${signerName}.` : `Accepted ${date}: “${acceptanceNote}”.`;
+}
+
+export function LockedNotice({ record }) {
+  const { startVariant } = useEstimateActions(record);
+  const { estimate } = record;
+  return (
+    <Notice
+      tone="amber"
+      icon="lock-closed"
+      message={`${describeAcceptance(estimate)} To change the work, create a variant of ${formatQuoteNumber(estimate.quoteNumber)}.`}
+      action={{ title: "Create variant", onPress: startVariant }}
+    />
+  );
+}

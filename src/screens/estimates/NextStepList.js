@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { CardList, ListRow, SectionHeader } from "../../components";
+import { isActionAllowed } from "../../domain/estimates/estimateStatus";
+import { listStatusMenuItems } from "./listStatusMenuItems";
+
+function listAcceptedJobItems({ estimate, lineItems, optionGroups }, navigation) {
+  const params = { estimateId: estimate.id };
+  const isDeclined = (line) => optionGroups.some((group) => group.id === line.optionGroupId && !group.isAccepted);
+  const hasMaintenance = lineItems.some((line) => line.section === "maintenance" && !isDeclined(line));
+  return [
+    {
+      title: "Order list",
+      subtitle: "Materials and quantities, without prices",
+      icon: "cart-outline",
+      onPress: () => navigation.navigate("OrderList", params),
+    },
+    hasMaintenance && {
+      title: "Start a contract",
+      subtitle: "From the maintenance lines",
+      icon: "calendar-outline",
+      onPress: () => navigation.navigate("ContractForm", params),
+    },
+  ].filter(Boolean);
+}
+
+export function NextStepList({ record, actions }) {
+  const navigation = useNavigation();
+  const isAcceptedJob = isActionAllowed(record.estimate, "cancel");
+  const items = isAcceptedJob
+    ? listAcceptedJobItems(record, navigation)
+    : listStatusMenuItems(record.estimate, actions);
+  if (items.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={isAcceptedJob ? "Do the job" : "Status"} />
+      <CardList>
+        {items.map((item) => (
+          <ListRow key={item.title} label={item.title} iconColor="blue" hasChevron {...item} />
+        ))}
+      </CardList>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { StyleSheet } from "react-native";
+
+import { Button, Row, Stack, Text } from "../../components";
+import { spacing } from "../../theme";
+import { formatMoney } from "../../utils/money";
+
+export function formatDeposit({ percent, amountCents }) {
+  return `${percent === null ? "Deposit" : `${percent}% deposit`} ${formatMoney(amountCents)}`;
+}
+
+export function PresentTotalsBar({ totalCents, taxCents, deposit, onAccept }) {
+  const total = formatMoney(totalCents);
+  return (
+    <>
+      <Stack gap={0} style={styles.totals}>
+        <Row
+          justify="space-between"
+          isWrapping
+          gap={0}
+          accessible
+          role="status"
+          aria-label={`Total ${total}`}
+          aria-live="polite"
+        >
+          <Text variant="large" weight="bold">
+            Total
+          </Text>
+          <Text variant="title" isTabular>
+            {total}
+          </Text>
+        </Row>
+        {taxCents > 0 || deposit ? (
+          <Row justify="space-between" isWrapping gap={0}>
+            <Text variant="subhead" color="textSecondary">
+              {taxCents > 0 ? `Tax ${formatMoney(taxCents)}` : ""}
+            </Text>
+            <Text variant="subhead" color="textSecondary">
+              {deposit ? formatDeposit(deposit) : ""}
+            </Text>
+          </Row>
+        ) : null}
+      </Stack>
+      <Button title="Accept and sign" icon="create-outline" haptic="confirm" onPress={onAccept} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { paddingHorizontal: spacing.xs },
+});

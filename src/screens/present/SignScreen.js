@@ -1,0 +1,114 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef, useState } from "react";
+import { useForm } from "react-hook-form";
+import { StyleSheet } from "react-native";
+
+import { Button, Card, FormTextField, playHaptic, QueryScreen, Row, Screen, showToast, Text } from "../../components";
+import { signerSchema } from "../../domain/estimates/acceptanceFields";
+import { acceptEstimate } from "../../services/estimates/acceptEstimate";
+import { getCustomerView } from "../../services/estimates/getCustomerView";
+import { useServiceRunner } from "../../state/ServiceProvider";
+import { useServiceQuery } from "../../state/useServiceQuery";
+import { spacing } from "../../theme";
+import { formatMoney } from "../../utils/money";
+import { joinWithAnd } from "../../utils/text";
+import { closeEstimateRoutes } from "../estimates/estimateNavigation";
+import { formatDeposit } from "./PresentTotalsBar";
+import { SignaturePad } from "./SignaturePad";
+
+const TITLE = "Sign to accept";
+
+function AgreementCard({ view }) {
+  const optionNames = view.options.filter((option) => option.isAccepted).map((option) => option.name);
+  const details = [
+    optionNames.length > 0 && `With ${joinWithAnd(optionNames)}`,
+    view.deposit && formatDeposit(view.deposit),
+  ];
+  return (
+    <Card style={styles.agreement}>
+      <Text color="textSecondary">{[view.title || "Total", view.variantLabel].filter(Boolean).join(" · ")}</Text>
+      <Text variant="title">{formatMoney(view.totalCents)}</Text>
+      {details.filter(Boolean).map((detail) => (
+        <Text key={detail} color="textSecondary">
+          {detail}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+function SignForm({ view, navigation }) {
+  const runService = useServiceRunner();
+  const canvasRef = useRef(null);
+  const [hasSignature, setHasSignature] = useState(false);
+  const form = useForm({ resolver: zodResolver(signerSchema), defaultValues: { signerName: view.customerName } });
+  const { estimateId } = view;
+
+  async function accept({ signerName }) {
+    if (!hasSignature) {
+      playHaptic("error");
+      form.setError("root.signature", { message: "Sign in the box first" });
+      return;
+    }
+    const signatureUri = await canvasRef.current.exportPng();
+    await runService(acceptEstimate, { estimateId, signerName, signatureUri });
+    playHaptic("save");
+    showToast({ message: "Signed. Thank you!" });
+    closeEstimateRoutes(navigation, { name: "EstimateDetail", params: { estimateId } });
+  }
+
+  function handleDrawingChange(strokes) {
+    // A stroke of one point is a stray touch.
+    setHasSignature(strokes.some((stroke) => stroke.points.length > 1));
+    form.clearErrors("root.signature");
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={`${view.quoteNumber} · ${view.business.name}`}
+      bottomBar={
+        <Row gap={spacing.sm}>
+          <Button
+            title="Clear"
+            variant="neutral"
+            onPress={() => canvasRef.current.clear()}
+            style={styles.clearButton}
+          />
+          <Button
+            title="Accept"
+            icon="checkmark"
+            onPress={() => form.handleSubmit(accept)()}
+            style={styles.acceptButton}
+          />
+        </Row>
+      }
+    >
+      <AgreementCard view={view} />
+      <FormTextField form={form} name="signerName" label="Your name" kind="name" />
+      <SignaturePad
+        canvasRef={canvasRef}
+        error={form.formState.errors.root?.signature?.message}
+        onChange={handleDrawingChange}
+      />
+      <Text variant="subhead" color="textSecondary" align="center">
+        By signing you accept this estimate and its terms.
+      </Text>
+    </Screen>
+  );
+}
+
+export function SignScreen({ navigation, route }) {
+  const query = useServiceQuery(getCustomerView, { estimateId: route.params.estimateId });
+  return (
+    <QueryScreen query={query} title={TITLE}>
+      {(view) => <SignForm view={view} navigation={navigation} />}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  agreement: { gap: 0 },
+  clearButton: { flexGrow: 1 },
+  acceptButton: { flexGrow: 4 },
+});

@@ -1,0 +1,44 @@
+import { findJobEstimates } from "../../database/repositories/estimateRepository";
+import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
+import { isOpen, isPastValidUntil } from "../../domain/estimates/estimateStatus";
+import { listWorkRows } from "../../domain/estimates/listWorkRows";
+import { formatVariantName, listVariantDifferences } from "../../domain/estimates/variants";
+import { getCurrentDate } from "../clock";
+import { loadEstimateRecord } from "./getEstimateRecord";
+
+/** Returns `presentation` and those of its job's other variants that could be signed today, by quote number. */
+async function loadOfferedPresentations(handle, context, { measurementSetId }, presentation) {
+  const presentations = [];
+  for (const variant of await findJobEstimates(handle, measurementSetId)) {
+    if (variant.id === presentation.estimateId) {
+      presentations.push(presentation);
+    } else if (isOpen(variant) && !isPastValidUntil(variant, getCurrentDate(context))) {
+      const variantPresentation = buildEstimatePresentation(await loadEstimateRecord(handle, variant.id));
+      if (!variantPresentation.isDraft) presentations.push(variantPresentation);
+    }
+  }
+  return presentations;
+}
+
+/** Returns the only data that Present and Sign receive. It holds no costs, notes or other customers. */
+export function getCustomerView(context, { estimateId }) {
+  return context.database.runQuery(async (handle) => {
+    const record = await loadEstimateRecord(handle, estimateId);
+    const { name, logoPath, licenseNumber, insurer } = record.business;
+    const presentation = buildEstimatePresentation(record);
+    const offered = await loadOfferedPresentations(handle, context, record.estimate, presentation);
+    return {
+      ...presentation,
+      business: { name, logoPath, isLicensed: licenseNumber !== "", isInsured: insurer !== "" },
+      customerName: record.customer.name,
+      workRows: listWorkRows(presentation),
+      photos: record.photos,
+      variants: offered.map((variant, index) => ({
+        id: variant.estimateId,
+        name: formatVariantName(variant, index),
+        totalCents: variant.totalCents,
+      })),
+      variantDifferences: offered.length > 1 ? listVariantDifferences(offered) : [],
+    };
+  });
+}
