@@ -15,6 +15,7 @@ import { EstimateNotice } from "./EstimateNotice";
 import { EstimateTotalCard } from "./EstimateTotalCard";
 import { JobVariantList } from "./JobVariantList";
 import { NextStepList } from "./NextStepList";
+import { useAfterShare } from "./useAfterShare";
 import { useEstimateActions } from "./useEstimateActions";
 
 function getMainButton(estimate, actions, billingAction) {
@@ -27,6 +28,7 @@ function getMainButton(estimate, actions, billingAction) {
 function EstimateDetail({ record, navigation }) {
   const { estimate, customer } = record;
   const actions = useEstimateActions(record);
+  const handleShared = useAfterShare();
   const { mainAction: billingAction } = useJobBilling(record);
   const { data: variants = [] } = useServiceQuery(listJobVariants, { measurementSetId: estimate.measurementSetId });
   const [isCombined, setIsCombined] = useState(true);
@@ -60,8 +62,8 @@ function EstimateDetail({ record, navigation }) {
         record={record}
         replacedByQuoteNumber={variants.find(({ id }) => id === estimate.replacedByEstimateId)?.quoteNumber}
       />
-      <DocumentActions kind="estimate" params={documentParams} onShared={() => actions.handleShared(documentParams)} />
-      <EstimateNotice record={record} onOpenProblem={actions.openProblem} />
+      <DocumentActions kind="estimate" params={documentParams} onShared={() => handleShared(documentParams)} />
+      <EstimateNotice record={record} actions={actions} />
       {variants.length > 1 ? (
         <JobVariantList
           variants={variants}

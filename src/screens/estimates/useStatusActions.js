@@ -3,27 +3,19 @@ import { useNavigation } from "@react-navigation/native";
 import { playHaptic, showToast } from "../../components";
 import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { isActionAllowed } from "../../domain/estimates/estimateStatus";
-import { findReadinessProblem } from "../../domain/estimates/readiness";
 import { acceptEstimate } from "../../services/estimates/acceptEstimate";
 import { deleteDraftEstimate } from "../../services/estimates/deleteDraftEstimate";
-import {
-  cancelEstimate,
-  declineEstimate,
-  markEstimateSent,
-  recordEstimateActivity,
-  reopenEstimate,
-} from "../../services/estimates/estimateStatus";
+import { cancelEstimate, declineEstimate, reopenEstimate } from "../../services/estimates/estimateStatus";
 import { listJobVariants } from "../../services/estimates/listEstimates";
-import { requestNotificationPermissionIfUseful } from "../../services/reminders/notificationPermission";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import {
   askForVariantScope,
   confirmDraftDeletion,
   confirmJobCancellation,
-  confirmSentAfterShare,
   promptAcceptanceNote,
 } from "./estimateDialogs";
 import { closeEstimateRoutes } from "./estimateNavigation";
+import { sendEstimate } from "./useAfterShare";
 
 /** The status changes of an estimate, each with its question and its confirmation. */
 export function useStatusActions(record, { ensureOfferable }) {
@@ -46,22 +38,11 @@ export function useStatusActions(record, { ensureOfferable }) {
     return variantCount > 1 ? askForVariantScope({ ...dialog, estimate, variantCount }) : false;
   }
 
-  async function send(includesVariants) {
-    await applyChange(markEstimateSent, { includesVariants }, "Marked as sent");
-    await runService(requestNotificationPermissionIfUseful);
-  }
-
   return {
     async markSent() {
       if (!(await ensureOfferable())) return;
       const includesVariants = await chooseVariantScope("send", { title: "Which did you send?", icon: "paper-plane" });
-      if (includesVariants !== null) await send(includesVariants);
-    },
-    /** The share sheet does not report whether anything was sent, so the user is asked. */
-    async handleShared({ includesVariants }) {
-      await runService(recordEstimateActivity, { estimateId });
-      if (!isActionAllowed(estimate, "send") || findReadinessProblem(record)) return;
-      if ((await confirmSentAfterShare(record)) && (await ensureOfferable())) await send(includesVariants);
+      if (includesVariants !== null) await sendEstimate(runService, { estimateId, includesVariants });
     },
     async markAccepted() {
       if (!(await ensureOfferable())) return;
