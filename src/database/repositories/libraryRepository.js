@@ -85,7 +85,7 @@ export async function findLibraryItemIds(handle, filter) {
 
 export function countLibraryItems(handle) {
   return handle.getFirst(
-    `SELECT COUNT(*) AS itemCount, COUNT(priceCents) AS pricedCount, COUNT(previousPriceCents) AS undoableCount
+    `SELECT COUNT(priceCents) AS pricedCount, COUNT(previousPriceCents) AS undoableCount
      FROM libraryItems`,
     [],
   );
@@ -95,6 +95,15 @@ export async function removeUnpricedLibraryItems(handle, ids) {
   await handle.run(`DELETE FROM libraryItems WHERE ${HAS_LISTED_ID} AND priceCents IS NULL AND costCents IS NULL`, [
     JSON.stringify(ids),
   ]);
+}
+
+/** Finds the earliest added item with a price in each section. */
+export function findPricedItemPerSection(handle) {
+  return handle.getAll(
+    `${SELECT_ITEMS} WHERE rowid IN (SELECT MIN(rowid) FROM libraryItems WHERE priceCents > 0 GROUP BY section)
+     ORDER BY sortKey`,
+    [],
+  );
 }
 
 export function findLibraryPrices(handle) {

@@ -2,6 +2,7 @@
 import { z } from "zod";
 
 import { decimalField } from "../fields";
+import { MATERIALS } from "../materials/materials";
 import { listRuleParameters } from "../materials/quantityRuleParameters";
 import { getQuantityRuleUnit } from "../materials/quantityRules";
 import { UNITS } from "../units";
@@ -43,6 +44,21 @@ export function getQuantityMethod({ quantityRule }) {
   return derived ? createDerivedMethod(kind) : { value: kind, label: KIND_LABELS[kind], kind, isDerived: false };
 }
 
+/** The methods for a line's unit, and the line's own method if it came from elsewhere, such as the calculator. */
+export function listMethodsForLine(line, unitSystem) {
+  const methods = listQuantityMethods(line.libraryItem.unit, unitSystem);
+  const ownMethod = getQuantityMethod(line);
+  return methods.some(({ value }) => value === ownMethod.value) ? methods : [ownMethod, ...methods];
+}
+
+/** Gives `libraryItem` the rule of `previousLine` if their units agree, otherwise the usual rule for the item. */
+export function createLineForItem(libraryItem, previousLine, unitSystem) {
+  if (previousLine?.libraryItem.unit === libraryItem.unit) return { ...previousLine, libraryItem };
+  const methods = listQuantityMethods(libraryItem.unit, unitSystem);
+  const { kind } = methods.find(({ value }) => value === MATERIALS[libraryItem.material]?.kind) ?? methods[0];
+  return { libraryItem, quantityRule: kind && { kind }, quantity: "1" };
+}
+
 /** The typed values of a method for an item priced per `unit`, as [{ name, label, unit, field }]. */
 export function listMethodParameters({ kind, isDerived }, unit, unitSystem) {
   if (kind === null)
@@ -58,8 +74,16 @@ export function listMethodParameters({ kind, isDerived }, unit, unitSystem) {
   return [...parameters, amountParameter];
 }
 
-export function getParameterValue({ quantity, quantityRule }, name) {
+function getParameterValue({ quantity, quantityRule }, name) {
   return { quantity, ...quantityRule, ...quantityRule?.derived }[name] ?? null;
+}
+
+/** The typed text of every parameter that any of the line's methods can ask for. */
+export function toTemplateLineFormValues(line, unitSystem) {
+  const parameters = listMethodsForLine(line, unitSystem).flatMap((method) =>
+    listMethodParameters(method, line.libraryItem.unit, unitSystem),
+  );
+  return Object.fromEntries(parameters.map(({ name }) => [name, String(getParameterValue(line, name) ?? "")]));
 }
 
 /** A schema from the typed parameters of `method` to a copy of `line` that uses the method. */

@@ -1,11 +1,14 @@
 // A template line is { libraryItem, quantityRule, quantity }, with either a rule (less its measurementIds) or a fixed
 // quantity. libraryItem is an unpriced copy, so the line outlives the deletion of its item from the library.
 import { toBig } from "../../utils/decimal";
+import { textField } from "../fields";
 import { createLineItemFromLibraryItem } from "../library/libraryItem";
 import { evaluateQuantityRule, getQuantityRuleBasis } from "../materials/quantityRules";
 import { hasArea } from "../measurement/measurementTotals";
 
 const WASTE_SETTINGS = { sod: "sodWastePercent", pavers: "paverWastePercent" };
+
+export const templateNameField = textField({ requiredMessage: "Enter a name for the template" });
 
 export function removePrices(line) {
   return { ...line, libraryItem: { ...line.libraryItem, priceCents: null, costCents: null } };

@@ -1,6 +1,8 @@
 import { formatMoney } from "../../utils/money";
 import { formatLineName } from "../estimates/lineItems";
 
+export const COST_CLASS_LABELS = { materials: "Materials", labor: "Labor" };
+
 export function inferPricingMode({ unit, potSize }) {
   if (potSize) return "potSize";
   return unit === "hr" ? "hour" : "unit";

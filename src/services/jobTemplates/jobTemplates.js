@@ -1,7 +1,10 @@
 import { findJobTemplates } from "../../database/repositories/jobTemplateRepository";
 import { findEquivalentLibraryItem, findLibraryItem } from "../../database/repositories/libraryRepository";
 import { jobTemplatesTable } from "../../database/tables/libraryTables";
+import { createLineForItem } from "../../domain/jobTemplates/quantityMethods";
 import { removePrices } from "../../domain/jobTemplates/templateLines";
+import { loadEstimate } from "../estimates/getEstimateRecord";
+import { getLibraryItem } from "../library/libraryItems";
 
 // The owner's templates are listed before the seeded ones, whose indexes start at 0.
 const OWN_TEMPLATE_SORT_INDEX = -1;
@@ -14,6 +17,14 @@ export async function findCurrentLibraryItem(handle, item) {
 
 export function listJobTemplates(context, { unitSystem }) {
   return context.database.runQuery((handle) => findJobTemplates(handle, unitSystem));
+}
+
+/** Lists the templates that have lines and are in the estimate's unit system. */
+export function listTemplatesForEstimate(context, { estimateId }) {
+  return context.database.runQuery(async (handle) => {
+    const { unitSystem } = await loadEstimate(handle, estimateId);
+    return (await findJobTemplates(handle, unitSystem)).filter((template) => template.lines.length > 0);
+  });
 }
 
 /** Returns the template with the library's current names and prices on its lines, or null. */
@@ -30,6 +41,15 @@ export function getJobTemplate(context, { jobTemplateId }) {
     }
     return { ...template, lines };
   });
+}
+
+/** Returns `{ template, line }` for the line at `lineIndex` or a new line, with `libraryItemId` as its item if given. */
+export async function getTemplateLineDraft(context, { jobTemplateId, lineIndex, libraryItemId }) {
+  const template = await getJobTemplate(context, { jobTemplateId });
+  const storedLine = template?.lines[lineIndex];
+  const libraryItem = libraryItemId ? await getLibraryItem(context, { libraryItemId }) : storedLine?.libraryItem;
+  if (!template || !libraryItem) return null;
+  return { template, line: createLineForItem(libraryItem, storedLine, template.unitSystem) };
 }
 
 /** Inserts the template, or updates the one with that `id`. Returns the id. */

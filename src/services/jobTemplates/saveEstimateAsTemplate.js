@@ -6,7 +6,7 @@ import { findCurrentLibraryItem, storeJobTemplate } from "./jobTemplates";
 
 /** A line that was renamed on the estimate, or typed there, becomes a library item of its own. */
 async function findOrCreateLibraryItem(handle, context, lineItem) {
-  const newItem = { ...createLibraryItemFromLineItem(lineItem), id: context.device.ids.createId() };
+  const newItem = { ...createLibraryItemFromLineItem(lineItem), material: null, id: context.device.ids.createId() };
   const storedItem = await findCurrentLibraryItem(handle, { ...newItem, id: lineItem.libraryItemId });
   if (storedItem?.name === newItem.name) return storedItem;
 

@@ -5,13 +5,15 @@ import { assertCsvSize } from "../../domain/library/csv/readCsvTable";
 import { serializeLibraryCsv } from "../../domain/library/csv/serializeLibraryCsv";
 import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate } from "../clock";
+import { shareCsv } from "../shareCsv";
 
 export async function exportLibraryCsv(context) {
-  const { files, sharing } = context.device;
-  const libraryItems = await context.database.runQuery(findAllLibraryItems);
-  const uri = files.getCacheUri(`exports/Price library ${getCurrentDate(context)}.csv`);
-  await files.writeBytes(uri, new TextEncoder().encode(serializeLibraryCsv(libraryItems)));
-  await sharing.shareFile({ uri, mimeType: "text/csv", dialogTitle: "Export price library" });
+  const csv = serializeLibraryCsv(await context.database.runQuery(findAllLibraryItems));
+  await shareCsv(context, {
+    csv,
+    fileName: `Price library ${getCurrentDate(context)}`,
+    dialogTitle: "Export price library",
+  });
 }
 
 /** Returns the plan of planLibraryImport for the file at `uri`, and changes nothing. */

@@ -1,6 +1,7 @@
 import {
   clearPriceUndoPoint,
   findLibraryPrices,
+  findPricedItemPerSection,
   replaceLibraryPrices,
   restorePreviousPrices,
 } from "../../database/repositories/libraryRepository";
@@ -14,6 +15,10 @@ const LAST_PERCENT_SETTING = "lastPriceAdjustmentPercent";
 
 export function findLastAdjustmentPercent(handle) {
   return getSetting(handle, LAST_PERCENT_SETTING);
+}
+
+export function listAdjustmentExamples(context) {
+  return context.database.runQuery(findPricedItemPerSection);
 }
 
 /** `percent` is a signed decimal string. The prices before it replace any earlier undo point. */

@@ -1,0 +1,92 @@
+import { StyleSheet } from "react-native";
+
+import { Badge, Button, CheckboxRow, ListRow, Row, showActionMenu, showToast, Text } from "../../components";
+import { formatLineQuantity } from "../../domain/estimates/lineItems";
+import { getLineBasis } from "../../domain/jobTemplates/templateLines";
+import { describeLibraryPrice, getLibraryItemTitle } from "../../domain/library/libraryItem";
+import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
+import { listLibraryItemsForMaterial } from "../../services/library/libraryItems";
+import { useServiceRunner } from "../../state/ServiceProvider";
+import { spacing, tones } from "../../theme";
+import { formatMoney } from "../../utils/money";
+
+const MISSING_BASIS_MESSAGES = { area: "Needs an area", length: "Needs a length, or an area with its edge measured" };
+
+const LEFT_OUT_BADGE = <Badge label="Left out" tone="neutral" />;
+
+function LineAmount({ lineItem }) {
+  if (lineItem.unitPriceCents === null) return <Badge label="No price" tone="amber" />;
+  return (
+    <Text variant="row" isTabular>
+      {formatMoney(calculateLineAmount(lineItem))}
+    </Text>
+  );
+}
+
+function SwapButton({ libraryItem, onSwap }) {
+  const runService = useServiceRunner();
+  const title = getLibraryItemTitle(libraryItem);
+
+  async function chooseAlternative() {
+    const items = await runService(listLibraryItemsForMaterial, libraryItem);
+    const actions = items
+      .filter((item) => item.id !== libraryItem.id)
+      .map((item) => ({
+        title: getLibraryItemTitle(item),
+        subtitle: describeLibraryPrice(item),
+        onPress: () => onSwap(item),
+      }));
+    if (actions.length === 0) showToast({ message: "Your library has nothing else of this kind" });
+    else await showActionMenu({ title: `Instead of ${title}`, actions });
+  }
+
+  return (
+    <Button
+      title="Swap"
+      label={`Swap ${title}`}
+      variant="plain"
+      size="small"
+      style={styles.swap}
+      onPress={chooseAlternative}
+    />
+  );
+}
+
+/** `lineItem` is null when the chosen measurements give `line` no quantity. */
+export function PreviewLine({ line, lineItem, isIncluded, onChangeIncluded, onSwap }) {
+  const title = getLibraryItemTitle(line.libraryItem);
+  if (!lineItem) {
+    return <ListRow title={title} subtitle={MISSING_BASIS_MESSAGES[getLineBasis(line)]} right={LEFT_OUT_BADGE} />;
+  }
+
+  const isPriced = lineItem.unitPriceCents !== null;
+  const quantityText = formatLineQuantity(lineItem);
+  // A quantity taken straight from the measurement has no working beyond itself.
+  const working = lineItem.formulaNote === quantityText ? null : lineItem.formulaNote;
+  const isSwappable = line.libraryItem.material !== null;
+  return (
+    <>
+      <CheckboxRow
+        title={title}
+        subtitle={isPriced ? `${quantityText} × ${formatMoney(lineItem.unitPriceCents)}` : quantityText}
+        value={isIncluded}
+        onChange={onChangeIncluded}
+        right={isIncluded ? <LineAmount lineItem={lineItem} /> : LEFT_OUT_BADGE}
+      />
+      {isIncluded && (working || isSwappable) ? (
+        <Row gap={0} style={styles.details}>
+          <Text variant="caption" color={tones.green.text} style={styles.working}>
+            {working}
+          </Text>
+          {isSwappable ? <SwapButton libraryItem={line.libraryItem} onSwap={onSwap} /> : null}
+        </Row>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { marginTop: -spacing.sm, paddingLeft: 54, paddingRight: spacing.lg, paddingBottom: spacing.md },
+  working: { flex: 1 },
+  swap: { marginVertical: -spacing.sm, marginRight: -spacing.md },
+});

@@ -1,0 +1,48 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMemo, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+
+import { createTemplateChoices } from "../../domain/jobTemplates/templateChoices";
+import { buildTemplateLineItem, findDefaultMeasurement } from "../../domain/jobTemplates/templateLines";
+
+/** Holds what the estimator changes in a template before adding it, and the `rows` that result. */
+export function useTemplatePreview(template, record) {
+  const [chosenMeasurementIds, setMeasurementIds] = useState(null);
+  const [excludedIndexes, setExcludedIndexes] = useState([]);
+  const [swappedItems, setSwappedItems] = useState({});
+
+  const choices = useMemo(() => {
+    const lines = template.lines.map((line, index) => ({
+      ...line,
+      libraryItem: swappedItems[index] ?? line.libraryItem,
+    }));
+    return createTemplateChoices({ ...template, lines });
+  }, [template, swappedItems]);
+  const form = useForm({
+    resolver: zodResolver(choices.schema),
+    mode: "onChange",
+    defaultValues: choices.defaultValues,
+  });
+  const { lines } = choices.previewSchema.parse(useWatch({ control: form.control }));
+
+  const defaultMeasurement = findDefaultMeasurement(lines, record.measurements);
+  const measurementIds = chosenMeasurementIds ?? (defaultMeasurement ? [defaultMeasurement.id] : []);
+  const rows = lines.map((line, index) => ({
+    line,
+    lineItem: buildTemplateLineItem(line, record, measurementIds),
+    isIncluded: !excludedIndexes.includes(index),
+  }));
+
+  function setLineIncluded(lineIndex, isIncluded) {
+    setExcludedIndexes((indexes) =>
+      isIncluded ? indexes.filter((index) => index !== lineIndex) : [...indexes, lineIndex],
+    );
+  }
+
+  function swapItem(lineIndex, libraryItem) {
+    form.setValue(`prices.${lineIndex}`, "", { shouldValidate: true });
+    setSwappedItems((items) => ({ ...items, [lineIndex]: libraryItem }));
+  }
+
+  return { form, choices, rows, measurementIds, setMeasurementIds, setLineIncluded, swapItem };
+}

@@ -1,0 +1,29 @@
+import { ListRow, Stack, Text } from "../../components";
+import { describeItemChanges } from "../../domain/library/csv/describeItemChanges";
+import { getLibraryItemTitle } from "../../domain/library/libraryItem";
+import { LibraryItemRow } from "./LibraryItemRow";
+
+function ChangedItemRow({ item, changes }) {
+  const descriptions = describeItemChanges(item, changes).map(({ label, oldText, newText }) => (
+    <Text key={label} variant="caption">
+      {label}: {oldText} →{" "}
+      <Text variant="label" color="text">
+        {newText}
+      </Text>
+    </Text>
+  ));
+  return <ListRow title={getLibraryItemTitle(item)} subtitle={<Stack gap={2}>{descriptions}</Stack>} />;
+}
+
+/** The groups of an import plan, by the key of their rows in it. */
+export const IMPORT_GROUPS = {
+  changedItems: { label: "Changed", renderRow: (row) => <ChangedItemRow {...row} /> },
+  newItems: { label: "New", renderRow: (item) => <LibraryItemRow item={item} hasSection /> },
+  unchangedItems: { label: "Unchanged", renderRow: (item) => <LibraryItemRow item={item} hasSection /> },
+  errors: {
+    label: "Skipped",
+    renderRow: ({ lineNumber, message }) => (
+      <ListRow icon="alert-circle" iconColor="red" title={`Line ${lineNumber}`} subtitle={message} />
+    ),
+  },
+};

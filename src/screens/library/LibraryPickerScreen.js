@@ -1,0 +1,74 @@
+import { useState } from "react";
+
+import { Button, Screen, useDiscardGuard } from "../../components";
+import { createLineItemFromLibraryItem } from "../../domain/library/libraryItem";
+import { addLineItems } from "../../services/estimates/addLineItems";
+import { useServiceRunner } from "../../state/ServiceProvider";
+import { AddLinesBar } from "./AddLinesBar";
+import { LibraryFilters, NO_FILTER } from "./LibraryFilters";
+import { LibraryList } from "./LibraryList";
+import { PickerRow } from "./PickerRow";
+
+export function LibraryPickerScreen({ navigation, route }) {
+  const { estimateId } = route.params;
+  const runService = useServiceRunner();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [lineItemsByItemId, setLineItemsByItemId] = useState(new Map());
+  const lineItems = [...lineItemsByItemId.values()];
+  const allowLeaving = useDiscardGuard(lineItems.length > 0);
+
+  function changeQuantity(item, quantity) {
+    setLineItemsByItemId((previousLineItems) => {
+      const nextLineItems = new Map(previousLineItems);
+      if (quantity === null) nextLineItems.delete(item.id);
+      else nextLineItems.set(item.id, createLineItemFromLibraryItem(item, quantity));
+      return nextLineItems;
+    });
+  }
+
+  async function saveChosenLines() {
+    if (lineItems.length > 0) await runService(addLineItems, { estimateId, lineItems });
+    allowLeaving();
+  }
+
+  async function addAndClose() {
+    await saveChosenLines();
+    navigation.popTo("EstimateEditor", { estimateId, initialTab: "lines" });
+  }
+
+  async function addAndOpenCustomLine() {
+    await saveChosenLines();
+    navigation.replace("LineItemForm", { estimateId });
+  }
+
+  return (
+    <Screen
+      title="Add lines"
+      header="close"
+      layout="list"
+      headerRight={
+        <Button
+          title="Custom line"
+          icon="create-outline"
+          variant="tinted"
+          size="small"
+          onPress={addAndOpenCustomLine}
+        />
+      }
+      toolbar={<LibraryFilters filter={filter} onChange={setFilter} />}
+      bottomBar={<AddLinesBar lineItems={lineItems} onAdd={addAndClose} />}
+    >
+      <LibraryList
+        filter={filter}
+        onChangeFilter={setFilter}
+        renderItem={(item) => (
+          <PickerRow
+            item={item}
+            quantity={lineItemsByItemId.get(item.id)?.quantity ?? null}
+            onChange={(quantity) => changeQuantity(item, quantity)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

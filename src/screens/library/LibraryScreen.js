@@ -1,0 +1,96 @@
+import { useState } from "react";
+
+import { ActionTile, Button, FloatingActionButton, Notice, Row, Screen } from "../../components";
+import { getLibrarySummary } from "../../services/library/getLibrarySummary";
+import { listUnpricedItemIds } from "../../services/library/libraryItems";
+import { useServiceQuery } from "../../state/useServiceQuery";
+import { formatCount } from "../../utils/text";
+import { AdjustmentNotice } from "./AdjustmentNotice";
+import { isFiltering, LibraryFilters, NO_FILTER } from "./LibraryFilters";
+import { LibraryItemRow } from "./LibraryItemRow";
+import { LibraryList } from "./LibraryList";
+import { useSpreadsheetMenu } from "./useSpreadsheetMenu";
+
+export function LibraryScreen({ navigation }) {
+  const [filter, setFilter] = useState(NO_FILTER);
+  const { data: summary } = useServiceQuery(getLibrarySummary);
+  const { data: unpricedIds = [] } = useServiceQuery(listUnpricedItemIds, filter);
+  const showSpreadsheetMenu = useSpreadsheetMenu();
+
+  const unpricedNotice = unpricedIds.length > 0 && (
+    <Notice
+      tone="amber"
+      icon="pricetag"
+      title={`${formatCount(unpricedIds.length, "item")} with no price`}
+      action={{
+        title: "Type prices",
+        onPress: () => navigation.navigate("PriceEntry", { libraryItemIds: unpricedIds }),
+      }}
+    />
+  );
+
+  const overview = (
+    <>
+      <Row align="stretch">
+        <ActionTile
+          title="Templates"
+          icon="layers-outline"
+          color="blue"
+          onPress={() => navigation.navigate("TemplateList")}
+        />
+        <ActionTile
+          title="Adjust all"
+          icon="trending-up"
+          color="indigo"
+          onPress={() => navigation.navigate("AdjustPrices")}
+        />
+        <ActionTile
+          title="CSV"
+          label="Import or export CSV"
+          icon="swap-vertical"
+          color="green"
+          onPress={showSpreadsheetMenu}
+        />
+      </Row>
+      {summary?.undoablePercent ? <AdjustmentNotice percent={summary.undoablePercent} /> : null}
+      {unpricedNotice}
+    </>
+  );
+
+  return (
+    <Screen
+      title="Library"
+      header="large"
+      layout="list"
+      headerRight={
+        <Button
+          title="Trades"
+          variant="tinted"
+          size="small"
+          icon="add"
+          label="Add a trade"
+          onPress={() => navigation.navigate("AddTrade")}
+        />
+      }
+      toolbar={<LibraryFilters filter={filter} onChange={setFilter} hasUnpricedChip />}
+      floatingAction={
+        <FloatingActionButton
+          title="New item"
+          onPress={() => navigation.navigate("LibraryItemForm", { section: filter.section })}
+        />
+      }
+    >
+      <LibraryList
+        filter={filter}
+        onChangeFilter={setFilter}
+        header={isFiltering(filter) ? unpricedNotice : overview}
+        renderItem={(item) => (
+          <LibraryItemRow
+            item={item}
+            onPress={() => navigation.navigate("LibraryItemForm", { libraryItemId: item.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

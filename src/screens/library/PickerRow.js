@@ -1,0 +1,74 @@
+import { StyleSheet } from "react-native";
+
+import { Button, CheckboxRow, IconButton, Row, showPrompt, Text } from "../../components";
+import { formatLineQuantity } from "../../domain/estimates/lineItems";
+import { describeLibraryPrice, getLibraryItemTitle } from "../../domain/library/libraryItem";
+import { quantityField } from "../../domain/lineItems/pricedItemSchema";
+import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
+import { spacing } from "../../theme";
+import { toBig } from "../../utils/decimal";
+import { formatMoney } from "../../utils/money";
+
+function QuantityControls({ item, quantity, onChange }) {
+  const title = getLibraryItemTitle(item);
+  const quantityText = formatLineQuantity({ quantity, unit: item.unit });
+
+  function stepBy(delta) {
+    const steppedQuantity = toBig(quantity).plus(delta);
+    onChange(steppedQuantity.gt(0) ? steppedQuantity.toFixed() : null);
+  }
+
+  async function promptForQuantity() {
+    const typedQuantity = await showPrompt({
+      title,
+      label: "Quantity",
+      unit: item.unit,
+      initialValue: quantity,
+      schema: quantityField(),
+      isNumeric: true,
+      confirmTitle: "Set quantity",
+    });
+    if (typedQuantity !== null) onChange(typedQuantity);
+  }
+
+  return (
+    <Row gap={0} isWrapping style={styles.controls}>
+      <IconButton icon="remove" label={`Fewer ${title}`} variant="plain" haptic="toggle" onPress={() => stepBy(-1)} />
+      <Button
+        title={quantityText}
+        label={`Quantity of ${title}, ${quantityText}`}
+        variant="tinted"
+        size="small"
+        style={styles.quantity}
+        onPress={promptForQuantity}
+      />
+      <IconButton icon="add" label={`More ${title}`} variant="plain" haptic="toggle" onPress={() => stepBy(1)} />
+      {item.priceCents === null ? null : (
+        <Text variant="row" align="right" isTabular style={styles.amount}>
+          {formatMoney(calculateLineAmount({ quantity, unitPriceCents: item.priceCents }))}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+/** `quantity` is null while the item is not chosen. */
+export function PickerRow({ item, quantity, onChange }) {
+  return (
+    <>
+      <CheckboxRow
+        title={getLibraryItemTitle(item)}
+        subtitle={describeLibraryPrice(item)}
+        value={quantity !== null}
+        onChange={(isChosen) => onChange(isChosen ? "1" : null)}
+      />
+      {quantity === null ? null : <QuantityControls item={item} quantity={quantity} onChange={onChange} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingLeft: 44, paddingRight: spacing.lg, paddingBottom: spacing.md },
+  quantity: { minWidth: 88 },
+  amount: { flexGrow: 1 },
+});

@@ -1,0 +1,87 @@
+import { useRef, useState } from "react";
+
+import { AutosaveField, Button, CardList, NumberField, ProgressBar, QueryView, Screen, Text } from "../../components";
+import { moneyField } from "../../domain/fields";
+import { describePricingUnit, getLibraryItemTitle } from "../../domain/library/libraryItem";
+import { SECTION_LABELS } from "../../domain/sections";
+import { listLibraryItemsByIds, saveLibraryItem } from "../../services/library/libraryItems";
+import { useServiceRunner } from "../../state/ServiceProvider";
+import { useServiceQuery } from "../../state/useServiceQuery";
+import { formatMoneyInput } from "../../utils/money";
+import { FieldRow } from "./FieldRow";
+
+// Fields are paged rather than virtualized, because the Next key can only focus a mounted field.
+const PAGE_SIZE = 20;
+const PRICE_FIELD = moneyField({ isOptional: true });
+
+function PriceFields({ items, onFinish }) {
+  const runService = useServiceRunner();
+  const inputsRef = useRef([]);
+  return (
+    <CardList>
+      {items.map((item, index) => (
+        <FieldRow
+          key={item.id}
+          title={getLibraryItemTitle(item)}
+          subtitle={`${SECTION_LABELS[item.section]} · ${describePricingUnit(item.unit)}`}
+        >
+          <AutosaveField
+            as={NumberField}
+            ref={(input) => {
+              inputsRef.current[index] = input;
+            }}
+            accessibleLabel={`Price of ${getLibraryItemTitle(item)}`}
+            prefix="$"
+            autoFocus={index === 0}
+            value={formatMoneyInput(item.priceCents)}
+            schema={PRICE_FIELD}
+            onSave={(priceCents) => runService(saveLibraryItem, { id: item.id, priceCents })}
+            onNext={index < items.length - 1 ? () => inputsRef.current[index + 1].focus() : onFinish}
+          />
+        </FieldRow>
+      ))}
+    </CardList>
+  );
+}
+
+function PricePage({ libraryItemIds, offset, onChangeOffset, onClose }) {
+  const endOffset = Math.min(offset + PAGE_SIZE, libraryItemIds.length);
+  const isLastPage = endOffset === libraryItemIds.length;
+  const query = useServiceQuery(listLibraryItemsByIds, { libraryItemIds: libraryItemIds.slice(offset, endOffset) });
+  const showNextPage = () => onChangeOffset(endOffset);
+
+  return (
+    <Screen
+      title="Type prices"
+      subtitle={`${offset + 1} to ${endOffset} of ${libraryItemIds.length}`}
+      header="close"
+      toolbar={<ProgressBar label="Progress through the list" fraction={endOffset / libraryItemIds.length} />}
+      bottomBar={
+        isLastPage ? (
+          <Button title="Done" haptic="save" onPress={onClose} />
+        ) : (
+          <Button title="Next items" trailingIcon="arrow-forward" onPress={showNextPage} />
+        )
+      }
+    >
+      <Text variant="caption">Each price saves as you type. Skip anything you don’t sell.</Text>
+      <QueryView query={query}>
+        {(items) => <PriceFields items={items} onFinish={isLastPage ? undefined : showNextPage} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** The list is fixed by `libraryItemIds`, so a row stays in place once it has a price. */
+export function PriceEntryScreen({ navigation, route }) {
+  const [offset, setOffset] = useState(0);
+  return (
+    <PricePage
+      key={offset}
+      libraryItemIds={route.params.libraryItemIds}
+      offset={offset}
+      onChangeOffset={setOffset}
+      onClose={() => navigation.goBack()}
+    />
+  );
+}
