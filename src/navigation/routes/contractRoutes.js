@@ -1,1 +1,18 @@
-export const contractRoutes = { screens: [] };
+import { ContractDetailScreen } from "../../screens/contracts/ContractDetailScreen";
+import { ContractFormScreen } from "../../screens/contracts/ContractFormScreen";
+import { ContractListScreen } from "../../screens/contracts/ContractListScreen";
+import { RaisedInvoicesScreen } from "../../screens/contracts/RaisedInvoicesScreen";
+import { UndecidedVisitsScreen } from "../../screens/contracts/UndecidedVisitsScreen";
+import { VisitFormScreen } from "../../screens/contracts/VisitFormScreen";
+import { FORM_OPTIONS } from "../screenOptions";
+
+export const contractRoutes = {
+  tab: { name: "Contracts", component: ContractListScreen },
+  screens: [
+    { name: "ContractDetail", component: ContractDetailScreen },
+    { name: "ContractForm", component: ContractFormScreen, options: FORM_OPTIONS },
+    { name: "VisitForm", component: VisitFormScreen, options: FORM_OPTIONS },
+    { name: "UndecidedVisits", component: UndecidedVisitsScreen },
+    { name: "RaisedInvoices", component: RaisedInvoicesScreen },
+  ],
+};
