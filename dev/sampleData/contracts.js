@@ -8,10 +8,34 @@ import { addMonthsToMonth, toDateString, toMonth } from "../../src/utils/dates";
 const UNDECIDED_VISIT_COUNT = 1;
 
 const SAMPLE_CONTRACTS = [
-  { customer: "Oakridge HOA", title: "Grounds care", billing: "monthly", weekdays: [1], prices: { "Mowing and edging": 640_00, "Bed maintenance": 220_00 } },
-  { customer: "Dana Whitfield", title: "Weekly mowing", billing: "perVisit", weekdays: [3], prices: { "Mow, trim and blow": 55_00 } },
-  { customer: "Hilltop Bakery", title: "Planter care", billing: "perVisit", weekdays: [3], prices: { "Water and deadhead planters": 35_00 } },
-  { customer: "Elena Núñez", title: "Garden upkeep", billing: "perVisit", weekdays: [5], prices: { "Weed and tidy beds": 80_00 } },
+  {
+    customer: "Oakridge HOA",
+    title: "Grounds care",
+    billing: "monthly",
+    weekdays: [1],
+    prices: { "Mowing and edging": 640_00, "Bed maintenance": 220_00 },
+  },
+  {
+    customer: "Dana Whitfield",
+    title: "Weekly mowing",
+    billing: "perVisit",
+    weekdays: [3],
+    prices: { "Mow, trim and blow": 55_00 },
+  },
+  {
+    customer: "Hilltop Bakery",
+    title: "Planter care",
+    billing: "perVisit",
+    weekdays: [3],
+    prices: { "Water and deadhead planters": 35_00 },
+  },
+  {
+    customer: "Elena Núñez",
+    title: "Garden upkeep",
+    billing: "perVisit",
+    weekdays: [5],
+    prices: { "Weed and tidy beds": 80_00 },
+  },
 ];
 
 function buildTerms({ title, billing, weekdays, prices }, startDate) {
@@ -39,7 +63,10 @@ export async function addSampleContracts(context, sample) {
 
   controls.setDate(startDate);
   for (const contract of SAMPLE_CONTRACTS) {
-    await createContract(context, { customerId: sample.customers[contract.customer], terms: buildTerms(contract, startDate) });
+    await createContract(context, {
+      customerId: sample.customers[contract.customer],
+      terms: buildTerms(contract, startDate),
+    });
   }
 
   controls.setDate(currentTime);

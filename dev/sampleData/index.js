@@ -1,10 +1,18 @@
 import { addBusiness, addSampleBusiness } from "./business";
+import { addSampleContracts } from "./contracts";
 import { addSampleEstimates } from "./estimates";
 import { addSampleInvoices } from "./invoices";
 import { addSampleLogo, addSampleMedia } from "./media";
 
 // In dependency order. Each part receives the service context, and an object for the ids that later parts need.
-const SAMPLE_PARTS = [addSampleBusiness, addSampleLogo, addSampleEstimates, addSampleMedia, addSampleInvoices];
+const SAMPLE_PARTS = [
+  addSampleBusiness,
+  addSampleLogo,
+  addSampleEstimates,
+  addSampleMedia,
+  addSampleInvoices,
+  addSampleContracts,
+];
 
 async function addSampleSeason(context) {
   const sample = {};

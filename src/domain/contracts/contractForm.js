@@ -52,7 +52,11 @@ export const contractSchema = z
   }));
 
 function toServiceFormValues({ description, unitPriceCents, costClass, isTaxExempt }) {
-  return { description, unitPriceCents: formatMoneyInput(unitPriceCents), taxClass: isTaxExempt ? "exempt" : costClass };
+  return {
+    description,
+    unitPriceCents: formatMoneyInput(unitPriceCents),
+    taxClass: isTaxExempt ? "exempt" : costClass,
+  };
 }
 
 /** `contract` is a stored contract, or the known fields of a new one. */

@@ -36,11 +36,18 @@ function ContractForm({ contract, customer, hasBillingHistory }) {
   const navigation = useNavigation();
   const runService = useServiceRunner();
   const currentDate = useCurrentDate();
-  const form = useForm({ resolver: zodResolver(contractSchema), defaultValues: toContractFormValues(contract, currentDate) });
+  const form = useForm({
+    resolver: zodResolver(contractSchema),
+    defaultValues: toContractFormValues(contract, currentDate),
+  });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   async function saveNewContract(values) {
-    const contractId = await runService(createContract, { ...values, customerId: customer.id, currency: contract.currency });
+    const contractId = await runService(createContract, {
+      ...values,
+      customerId: customer.id,
+      currency: contract.currency,
+    });
     allowLeaving();
     navigation.replace("ContractDetail", { contractId });
   }
@@ -56,7 +63,13 @@ function ContractForm({ contract, customer, hasBillingHistory }) {
       title={contract.id ? "Edit contract" : "New contract"}
       subtitle={customer.name}
       header="close"
-      bottomBar={<Button title="Save contract" haptic="save" onPress={form.handleSubmit(contract.id ? saveChanges : saveNewContract)} />}
+      bottomBar={
+        <Button
+          title="Save contract"
+          haptic="save"
+          onPress={form.handleSubmit(contract.id ? saveChanges : saveNewContract)}
+        />
+      }
     >
       {hasBillingHistory ? (
         <Notice tone="blue" message={PRICE_CHANGE_MESSAGES[contract.billing]} />

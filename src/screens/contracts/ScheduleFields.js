@@ -12,7 +12,10 @@ const KIND_OPTIONS = [
 const WEEKDAY_OPTIONS = WEEKDAYS_FROM_MONDAY.map((weekday) => ({ value: weekday, label: WEEKDAY_NAMES[weekday] }));
 
 export function ScheduleFields({ form, contract, currentDate }) {
-  const [kind, startDate, endDate] = useWatch({ control: form.control, name: ["schedule.kind", "startDate", "endDate"] });
+  const [kind, startDate, endDate] = useWatch({
+    control: form.control,
+    name: ["schedule.kind", "startDate", "endDate"],
+  });
   const pastMonths = listFirstBillingMonthChoices({ startDate, endDate }, contract, currentDate);
   const monthOptions = [
     { value: null, label: "This month" },
@@ -26,7 +29,14 @@ export function ScheduleFields({ form, contract, currentDate }) {
       {kind === "weekly" ? (
         <>
           <FormChipGroup form={form} name="schedule.weekdays" label="Days" options={WEEKDAY_OPTIONS} isMultiple />
-          <FormStepper form={form} name="schedule.intervalWeeks" label="Weeks between visits" min={1} max={52} isInteger />
+          <FormStepper
+            form={form}
+            name="schedule.intervalWeeks"
+            label="Weeks between visits"
+            min={1}
+            max={52}
+            isInteger
+          />
         </>
       ) : (
         <FormStepper form={form} name="schedule.dayOfMonth" label="Day of the month" min={1} max={31} isInteger />

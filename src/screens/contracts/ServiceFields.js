@@ -39,7 +39,13 @@ export function ServiceFields({ form, isAutoFocused }) {
             style={styles.price}
           />
           {fields.length > 1 && (
-            <IconButton icon="trash-outline" variant="plain" label={`Remove ${name}`} onPress={() => remove(index)} style={styles.remove} />
+            <IconButton
+              icon="trash-outline"
+              variant="plain"
+              label={`Remove ${name}`}
+              onPress={() => remove(index)}
+              style={styles.remove}
+            />
           )}
         </Row>
         {hasTax && (

@@ -26,7 +26,9 @@ test("the form saves a contract and opens it", async () => {
 test("one tap ticks a visit of this week", async () => {
   await openContractsTab(createTestContract);
   await pressControl("checkbox", "Lakeside Dental, Tue, May 11");
-  expect(await screen.findByRole("checkbox", { name: "Lakeside Dental, Tue, May 11", checked: true })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("checkbox", { name: "Lakeside Dental, Tue, May 11", checked: true }),
+  ).toBeOnTheScreen();
 });
 
 test("a past visit can be moved from the list of undecided visits", async () => {
