@@ -2,8 +2,11 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { showConfirm } from "../dialogs/messageDialogs";
 
-/** Asks before the screen closes while `hasChanges`. Call the returned function before navigating after a save. */
-export function useDiscardGuard(hasChanges) {
+/**
+ * Asks before the screen closes while `hasChanges`. Call the returned function before navigating after a save.
+ * `dialogTexts` overrides options of `showConfirm`.
+ */
+export function useDiscardGuard(hasChanges, dialogTexts) {
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
 
@@ -16,6 +19,7 @@ export function useDiscardGuard(hasChanges) {
         confirmTitle: "Discard",
         cancelTitle: "Keep editing",
         isDestructive: true,
+        ...dialogTexts,
       }));
     if (shouldLeave) navigation.dispatch(data.action);
   });

@@ -1,0 +1,38 @@
+import { openMoreEntry, openSettingsPage, openTab } from "../steps/settings";
+import { fillFields } from "../steps/setup";
+import { test } from "../support/fixtures";
+
+const PAGE_TITLES = {
+  business: "Business details",
+  credentials: "License and insurance",
+  region: "Units and currency",
+  taxes: "Taxes",
+  terms: "Estimate terms",
+  invoices: "Invoices and paper",
+  waste: "Waste",
+  materials: "Material sizes",
+};
+
+test("more and settings", async ({ page, app, captureScreen }) => {
+  const pressButton = (name) => page.getByRole("button", { name, exact: true }).click();
+  await app.open({ scenario: "sample" });
+  await openTab(page, "More");
+  await captureScreen("more");
+
+  await openMoreEntry(page, "Settings");
+  await captureScreen("settings");
+
+  for (const [name, title] of Object.entries(PAGE_TITLES)) {
+    await openSettingsPage(page, title);
+    await captureScreen(`settings-${name}`);
+    await pressButton("Back");
+  }
+
+  await openSettingsPage(page, "Numbering");
+  await fillFields(page, { "Next quote number": "3" });
+  await pressButton("Save");
+  await captureScreen("settings-numbering-error");
+
+  await pressButton("Back");
+  await captureScreen("settings-discard-dialog");
+});

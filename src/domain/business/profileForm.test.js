@@ -1,0 +1,30 @@
+import { createNumberingSchema } from "./numberingForm";
+import { getRegionalChanges, INITIAL_SETUP_VALUES, setupSchema } from "./profileForm";
+
+const MINIMAL_VALUES = { ...INITIAL_SETUP_VALUES, name: "Evergreen Yard Co.", trades: ["planting"] };
+
+test("Setup requires only the name and a trade", () => {
+  const { error } = setupSchema.safeParse(INITIAL_SETUP_VALUES);
+  expect(error.issues.map((issue) => issue.path[0])).toEqual(["name", "trades"]);
+});
+
+test("a blank deposit is zero", () => {
+  expect(setupSchema.parse(MINIMAL_VALUES).depositPercent).toBe("0");
+});
+
+test("a blank invoice title is Invoice", () => {
+  expect(setupSchema.parse({ ...MINIMAL_VALUES, invoiceTitle: " " }).invoiceTitle).toBe("Invoice");
+});
+
+test("changing to AUD selects Tax Invoice and A4", () => {
+  expect(getRegionalChanges(MINIMAL_VALUES, "USD", "AUD")).toEqual({ invoiceTitle: "Tax Invoice", paperSize: "a4" });
+});
+
+test("changing currency keeps a custom invoice title", () => {
+  expect(getRegionalChanges({ ...MINIMAL_VALUES, invoiceTitle: "Bill" }, "USD", "AUD")).toEqual({ paperSize: "a4" });
+});
+
+test("a document number cannot move backward", () => {
+  const { error } = createNumberingSchema({ quote: 42, invoice: 7 }).safeParse({ quote: "41", invoice: "7" });
+  expect(error.issues).toMatchObject([{ path: ["quote"], message: "Numbers only move forward. Enter 42 or more" }]);
+});
