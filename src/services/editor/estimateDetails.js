@@ -33,7 +33,9 @@ export function updateEstimateDetails(context, { estimateId, changes }) {
     assertEditableChanges(changes, getCurrentDate(context));
     const isScopeChanged = changes.scopeText !== undefined && changes.scopeText !== estimate.scopeText;
     const isScopeEdited = isScopeChanged ? changes.scopeText !== "" : estimate.isScopeEdited;
-    return estimatesTable.update(handle, estimateId, { ...changes, isScopeEdited });
+    const isExtended = estimate.status === "expired" && changes.validUntil !== undefined;
+    const statusChanges = isExtended ? { status: "sent", decidedDate: null } : {};
+    return estimatesTable.update(handle, estimateId, { ...changes, ...statusChanges, isScopeEdited });
   });
 }
 

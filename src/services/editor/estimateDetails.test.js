@@ -1,4 +1,6 @@
 import { createEstimateSubject } from "../../../dev/testing/createEstimateSubject";
+import { markEstimateSent } from "../estimates/estimateStatus";
+import { expireEstimates } from "../estimates/expireEstimates";
 import { generateScope, updateEstimateDetails } from "./estimateDetails";
 
 test("typing in the scope marks it as edited", async () => {
@@ -37,4 +39,13 @@ test("a valid-until date in the past is refused", async () => {
 test("the status cannot be changed as a detail", async () => {
   const { runEdit } = await createEstimateSubject();
   await expect(runEdit(updateEstimateDetails, { changes: { status: "sent" } })).rejects.toThrow("received status");
+});
+
+test("a new valid-until date extends an expired estimate", async () => {
+  const { context, runEdit, getRecord } = await createEstimateSubject();
+  await runEdit(markEstimateSent);
+  context.device.controls.setDate("2027-08-01");
+  await expireEstimates(context);
+  await runEdit(updateEstimateDetails, { changes: { validUntil: "2027-08-31" } });
+  expect((await getRecord()).estimate).toMatchObject({ status: "sent", decidedDate: null });
 });
