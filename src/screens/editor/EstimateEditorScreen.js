@@ -1,9 +1,11 @@
 import { memo, useDeferredValue, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { Button, IconButton, Notice, Screen, SegmentedControl, showActionMenu } from "../../components";
+import { Button, IconButton, Screen, SegmentedControl } from "../../components";
 import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { useDevice } from "../../state/DeviceProvider";
+import { LockedNotice } from "../estimates/LockedNotice";
+import { useEstimateActions } from "../estimates/useEstimateActions";
 import { MeasureTab } from "../measure/MeasureTab";
 import { MediaTab } from "../media/MediaTab";
 import { DetailsTab } from "./details/DetailsTab";
@@ -45,6 +47,7 @@ function useSelectedTab(params, defaultTab) {
 
 function EstimateEditor({ record, navigation, route }) {
   const { Pager } = useDevice().views;
+  const actions = useEstimateActions(record);
   const hasLines = record.lineItems.length > 0;
   const [tab, selectTab] = useSelectedTab(route.params, hasLines ? "lines" : "measure");
   const [isDraggingLine, setIsDraggingLine] = useState(false);
@@ -54,13 +57,10 @@ function EstimateEditor({ record, navigation, route }) {
 
   function openMenu() {
     const openRoute = (name) => () => navigation.navigate(name, { estimateId });
-    return showActionMenu({
-      title: "Estimate",
-      actions: [
-        { title: "Preview and share", icon: "document-text-outline", onPress: openRoute("EstimateDetail") },
-        { title: "Add line", icon: "add", onPress: openRoute("LibraryPicker") },
-      ],
-    });
+    return actions.openMenu([
+      { title: "Add line", icon: "add", onPress: openRoute("LibraryPicker") },
+      hasLines && { title: "Save as template", icon: "layers-outline", onPress: openRoute("SaveTemplate") },
+    ]);
   }
 
   return (
@@ -69,7 +69,7 @@ function EstimateEditor({ record, navigation, route }) {
       layout="list"
       headerRight={<IconButton icon="ellipsis-horizontal" label="More actions" onPress={openMenu} />}
       toolbar={<SegmentedControl role="tab" label="Estimate" options={TABS} value={tab} onChange={selectTab} />}
-      bottomBar={<TotalsBar record={record} onPresent={() => navigation.navigate("Present", { estimateId })} />}
+      bottomBar={<TotalsBar record={record} onPresent={actions.present} />}
     >
       <Pager
         pageIndex={TABS.findIndex(({ value }) => value === tab)}
@@ -91,7 +91,7 @@ function LockedEstimate({ record, navigation }) {
   const openDetail = () => navigation.popTo("EstimateDetail", { estimateId: record.estimate.id });
   return (
     <Screen {...getHeaderProps(record)} bottomBar={<Button title="View estimate" onPress={openDetail} />}>
-      <Notice tone="amber" message="This estimate was accepted, so it is locked." />
+      <LockedNotice record={record} />
     </Screen>
   );
 }
