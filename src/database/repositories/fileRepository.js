@@ -1,0 +1,20 @@
+export function listFileChecksums(handle) {
+  return handle.getAll("SELECT relativePath, byteCount, crc32, sha256 FROM files ORDER BY rowid");
+}
+
+export async function listFilePaths(handle) {
+  return (await handle.getAll("SELECT relativePath FROM files")).map((row) => row.relativePath);
+}
+
+/** The referencing columns are read from the schema, so a new table's files are kept without a change here. */
+export async function deleteUnreferencedFileRows(handle) {
+  const references = await handle.getAll(
+    `SELECT tables.name AS tableName, keys."from" AS columnName
+     FROM sqlite_schema AS tables, pragma_foreign_key_list(tables.name) AS keys
+     WHERE tables.type = 'table' AND keys."table" = 'files'`,
+  );
+  const conditions = references.map(
+    ({ tableName, columnName }) => `id NOT IN (SELECT ${columnName} FROM ${tableName} WHERE ${columnName} IS NOT NULL)`,
+  );
+  await handle.run(`DELETE FROM files WHERE ${conditions.join(" AND ")}`);
+}

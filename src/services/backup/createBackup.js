@@ -1,0 +1,119 @@
+import { lightFormat } from "date-fns/lightFormat";
+import { strToU8 } from "fflate";
+
+import { getSchemaVersion } from "../../database/migrateDatabase";
+import { countRecords, getStorageUsage } from "../../database/repositories/backupRepository";
+import { listFileChecksums } from "../../database/repositories/fileRepository";
+import { assertEnoughStorage } from "../../domain/backup/backupErrors";
+import { DATABASE_ENTRY_NAME, MANIFEST_ENTRY_NAME, buildManifest } from "../../domain/backup/manifest";
+import { createZipWriter } from "../../utils/zip/zipWriter";
+import { createProgressTracker, discardTemporary, withOpenFile } from "./transfer";
+
+const WORK_DIRECTORY = "backup";
+const COPY_CHUNK_BYTE_COUNT = 2 ** 20;
+// The JavaScript thread calculates the CRC of one such chunk between frames.
+const CRC_CHUNK_BYTE_COUNT = 2 ** 17;
+
+/** Exports the database and lists its files in one queue task, so that no write comes between them. */
+function exportRecords({ database, device }, databaseUri) {
+  return database.runOnConnection(async (_connection, handle) => {
+    const { databaseByteCount, fileByteCount } = await getStorageUsage(handle);
+    assertEnoughStorage({
+      requiredByteCount: 2 * databaseByteCount + fileByteCount,
+      freeByteCount: await device.files.getFreeByteCount(),
+    });
+    await device.database.exportDatabase(databaseUri);
+    return {
+      schemaVersion: await getSchemaVersion(handle),
+      counts: await countRecords(handle),
+      fileRows: await listFileChecksums(handle),
+      fileByteCount,
+    };
+  });
+}
+
+function appendFile({ files, zip, advance }, { name, uri, crc32 }) {
+  const chunkByteCount = crc32 === undefined ? CRC_CHUNK_BYTE_COUNT : COPY_CHUNK_BYTE_COUNT;
+  return withOpenFile(files.openReader(uri), async (reader) => {
+    const append = zip.startEntry(name, crc32);
+    let offset = 0;
+    do {
+      const length = Math.min(chunkByteCount, reader.byteCount - offset);
+      const bytes = await reader.read(offset, length);
+      if (bytes.length !== length) throw new Error(`Expected length ${length} from ${name}, read ${bytes.length}`);
+      offset += length;
+      await append(bytes, offset === reader.byteCount);
+      advance(length);
+    } while (offset < reader.byteCount);
+  });
+}
+
+/** Appends each file that still has its recorded checksum. An altered one would make the whole backup fail to verify. */
+async function appendStoredFiles(transfer, fileRows) {
+  const { files, advance } = transfer;
+  const entries = [];
+  const missingFiles = [];
+  for (const { relativePath: name, byteCount, crc32, sha256 } of fileRows) {
+    const uri = files.getDocumentUri(name);
+    if ((await files.exists(uri)) && (await files.getSha256(uri)) === sha256) {
+      await appendFile(transfer, { name, uri, crc32 });
+      entries.push({ name, byteCount, sha256 });
+    } else {
+      missingFiles.push(name);
+      advance(byteCount);
+    }
+  }
+  return { entries, missingFiles };
+}
+
+async function writeArchive(context, { writer, databaseUri, createdAt, onProgress, signal }) {
+  const { files } = context.device;
+  const { schemaVersion, counts, fileRows, fileByteCount } = await exportRecords(context, databaseUri);
+  const databaseEntry = {
+    name: DATABASE_ENTRY_NAME,
+    byteCount: await files.getSize(databaseUri),
+    sha256: await files.getSha256(databaseUri),
+  };
+  const zip = createZipWriter(writer.write, createdAt);
+  const totalByteCount = databaseEntry.byteCount + fileByteCount;
+  const transfer = { files, zip, advance: createProgressTracker({ totalCount: totalByteCount, onProgress, signal }) };
+
+  await appendFile(transfer, { name: DATABASE_ENTRY_NAME, uri: databaseUri });
+  const { entries, missingFiles } = await appendStoredFiles(transfer, fileRows);
+  const manifest = buildManifest({
+    schemaVersion,
+    createdAt: createdAt.toISOString(),
+    counts,
+    entries: [databaseEntry, ...entries],
+    missingFiles,
+  });
+  await zip.startEntry(MANIFEST_ENTRY_NAME)(strToU8(JSON.stringify(manifest)), true);
+  await zip.finish();
+  return manifest;
+}
+
+/**
+ * Writes a backup archive to the cache, and returns `{ uri, fileName, byteCount, createdAt, missingFileCount }`.
+ * It does not count as a backup until it has been saved outside the app.
+ */
+export async function createBackup(context, { onProgress, signal } = {}) {
+  const { files, clock } = context.device;
+  const createdAt = clock.now();
+  const fileName = `Spadework backup ${lightFormat(createdAt, "yyyy-MM-dd HH.mm.ss")}.zip`;
+  const directoryUri = files.getCacheUri(WORK_DIRECTORY);
+  const uri = files.getCacheUri(`${WORK_DIRECTORY}/${fileName}`);
+  const databaseUri = files.getCacheUri(`${WORK_DIRECTORY}/${DATABASE_ENTRY_NAME}`);
+
+  try {
+    await files.remove(directoryUri);
+    const manifest = await withOpenFile(files.openWriter(uri), (writer) =>
+      writeArchive(context, { writer, databaseUri, createdAt, onProgress, signal }),
+    );
+    await discardTemporary(context, databaseUri);
+    const byteCount = await files.getSize(uri);
+    return { uri, fileName, byteCount, createdAt: manifest.createdAt, missingFileCount: manifest.missingFiles.length };
+  } catch (error) {
+    await discardTemporary(context, directoryUri);
+    throw error;
+  }
+}

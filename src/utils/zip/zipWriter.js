@@ -1,0 +1,42 @@
+import CRC32 from "crc-32";
+import { Zip } from "fflate";
+
+const STORED_METHOD = 0;
+// The DOS timestamp of a zip entry cannot represent other years.
+const EARLIEST_ENTRY_TIME = new Date(1980, 0, 2);
+const LATEST_ENTRY_TIME = new Date(2099, 0, 1);
+
+/** Streams uncompressed entries, one at a time, to the async function `write(bytes)`. */
+export function createZipWriter(write, modifiedAt) {
+  const mtime = Math.min(Math.max(modifiedAt, EARLIEST_ENTRY_TIME), LATEST_ENTRY_TIME);
+  const pendingChunks = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    if (chunk.length > 0) pendingChunks.push(chunk);
+  });
+
+  async function flush() {
+    for (const chunk of pendingChunks.splice(0)) await write(chunk);
+  }
+
+  return {
+    /**
+     * Returns `append(bytes, isFinal)` for a new entry. A known `crc32` avoids calculating it in JavaScript, which is
+     * by far the slowest part of writing.
+     */
+    startEntry(name, crc32) {
+      const entry = { filename: name, compression: STORED_METHOD, mtime, size: 0, crc: crc32 ?? 0 };
+      zip.add(entry);
+      return function append(bytes, isFinal) {
+        entry.size += bytes.length;
+        if (crc32 === undefined) entry.crc = CRC32.buf(bytes, entry.crc);
+        entry.ondata(null, bytes, isFinal);
+        return flush();
+      };
+    },
+    finish() {
+      zip.end();
+      return flush();
+    },
+  };
+}
