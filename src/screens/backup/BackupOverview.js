@@ -1,6 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
-import { Button, Card, CardList, IconTile, ListRow, QueryView, Row, Screen, SectionHeader, Text } from "../../components";
+import {
+  Button,
+  Card,
+  CardList,
+  IconTile,
+  ListRow,
+  QueryView,
+  Row,
+  Screen,
+  SectionHeader,
+  Text,
+} from "../../components";
 import { getBackupStatus, getDataSummary } from "../../services/backup/backupStatus";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { formatByteCount } from "../../utils/byteCount";
@@ -17,7 +28,10 @@ function StatusCard({ status }) {
   return (
     <Card>
       <Row>
-        <IconTile icon={status.isOverdue ? "warning" : "shield-checkmark"} color={status.isOverdue ? "amber" : "green"} />
+        <IconTile
+          icon={status.isOverdue ? "warning" : "shield-checkmark"}
+          color={status.isOverdue ? "amber" : "green"}
+        />
         <View style={styles.statusTexts}>
           <Text role="heading" variant="heading">
             {describeAge(status.ageDays)}

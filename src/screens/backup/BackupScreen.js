@@ -1,6 +1,15 @@
 import { useState } from "react";
 
-import { Button, CardList, EmptyState, ListRow, Screen, playHaptic, showActionMenu, showConfirm } from "../../components";
+import {
+  Button,
+  CardList,
+  EmptyState,
+  ListRow,
+  Screen,
+  playHaptic,
+  showActionMenu,
+  showConfirm,
+} from "../../components";
 import { recordBackup } from "../../services/backup/backupStatus";
 import { createBackup } from "../../services/backup/createBackup";
 import { saveBackup, shareBackup } from "../../services/backup/saveBackup";
@@ -33,7 +42,12 @@ function BackupSuccess({ backup, onDone }) {
       />
       <MissingFilesNotice missingFileCount={backup.missingFileCount} />
       <CardList>
-        <ListRow title={backup.fileName} subtitle={formatByteCount(backup.byteCount)} icon="archive" iconColor="green" />
+        <ListRow
+          title={backup.fileName}
+          subtitle={formatByteCount(backup.byteCount)}
+          icon="archive"
+          iconColor="green"
+        />
       </CardList>
     </Screen>
   );
@@ -83,8 +97,18 @@ export function BackupScreen({ navigation, route }) {
     return showActionMenu({
       title: "Where should the backup go?",
       actions: [
-        { title: "Save to a folder", subtitle: "Files, a drive or a USB stick", icon: "folder-open", onPress: backUpToDirectory },
-        { title: "Send with another app", subtitle: "To a computer, or by email", icon: "share", onPress: backUpToShareSheet },
+        {
+          title: "Save to a folder",
+          subtitle: "Files, a drive or a USB stick",
+          icon: "folder-open",
+          onPress: backUpToDirectory,
+        },
+        {
+          title: "Send with another app",
+          subtitle: "To a computer, or by email",
+          icon: "share",
+          onPress: backUpToShareSheet,
+        },
       ],
     });
   }

@@ -17,13 +17,19 @@ import { useTransfer } from "./useTransfer";
 
 function RestoreIntroduction({ onChoose }) {
   return (
-    <Screen title="Restore" bottomBar={<Button title="Choose a backup" icon="folder-open-outline" onPress={onChoose} />}>
+    <Screen
+      title="Restore"
+      bottomBar={<Button title="Choose a backup" icon="folder-open-outline" onPress={onChoose} />}
+    >
       <EmptyState
         illustration="backup"
         title="Bring your business back"
         message="Choose the zip file that Spadework made. Its name starts with “Spadework backup”."
       />
-      <Notice icon="shield-checkmark" message="You’ll see what the backup holds before anything on this phone changes." />
+      <Notice
+        icon="shield-checkmark"
+        message="You’ll see what the backup holds before anything on this phone changes."
+      />
     </Screen>
   );
 }

@@ -94,7 +94,7 @@ export async function readZipDirectory(reader, { maxEntryCount }) {
 
   const directory = await readRange(reader, offset, length);
   const entries = [];
-  for (let index = 0; entries.length < entryCount; ) {
+  for (let index = 0; entries.length < entryCount;) {
     assertSignature(directory, index, DIRECTORY_HEADER);
     const nameIndex = index + DIRECTORY_HEADER.byteCount;
     const extraIndex = nameIndex + directory.getUint16(index + 28);
