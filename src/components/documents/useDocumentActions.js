@@ -2,6 +2,7 @@ import { emailDocument, openDocument, shareDocument } from "../../services/docum
 import { useDevice } from "../../state/DeviceProvider";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { playHaptic } from "../buttons/haptics";
+import { useGuardedHandler } from "../buttons/useGuardedHandler";
 import { showConfirm } from "../dialogs/messageDialogs";
 
 function confirmRetry(error) {
@@ -25,9 +26,9 @@ function confirmShareInstead() {
 
 /**
  * Returns `openPdf`, `sharePdf` and `emailPdf` for the document that the service `buildDocument` builds from `params`.
- * Each offers Retry after a failure, and resolves to whether the PDF was handed to another app.
+ * Each offers Retry after a failure, and `onShared` runs after the share sheet or the mail app has closed.
  */
-export function useDocumentActions(buildDocument, params) {
+export function useDocumentActions(buildDocument, params, onShared) {
   const { mail } = useDevice();
   const runService = useServiceRunner();
 
@@ -40,10 +41,20 @@ export function useDocumentActions(buildDocument, params) {
     }
   }
 
-  async function emailPdf() {
-    if (await mail.isAvailable()) return runWithRetry(emailDocument);
-    return (await confirmShareInstead()) && runWithRetry(shareDocument);
+  async function sendPdf(service) {
+    if (await runWithRetry(service)) await onShared?.();
   }
 
-  return { openPdf: () => runWithRetry(openDocument), sharePdf: () => runWithRetry(shareDocument), emailPdf };
+  async function emailPdf() {
+    if (await mail.isAvailable()) await sendPdf(emailDocument);
+    else if (await confirmShareInstead()) await sendPdf(shareDocument);
+  }
+
+  // The actions share one guard, so that a second sheet cannot open over the first.
+  const [runAction] = useGuardedHandler((action) => action());
+  return {
+    openPdf: () => runAction(() => runWithRetry(openDocument)),
+    sharePdf: () => runAction(() => sendPdf(shareDocument)),
+    emailPdf: () => runAction(emailPdf),
+  };
 }

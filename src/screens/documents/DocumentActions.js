@@ -1,17 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { ActionTile, Row, useGuardedHandler } from "../../components";
+import { ActionTile, Row } from "../../components";
 import { useDocumentActions } from "../../components/documents/useDocumentActions";
 import { DOCUMENT_BUILDERS } from "./documentBuilders";
 
 /** The View PDF, Share and Email tiles. `onShared` runs after the share sheet or the mail app has closed. */
 export function DocumentActions({ kind, params, onShared }) {
   const navigation = useNavigation();
-  const { sharePdf, emailPdf } = useDocumentActions(DOCUMENT_BUILDERS[kind], params);
-  // One guard for both tiles, so that a second sheet cannot open over the first.
-  const [sendPdf] = useGuardedHandler(async (deliverPdf) => {
-    if (await deliverPdf()) await onShared?.();
-  });
+  const { sharePdf, emailPdf } = useDocumentActions(DOCUMENT_BUILDERS[kind], params, onShared);
 
   return (
     <Row align="stretch">
@@ -21,8 +17,8 @@ export function DocumentActions({ kind, params, onShared }) {
         color="blue"
         onPress={() => navigation.navigate("DocumentPreview", { kind, ...params })}
       />
-      <ActionTile title="Share" icon="share-outline" color="indigo" onPress={() => sendPdf(sharePdf)} />
-      <ActionTile title="Email" icon="mail-outline" color="green" onPress={() => sendPdf(emailPdf)} />
+      <ActionTile title="Share" icon="share-outline" color="indigo" onPress={sharePdf} />
+      <ActionTile title="Email" icon="mail-outline" color="green" onPress={emailPdf} />
     </Row>
   );
 }

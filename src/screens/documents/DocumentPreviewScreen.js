@@ -1,9 +1,10 @@
 import { StyleSheet } from "react-native";
 
-import { Button, IconButton, QueryView, Row, Screen, useGuardedHandler } from "../../components";
+import { Button, IconButton, QueryView, Row, Screen } from "../../components";
 import { useDocumentActions } from "../../components/documents/useDocumentActions";
 import { useDevice } from "../../state/DeviceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
+import { useAfterShare } from "../estimates/useAfterShare";
 import { DOCUMENT_BUILDERS } from "./documentBuilders";
 
 /** Shows the HTML that is printed, because Android's WebView cannot show a PDF. */
@@ -11,8 +12,9 @@ export function DocumentPreviewScreen({ route }) {
   const { kind, ...params } = route.params;
   const { HtmlPreview } = useDevice().views;
   const query = useServiceQuery(DOCUMENT_BUILDERS[kind], params);
-  const { openPdf, sharePdf, emailPdf } = useDocumentActions(DOCUMENT_BUILDERS[kind], params);
-  const [sendPdf] = useGuardedHandler((deliverPdf) => deliverPdf());
+  const handleEstimateShared = useAfterShare();
+  const onShared = kind === "estimate" ? () => handleEstimateShared(params) : undefined;
+  const { openPdf, sharePdf, emailPdf } = useDocumentActions(DOCUMENT_BUILDERS[kind], params, onShared);
 
   return (
     <Screen
@@ -22,8 +24,8 @@ export function DocumentPreviewScreen({ route }) {
       headerRight={<IconButton icon="open-outline" label="Open in PDF viewer" onPress={openPdf} />}
       bottomBar={
         <Row isEven>
-          <Button title="Email" icon="mail-outline" variant="tinted" onPress={() => sendPdf(emailPdf)} />
-          <Button title="Share PDF" icon="share-outline" onPress={() => sendPdf(sharePdf)} />
+          <Button title="Email" icon="mail-outline" variant="tinted" onPress={emailPdf} />
+          <Button title="Share PDF" icon="share-outline" onPress={sharePdf} />
         </Row>
       }
     >

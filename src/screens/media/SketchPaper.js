@@ -1,36 +1,25 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle, Defs, Pattern, Rect } from "react-native-svg";
+import Svg from "react-native-svg";
 
 import { cardSurface } from "../../components";
 import { DrawingCanvas } from "../../components/drawing/DrawingCanvas";
 import { SKETCH_ASPECT_RATIO } from "../../domain/drawing/drawingGeometry";
-import { colors } from "../../theme";
-
-const GRID_SPACING = 20;
-
-function DotGrid() {
-  return (
-    <Svg style={StyleSheet.absoluteFill} width="100%" height="100%">
-      <Defs>
-        <Pattern id="sketchGrid" width={GRID_SPACING} height={GRID_SPACING} patternUnits="userSpaceOnUse">
-          <Circle cx={GRID_SPACING / 2} cy={GRID_SPACING / 2} r={1.1} fill={colors.gridDot} />
-        </Pattern>
-      </Defs>
-      <Rect width="100%" height="100%" fill="url(#sketchGrid)" />
-    </Svg>
-  );
-}
+import { DotGrid } from "../measure/DotGrid";
+import { useLayoutSize } from "../measure/useLayoutSize";
 
 /** The largest dotted sheet that fits the free space. Props go to its `DrawingCanvas`. */
 export function SketchPaper(canvasProps) {
-  const [maxWidth, setMaxWidth] = useState(0);
+  const [space, handleLayout] = useLayoutSize();
+  const width = Math.floor(Math.min(space.width, space.height * SKETCH_ASPECT_RATIO));
+  const height = width / SKETCH_ASPECT_RATIO;
 
   return (
-    <View style={styles.space} onLayout={(event) => setMaxWidth(event.nativeEvent.layout.height * SKETCH_ASPECT_RATIO)}>
-      <View style={[cardSurface, styles.sheet, { maxWidth }]}>
+    <View style={styles.space} onLayout={handleLayout}>
+      <View style={[cardSurface, styles.sheet, { width }]}>
         <DrawingCanvas aspectRatio={SKETCH_ASPECT_RATIO} accessibilityLabel="Sketch pad" {...canvasProps}>
-          <DotGrid />
+          <Svg width={width} height={height}>
+            <DotGrid width={width} height={height} />
+          </Svg>
         </DrawingCanvas>
       </View>
     </View>
@@ -39,5 +28,5 @@ export function SketchPaper(canvasProps) {
 
 const styles = StyleSheet.create({
   space: { flex: 1, alignItems: "center", justifyContent: "center" },
-  sheet: { width: "100%", overflow: "hidden" },
+  sheet: { overflow: "hidden" },
 });
