@@ -15,7 +15,7 @@ export async function fillFields(page, textByLabel) {
 /** Goes from the first-run screen to the tabs. `trades` holds labels; `taxOn` is "Materials", "Labor" or "Both". */
 export async function completeSetup(page, options = {}) {
   const { name = "Evergreen Yard Co.", trades = ["Beds and mulch"], taxRate, taxOn, depositPercent } = options;
-  const { licenseNumber, insurer, policyNumber } = options;
+  const { isMetric, licenseNumber, insurer, policyNumber } = options;
 
   await page.getByRole("button", { name: "Get started" }).click();
   await fillFields(page, { "Business name": name });
@@ -24,6 +24,7 @@ export async function completeSetup(page, options = {}) {
   for (const trade of trades) await page.getByRole("checkbox", { name: trade }).click();
   await pressContinue(page, "Units and tax");
 
+  if (isMetric) await page.getByRole("radio", { name: "Metres" }).click();
   await fillFields(page, { "Tax rate": taxRate });
   if (taxOn) await page.getByRole("radio", { name: taxOn }).click();
   await pressContinue(page, "License and insurance");
