@@ -44,7 +44,7 @@ function ContractDetail({ record }) {
         <Button
           title="Add visit"
           icon="add"
-          onPress={() => navigation.navigate("VisitForm", { contractId, date: currentDate })}
+          onPress={() => navigation.navigate("VisitForm", { contractId, customerName: record.customer.name })}
         />
       }
     >

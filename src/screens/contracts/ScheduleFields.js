@@ -12,9 +12,9 @@ const KIND_OPTIONS = [
 const WEEKDAY_OPTIONS = WEEKDAYS_FROM_MONDAY.map((weekday) => ({ value: weekday, label: WEEKDAY_NAMES[weekday] }));
 
 export function ScheduleFields({ form, contract, currentDate }) {
-  const [kind, startDate, endDate] = useWatch({
+  const [kind, intervalWeeks, startDate, endDate] = useWatch({
     control: form.control,
-    name: ["schedule.kind", "startDate", "endDate"],
+    name: ["schedule.kind", "schedule.intervalWeeks", "startDate", "endDate"],
   });
   const pastMonths = listFirstBillingMonthChoices({ startDate, endDate }, contract, currentDate);
   const monthOptions = [
@@ -32,7 +32,8 @@ export function ScheduleFields({ form, contract, currentDate }) {
           <FormStepper
             form={form}
             name="schedule.intervalWeeks"
-            label="Weeks between visits"
+            label="Repeat every"
+            unit={intervalWeeks === "1" ? "week" : "weeks"}
             min={1}
             max={52}
             isInteger

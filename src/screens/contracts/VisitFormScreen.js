@@ -1,33 +1,58 @@
 import { useState } from "react";
 
-import { Button, DateField, Screen, showToast } from "../../components";
+import { Button, CardList, ChipGroup, DateField, ListRow, Screen, showToast } from "../../components";
 import { addVisit, moveVisit } from "../../services/contracts/editVisit";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
-import { formatDate } from "../../utils/dates";
+import { useCurrentDate } from "../../state/useCurrentDate";
+import { addDaysToDate, formatDate } from "../../utils/dates";
+
+const RELATIVE_DAY_LABELS = ["Today", "Tomorrow"];
+
+function listDayOptions(currentDate, currency) {
+  return Array.from({ length: 7 }, (_, dayCount) => {
+    const date = addDaysToDate(currentDate, dayCount);
+    return { value: date, label: RELATIVE_DAY_LABELS[dayCount] ?? formatDate(date, currency, "weekday") };
+  });
+}
 
 /** Moves `visitId`, or adds a visit to `contractId`. */
 export function VisitFormScreen({ navigation, route }) {
-  const { contractId, visitId } = route.params;
+  const { contractId, visitId, customerName } = route.params;
   const runService = useServiceRunner();
+  const currentDate = useCurrentDate();
   const { currency } = useBusinessProfile();
-  const [date, setDate] = useState(route.params.date);
-  const title = visitId ? "Move visit" : "Add visit";
+  const [date, setDate] = useState(route.params.date ?? currentDate);
+  const dateText = formatDate(date, currency, "weekday");
 
   async function saveVisit() {
     await runService(visitId ? moveVisit : addVisit, { contractId, visitId, date });
     navigation.goBack();
-    showToast({ message: `Visit set for ${formatDate(date, currency, "weekday")}` });
+    showToast({ message: `Visit set for ${dateText}` });
   }
 
   return (
-    <Screen title={title} header="close" bottomBar={<Button title="Save visit" haptic="save" onPress={saveVisit} />}>
-      <DateField
-        label="Day of the visit"
+    <Screen
+      title={visitId ? "Move visit" : "Add visit"}
+      subtitle={customerName}
+      header="close"
+      bottomBar={<Button title="Save visit" haptic="save" onPress={saveVisit} />}
+    >
+      <CardList>
+        <ListRow
+          icon="calendar-outline"
+          iconColor="blue"
+          title={dateText}
+          subtitle={visitId ? "The rest of the schedule stays as it is." : "An extra visit, outside the schedule."}
+        />
+      </CardList>
+      <ChipGroup
+        label="Next seven days"
+        options={listDayOptions(currentDate, currency)}
         value={date}
         onChange={setDate}
-        hint={visitId ? "The rest of the schedule stays as it is." : "An extra visit, outside the schedule."}
       />
+      <DateField label="Or another day" value={date} onChange={setDate} />
     </Screen>
   );
 }

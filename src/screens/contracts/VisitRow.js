@@ -49,7 +49,7 @@ export const VisitRow = memo(function VisitRow({ visit, currentDate, isInContrac
         !isBilled && {
           title: "Move to another day",
           icon: "calendar-outline",
-          onPress: () => navigation.navigate("VisitForm", { visitId, date: visit.date }),
+          onPress: () => navigation.navigate("VisitForm", { visitId, customerName, date: visit.date }),
         },
         isBilled && {
           title: "Open invoice",
