@@ -2,8 +2,8 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button, IconButton, QueryScreen, Row, Screen, SectionHeader } from "../../components";
-import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { isActionAllowed, isOpen } from "../../domain/estimates/estimateStatus";
+import { formatEstimateSubtitle } from "../../domain/estimates/variants";
 import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
 import { listJobVariants } from "../../services/estimates/listEstimates";
 import { useServiceQuery } from "../../state/useServiceQuery";
@@ -45,9 +45,7 @@ function EstimateDetail({ record, navigation }) {
   return (
     <Screen
       title={customer.name}
-      subtitle={[formatQuoteNumber(estimate.quoteNumber), estimate.variantLabel, estimate.title]
-        .filter(Boolean)
-        .join(" · ")}
+      subtitle={formatEstimateSubtitle(estimate)}
       headerRight={
         <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => actions.openMenu([customerItem])} />
       }
