@@ -1,8 +1,8 @@
 // These steps start and end on the editor's Measure tab, except those that work inside the calculator or the walk.
 import { expect, getApp } from "../support/fixtures";
+import { clickButton, clickDialogButton } from "./estimates";
 import { fillFields } from "./setup";
 
-export const clickButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 export const chooseOption = (page, name) => page.getByRole("radio", { name, exact: true }).click();
 export const getMeasurementRow = (page, label) => page.getByRole("button", { name: new RegExp(`^${label}`) });
 export const getOrderCard = (page) => page.getByRole("group", { name: "Order" });
@@ -51,7 +51,7 @@ export async function walkEdge(page, scriptName) {
 export async function saveWalk(page, name) {
   await clickButton(page, "Save area");
   await fillFields(page, { Name: name });
-  await page.getByRole("dialog").getByRole("button", { name: "Save" }).click();
+  await clickDialogButton(page, "Save");
   await expect(getMeasurementRow(page, name)).toBeVisible();
 }
 

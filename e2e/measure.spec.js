@@ -1,0 +1,109 @@
+import { openEditorTab, startEstimate } from "./steps/editor";
+import { clickButton } from "./steps/estimates";
+import {
+  addCircle,
+  addRectangle,
+  chooseOtherMaterial,
+  getMeasurementRow,
+  getOrderCard,
+  openCalculator,
+  saveArea,
+  saveWalk,
+  walkEdge,
+} from "./steps/measure";
+import { completeSetup, fillFields } from "./steps/setup";
+import { expect, test } from "./support/fixtures";
+
+const JOBS = {
+  imperial: {
+    sod: { lawn: [80, 50], pool: [36, 20], drive: [50, 12], expected: "2,814 sq ft" },
+    mulch: { bed: [20, 10], border: [10, 3], radius: 5, depth: "3", newLength: "30" },
+    volumes: { order: "3.00 cu yd", line: /\b3(\.00)? cu yd/, changedLine: /\b4(\.00)? cu yd/ },
+    wall: { "Wall length": '228"', "Wall height": "28", "Block length": "11.5", "Block height": "4" },
+  },
+  metric: {
+    sod: { lawn: [24, 15], pool: [11, 6], drive: [15, "3,5"], expected: "253.58 m²" },
+    mulch: { bed: [6, 3], border: [3, 1], radius: 1.5, depth: "7.5", newLength: "9" },
+    volumes: { order: "2.11 m³", line: /2\.11 m³/, changedLine: /2\.79 m³/ },
+    wall: { "Wall length": "5.8", "Wall height": "70", "Block length": "29", "Block height": "10" },
+  },
+};
+
+const addNamedRectangle = (page, name, [length, width], cutOutOf) =>
+  addRectangle(page, { name, length, width, cutOutOf });
+const expectOrder = (page, text) => expect(getOrderCard(page).getByText(text, { exact: true }).first()).toBeVisible();
+
+async function openJob(page, app, unitSystem) {
+  await app.open({ scenario: unitSystem === "metric" ? "firstRun" : "business" });
+  if (unitSystem === "metric") await completeSetup(page, { isMetric: true });
+  await startEstimate(page);
+}
+
+for (const [unitSystem, { sod, mulch, volumes, wall }] of Object.entries(JOBS)) {
+  test.describe(unitSystem, () => {
+    test.beforeEach(({ page, app }) => openJob(page, app, unitSystem));
+
+    test("sod covers a lawn less its pool and drive, with waste", async ({ page }) => {
+      await addNamedRectangle(page, "Lawn", sod.lawn);
+      await addNamedRectangle(page, "Pool", sod.pool, "Lawn");
+      await addNamedRectangle(page, "Drive", sod.drive, "Lawn");
+      await openCalculator(page);
+      await chooseOtherMaterial(page, "Sod");
+      await expectOrder(page, sod.expected);
+    });
+
+    test("one mulch line covers three beds and follows a change", async ({ page }) => {
+      await addNamedRectangle(page, "Front bed", mulch.bed);
+      await addNamedRectangle(page, "Border", mulch.border);
+      await addCircle(page, { name: "Tree ring", radius: mulch.radius });
+      await openCalculator(page);
+      await page.getByRole("checkbox", { name: "Front bed" }).click();
+      await page.getByRole("checkbox", { name: "Border" }).click();
+      await fillFields(page, { Depth: mulch.depth });
+      await expectOrder(page, volumes.order);
+      await clickButton(page, "Add as line");
+      await expect(page.getByRole("button", { name: volumes.line })).toBeVisible();
+
+      await openEditorTab(page, "Measure");
+      await getMeasurementRow(page, "Front bed").click();
+      await fillFields(page, { Length: mulch.newLength });
+      await saveArea(page);
+      await openEditorTab(page, "Lines");
+      await expect(page.getByRole("button", { name: volumes.changedLine })).toBeVisible();
+    });
+
+    test("a wall with no buried course takes 140 blocks", async ({ page }) => {
+      await openCalculator(page);
+      await chooseOtherMaterial(page, "Wall blocks");
+      await fillFields(page, { ...wall, "Buried courses": "0" });
+      await expectOrder(page, "140 wall blocks");
+    });
+  });
+}
+
+test.describe("measurements", () => {
+  test.beforeEach(({ page, app }) => openJob(page, app, "imperial"));
+
+  test("a deleted area comes back with Undo", async ({ page }) => {
+    await addNamedRectangle(page, "Front bed", [20, 10]);
+    await getMeasurementRow(page, "Front bed").click();
+    await clickButton(page, "Delete area");
+    await expect(page.getByText("Nothing measured yet")).toBeVisible();
+    await clickButton(page, "Undo");
+    await expect(getMeasurementRow(page, "Front bed")).toBeVisible();
+  });
+
+  test("a walk is saved with its band and disclaimer", async ({ page }) => {
+    await walkEdge(page, "good");
+    await clickButton(page, "Stop");
+    await saveWalk(page, "Back lawn");
+    await expect(getMeasurementRow(page, "Back lawn")).toContainText(/Walked · ± [\d,]+ sq ft\s+Estimate-grade/);
+  });
+
+  test("a walk is kept when leaving is cancelled", async ({ page }) => {
+    await walkEdge(page, "good");
+    await clickButton(page, "Close");
+    await clickButton(page, "Keep the walk");
+    await expect(page.getByText("You are back at the start. Tap Stop.")).toBeVisible();
+  });
+});
