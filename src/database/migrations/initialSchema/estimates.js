@@ -47,7 +47,9 @@ CREATE UNIQUE INDEX currentAcceptedEstimateByJob ON estimates (measurementSetId)
   WHERE status = 'accepted' AND replacedByEstimateId IS NULL;
 
 CREATE TRIGGER rejectAcceptedEstimateUpdate
-BEFORE UPDATE OF snapshotId, signatureFileId, signerName, acceptedAt, totalCents ON estimates
+BEFORE UPDATE OF snapshotId, signatureFileId, signerName, acceptanceNote, acceptedAt, quoteNumber, variantLabel, title,
+  unitSystem, currency, taxes, discount, discountOptionGroupId, fuel, deposit, scopeText, paymentTerms, warranty,
+  priceDetail, issueDate, validUntil, subtotalCents, taxCents, totalCents ON estimates
 WHEN OLD.snapshotId IS NOT NULL
 BEGIN SELECT RAISE(ABORT, 'an estimate with a snapshotId is immutable'); END;
 CREATE TRIGGER rejectAcceptedEstimateDelete BEFORE DELETE ON estimates WHEN OLD.snapshotId IS NOT NULL

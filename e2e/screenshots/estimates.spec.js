@@ -1,0 +1,84 @@
+import { chooseMenuAction, clickButton, clickDialogButton, openEstimate, openStatusTab } from "../steps/estimates";
+import { expect, test } from "../support/fixtures";
+
+const waitForText = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+
+test("the empty list", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "business" });
+  await waitForText(page, "No estimates yet");
+  await captureScreen("estimates-empty");
+});
+
+test("the list in every status @tablet", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "sample" });
+  const summaries = {
+    Draft: "being priced",
+    Sent: "Waiting on",
+    Accepted: "won",
+    Declined: "lost",
+    Expired: "follow up",
+  };
+  for (const [status, summary] of Object.entries(summaries)) {
+    await openStatusTab(page, status);
+    await waitForText(page, summary);
+    await captureScreen(`estimates-${status.toLowerCase()}`);
+  }
+  await page.getByLabel("Search customers").fill("nunez");
+  await waitForText(page, "Elena Núñez");
+  await captureScreen("estimates-search");
+  await page.getByLabel("Search customers").fill("Zimmer");
+  await waitForText(page, "No estimates found");
+  await captureScreen("estimates-search-empty");
+});
+
+test("a sent estimate with variants", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "sample" });
+  await openEstimate(page, "Maple Court");
+  await waitForText(page, "Variants of this job");
+  await captureScreen("estimate-detail-sent");
+  await page.getByRole("button", { name: "See every page" }).scrollIntoViewIfNeeded();
+  await captureScreen("estimate-detail-preview");
+  await clickButton(page, "Mark declined");
+  await captureScreen("estimate-decline-variants");
+  await clickDialogButton(page, "Cancel");
+  await clickButton(page, "Mark accepted");
+  await captureScreen("estimate-mark-accepted");
+  await clickDialogButton(page, "Cancel");
+  await chooseMenuAction(page, "Create variant");
+  await waitForText(page, "Offer another option");
+  await captureScreen("estimate-create-variant");
+});
+
+test("a signed estimate and its order list", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "sample" });
+  await openEstimate(page, "Tom and Priya Shah");
+  await waitForText(page, "To change the work");
+  await captureScreen("estimate-detail-signed");
+  await clickButton(page, "Edit");
+  await captureScreen("estimate-locked-dialog");
+  await clickDialogButton(page, "Cancel");
+  await clickButton(page, "Order list");
+  await waitForText(page, "Share list");
+  await captureScreen("order-list");
+});
+
+test("an expired estimate", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "sample" });
+  await openStatusTab(page, "Expired");
+  await clickButton(page, /^Grace Lindqvist/);
+  await waitForText(page, "View PDF");
+  await captureScreen("estimate-detail-expired");
+  await page.getByRole("button", { name: "Extend" }).last().click();
+  await captureScreen("estimate-extend");
+});
+
+test("reminders without the notification permission", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "sample", controls: [["setPermission", "notifications", "denied"]] });
+  await openStatusTab(page, "Sent");
+  await waitForText(page, "Open estimate");
+  await captureScreen("reminder-banner");
+  await page.getByRole("tab", { name: "More" }).click();
+  await clickButton(page, /Reminders/);
+  await waitForText(page, "Notifications are off");
+  await captureScreen("reminder-settings");
+});

@@ -1,0 +1,82 @@
+import { createTestContext } from "../../../dev/testing/createTestContext";
+import { createSentEstimate, signTestEstimate } from "../../../dev/testing/estimateFixtures";
+import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
+import { advanceCounter } from "../../database/repositories/counterRepository";
+import { businessProfileTable } from "../../database/tables/businessTables";
+import { formatQuoteNumber } from "../../domain/documentNumbers";
+import { createVariant } from "./copyEstimate";
+import { markEstimateSent } from "./estimateStatus";
+import { getEstimateSummary, listEstimates } from "./listEstimates";
+
+let context;
+
+const listPage = (params) => listEstimates(context, { status: "draft", offset: 0, limit: 30, ...params });
+const listNumbers = async (params) => (await listPage(params)).map((row) => formatQuoteNumber(row.quoteNumber));
+
+async function createSentJobWithTwoVariants() {
+  const estimateId = await createTestEstimate(context);
+  await createVariant(context, { estimateId });
+  await markEstimateSent(context, { estimateId, includesVariants: true });
+  return estimateId;
+}
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+test("two estimates and a variant are numbered past Q-9999 and listed numerically, newest first", async () => {
+  await context.database.runTransaction((handle) => advanceCounter(handle, "quote", 9999));
+  await createTestEstimate(context);
+  await createVariant(context, { estimateId: await createTestEstimate(context) });
+  expect(await listNumbers()).toEqual(["Q-10001", "Q-10000", "Q-9999"]);
+});
+
+test("a page starts at its offset", async () => {
+  for (let count = 0; count < 3; count += 1) await createTestEstimate(context);
+  expect(await listNumbers({ offset: 1, limit: 1 })).toEqual(["Q-0002"]);
+});
+
+test("the sent variants of a job are one row", async () => {
+  await createSentJobWithTwoVariants();
+  expect(await listPage({ status: "sent" })).toMatchObject([{ quoteNumber: 1, variantCount: 2 }]);
+});
+
+test("a replaced estimate stays under accepted with the number of its replacement", async () => {
+  const estimateId = await createTestEstimate(context);
+  await signTestEstimate(context, estimateId);
+  await signTestEstimate(context, await createVariant(context, { estimateId }));
+  expect((await listPage({ status: "accepted" })).map((row) => row.replacedByQuoteNumber)).toEqual([null, 2]);
+});
+
+test.each([
+  ["nunez", ["Q-0002"]],
+  ["Q-0001", ["Q-0001"]],
+  ["q2", ["Q-0002"]],
+  ["%", []],
+  ["' OR 1=1 --", []],
+])("a search for %s covers every status and finds %j", async (searchText, expectedNumbers) => {
+  await createTestEstimate(context);
+  await createSentEstimate(context, { customerId: await createTestCustomer(context, { name: "Jardín Núñez" }) });
+  expect(await listNumbers({ searchText })).toEqual(expectedNumbers);
+});
+
+describe("getEstimateSummary", () => {
+  const getTotals = async (status) => (await getEstimateSummary(context, { status })).totals;
+
+  test("counts a job with variants once", async () => {
+    await createSentJobWithTwoVariants();
+    expect(await getTotals("sent")).toEqual([{ currency: "USD", jobCount: 1, totalCents: 100_00 }]);
+  });
+
+  test("does not count a variant that was not chosen as lost", async () => {
+    await signTestEstimate(context, await createSentJobWithTwoVariants());
+    expect(await getTotals("declined")).toEqual([]);
+  });
+
+  test("keeps currencies apart", async () => {
+    await createTestEstimate(context);
+    await context.database.runTransaction((handle) => businessProfileTable.update(handle, 1, { currency: "CAD" }));
+    await createTestEstimate(context);
+    expect((await getTotals("draft")).map((total) => total.totalCents)).toEqual([100_00, 100_00]);
+  });
+});
