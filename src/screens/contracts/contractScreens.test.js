@@ -35,7 +35,7 @@ test("a past visit can be moved from the list of undecided visits", async () => 
   await openContractsTab(createTestContract);
   await pressControl("button", "Review past visits");
   await pressControl("button", "More for Lakeside Dental, Tue, May 4");
-  await pressControl("button", "Move to another day");
+  await pressControl("button", /Move to another day/);
   expect(await screen.findByRole("button", { name: "Save visit" })).toBeOnTheScreen();
 });
 
