@@ -40,7 +40,6 @@ function UnitFields({ form, unitSystem }) {
     <>
       <ChipGroup
         label="Unit"
-        isScrollable={!isOther}
         options={[...commonUnits.map((value) => ({ value, label: value })), { value: OTHER_UNIT, label: "Other" }]}
         value={isOther ? OTHER_UNIT : unit}
         onChange={chooseUnit}

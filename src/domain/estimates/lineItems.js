@@ -31,10 +31,10 @@ export function formatLineQuantity({ quantity, unit }) {
   return unit === "each" || unit === "" ? amount : `${amount} ${unit}`;
 }
 
-/** "2.75 cu yd × $48.00", or only the quantity of an unpriced line. */
+/** "2.75 cu yd × $48.00" */
 export function formatLineRate(lineItem) {
-  const quantity = formatLineQuantity(lineItem);
-  return lineItem.unitPriceCents === null ? quantity : `${quantity} × ${formatMoney(lineItem.unitPriceCents)}`;
+  const price = lineItem.unitPriceCents === null ? "no price yet" : formatMoney(lineItem.unitPriceCents);
+  return `${formatLineQuantity(lineItem)} × ${price}`;
 }
 
 export function assertLineItemLimits(lineItems) {

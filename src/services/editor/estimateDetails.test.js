@@ -2,6 +2,7 @@ import { createEstimateSubject } from "../../../dev/testing/createEstimateSubjec
 import { markEstimateSent } from "../estimates/estimateStatus";
 import { expireEstimates } from "../estimates/expireEstimates";
 import { generateScope, updateEstimateDetails } from "./estimateDetails";
+import { saveLineItem } from "./lineItems";
 
 test("typing in the scope marks it as edited", async () => {
   const { runEdit, getRecord } = await createEstimateSubject();
@@ -24,6 +25,20 @@ test("generating the scope replaces an edit", async () => {
     scopeText: "We will remove the old fence.",
     isScopeEdited: false,
   });
+});
+
+test("a generated scope follows a changed quantity", async () => {
+  const { runEdit, getRecord, lineItemIds } = await createEstimateSubject([{ description: "Stump grinding" }]);
+  await runEdit(generateScope);
+  await runEdit(saveLineItem, { lineItemId: lineItemIds[0], fields: { quantity: "3" } });
+  expect((await getRecord()).estimate.scopeText).toBe("We will grind 3 stumps.");
+});
+
+test("an edited scope stays as it is when a line changes", async () => {
+  const { runEdit, getRecord, lineItemIds } = await createEstimateSubject();
+  await runEdit(updateEstimateDetails, { changes: { scopeText: "My words" } });
+  await runEdit(saveLineItem, { lineItemId: lineItemIds[0], fields: { quantity: "3" } });
+  expect((await getRecord()).estimate.scopeText).toBe("My words");
 });
 
 test("generating the scope is refused without a priced line", async () => {

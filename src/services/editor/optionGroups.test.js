@@ -49,3 +49,10 @@ test("an option made part of the job keeps its lines and its discount", async ()
   await runEdit(makeOptionRequired, { optionGroupId: option.id });
   expect(await getTotal()).toBe(180_00);
 });
+
+test("a line that stops being optional keeps the discount that went with it", async () => {
+  const { runEdit, getRecord, option, getTotal } = await createSubjectWithOption();
+  await runEdit(setDiscount, { discount: FIXED_DISCOUNT, optionGroupId: option.id });
+  await runEdit(saveLineItem, { lineItemId: (await getRecord()).lineItems[1].id, fields: {}, option: null });
+  expect(await getTotal()).toBe(180_00);
+});

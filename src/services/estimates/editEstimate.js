@@ -1,8 +1,13 @@
-import { deleteEmptyOptionGroups, findPricedContent } from "../../database/repositories/estimateContentRepository";
+import {
+  deleteEmptyOptionGroups,
+  findMeasurements,
+  findPricedContent,
+} from "../../database/repositories/estimateContentRepository";
 import { estimatesTable } from "../../database/tables/estimateTables";
 import { calculateEstimateTotals } from "../../domain/estimates/calculateEstimateTotals";
 import { assertLineItemLimits } from "../../domain/estimates/lineItems";
 import { NO_AMOUNT } from "../../domain/pricing/calculateTotals";
+import { generateScopeText } from "../../domain/scope/generateScopeText";
 import { RuleError } from "../../utils/RuleError";
 import { getTimestamp } from "../clock";
 import { loadEstimate, loadEstimateRecord } from "./getEstimateRecord";
@@ -13,8 +18,18 @@ function getOrphanedDiscountChanges({ discountOptionGroupId }, optionGroups) {
   return isOrphaned ? { discount: NO_AMOUNT, discountOptionGroupId: null } : {};
 }
 
-/** Checks the limits and stores the totals of an unlocked estimate after its content changed. */
-export async function reconcileEstimate(handle, context, estimateId) {
+/** A generated scope of work follows the lines until the owner edits it, so it never states an old quantity. */
+async function getScopeChanges(handle, estimate, content) {
+  if (estimate.scopeText === "" || estimate.isScopeEdited) return {};
+  const measurements = await findMeasurements(handle, estimate.measurementSetId);
+  return { scopeText: generateScopeText({ ...content, estimate, measurements }) };
+}
+
+/**
+ * Checks the limits and stores the totals of an unlocked estimate after its content changed. `keepsScope` skips the
+ * scope of work, for a change that cannot affect it.
+ */
+export async function reconcileEstimate(handle, context, estimateId, { keepsScope = false } = {}) {
   await deleteEmptyOptionGroups(handle, estimateId);
   const estimate = await loadEstimate(handle, estimateId);
   const content = await findPricedContent(handle, estimateId);
@@ -23,6 +38,7 @@ export async function reconcileEstimate(handle, context, estimateId) {
   const totals = calculateEstimateTotals({ ...content, estimate: { ...estimate, ...discountChanges } });
   await estimatesTable.update(handle, estimateId, {
     ...discountChanges,
+    ...(keepsScope ? {} : await getScopeChanges(handle, estimate, content)),
     subtotalCents: totals.subtotalCents,
     taxCents: totals.taxCents,
     totalCents: totals.totalCents,
@@ -31,7 +47,7 @@ export async function reconcileEstimate(handle, context, estimateId) {
 }
 
 /** Runs `applyChanges(handle, record)` in one transaction and returns its result. Refuses an accepted estimate. */
-export function editEstimate(context, estimateId, applyChanges) {
+export function editEstimate(context, estimateId, applyChanges, reconcileOptions) {
   return context.database.runTransaction(async (handle) => {
     const record = await loadEstimateRecord(handle, estimateId);
     if (record.isLocked) {
@@ -41,7 +57,7 @@ export function editEstimate(context, estimateId, applyChanges) {
       });
     }
     const result = await applyChanges(handle, record);
-    await reconcileEstimate(handle, context, estimateId);
+    await reconcileEstimate(handle, context, estimateId, reconcileOptions);
     return result;
   });
 }

@@ -1,7 +1,7 @@
 import { AutosaveField, DateField, ScreenScroll, SectionHeader, SegmentedControl } from "../../../components";
 import { textField } from "../../../domain/fields";
 import { useCurrentDate } from "../../../state/useCurrentDate";
-import { AmountRuleCard } from "../AmountRuleCard";
+import { AmountRuleFields } from "../AmountRuleFields";
 import { useEstimateEditing } from "../useEstimateEditing";
 import { ScopeSection } from "./ScopeSection";
 
@@ -26,7 +26,7 @@ export function DetailsTab({ record }) {
     <ScreenScroll>
       <AutosaveField label="Job title" placeholder="Front beds and patio" schema={TITLE_FIELD} {...bindText("title")} />
       <ScopeSection record={record} />
-      <AmountRuleCard
+      <AmountRuleFields
         title="Deposit"
         labels={DEPOSIT_LABELS}
         rule={estimate.deposit}

@@ -1,21 +1,22 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import { AutosaveField, Button, Notice, showConfirm } from "../../../components";
+import { AutosaveField, Button, showConfirm } from "../../../components";
 import { textField } from "../../../domain/fields";
-import { generateScopeText } from "../../../domain/scope/generateScopeText";
 import { generateScope } from "../../../services/editor/estimateDetails";
 import { useEstimateEditing } from "../useEstimateEditing";
 
 // Room for the generated text of an estimate with the most lines.
 const SCOPE_FIELD = textField({ maxLength: 100_000 });
+const SHORT_SCOPE_LENGTH = 120;
+const LONG_SCOPE_ROW_COUNT = 10;
 
 export function ScopeSection({ record }) {
   const { id, scopeText, isScopeEdited } = record.estimate;
   const { runEdit, updateDetails } = useEstimateEditing(id);
   // AutosaveField keeps its own text while it has focus or an error. A new key makes it take the generated text.
   const [generationCount, setGenerationCount] = useState(0);
-  const isOutdated = scopeText !== "" && !isScopeEdited && scopeText !== generateScopeText(record);
+  const followsLines = scopeText !== "" && !isScopeEdited;
 
   async function writeScope() {
     Keyboard.dismiss();
@@ -39,21 +40,22 @@ export function ScopeSection({ record }) {
         key={generationCount}
         label="Scope of work"
         placeholder="What you will do, in a few sentences"
+        hint={followsLines ? "It follows your lines until you edit it." : undefined}
         isMultiline
+        rows={scopeText.length > SHORT_SCOPE_LENGTH ? LONG_SCOPE_ROW_COUNT : undefined}
         value={scopeText}
         schema={SCOPE_FIELD}
         onSave={(text) => updateDetails({ scopeText: text })}
       />
-      {isOutdated ? (
-        <Notice tone="amber" icon="alert-circle" message="The lines have changed since this was written." />
-      ) : null}
-      <Button
-        title={scopeText === "" ? "Write scope from lines" : "Rewrite scope from lines"}
-        icon="create-outline"
-        variant="tinted"
-        haptic="confirm"
-        onPress={writeScope}
-      />
+      {followsLines ? null : (
+        <Button
+          title={scopeText === "" ? "Write scope from lines" : "Rewrite scope from lines"}
+          icon="create-outline"
+          variant="tinted"
+          haptic="confirm"
+          onPress={writeScope}
+        />
+      )}
     </>
   );
 }

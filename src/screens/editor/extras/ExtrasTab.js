@@ -5,9 +5,9 @@ import { EXTRA_FEE_LABELS } from "../../../domain/estimates/extraFees";
 import { formatTaxLabel } from "../../../domain/pricing/listTotalRows";
 import { spacing } from "../../../theme";
 import { formatMoney } from "../../../utils/money";
-import { AmountRuleCard } from "../AmountRuleCard";
+import { AmountRuleFields } from "../AmountRuleFields";
 import { useEstimateEditing } from "../useEstimateEditing";
-import { DiscountCard } from "./DiscountCard";
+import { DiscountFields } from "./DiscountFields";
 import { ExtraFeeList } from "./ExtraFeeList";
 import { FEE_APPEARANCE } from "./feeAppearance";
 
@@ -46,7 +46,10 @@ export function ExtrasTab({ record }) {
 
   return (
     <ScreenScroll>
-      <SectionHeader title="Fees" value={extraFees.length > 0 ? formatMoney(totals.extraFeesCents) : null} />
+      <SectionHeader
+        title={extraFees.length > 0 ? "Fees" : "Add a fee"}
+        value={extraFees.length > 0 ? formatMoney(totals.extraFeesCents) : null}
+      />
       <Row gap={spacing.sm} align="stretch">
         {Object.entries(FEE_APPEARANCE).map(([kind, { label, icon, color }]) => (
           <ActionTile
@@ -60,14 +63,14 @@ export function ExtrasTab({ record }) {
         ))}
       </Row>
       <ExtraFeeList estimateId={estimateId} extraFees={extraFees} optionGroups={optionGroups} />
-      <AmountRuleCard
+      <AmountRuleFields
         title="Fuel surcharge"
         labels={FUEL_LABELS}
         rule={estimate.fuel}
         amountCents={totals.fuelCents}
         onSave={(fuel) => updateDetails({ fuel })}
       />
-      <DiscountCard record={record} />
+      <DiscountFields record={record} />
       <SectionHeader title="Tax" action={{ title: "Edit", label: "Edit tax", onPress: editTaxes }} />
       <TaxList record={record} onEdit={editTaxes} />
     </ScreenScroll>

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { AutosaveField, Card, NumberField, SectionHeader, SegmentedControl } from "../../components";
+import { AutosaveField, NumberField, SectionHeader, SegmentedControl } from "../../components";
 import { moneyField, percentField } from "../../domain/fields";
 import { NO_AMOUNT } from "../../domain/pricing/calculateTotals";
 import { formatMoney, formatMoneyInput } from "../../utils/money";
@@ -36,7 +36,7 @@ const FIELDS_BY_MODE = {
  * the label of the field in each mode. `prepareMode(mode)` resolves with a second argument for `onSave`, or
  * with null to keep the current mode. `renderFooter` takes the selected mode.
  */
-export function AmountRuleCard({ title, rule, amountCents, labels, onSave, prepareMode = () => ({}), renderFooter }) {
+export function AmountRuleFields({ title, rule, amountCents, labels, onSave, prepareMode = () => ({}), renderFooter }) {
   // A mode with a blank field is stored as "none", so the selection and each mode's last rule are kept here.
   const [selectedMode, setSelectedMode] = useState(rule.mode);
   const [rulesByMode, setRulesByMode] = useState({});
@@ -59,29 +59,21 @@ export function AmountRuleCard({ title, rule, amountCents, labels, onSave, prepa
   return (
     <>
       <SectionHeader title={title} value={rule.mode === "none" ? null : formatMoney(amountCents)} />
-      <Card>
-        <SegmentedControl
-          label={title}
-          isLabelHidden
-          options={MODE_OPTIONS}
-          value={selectedMode}
-          onChange={changeMode}
+      <SegmentedControl label={title} isLabelHidden options={MODE_OPTIONS} value={selectedMode} onChange={changeMode} />
+      {field ? (
+        <AutosaveField
+          key={selectedMode}
+          as={NumberField}
+          label={labels[selectedMode]}
+          accessibleLabel={`${title} ${field.noun}`}
+          prefix={field.prefix}
+          unit={field.unit}
+          value={field.formatRule(rule)}
+          schema={field.schema}
+          onSave={onSave}
         />
-        {field ? (
-          <AutosaveField
-            key={selectedMode}
-            as={NumberField}
-            label={labels[selectedMode]}
-            accessibleLabel={`${title} ${field.noun}`}
-            prefix={field.prefix}
-            unit={field.unit}
-            value={field.formatRule(rule)}
-            schema={field.schema}
-            onSave={onSave}
-          />
-        ) : null}
-        {renderFooter?.(selectedMode)}
-      </Card>
+      ) : null}
+      {renderFooter?.(selectedMode)}
     </>
   );
 }

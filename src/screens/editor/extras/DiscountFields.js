@@ -3,12 +3,12 @@ import { useState } from "react";
 import { ChipGroup, showActionMenu } from "../../../components";
 import { getOptionName } from "../../../domain/lineItems/options";
 import { setDiscount } from "../../../services/editor/estimateDetails";
-import { AmountRuleCard } from "../AmountRuleCard";
+import { AmountRuleFields } from "../AmountRuleFields";
 import { useEstimateEditing } from "../useEstimateEditing";
 
 const FIELD_LABELS = { fixed: "Amount off, up to the sum of the lines", percent: "Percent off the lines" };
 
-export function DiscountCard({ record }) {
+export function DiscountFields({ record }) {
   const { estimate, optionGroups, totals } = record;
   const { runEdit } = useEstimateEditing(estimate.id);
   // The option is asked for before there is an amount to store it with.
@@ -42,7 +42,7 @@ export function DiscountCard({ record }) {
   const asksForOption = (mode) => mode === "fixed" && optionGroups.length > 0;
 
   return (
-    <AmountRuleCard
+    <AmountRuleFields
       title="Discount"
       labels={FIELD_LABELS}
       rule={estimate.discount}

@@ -1,0 +1,83 @@
+import {
+  addCustomLine,
+  chooseRadio,
+  getField,
+  getLineRow,
+  openBreakdown,
+  openCustomLineForm,
+  openEditorTab,
+  startEstimate,
+  toggleSwitch,
+} from "../steps/editor";
+import { clickButton, clickDialogButton, openEstimate } from "../steps/estimates";
+import { test } from "../support/fixtures";
+
+test("a priced estimate @tablet", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "sample" });
+  await openEstimate(page, "Q-0042");
+  await getLineRow(page, "Hardwood mulch").waitFor();
+  await captureScreen("editor-lines");
+  await page.getByRole("button", { name: "Save as template" }).scrollIntoViewIfNeeded();
+  await captureScreen("editor-lines-end");
+  await getLineRow(page, "Paver patio").first().click();
+  await captureScreen("editor-option");
+  await clickButton(page, "Back");
+  await clickButton(page, "Move or change Spread mulch");
+  await captureScreen("editor-line-menu");
+  await clickDialogButton(page, /Delete/);
+  await captureScreen("editor-line-deleted");
+  await clickButton(page, "Undo");
+  await getLineRow(page, "Hardwood mulch").click();
+  await captureScreen("editor-line-form");
+  await toggleSwitch(page, "Optional");
+  await page.getByRole("switch", { name: /Tax exempt/ }).scrollIntoViewIfNeeded();
+  await captureScreen("editor-line-form-optional");
+  await clickButton(page, "Close");
+  await clickDialogButton(page, "Discard");
+  await openBreakdown(page);
+  await captureScreen("editor-breakdown");
+  await clickButton(page, "Close");
+
+  await openEditorTab(page, "Extras");
+  await captureScreen("editor-extras");
+  await chooseRadio(page, "Discount", "Fixed");
+  await captureScreen("editor-discount-question");
+  await clickDialogButton(page, /Only with Paver patio/);
+  await getField(page, "Discount amount").fill("250");
+  await page.getByText("Not on fees or fuel").scrollIntoViewIfNeeded();
+  await captureScreen("editor-discount");
+  await clickButton(page, "Edit tax");
+  await captureScreen("editor-taxes");
+  await clickButton(page, "Close");
+  await clickButton(page, "Add dump fee");
+  await captureScreen("editor-fee-form");
+  await clickButton(page, "Close");
+
+  await openEditorTab(page, "Details");
+  await captureScreen("editor-details");
+  await getField(page, "Variant label").scrollIntoViewIfNeeded();
+  await captureScreen("editor-details-end");
+  await clickButton(page, "More actions");
+  await captureScreen("editor-menu");
+});
+
+test("a new estimate", async ({ page, app, captureScreen }) => {
+  await app.open();
+  await startEstimate(page, { name: "The Willowbrook Estates Homeowners Association" });
+  await openEditorTab(page, "Lines");
+  await captureScreen("editor-lines-empty");
+  await openCustomLineForm(page);
+  await getField(page, "Price").fill("12..5");
+  await clickButton(page, "Save line");
+  await captureScreen("editor-line-form-errors");
+  await clickButton(page, "Close");
+  await clickDialogButton(page, "Discard");
+  await addCustomLine(page, {
+    description: "Remove the old timber retaining wall behind the clubhouse",
+    price: "1250000",
+  });
+  await addCustomLine(page, { description: "Cedar gate", isOptional: true });
+  await captureScreen("editor-lines-unpriced");
+  await openBreakdown(page);
+  await captureScreen("editor-breakdown-no-costs");
+});
