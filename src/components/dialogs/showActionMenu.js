@@ -15,6 +15,7 @@ function ActionMenu({ title, message, actions, onClose }) {
             key={action.title}
             title={action.title}
             subtitle={action.subtitle}
+            label={action.subtitle ? undefined : action.title}
             icon={action.icon}
             iconColor="blue"
             isDestructive={action.isDestructive}

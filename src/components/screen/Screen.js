@@ -72,13 +72,10 @@ export function Screen({
             </View>
           </KeyboardStickyView>
         ) : null}
-        <KeyboardStickyView
-          offset={keyboardOffset}
-          style={[styles.floating, { bottom: bottomMargin + barHeight + (bottomBar ? spacing.md : spacing.xs) }]}
-        >
-          {isRoute ? <Toast /> : null}
-          {floatingAction}
-        </KeyboardStickyView>
+        <View style={[styles.floating, { bottom: bottomMargin + barHeight + (bottomBar ? spacing.md : spacing.xs) }]}>
+          {isRoute ? <Toast keyboardOffset={keyboardOffset} /> : null}
+          {floatingAction ? <KeyboardStickyView offset={keyboardOffset}>{floatingAction}</KeyboardStickyView> : null}
+        </View>
       </View>
     </View>
   );
@@ -100,9 +97,11 @@ const styles = StyleSheet.create({
   },
   floating: {
     position: "absolute",
+    top: 0,
     left: spacing.lg,
     right: spacing.lg,
     alignItems: "flex-end",
+    justifyContent: "flex-end",
     gap: spacing.md,
     pointerEvents: "box-none",
   },

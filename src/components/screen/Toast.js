@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { hideToast, useToastStore } from "../../state/toastStore";
 import { colors, illustrationColors, motion, radii, shadows, spacing } from "../../theme";
@@ -11,7 +12,7 @@ const MESSAGE_DURATION_MS = 3000;
 const UNDO_DURATION_MS = 8000;
 
 /** Every screen renders one; only that of the focused screen is visible. */
-export function Toast() {
+export function Toast({ keyboardOffset }) {
   const isFocused = useIsFocused();
   const toast = useToastStore((state) => (isFocused ? state.toast : null));
 
@@ -30,11 +31,8 @@ export function Toast() {
   }
 
   return (
-    <Animated.View
-      role="status"
-      entering={FadeIn.duration(motion.durationMs)}
-      style={[styles.toast, !toast.onUndo && styles.passive]}
-    >
+    <KeyboardStickyView offset={keyboardOffset} style={[styles.container, !toast.onUndo && styles.passive]}>
+<Animated.View role="status" entering={FadeIn.duration(motion.durationMs)} style={styles.toast}>
       <Text variant="subhead" color="textOnColor" style={styles.message}>
         {toast.message}
       </Text>
@@ -45,15 +43,15 @@ export function Toast() {
           </Text>
         </Touchable>
       ) : null}
-    </Animated.View>
+    </Animated.View></KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { alignSelf: "stretch" },
   toast: {
     flexDirection: "row",
     alignItems: "center",
-    alignSelf: "stretch",
     borderRadius: radii.button,
     backgroundColor: colors.text,
     boxShadow: shadows.bar,
