@@ -36,3 +36,12 @@ test("the picker finds a customer without their accents and starts an estimate",
   await pickCustomer(page, "Elena Núñez");
   await expect(page.getByRole("heading", { name: "Elena Núñez" })).toBeVisible();
 });
+
+test("a row beside the floating button can be tapped", async ({ page, app }) => {
+  await app.open({ scenario: "sample" });
+  await openMoreEntry(page, "Customers");
+  await expect(page.getByRole("button", { name: "Birch Lane" })).toBeVisible();
+  const buttonBox = await page.getByRole("button", { name: "New customer" }).boundingBox();
+  await page.mouse.click(buttonBox.x / 2, buttonBox.y + buttonBox.height / 2);
+  await expect(page.getByRole("button", { name: "Call" })).toBeVisible();
+});

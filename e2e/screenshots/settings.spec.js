@@ -13,6 +13,13 @@ const PAGE_TITLES = {
   materials: "Material sizes",
 };
 
+test("help", async ({ page, app, captureScreen }) => {
+  await app.open();
+  await openMoreEntry(page, "Help");
+  await page.getByRole("button", { name: "Walk the edge" }).click();
+  await captureScreen("help");
+});
+
 test("more and settings", async ({ page, app, captureScreen }) => {
   const pressButton = (name) => page.getByRole("button", { name, exact: true }).click();
   await app.open({ scenario: "sample" });

@@ -33,3 +33,9 @@ test("first run @tablet", async ({ page, app, captureScreen }) => {
   await pressButton("Continue");
   await captureScreen("setup-terms");
 });
+
+test("database failure", async ({ page, app, captureScreen }) => {
+  await app.open({ controls: [["failNext", "database.open"]] });
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureScreen("launch-database-failure");
+});

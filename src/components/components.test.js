@@ -2,7 +2,17 @@ import { act, fireEvent, render, screen, userEvent } from "@testing-library/reac
 import { useState } from "react";
 import { moneyField } from "../domain/fields";
 import { RuleError } from "../utils/RuleError";
-import { AutosaveField, Avatar, Button, DialogHost, NumberField, showActionMenu, showConfirm, showPrompt, Stepper } from ".";
+import {
+  AutosaveField,
+  Avatar,
+  Button,
+  DialogHost,
+  NumberField,
+  showActionMenu,
+  showConfirm,
+  showPrompt,
+  Stepper,
+} from ".";
 
 const renderWithDialogs = (element) => render(<DialogHost>{element}</DialogHost>);
 const pressButton = (name) => userEvent.press(screen.getByRole("button", { name }));

@@ -32,18 +32,19 @@ export function Toast({ keyboardOffset }) {
 
   return (
     <KeyboardStickyView offset={keyboardOffset} style={[styles.container, !toast.onUndo && styles.passive]}>
-<Animated.View role="status" entering={FadeIn.duration(motion.durationMs)} style={styles.toast}>
-      <Text variant="subhead" color="textOnColor" style={styles.message}>
-        {toast.message}
-      </Text>
-      {toast.onUndo ? (
-        <Touchable label="Undo" haptic="toggle" onPress={undo} style={styles.undo}>
-          <Text variant="row" weight="bold" color={illustrationColors.leafLight}>
-            Undo
-          </Text>
-        </Touchable>
-      ) : null}
-    </Animated.View></KeyboardStickyView>
+      <Animated.View role="status" entering={FadeIn.duration(motion.durationMs)} style={styles.toast}>
+        <Text variant="subhead" color="textOnColor" style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.onUndo ? (
+          <Touchable label="Undo" haptic="toggle" onPress={undo} style={styles.undo}>
+            <Text variant="row" weight="bold" color={illustrationColors.leafLight}>
+              Undo
+            </Text>
+          </Touchable>
+        ) : null}
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 

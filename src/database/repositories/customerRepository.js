@@ -1,5 +1,6 @@
 import { toLikePattern } from "../../utils/searchText";
 import { customersTable } from "../tables/businessTables";
+import { contractsTable } from "../tables/contractTables";
 
 /** `searchText` begins with the folded name, so its order is alphabetical. */
 export function findCustomerPage(handle, { isArchived, searchText, offset, limit }) {
@@ -25,7 +26,9 @@ export function countCustomers(handle) {
 export async function findCustomerHistory(handle, customerId) {
   const estimates = await handle.getAll(
     `SELECT id, quoteNumber, title, variantLabel, status, declineReason, replacedByEstimateId, currency, totalCents,
-       issueDate, validUntil, decidedDate, lastActivityAt, signatureFileId
+       issueDate, validUntil, decidedDate, lastActivityAt, signatureFileId,
+       (SELECT quoteNumber FROM estimates AS replacement WHERE replacement.id = estimates.replacedByEstimateId)
+         AS replacedByQuoteNumber
      FROM estimates WHERE customerId = ? ORDER BY quoteNumber DESC`,
     [customerId],
   );
@@ -35,13 +38,13 @@ export async function findCustomerHistory(handle, customerId) {
     [customerId],
   );
   const contracts = await handle.getAll(
-    `SELECT id, title, billing, amountCents, isActive, endDate
+    `SELECT id, title, billing, amountCents, currency, isActive, startDate, endDate
      FROM contracts WHERE customerId = ? ORDER BY createdAt DESC`,
     [customerId],
   );
   return {
     estimates,
     invoices,
-    contracts: contracts.map((contract) => ({ ...contract, isActive: contract.isActive === 1 })),
+    contracts: contracts.map(contractsTable.parseRow),
   };
 }

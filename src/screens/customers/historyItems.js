@@ -1,9 +1,9 @@
+import { getContractBadge } from "../../domain/contracts/contractStatus";
 import { formatInvoiceNumber, formatQuoteNumber } from "../../domain/documentNumbers";
 import { getEstimateBadge } from "../../domain/estimates/estimateBadge";
 import { getInvoiceBadge } from "../../domain/invoices/invoiceStatus";
 import { formatDate } from "../../utils/dates";
-
-const EDITABLE_STATUS = "draft";
+import { getEstimateRouteName } from "../estimates/estimateNavigation";
 
 function toEstimateItem(estimate, currentDate) {
   return {
@@ -12,7 +12,7 @@ function toEstimateItem(estimate, currentDate) {
     subtitle: `${formatQuoteNumber(estimate.quoteNumber)} · ${formatDate(estimate.issueDate, estimate.currency)}`,
     amountCents: estimate.totalCents,
     badge: getEstimateBadge(estimate, currentDate),
-    routeName: estimate.status === EDITABLE_STATUS ? "EstimateEditor" : "EstimateDetail",
+    routeName: getEstimateRouteName(estimate),
     routeParams: { estimateId: estimate.id },
   };
 }
@@ -29,16 +29,11 @@ function toInvoiceItem(invoice, currentDate) {
   };
 }
 
-function getContractBadge({ isActive, endDate }, currentDate) {
-  if (endDate !== null && endDate < currentDate) return { label: "Ended", tone: "neutral" };
-  return isActive ? { label: "Active", tone: "green" } : { label: "Paused", tone: "neutral" };
-}
-
 function toContractItem(contract, currentDate) {
   return {
     id: contract.id,
     title: contract.title,
-    subtitle: contract.billing === "monthly" ? "Per month" : "Per visit",
+    subtitle: contract.billing === "monthly" ? "Billed monthly" : "Billed per visit",
     amountCents: contract.amountCents,
     badge: getContractBadge(contract, currentDate),
     routeName: "ContractDetail",

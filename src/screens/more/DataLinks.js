@@ -1,14 +1,10 @@
-import { CardList } from "../../components";
-import { getLastBackupDate } from "../../services/business/getLastBackupDate";
-import { useBusinessProfile } from "../../state/useBusinessProfile";
+import { Badge, CardList } from "../../components";
+import { getBackupStatus } from "../../services/backup/backupStatus";
 import { useServiceQuery } from "../../state/useServiceQuery";
-import { formatDate } from "../../utils/dates";
 import { LinkRow } from "./LinkRow";
 
 export function DataLinks() {
-  const { currency } = useBusinessProfile();
-  const { data: backupDate, isSuccess } = useServiceQuery(getLastBackupDate);
-  const backupStatus = backupDate ? `Last saved ${formatDate(backupDate, currency)}` : "Not backed up yet";
+  const { data: backupStatus } = useServiceQuery(getBackupStatus);
 
   return (
     <CardList>
@@ -19,7 +15,13 @@ export function DataLinks() {
         icon="notifications-outline"
         iconColor="amber"
       />
-      <LinkRow routeName="Backup" title="Backup" subtitle={isSuccess ? backupStatus : " "} icon="archive-outline" />
+      <LinkRow
+        routeName="Backup"
+        title="Backup"
+        subtitle={backupStatus?.description}
+        right={backupStatus?.isOverdue ? <Badge label="Due" tone="amber" /> : null}
+        icon="archive-outline"
+      />
       <LinkRow routeName="Restore" title="Restore" subtitle="Bring back a saved backup" icon="refresh-outline" />
     </CardList>
   );

@@ -12,9 +12,9 @@ export function MoreScreen({ navigation }) {
         <LinkRow
           routeName="Settings"
           label="Settings"
-          title={profile.name}
-          subtitle="Settings, taxes and terms"
-          left={<BusinessLogo relativePath={profile.logoPath} fallbackIcon="leaf" />}
+          title="Settings"
+          subtitle={profile.name}
+          left={<BusinessLogo relativePath={profile.logoPath} fallbackIcon="settings-outline" />}
         />
       </CardList>
       <Row align="stretch" gap={10}>

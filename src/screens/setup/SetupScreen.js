@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { usePreventRemove } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { Button, ProgressBar, QueryScreen, Screen, ScreenScroll, Stack, Text } from "../../components";
@@ -12,32 +12,44 @@ import { spacing } from "../../theme";
 import { SETUP_STEPS } from "./setupSteps";
 
 /** Stores the step and the typed text on every change, so that Setup resumes after the app is closed. */
-function useDraftAutosave(form, stepIndex) {
+function useStoredStep(form, initialStepIndex) {
   const runService = useServiceRunner();
-  useEffect(() => {
-    // A failed draft is not reported: the text is still in the form, and finishing reports its own failure.
-    const saveDraft = ({ values }) => runService(saveSetupDraft, { stepIndex, values }).catch(() => {});
-    saveDraft({ values: form.getValues() });
-    return form.subscribe({ formState: { values: true }, callback: saveDraft });
-  }, [form, runService, stepIndex]);
+  const [stepIndex, setStepIndex] = useState(initialStepIndex);
+
+  // A failed draft is not reported: the text is still in the form, and finishing reports its own failure.
+  const saveDraft = useCallback(
+    (index) => runService(saveSetupDraft, { stepIndex: index, values: form.getValues() }).catch(() => {}),
+    [form, runService],
+  );
+
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: () => saveDraft(stepIndex) }),
+    [form, saveDraft, stepIndex],
+  );
+
+  async function goToStep(index) {
+    await saveDraft(index);
+    setStepIndex(index);
+  }
+
+  return [stepIndex, goToStep];
 }
 
 function SetupWizard({ draft }) {
   const runService = useServiceRunner();
   const form = useForm({ resolver: zodResolver(setupSchema), defaultValues: draft.values, mode: "onTouched" });
-  const [stepIndex, setStepIndex] = useState(draft.stepIndex);
+  const [stepIndex, goToStep] = useStoredStep(form, draft.stepIndex);
   const { title, message, Fields, fieldNames, isSkippable } = SETUP_STEPS[stepIndex];
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;
 
-  useDraftAutosave(form, stepIndex);
-  usePreventRemove(stepIndex > 0, () => setStepIndex(stepIndex - 1));
+  usePreventRemove(stepIndex > 0, () => goToStep(stepIndex - 1));
 
   async function goToNextStep() {
-    if (await form.trigger(fieldNames, { shouldFocus: true })) setStepIndex(stepIndex + 1);
+    if (await form.trigger(fieldNames, { shouldFocus: true })) await goToStep(stepIndex + 1);
   }
 
   function goToFirstInvalidStep(errors) {
-    setStepIndex(SETUP_STEPS.findIndex((step) => step.fieldNames.some((name) => name in errors)));
+    return goToStep(SETUP_STEPS.findIndex((step) => step.fieldNames.some((name) => name in errors)));
   }
 
   const finishSetup = form.handleSubmit((values) => runService(completeSetup, { values }), goToFirstInvalidStep);

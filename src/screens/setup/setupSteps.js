@@ -39,7 +39,7 @@ function TermsStep({ form }) {
 export const SETUP_STEPS = [
   {
     title: "Your business",
-    message: "This heads every estimate. Only the name is needed.",
+    message: "Only the name is needed. You can add the rest later in Settings.",
     Fields: BusinessStep,
     fieldNames: ["name", "logo", "phone", "email", "address"],
   },
@@ -51,7 +51,7 @@ export const SETUP_STEPS = [
   },
   {
     title: "Units and tax",
-    message: "Enter the rate you charge, or leave it blank for no tax.",
+    message: "Enter the tax rate you charge. If you charge none, leave it blank.",
     Fields: PricingStep,
     fieldNames: ["unitSystem", "currency", "taxes", "sodWastePercent", "paverWastePercent"],
     isSkippable: true,

@@ -1,0 +1,60 @@
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
+import { renderApp } from "../../../dev/testing/renderApp";
+import { getCustomerCounts } from "../../services/customers/listCustomers";
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
+const typeInto = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function createCustomerWithEstimate(context) {
+  const customerId = await createTestCustomer(context, { phone: "(608) 555-0142" });
+  await createTestEstimate(context, { customerId });
+}
+
+async function openCustomerPage() {
+  const app = await renderApp({ prepare: createCustomerWithEstimate });
+  await userEvent.press(await screen.findByLabelText("More"));
+  await pressButton("Customers");
+  await pressButton(/Lakeside Dental/);
+  return app;
+}
+
+test("the customer page lists their estimates", async () => {
+  await openCustomerPage();
+  expect(await screen.findByText("Q-0001 · May 12, 2027")).toBeOnTheScreen();
+});
+
+test("Call dials the customer", async () => {
+  const { device } = await openCustomerPage();
+  await pressButton("Call");
+  expect(device.controls.getCalls("links.openUrl")).toEqual([["tel:6085550142"]]);
+});
+
+test("Email without an address leads to the form", async () => {
+  await openCustomerPage();
+  await pressButton("Email");
+  await pressButton("Edit customer");
+  await typeInto("Email", "desk@lakeside.example");
+  await pressButton("Save customer");
+  expect(await screen.findByText("desk@lakeside.example")).toBeOnTheScreen();
+});
+
+test("deleting a customer with an estimate offers to archive", async () => {
+  await openCustomerPage();
+  await pressButton("More actions");
+  await pressButton("Delete customer");
+  await pressButton("Archive");
+  expect(await screen.findByRole("button", { name: "Unarchive" })).toBeOnTheScreen();
+});
+
+test("retrying after the estimate failed to save does not duplicate the customer", async () => {
+  const { context, device } = await renderApp();
+  await pressButton("New estimate");
+  await typeInto("Customer name", "Birch Lane");
+  device.controls.failNext("database.runAsync", { skipCount: 1 });
+  await pressButton("Save customer");
+  await pressButton("OK");
+  await pressButton("Save customer");
+  await screen.findByRole("heading", { name: "Birch Lane" });
+  expect((await getCustomerCounts(context)).activeCount).toBe(1);
+});

@@ -1,0 +1,35 @@
+import { render, screen, userEvent } from "@testing-library/react-native";
+import { App } from "../../../App";
+import { createTestContext } from "../../../dev/testing/createTestContext";
+import { Text } from "../../components";
+import { ErrorBoundary } from "./ErrorBoundary";
+
+test("a database that fails to open keeps its data for a retry", async () => {
+  const { device } = await createTestContext({ profile: { name: "Fern & Flagstone" } });
+  device.controls.failNext("database.open");
+  await render(<App device={device} />);
+  expect(await screen.findByText("Spadework can’t open your data")).toBeOnTheScreen();
+
+  await userEvent.press(screen.getByRole("button", { name: "Try again" }));
+  await userEvent.press(await screen.findByLabelText("More"));
+  expect(await screen.findByText("Fern & Flagstone")).toBeOnTheScreen();
+});
+
+test("the error boundary renders its children again on request", async () => {
+  const getText = jest.fn(() => {
+    throw new Error("render failed");
+  });
+  const Child = () => <Text>{getText()}</Text>;
+  // React reports a caught error through console.error, which would otherwise fail the test.
+  console.error.mockImplementation(() => {});
+  await render(
+    <ErrorBoundary>
+      <Child />
+    </ErrorBoundary>,
+  );
+  console.error.mockClear();
+
+  getText.mockImplementation(() => "Estimates");
+  await userEvent.press(screen.getByRole("button", { name: "Back to Spadework" }));
+  expect(screen.getByText("Estimates")).toBeOnTheScreen();
+});
