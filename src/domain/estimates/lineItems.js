@@ -4,6 +4,8 @@ import { RuleError } from "../../utils/RuleError";
 import { MAX_AMOUNT_CENTS, MAX_LINE_ITEM_COUNT } from "../limits";
 import { calculateLineAmount } from "../pricing/calculateTotals";
 
+const COUNTABLE_UNITS = new Set(["bag", "day", "load", "month", "pallet", "roll", "ton", "tonne", "visit", "week"]);
+
 export const LINE_ITEM_DEFAULTS = {
   libraryItemId: null,
   pricingMode: "unit",
@@ -25,10 +27,11 @@ export function formatLineName({ description, potSize }) {
   return /^#|\d ?(gal|mm|cm|in|l)$/i.test(potSize) ? `${description}, ${potSize} pot` : `${description}, ${potSize}`;
 }
 
-/** "2.75 cu yd", or "8" for a count. */
+/** "2.75 cu yd", "3 loads", or "8" for a count. */
 export function formatLineQuantity({ quantity, unit }) {
   const amount = formatDecimal(quantity, { maxDigits: 4 });
-  return unit === "each" || unit === "" ? amount : `${amount} ${unit}`;
+  if (unit === "each" || unit === "") return amount;
+  return COUNTABLE_UNITS.has(unit) && amount !== "1" ? `${amount} ${unit}s` : `${amount} ${unit}`;
 }
 
 /** "2.75 cu yd × $48.00" */

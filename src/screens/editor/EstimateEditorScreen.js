@@ -2,7 +2,7 @@ import { memo, useDeferredValue, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Button, IconButton, Screen, SegmentedControl } from "../../components";
-import { formatQuoteNumber } from "../../domain/documentNumbers";
+import { formatEstimateSubtitle } from "../../domain/estimates/variants";
 import { useDevice } from "../../state/DeviceProvider";
 import { LockedNotice } from "../estimates/LockedNotice";
 import { useEstimateActions } from "../estimates/useEstimateActions";
@@ -23,18 +23,16 @@ const TABS = [
 ];
 
 function getHeaderProps({ customer, estimate }) {
-  const subtitleParts = [formatQuoteNumber(estimate.quoteNumber), estimate.variantLabel, estimate.title];
-  return { title: customer.name, subtitle: subtitleParts.filter(Boolean).join(" · ") };
+  return { title: customer.name, subtitle: formatEstimateSubtitle(estimate) };
 }
 
 /** The selected tab. Route params select one when the editor opens, and again whenever a screen returns with new ones. */
 function useSelectedTab(params, defaultTab) {
-  const requestedTab = params.lineItemId ? "lines" : params.initialTab;
-  const [tab, setTab] = useState(requestedTab ?? defaultTab);
+  const [tab, setTab] = useState(params.initialTab ?? defaultTab);
   const [previousParams, setPreviousParams] = useState(params);
   if (params !== previousParams) {
     setPreviousParams(params);
-    if (requestedTab) setTab(requestedTab);
+    if (params.initialTab) setTab(params.initialTab);
   }
 
   function selectTab(nextTab) {

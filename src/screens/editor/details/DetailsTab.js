@@ -1,13 +1,9 @@
 import { AutosaveField, DateField, ScreenScroll, SectionHeader, SegmentedControl } from "../../../components";
-import { textField } from "../../../domain/fields";
+import { DETAIL_FIELDS } from "../../../domain/estimates/detailFields";
 import { useCurrentDate } from "../../../state/useCurrentDate";
 import { AmountRuleFields } from "../AmountRuleFields";
 import { useEstimateEditing } from "../useEstimateEditing";
 import { ScopeSection } from "./ScopeSection";
-
-const TITLE_FIELD = textField({ maxLength: 120 });
-const VARIANT_LABEL_FIELD = textField({ maxLength: 40 });
-const TERMS_FIELD = textField({ maxLength: 5000 });
 
 const DEPOSIT_LABELS = { fixed: "Amount, up to the total", percent: "Percent of the total" };
 const PRICE_DETAIL_OPTIONS = [
@@ -20,11 +16,15 @@ export function DetailsTab({ record }) {
   const { estimate, totals } = record;
   const { updateDetails } = useEstimateEditing(estimate.id);
   const currentDate = useCurrentDate();
-  const bindText = (name) => ({ value: estimate[name], onSave: (text) => updateDetails({ [name]: text }) });
+  const bindText = (name) => ({
+    value: estimate[name],
+    schema: DETAIL_FIELDS[name],
+    onSave: (text) => updateDetails({ [name]: text }),
+  });
 
   return (
     <ScreenScroll>
-      <AutosaveField label="Job title" placeholder="Front beds and patio" schema={TITLE_FIELD} {...bindText("title")} />
+      <AutosaveField label="Job title" placeholder="Front beds and patio" {...bindText("title")} />
       <ScopeSection record={record} />
       <AmountRuleFields
         title="Deposit"
@@ -41,8 +41,8 @@ export function DetailsTab({ record }) {
         currency={estimate.currency}
         onChange={(validUntil) => updateDetails({ validUntil })}
       />
-      <AutosaveField label="Payment terms" isMultiline schema={TERMS_FIELD} {...bindText("paymentTerms")} />
-      <AutosaveField label="Plant warranty" isMultiline schema={TERMS_FIELD} {...bindText("warranty")} />
+      <AutosaveField label="Payment terms" isMultiline {...bindText("paymentTerms")} />
+      <AutosaveField label="Plant warranty" isMultiline {...bindText("warranty")} />
       <SectionHeader title="What the customer sees" />
       <SegmentedControl
         label="Price detail"
@@ -55,7 +55,6 @@ export function DetailsTab({ record }) {
         label="Variant label"
         placeholder="Good, Better or Best"
         hint="Tells this version apart when a job has several."
-        schema={VARIANT_LABEL_FIELD}
         {...bindText("variantLabel")}
       />
     </ScreenScroll>

@@ -2,12 +2,10 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 
 import { AutosaveField, Button, showConfirm } from "../../../components";
-import { textField } from "../../../domain/fields";
+import { DETAIL_FIELDS } from "../../../domain/estimates/detailFields";
 import { generateScope } from "../../../services/editor/estimateDetails";
 import { useEstimateEditing } from "../useEstimateEditing";
 
-// Room for the generated text of an estimate with the most lines.
-const SCOPE_FIELD = textField({ maxLength: 100_000 });
 const SHORT_SCOPE_LENGTH = 120;
 const LONG_SCOPE_ROW_COUNT = 10;
 
@@ -44,7 +42,7 @@ export function ScopeSection({ record }) {
         isMultiline
         rows={scopeText.length > SHORT_SCOPE_LENGTH ? LONG_SCOPE_ROW_COUNT : undefined}
         value={scopeText}
-        schema={SCOPE_FIELD}
+        schema={DETAIL_FIELDS.scopeText}
         onSave={(text) => updateDetails({ scopeText: text })}
       />
       {followsLines ? null : (

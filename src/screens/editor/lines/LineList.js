@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from "react";
+import { useCallback, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
@@ -17,8 +17,7 @@ const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
 const getRowKey = (row) => row.key;
 
 /** The reorderable lines of an estimate or, with `optionGroupId`, of one option. */
-export function LineList({ record, optionGroupId = null, visibleLineItemId, onDraggingChange, header, footer }) {
-  const listRef = useRef(null);
+export function LineList({ record, optionGroupId = null, onDraggingChange, header, footer }) {
   const { rows, moveRowToIndex } = useLineRows(record, optionGroupId);
   const runRowAction = useLineRowActions({ record, rows, moveRowToIndex });
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
@@ -32,16 +31,6 @@ export function LineList({ record, optionGroupId = null, visibleLineItemId, onDr
     "worklet";
     if (onDraggingChange) scheduleOnRN(onDraggingChange, false);
   }, [onDraggingChange]);
-
-  const scrollToLine = useEffectEvent((lineItemId) => {
-    const index = rows.findIndex((row) => row.lineItemIds?.includes(lineItemId));
-    if (index >= 0) listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
-  });
-  useEffect(() => scrollToLine(visibleLineItemId), [visibleLineItemId]);
-
-  function scrollToUnmeasuredRow({ index, averageItemLength }) {
-    listRef.current.scrollToOffset({ offset: index * averageItemLength });
-  }
 
   // Rows take only primitive props and a stable callback, so an edit renders just the rows whose text changed.
   function renderRow({ item: row, index }) {
@@ -63,7 +52,6 @@ export function LineList({ record, optionGroupId = null, visibleLineItemId, onDr
 
   return (
     <ReorderableList
-      ref={listRef}
       data={rows}
       keyExtractor={getRowKey}
       renderItem={renderRow}
@@ -71,7 +59,6 @@ export function LineList({ record, optionGroupId = null, visibleLineItemId, onDr
       panGesture={panGesture}
       onDragStart={handleDragStart}
       onDragEnd={handleDragEnd}
-      onScrollToIndexFailed={scrollToUnmeasuredRow}
       initialNumToRender={14}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 
 import { Button, EmptyState, Row, ScreenScroll } from "../../../components";
 import { spacing } from "../../../theme";
@@ -8,7 +8,6 @@ import { UnpricedNotice } from "./UnpricedNotice";
 
 export function LinesTab({ record, onDraggingChange }) {
   const navigation = useNavigation();
-  const { lineItemId } = useRoute().params;
   const openRoute = (name) => () => navigation.navigate(name, { estimateId: record.estimate.id });
   const addLineAction = { title: "Add line", icon: "add", onPress: openRoute("LibraryPicker") };
   const templateAction = { title: "Use template", icon: "layers-outline", onPress: openRoute("TemplatePicker") };
@@ -30,7 +29,6 @@ export function LinesTab({ record, onDraggingChange }) {
   return (
     <LineList
       record={record}
-      visibleLineItemId={lineItemId}
       onDraggingChange={onDraggingChange}
       header={
         <>
