@@ -2,17 +2,21 @@ import { execFileSync } from "node:child_process";
 
 import { expect, test as baseTest } from "@playwright/test";
 
+import { WALK_SCRIPTS } from "../dev/fakeLocation";
 import { SCENARIOS } from "../dev/sampleData";
 import { addBusiness } from "../dev/sampleData/business";
 import { createYardPhotoBytes, YARD_SCENES } from "../dev/sampleData/pictures/yardPhotos";
 import { createTestContext } from "../dev/testing/createTestContext";
 import { createTestCustomer, createTestEstimate } from "../dev/testing/fixtures";
 import { addTestPhoto } from "../dev/testing/mediaFixtures";
+import { measureWalk } from "../src/domain/measurement/measureWalk";
+import { createWalkMeasurement } from "../src/domain/measurement/walkMeasurement";
 import { SECTIONS } from "../src/domain/sections";
 import { buildEstimateDocument } from "../src/services/documents/buildEstimateDocument";
 import { shareDocument } from "../src/services/documents/sendDocument";
 import { updateEstimateDetails } from "../src/services/editor/estimateDetails";
 import { listEstimates } from "../src/services/estimates/listEstimates";
+import { saveMeasurement } from "../src/services/measurements/saveMeasurement";
 import { renderPdf } from "./support/pdf";
 
 // These documents are too large to type in, so the app's services build them in Node. Chromium prints them offline.
@@ -159,4 +163,35 @@ test("accents, other scripts and markup characters print as typed", async ({ ser
   const { text } = await services.printEstimate({ estimateId });
 
   for (const expectedText of ["Jardín Núñez", ...descriptions]) expect(text).toContain(expectedText);
+});
+
+test("an unpriced draft with long names is marked Draft on page one", async ({
+  services: { context, printEstimate },
+}) => {
+  await addBusiness(context, {
+    name: "Evergreen Landscape Design, Construction and Grounds Maintenance of Greater Madison",
+  });
+  const estimateId = await createTestEstimate(context, {
+    customerId: await createTestCustomer(context, {
+      name: "Oakridge Parkway Condominium Owners Association, Phase Two",
+    }),
+    lineItems: [{ unitPriceCents: 98_765_432_10 }, { description: "Sod", unitPriceCents: null }],
+  });
+
+  const { pages } = await printEstimate({ estimateId });
+
+  expect(pages).toEqual([expect.stringContaining("Draft"), expect.stringContaining("Not priced yet")]);
+});
+
+test("a walked area prints with its estimate-grade label", async ({ services: { context, printEstimate } }) => {
+  await addBusiness(context);
+  const estimateId = await createTestEstimate(context);
+  const values = createWalkMeasurement(measureWalk(WALK_SCRIPTS.good.createFixes(0)), "imperial");
+  const parentMeasurementId = await saveMeasurement(context, { estimateId, values });
+  await saveMeasurement(context, { estimateId, values: { method: "circle", dimensionA: "9", parentMeasurementId } });
+  await saveMeasurement(context, { estimateId, values: { method: "length", dimensionA: "42" } });
+
+  const { text } = await printEstimate({ estimateId });
+
+  expect(text).toMatch(/Estimate-grade measurement, not a survey/);
 });

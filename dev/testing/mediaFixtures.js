@@ -5,6 +5,7 @@ import { getEstimateRecord } from "../../src/services/estimates/getEstimateRecor
 import { addPhotos } from "../../src/services/media/addPhotos";
 import { importImage } from "../../src/services/media/importImage";
 import { setPhotoCaption } from "../../src/services/media/photos";
+import { pickPhotos } from "../../src/services/media/pickPhotos";
 import { createPngBytes } from "../fakes/createPngBytes";
 
 /** Writes `bytes` to the cache as a picker would, and returns `{ uri }`. */
@@ -28,5 +29,13 @@ export async function setTestLogo(context, bytes) {
   await context.database.runTransaction(async (handle) => {
     await filesTable.insert(handle, file);
     await businessProfileTable.update(handle, BUSINESS_PROFILE_ID, { logoFileId: file.id });
+  });
+}
+
+/** Resolves once the camera is open. The picker never returns, as when Android destroys the activity. */
+export function openCameraWithoutReturn(context, estimateId) {
+  return new Promise((resolve) => {
+    const imagePicker = { takePhoto: () => new Promise(() => resolve()) };
+    pickPhotos({ ...context, device: { imagePicker } }, { estimateId, kind: "site", source: "camera" });
   });
 }

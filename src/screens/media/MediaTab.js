@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { ActionTile, EmptyState, Row, ScreenScroll } from "../../components";
-import { spacing } from "../../theme";
+import { ActionTile, CardList, EmptyState, ListRow, Row, ScreenScroll } from "../../components";
 import { PhotoImportStatus } from "./PhotoImportStatus";
 import { PhotoSection } from "./PhotoSection";
 import { usePhotoImport } from "./usePhotoImport";
@@ -19,12 +18,14 @@ export function MediaTab({ record }) {
 
   return (
     <ScreenScroll>
-      <Row align="stretch" gap={spacing.sm}>
+      <Row align="stretch">
         <ActionTile title="Camera" icon="camera-outline" color="green" onPress={() => importPhotos("camera")} />
         <ActionTile title="Gallery" icon="image-outline" color="blue" onPress={() => importPhotos("gallery")} />
         <ActionTile title="Sketch" icon="brush-outline" color="indigo" onPress={() => openSketch()} />
-        <ActionTile title="Past work" icon="ribbon-outline" color="amber" onPress={openPastWork} />
       </Row>
+      <CardList>
+        <ListRow title="Pick past work" icon="ribbon-outline" iconColor="amber" hasChevron onPress={openPastWork} />
+      </CardList>
       <PhotoImportStatus photoImport={photoImport} />
       {record.photos.length === 0 && (
         <EmptyState
@@ -53,7 +54,6 @@ export function MediaTab({ record }) {
         noun="Past work photo"
         placeholder="Add a caption"
         photos={listPhotos("pastWork")}
-        action={{ title: "Change", label: "Change past work", onPress: openPastWork }}
         onPressPhoto={openPhoto}
       />
     </ScreenScroll>

@@ -16,7 +16,7 @@ import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
 import { listPastWorkPhotos, setPastWorkPicked } from "../../services/media/pastWork";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { usePagedServiceQuery, useServiceQuery } from "../../state/useServiceQuery";
-import { spacing } from "../../theme";
+import { colors, radii, spacing } from "../../theme";
 import { PhotoImportStatus } from "./PhotoImportStatus";
 import { PhotoTile } from "./PhotoTile";
 import { usePhotoImport } from "./usePhotoImport";
@@ -111,5 +111,12 @@ const styles = StyleSheet.create({
   status: { paddingHorizontal: spacing.lg },
   list: { ...listContentStyle, paddingHorizontal: spacing.lg - CELL_PADDING },
   cell: { flex: 1, padding: CELL_PADDING },
-  checkbox: { position: "absolute", top: spacing.md, right: spacing.md },
+  checkbox: {
+    position: "absolute",
+    top: spacing.md,
+    right: spacing.md,
+    padding: 3,
+    borderRadius: radii.track,
+    backgroundColor: colors.card,
+  },
 });

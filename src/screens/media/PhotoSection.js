@@ -7,7 +7,7 @@ import { PhotoTile } from "./PhotoTile";
 const COLUMN_COUNT = 2;
 
 /** A titled grid of photos; nothing when there are none. `noun` names one of them for a screen reader. */
-export function PhotoSection({ title, noun, placeholder, photos, action, onPressPhoto }) {
+export function PhotoSection({ title, noun, placeholder, photos, onPressPhoto }) {
   if (photos.length === 0) return null;
 
   const cells = photos.map((photo, index) => (
@@ -23,7 +23,7 @@ export function PhotoSection({ title, noun, placeholder, photos, action, onPress
 
   return (
     <>
-      <SectionHeader title={title} action={action} />
+      <SectionHeader title={title} />
       {splitIntoChunks(cells, COLUMN_COUNT).map((rowCells, rowIndex) => (
         <Row key={rowIndex} align="stretch">
           {rowCells}

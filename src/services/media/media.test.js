@@ -1,7 +1,7 @@
 import { createPngBytes } from "../../../dev/fakes/createPngBytes";
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createTestEstimate } from "../../../dev/testing/fixtures";
-import { addTestPhoto, createPickedImage } from "../../../dev/testing/mediaFixtures";
+import { addTestPhoto, createPickedImage, openCameraWithoutReturn } from "../../../dev/testing/mediaFixtures";
 import { acceptEstimate } from "../estimates/acceptEstimate";
 import { getEstimateRecord } from "../estimates/getEstimateRecord";
 import { addPhotos } from "./addPhotos";
@@ -70,16 +70,8 @@ describe("importing", () => {
 });
 
 describe("recovery after Android closed the app", () => {
-  /** Resolves once the camera is open; the picker never returns, as when the activity is destroyed. */
-  function openCameraWithoutReturn() {
-    return new Promise((resolve) => {
-      const imagePicker = { takePhoto: () => new Promise(() => resolve()) };
-      pickPhotos({ ...context, device: { imagePicker } }, { estimateId, kind: "site", source: "camera" });
-    });
-  }
-
   test("the photo goes to the estimate that opened the camera", async () => {
-    await openCameraWithoutReturn();
+    await openCameraWithoutReturn(context, estimateId);
     context.device.controls.setPendingImages([createPngBytes()]);
 
     expect(await recoverPickedPhotos(context)).toEqual({ estimateId, kind: "site" });

@@ -1,0 +1,123 @@
+import { act, screen, userEvent } from "@testing-library/react-native";
+import { createGestureController } from "react-native-gesture-handler/jest-utils";
+
+import { createPngBytes } from "../../../dev/fakes/createPngBytes";
+import { createTestEstimate } from "../../../dev/testing/fixtures";
+import { addTestPhoto, openCameraWithoutReturn } from "../../../dev/testing/mediaFixtures";
+import { renderApp } from "../../../dev/testing/renderApp";
+
+async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+const findButton = (name) => screen.findByRole("button", { name });
+
+/** Opens the Media tab of a draft that has `photo`, if given, and returns the device's controls. */
+async function openMediaTab(photo) {
+  const { device } = await renderApp({
+    async prepare(context) {
+      const estimateId = await createTestEstimate(context);
+      if (photo) await addTestPhoto(context, { estimateId, ...photo });
+    },
+  });
+  await pressControl("button", /Lakeside Dental/);
+  await pressControl("tab", "Media");
+  return device.controls;
+}
+
+async function drawStroke() {
+  await screen.findByLabelText("Sketch pad");
+  const gesture = createGestureController("drawing");
+  await act(() => {
+    gesture.begin({ x: 10, y: 10 });
+    gesture.activate({ x: 20, y: 20 });
+    gesture.update({ x: 200, y: 120 });
+    gesture.end({ x: 200, y: 120 });
+  });
+}
+
+test("a denied camera links to Settings", async () => {
+  const controls = await openMediaTab();
+  controls.setPermission("camera", "denied");
+
+  await pressControl("button", "Camera");
+  await pressControl("button", "Open Settings");
+
+  expect(controls.getCalls("links.openSettings")).toHaveLength(1);
+});
+
+test("a photo that failed to save is saved by Try again", async () => {
+  const controls = await openMediaTab();
+  controls.queuePickedImages([createPngBytes()]);
+  controls.failNext("files.move");
+
+  await pressControl("button", "Camera");
+  await pressControl("button", "Try again");
+
+  expect(await findButton("Site photo 1")).toBeOnTheScreen();
+});
+
+test("a photo is deleted after a confirmation", async () => {
+  await openMediaTab({ caption: "Front bed" });
+
+  await pressControl("button", "Site photo 1, Front bed");
+  await pressControl("button", "Delete photo");
+  await pressControl("button", "Delete");
+
+  expect(await screen.findByText("Show them the job")).toBeOnTheScreen();
+});
+
+test("a stroke is saved as a sketch", async () => {
+  await openMediaTab();
+  await pressControl("button", "Sketch");
+
+  await drawStroke();
+  await pressControl("button", "Save sketch");
+
+  expect(await findButton("Sketch 1")).toBeOnTheScreen();
+});
+
+test("Undo removes the only stroke, so there is nothing to save", async () => {
+  await openMediaTab();
+  await pressControl("button", "Sketch");
+  await drawStroke();
+  expect(await findButton("Save sketch")).toBeEnabled();
+
+  await pressControl("button", "Undo");
+
+  expect(await findButton("Save sketch")).toBeDisabled();
+});
+
+test("a sketch that failed to export can be saved again", async () => {
+  const controls = await openMediaTab();
+  await pressControl("button", "Sketch");
+  await drawStroke();
+  controls.failNext("images.renderSvgToPng");
+
+  await pressControl("button", "Save sketch");
+  await pressControl("button", "OK");
+  await pressControl("button", "Save sketch");
+
+  expect(await findButton("Sketch 1")).toBeOnTheScreen();
+});
+
+test("a past-work photo can be unpicked", async () => {
+  await openMediaTab({ kind: "pastWork", caption: "Patio" });
+
+  await pressControl("button", /^Pick past work/);
+  await pressControl("checkbox", "Patio");
+
+  expect(await screen.findByText("0 picked for this estimate")).toBeOnTheScreen();
+});
+
+test("a photo taken while Android had closed the app opens on its estimate", async () => {
+  await renderApp({
+    async prepare(context) {
+      const estimateId = await createTestEstimate(context);
+      await openCameraWithoutReturn(context, estimateId);
+      context.device.controls.setPendingImages([createPngBytes()]);
+    },
+  });
+
+  expect(await findButton("Site photo 1")).toBeOnTheScreen();
+});
