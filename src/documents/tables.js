@@ -65,7 +65,7 @@ function renderLineRow(line, hasPrices) {
  * `hasPrices: false` leaves out the price columns; an undefined `subtotalCents` leaves out the subtotal.
  */
 export function renderLineTable({ title, lines, subtotalCents, subtotalLabel = "Subtotal", hasPrices = true }) {
-  const priceHeaders = html`<th class="label number" style="width: 15%">Price</th>
+  const priceHeaders = html`<th class="label number" style="width: 17%">Price</th>
     <th class="label number" style="width: 18%">Amount</th>`;
   const subtotalRow =
     subtotalCents !== undefined &&
@@ -79,7 +79,7 @@ export function renderLineTable({ title, lines, subtotalCents, subtotalLabel = "
     <thead>
       <tr>
         <th><h3>${title}</h3></th>
-        <th class="label number" style="width: 18%">Quantity</th>
+        <th class="label number" style="width: 16%">Quantity</th>
         ${hasPrices && priceHeaders}
       </tr>
     </thead>
