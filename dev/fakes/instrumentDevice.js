@@ -16,6 +16,7 @@ export function instrumentDevice(adapters) {
   const callsByMethod = new Map();
   let failures = [];
   let areWritesFailing = false;
+  let pause = null;
 
   function throwIfFailing(methodName) {
     if (areWritesFailing && WRITE_METHOD_PATTERN.test(methodName)) throw new Error(`${methodName}: disk is full`);
@@ -34,6 +35,7 @@ export function instrumentDevice(adapters) {
 
     return async (...args) => {
       callsByMethod.get(methodName)?.push(args);
+      if (pause?.methodName === methodName && pause.skipCount-- === 0) await pause.promise;
       throwIfFailing(methodName);
       const result = await method(...args);
       for (const resultName of RESULT_METHOD_NAMES[methodName] ?? []) {
@@ -60,6 +62,12 @@ export function instrumentDevice(adapters) {
         failures.push(failure);
         return failure;
       },
+      /** Holds a call to `methodName` until `resume()`, so that a test can see a state that is otherwise brief. */
+      pauseNext(methodName, { skipCount = 0 } = {}) {
+        pause = { methodName, skipCount };
+        pause.promise = new Promise((resolve) => (pause.resume = resolve));
+      },
+      resume: () => pause.resume(),
       clearFailures() {
         failures = [];
       },

@@ -41,6 +41,15 @@ export function createAppDriver(page, testInfo) {
     },
     /** Closes the app and opens it again on the same data. */
     relaunch: launch,
+    /** Erases the app's storage, and opens it at first run. */
+    async reinstall() {
+      const { origin } = new URL(page.url());
+      await page.goto("about:blank");
+      const session = await page.context().newCDPSession(page);
+      await session.send("Storage.clearDataForOrigin", { origin, storageTypes: "all" });
+      scenario = "firstRun";
+      await launch();
+    },
     controls: new Proxy(
       {},
       {
