@@ -9,14 +9,15 @@ import { createNodeFiles } from "./nodeFiles";
 
 const undisposedDevices = new Set();
 
+export const createRootDirectory = () => mkdtempSync(join(tmpdir(), "spadework-"));
+
 globalThis.afterAll?.(() => undisposedDevices.forEach((device) => device.controls.dispose()));
 
 /**
  * A device for plain Node: real SQLite and real files in a temporary directory, and fakes for everything else.
  * Under Jest it is disposed after the test file; elsewhere call `controls.dispose()`.
  */
-export function createTestDevice({ date, views = {}, walkScripts } = {}) {
-  const rootDirectory = mkdtempSync(join(tmpdir(), "spadework-"));
+export function createTestDevice({ date, views = {}, walkScripts, rootDirectory = createRootDirectory() } = {}) {
   const database = createNodeDatabase(join(rootDirectory, "spadework.db"));
   const files = createNodeFiles(rootDirectory);
   const device = createFakeDevice(

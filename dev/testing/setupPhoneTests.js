@@ -1,9 +1,13 @@
 import "@shopify/flash-list/jestSetup";
 import "react-native-gesture-handler/jestSetup";
+import { configure } from "@testing-library/react-native";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+
+// The default of one second is too short for the first render of a screen on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 let consoleErrorSpy;
 

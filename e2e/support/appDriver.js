@@ -20,7 +20,9 @@ export function createAppDriver(page, testInfo) {
 
   function callControl(name, ...args) {
     if (PERSISTENT_CONTROLS.includes(name)) launchControls.push([name, ...args]);
-    return page.evaluate(([name, args]) => globalThis.testLaunch.device.controls[name](...args), [name, args]);
+    // Playwright passes a Buffer as its JSON form; structuredClone turns it into a Uint8Array, which arrives intact.
+    const call = structuredClone({ name, args });
+    return page.evaluate(({ name, args }) => globalThis.testLaunch.device.controls[name](...args), call);
   }
 
   async function waitForCall(methodName) {
