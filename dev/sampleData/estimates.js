@@ -40,11 +40,14 @@ function addPlannedLines(context, estimateId, { lines, name, isAccepted }) {
 }
 
 /** Returns the ids of the job's variants. */
-async function createJob(context, customerId, plan) {
-  const { measurements = [], lines, options = [], fees = [], variants = [], ...changes } = plan;
+async function createJob(context, customerId, job) {
+  const { measurements = [], lines, options = [], fees = [], variants = [], ...changes } = JOB_PLANS[job.plan];
   const estimateId = await createEstimate(context, { customerId });
   await updateEstimateDetails(context, { estimateId, changes });
-  for (const values of measurements) await saveMeasurement(context, { estimateId, values });
+  for (const [index, measurement] of measurements.entries()) {
+    const values = index === 0 && job.length ? { ...measurement, dimensionA: job.length } : measurement;
+    await saveMeasurement(context, { estimateId, values });
+  }
   for (const group of [{ lines }, ...options]) await addPlannedLines(context, estimateId, group);
   for (const fields of fees) await saveExtraFee(context, { estimateId, fields });
 
@@ -83,7 +86,7 @@ export async function addSampleEstimates(context, sample) {
     controls.setDate(date);
     const customer = SAMPLE_CUSTOMERS.find(({ name }) => name === job.customer);
     sample.customers[job.customer] ??= await createCustomer(context, customer);
-    const estimateIds = await createJob(context, sample.customers[job.customer], JOB_PLANS[job.plan]);
+    const estimateIds = await createJob(context, sample.customers[job.customer], job);
     const estimateId = estimateIds[1] ?? estimateIds[0];
     if (job.outcome !== "draft") await markEstimateSent(context, { estimateId, includesVariants: true });
     controls.setDate(addDaysToDate(date, DECISION_DAY_COUNT));

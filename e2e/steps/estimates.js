@@ -18,8 +18,9 @@ export function clickDialogButton(page, name) {
   return clickButton(page.getByRole("dialog"), name);
 }
 
-export function chooseMenuAction(page, name) {
-  return clickButton(page, "More actions").then(() => clickDialogButton(page, new RegExp(name)));
+export async function chooseMenuAction(page, name) {
+  await clickButton(page, "More actions");
+  await clickDialogButton(page, new RegExp(name));
 }
 
 export function openStatusTab(page, name) {
@@ -57,4 +58,15 @@ export async function signEstimate(page) {
   await drawSignature(page);
   await clickButton(page, "Accept");
   await expect(page.getByText(/To change the work, create a variant/)).toBeVisible();
+}
+
+/** Starts on Present, for an estimate Q-0001 with a "Front bed" of 200 sq ft. Ends in the editor of its variant. */
+export async function checkVariantAfterSigning(page) {
+  await signEstimate(page);
+  await clickButton(page, "Edit");
+  await expect(page.getByRole("dialog")).toContainText("Q-0001 is locked");
+  await clickDialogButton(page, "Create variant");
+  await expect(page.getByText(/^Q-0002/).filter({ visible: true })).toBeVisible();
+  await page.getByRole("tab", { name: "Measure" }).click();
+  await expect(page.getByRole("button", { name: /^Front bed/ })).toContainText("200");
 }

@@ -12,6 +12,7 @@ import {
 import { ESTIMATE_STATUS_LABELS } from "../../domain/estimates/estimateStatus";
 import { getEstimateSummary, listEstimates } from "../../services/estimates/listEstimates";
 import { usePagedServiceQuery, useServiceQuery } from "../../state/useServiceQuery";
+import { BillingBanner } from "../contracts/BillingBanner";
 import { ReminderBanner } from "../reminders/ReminderBanner";
 import { useReminderBanners } from "../reminders/useReminderBanners";
 import { EstimateListEmptyState } from "./EstimateListEmptyState";
@@ -37,6 +38,7 @@ export function EstimateListScreen({ navigation }) {
   function renderList(summary) {
     const header = (
       <>
+        <BillingBanner />
         {reminders.length > 0 ? <ReminderBanner reminders={reminders} /> : null}
         {summary.totals.length > 0 ? <EstimateSummaryCard {...summary} /> : null}
       </>

@@ -9,7 +9,7 @@ function describeTotal({ totals, optionGroups }) {
   return [
     totals.taxCents > 0 && `${formatMoney(totals.taxCents)} tax`,
     totals.depositCents > 0 && `${formatMoney(totals.depositCents)} deposit`,
-    optionGroups.length > 0 && `${acceptedCount} of ${formatCount(optionGroups.length, "option")}`,
+    acceptedCount > 0 && `with ${formatCount(acceptedCount, "option")}`,
   ]
     .filter(Boolean)
     .join(" · ");

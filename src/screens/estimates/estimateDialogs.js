@@ -71,7 +71,7 @@ export function promptAcceptanceNote({ customer, totals }) {
     message: `${customer.name} agrees to ${formatMoney(totals.totalCents)}, with the options as they are ticked now. This locks the estimate.`,
     label: "Note",
     initialValue: "Said yes by phone",
-    confirmTitle: "Mark accepted",
+    confirmTitle: "Accept",
     schema: acceptanceNoteField,
     icon: "call",
   });
@@ -84,7 +84,7 @@ export function promptVariantLabel(initialValue) {
     label: "Option name",
     placeholder: "Better, Best, With patio",
     initialValue,
-    confirmTitle: "Create variant",
+    confirmTitle: "Create",
     schema: textField({ maxLength: MAX_VARIANT_LABEL_LENGTH }),
     icon: "git-branch",
   });

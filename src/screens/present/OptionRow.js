@@ -13,7 +13,7 @@ function describeContents({ name, lines, fees }, isItemized) {
   const describeMember = (member) =>
     isItemized && member.quantityText ? `${member.name} (${member.quantityText})` : member.name;
   const members = [...lines, ...fees];
-  if (members.length > 1 || members[0].name !== name) return members.map(describeMember).join(", ");
+  if (members.length > 1 || members[0].name !== name) return members.map(describeMember).join(" · ");
   return isItemized && members[0].quantityText !== "1" ? members[0].quantityText : null;
 }
 

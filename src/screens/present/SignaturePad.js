@@ -4,7 +4,7 @@ import { Card, Stack, Text } from "../../components";
 import { DrawingCanvas } from "../../components/drawing/DrawingCanvas";
 import { colors, spacing } from "../../theme";
 
-const ASPECT_RATIO = 1.7;
+const ASPECT_RATIO = 1.5;
 
 export function SignaturePad({ canvasRef, error, onChange }) {
   return (
