@@ -1,6 +1,7 @@
 // A template line is { libraryItem, quantityRule, quantity }, with either a rule (less its measurementIds) or a fixed
 // quantity. libraryItem is an unpriced copy, so the line outlives the deletion of its item from the library.
 import { toBig } from "../../utils/decimal";
+import { normalizeSearchText } from "../../utils/searchText";
 import { textField } from "../fields";
 import { createLineItemFromLibraryItem } from "../library/libraryItem";
 import { evaluateQuantityRule, getQuantityRuleBasis } from "../materials/quantityRules";
@@ -22,11 +23,18 @@ export function hasLineWithBasis(lines, basis) {
   return lines.some((line) => getLineBasis(line) === basis);
 }
 
-/** The measurement to start with: the latest one of the kind that the lines mostly need. */
-export function findDefaultMeasurement(lines, measurements) {
-  const candidates = measurements.filter((measurement) => !measurement.parentMeasurementId);
+const splitWords = (text) => normalizeSearchText(text).split(/\s+/);
+
+/**
+ * The measurement that a template starts on: the latest of the kind it needs, and if possible one that shares a word
+ * with its name, as "Front bed" does with "Mulch bed".
+ */
+export function findDefaultMeasurement({ name, lines }, measurements) {
   const needsArea = hasLineWithBasis(lines, "area");
-  return candidates.findLast((measurement) => hasArea(measurement) === needsArea) ?? candidates.at(-1) ?? null;
+  const outerMeasurements = measurements.filter((measurement) => !measurement.parentMeasurementId);
+  const candidates = outerMeasurements.filter((measurement) => hasArea(measurement) === needsArea);
+  const sharesWord = ({ label }) => splitWords(label).some((word) => splitWords(name).includes(word));
+  return candidates.findLast(sharesWord) ?? candidates.at(-1) ?? outerMeasurements.at(-1) ?? null;
 }
 
 /** A chosen plain length replaces the perimeters, which would otherwise count the same edge twice. */

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { Badge, Button, CheckboxRow, ListRow, Row, showActionMenu, showToast, Text } from "../../components";
-import { formatLineQuantity } from "../../domain/estimates/lineItems";
+import { formatLineQuantity, formatLineRate } from "../../domain/estimates/lineItems";
 import { getLineBasis } from "../../domain/jobTemplates/templateLines";
 import { describeLibraryPrice, getLibraryItemTitle } from "../../domain/library/libraryItem";
 import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
@@ -59,16 +59,15 @@ export function PreviewLine({ line, lineItem, isIncluded, onChangeIncluded, onSw
     return <ListRow title={title} subtitle={MISSING_BASIS_MESSAGES[getLineBasis(line)]} right={LEFT_OUT_BADGE} />;
   }
 
-  const isPriced = lineItem.unitPriceCents !== null;
-  const quantityText = formatLineQuantity(lineItem);
   // A quantity taken straight from the measurement has no working beyond itself.
-  const working = lineItem.formulaNote === quantityText ? null : lineItem.formulaNote;
+  const working =
+    lineItem.formulaNote === formatLineQuantity(lineItem) ? `${lineItem.formulaNote} measured` : lineItem.formulaNote;
   const isSwappable = line.libraryItem.material !== null;
   return (
     <>
       <CheckboxRow
         title={title}
-        subtitle={isPriced ? `${quantityText} × ${formatMoney(lineItem.unitPriceCents)}` : quantityText}
+        subtitle={formatLineRate(lineItem)}
         value={isIncluded}
         onChange={onChangeIncluded}
         right={isIncluded ? <LineAmount lineItem={lineItem} /> : LEFT_OUT_BADGE}
@@ -86,7 +85,7 @@ export function PreviewLine({ line, lineItem, isIncluded, onChangeIncluded, onSw
 }
 
 const styles = StyleSheet.create({
-  details: { marginTop: -spacing.sm, paddingLeft: 54, paddingRight: spacing.lg, paddingBottom: spacing.md },
+  details: { marginTop: -spacing.sm, paddingLeft: 52, paddingRight: spacing.lg, paddingBottom: spacing.md },
   working: { flex: 1 },
   swap: { marginVertical: -spacing.sm, marginRight: -spacing.md },
 });

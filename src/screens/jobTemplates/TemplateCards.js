@@ -6,36 +6,28 @@ import { sectionStyles } from "../../theme";
 import { formatCount } from "../../utils/text";
 
 const SEED_APPEARANCES = {
-  "mulch-bed": { icon: "layers", section: "bedPreparation" },
-  "planting-bed": { icon: "flower", section: "planting" },
-  "new-sod": { icon: "sunny", section: "lawn" },
-  seeding: { icon: "leaf", section: "lawn" },
-  "aerate-and-overseed": { icon: "apps", section: "lawn" },
-  "paver-patio": { icon: "grid", section: "hardscape" },
-  walkway: { icon: "footsteps", section: "hardscape" },
-  "gravel-area": { icon: "keypad", section: "bedPreparation" },
-  "retaining-wall": { icon: "cube", section: "hardscape" },
-  "drip-zone": { icon: "water", section: "irrigation" },
-  mowing: { icon: "cut", section: "maintenance" },
-  "seasonal-cleanup": { icon: "trash", section: "cleanup" },
+  "mulch-bed": { icon: "layers", section: "bedPreparation", description: "Mulch and edging, installed" },
+  "planting-bed": { icon: "flower", section: "planting", description: "Soil, plants and planting" },
+  "new-sod": { icon: "sunny", section: "lawn", description: "Strip, add soil and lay" },
+  seeding: { icon: "leaf", section: "lawn", description: "Grade, seed and cover" },
+  "aerate-and-overseed": { icon: "apps", section: "lawn", description: "Aerate, seed and feed" },
+  "paver-patio": { icon: "grid", section: "hardscape", description: "Dig, base, pavers and hauling" },
+  walkway: { icon: "footsteps", section: "hardscape", description: "A paver path on a full base" },
+  "gravel-area": { icon: "keypad", section: "bedPreparation", description: "Fabric, gravel and edging" },
+  "retaining-wall": { icon: "cube", section: "hardscape", description: "Footing, blocks and caps" },
+  "drip-zone": { icon: "water", section: "irrigation", description: "Drip line and its valve" },
+  mowing: { icon: "cut", section: "maintenance", description: "One cut, timed by area" },
+  "seasonal-cleanup": { icon: "trash", section: "cleanup", description: "Crew hours and hauling" },
 };
-const NAMED_LINE_COUNT = 2;
 
+/** Returns the `icon`, `color` and `description` of a template's card. */
 function getAppearance({ seedKey, lines }) {
-  const { icon, section } = SEED_APPEARANCES[seedKey] ?? {
+  const { icon, section, description } = SEED_APPEARANCES[seedKey] ?? {
     icon: "star",
     section: lines[0]?.libraryItem.section ?? SECTIONS[0],
+    description: `Your own · ${formatCount(lines.length, "line")}`,
   };
-  return { icon, color: sectionStyles[section].color };
-}
-
-/** Names the first materials, since they tell templates apart better than their labor does. */
-function describeLines(lines) {
-  if (lines.length === 0) return "No lines yet";
-  const items = lines.map((line) => line.libraryItem);
-  const materials = items.filter((item) => item.material !== null);
-  const names = (materials.length > 0 ? materials : items).slice(0, NAMED_LINE_COUNT).map((item) => item.name);
-  return `${formatCount(lines.length, "line")} · ${names.join(" · ")}`;
+  return { icon, color: sectionStyles[section].color, description };
 }
 
 export function TemplateCards({ templates, onSelect }) {
@@ -58,7 +50,7 @@ export function TemplateCards({ templates, onSelect }) {
         <OptionCard
           key={template.id}
           title={template.name}
-          description={describeLines(template.lines)}
+          label={template.name}
           {...getAppearance(template)}
           onPress={() => onSelect(template)}
         />

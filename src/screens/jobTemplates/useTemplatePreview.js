@@ -25,7 +25,7 @@ export function useTemplatePreview(template, record) {
   });
   const { lines } = choices.previewSchema.parse(useWatch({ control: form.control }));
 
-  const defaultMeasurement = findDefaultMeasurement(lines, record.measurements);
+  const defaultMeasurement = findDefaultMeasurement(template, record.measurements);
   const measurementIds = chosenMeasurementIds ?? (defaultMeasurement ? [defaultMeasurement.id] : []);
   const rows = lines.map((line, index) => ({
     line,

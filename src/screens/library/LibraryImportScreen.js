@@ -16,7 +16,7 @@ import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { formatDecimal } from "../../utils/decimal";
 import { formatCount } from "../../utils/text";
-import { IMPORT_GROUPS } from "./ImportRows";
+import { IMPORT_GROUPS } from "./importGroups";
 
 function ImportPreview({ plan, screenProps, onImport, onClose }) {
   const groups = Object.keys(IMPORT_GROUPS).filter((group) => plan[group].length > 0);

@@ -1,27 +1,28 @@
 import { Badge, ListRow } from "../../components";
 import {
   COST_CLASS_LABELS,
+  createLineItemFromLibraryItem,
   describeLibraryPrice,
   describePricingUnit,
   getLibraryItemTitle,
 } from "../../domain/library/libraryItem";
-import { SECTION_LABELS } from "../../domain/sections";
+import { calculateMargin } from "../../domain/lineItems/margin";
 import { formatMoney } from "../../utils/money";
 
-export function LibraryItemRow({ item, hasSection, onPress }) {
+function describeMargin(item) {
+  const { marginPercent } = calculateMargin([createLineItemFromLibraryItem(item, "1")]);
+  return marginPercent === null ? null : `${marginPercent}% margin`;
+}
+
+/** `details` follow the item's cost class under its title; null entries are skipped. */
+export function LibraryItemRow({ item, details = [describeMargin(item)], onPress }) {
   const title = getLibraryItemTitle(item);
-  const isPriced = item.priceCents !== null;
-  const details = [
-    hasSection && SECTION_LABELS[item.section],
-    COST_CLASS_LABELS[item.costClass],
-    item.costCents !== null && `cost ${formatMoney(item.costCents)}`,
-  ];
   return (
     <ListRow
       label={`${title}, ${describeLibraryPrice(item)}`}
       title={title}
-      subtitle={details.filter(Boolean).join(" · ")}
-      value={isPriced ? formatMoney(item.priceCents) : <Badge label="No price" tone="amber" />}
+      subtitle={[COST_CLASS_LABELS[item.costClass], ...details].filter(Boolean).join(" · ")}
+      value={item.priceCents === null ? <Badge label="No price" tone="amber" /> : formatMoney(item.priceCents)}
       valueCaption={describePricingUnit(item.unit)}
       onPress={onPress}
     />

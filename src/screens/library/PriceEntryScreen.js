@@ -64,7 +64,7 @@ function PricePage({ libraryItemIds, offset, onChangeOffset, onClose }) {
         )
       }
     >
-      <Text variant="caption">Each price saves as you type. Skip anything you don’t sell.</Text>
+      <Text variant="caption">Prices save as you type. Skip any you don’t sell.</Text>
       <QueryView query={query}>
         {(items) => <PriceFields items={items} onFinish={isLastPage ? undefined : showNextPage} />}
       </QueryView>

@@ -1,7 +1,14 @@
 import { ListRow, Stack, Text } from "../../components";
 import { describeItemChanges } from "../../domain/library/csv/describeItemChanges";
 import { getLibraryItemTitle } from "../../domain/library/libraryItem";
+import { SECTION_LABELS } from "../../domain/sections";
+import { formatMoney } from "../../utils/money";
 import { LibraryItemRow } from "./LibraryItemRow";
+
+function ImportedItemRow({ item }) {
+  const costText = item.costCents === null ? null : `cost ${formatMoney(item.costCents)}`;
+  return <LibraryItemRow item={item} details={[SECTION_LABELS[item.section], costText]} />;
+}
 
 function ChangedItemRow({ item, changes }) {
   const descriptions = describeItemChanges(item, changes).map(({ label, oldText, newText }) => (
@@ -18,8 +25,8 @@ function ChangedItemRow({ item, changes }) {
 /** The groups of an import plan, by the key of their rows in it. */
 export const IMPORT_GROUPS = {
   changedItems: { label: "Changed", renderRow: (row) => <ChangedItemRow {...row} /> },
-  newItems: { label: "New", renderRow: (item) => <LibraryItemRow item={item} hasSection /> },
-  unchangedItems: { label: "Unchanged", renderRow: (item) => <LibraryItemRow item={item} hasSection /> },
+  newItems: { label: "New", renderRow: (item) => <ImportedItemRow item={item} /> },
+  unchangedItems: { label: "Unchanged", renderRow: (item) => <ImportedItemRow item={item} /> },
   errors: {
     label: "Skipped",
     renderRow: ({ lineNumber, message }) => (
