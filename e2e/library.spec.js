@@ -1,0 +1,78 @@
+import { saveNewCustomer } from "./steps/customers";
+import { clickButton } from "./steps/estimates";
+import {
+  addPreviewedLines,
+  expectLibraryPrice,
+  getLibraryRow,
+  openLibrary,
+  previewImport,
+  raiseAllPrices,
+  searchLibrary,
+} from "./steps/library";
+import { completeSetup, fillFields } from "./steps/setup";
+import { expect, test } from "./support/fixtures";
+
+test("prices are typed down the unpriced list with the Next key", async ({ page, app }) => {
+  await app.open({ scenario: "firstRun" });
+  await completeSetup(page);
+  await openLibrary(page);
+  await clickButton(page, "Type prices");
+  await expect(page.getByLabel("Price of Aluminum edging")).toBeFocused();
+  await page.keyboard.type("4,90\n54\n");
+  await clickButton(page, "Close");
+
+  await expectLibraryPrice(page, "Aluminum edging", "$4.90 per ft");
+  await expectLibraryPrice(page, "Black dyed mulch", "$54.00 per cu yd");
+});
+
+test("an adjustment can be undone after a restart", async ({ page, app }) => {
+  await app.open();
+  await openLibrary(page);
+  await raiseAllPrices(page, "10");
+  await app.relaunch();
+  await openLibrary(page);
+  await clickButton(page, "Undo");
+  await expectLibraryPrice(page, "Black dyed mulch", "$54.00 per cu yd");
+});
+
+test("a deleted item returns with Undo", async ({ page, app }) => {
+  await app.open();
+  await openLibrary(page);
+  await getLibraryRow(page, "Black dyed mulch").click();
+  await clickButton(page, "Delete item");
+  await expect(page.getByText("Item deleted")).toBeVisible();
+  await expect(getLibraryRow(page, "Black dyed mulch")).toBeHidden();
+  await clickButton(page, "Undo");
+  await expectLibraryPrice(page, "Black dyed mulch", "$54.00 per cu yd");
+});
+
+test("an import applies the previewed changes and skips the bad row", async ({ page, app }) => {
+  await app.open();
+  await openLibrary(page);
+  await previewImport(page, "Name;Price\r\nBlack dyed mulch;57,50\r\nCompost;call us\r\n");
+  await expect(page.getByText("Price: $54.00 → $57.50")).toBeVisible();
+  await clickButton(page, "Import 1 item");
+
+  await expectLibraryPrice(page, "Black dyed mulch", "$57.50 per cu yd");
+  await expectLibraryPrice(page, "Compost", "$52.00 per cu yd");
+});
+
+test("several items are added to an estimate at once, with their quantities", async ({ page, app }) => {
+  await app.open();
+  await clickButton(page, "New estimate");
+  await saveNewCustomer(page);
+  await page.getByRole("tab", { name: "Lines" }).click();
+  await page.getByRole("button", { name: "Add line" }).first().click();
+  await page.getByRole("checkbox", { name: "Black dyed mulch" }).click();
+  await clickButton(page, "More Black dyed mulch");
+  await searchLibrary(page, "steel");
+  await page.getByRole("checkbox", { name: "Steel edging" }).click();
+  await clickButton(page, /^Quantity of Steel edging/);
+  await fillFields(page, { Quantity: "92" });
+  await clickButton(page, "Set quantity");
+  await expect(page.getByText("$499.00")).toBeVisible();
+  await addPreviewedLines(page);
+
+  await expect(page.getByText("2 cu yd × $54.00")).toBeVisible();
+  await expect(page.getByText("92 ft × $4.25")).toBeVisible();
+});

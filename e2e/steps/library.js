@@ -1,0 +1,80 @@
+import { expect, getApp } from "../support/fixtures";
+import { clickButton, clickDialogButton } from "./estimates";
+import { completeSetup, fillFields } from "./setup";
+
+export const getLibraryRow = (page, title) =>
+  page.getByRole("button", { name: new RegExp(`^${title}, (\\$|No price)`) });
+
+export async function openLibrary(page) {
+  await page.getByRole("tab", { name: "Library" }).click();
+  await expect(page.getByRole("button", { name: "Adjust all" })).toBeVisible();
+}
+
+export const searchLibrary = (page, text) => page.getByLabel("Search library").filter({ visible: true }).fill(text);
+
+export function expectLibraryPrice(page, title, priceText) {
+  return expect(getLibraryRow(page, title)).toHaveAccessibleName(`${title}, ${priceText}`);
+}
+
+/** From the Library tab and back to it. */
+export async function raiseAllPrices(page, percent) {
+  await clickButton(page, "Adjust all");
+  await fillFields(page, { Percentage: percent });
+  await clickButton(page, /^Raise \d+ prices?$/);
+  await expect(page.getByText(`Prices raised ${percent}%`)).toBeVisible();
+}
+
+/** From the Library tab; returns the text of the shared file. */
+export async function exportLibrary(page) {
+  const { controls, waitForSharedFile } = getApp(page);
+  const countShares = async () => (await controls.getCalls("sharing.shareFile")).length;
+  const earlierShareCount = await countShares();
+  await clickButton(page, "Import or export CSV");
+  await clickDialogButton(page, /^Export CSV/);
+  await expect.poll(countShares).toBe(earlierShareCount + 1);
+  return (await waitForSharedFile()).bytes.toString();
+}
+
+/** From the Library tab to the import preview. `content` is text or a Buffer. */
+export async function previewImport(page, content) {
+  await getApp(page).controls.queuePickedDocument({
+    name: "Supplier prices.csv",
+    bytes: new Uint8Array(Buffer.from(content)),
+  });
+  await clickButton(page, "Import or export CSV");
+  await clickDialogButton(page, /^Import CSV/);
+}
+
+/** From the editor to the preview of a template. */
+export async function previewTemplate(page, name) {
+  await clickButton(page, "Use template");
+  await clickButton(page, name);
+  await expect(page.getByRole("switch", { name: /Offer as an option/ })).toBeAttached();
+}
+
+export const addPreviewedLines = (page) => clickButton(page, /^Add \d+ lines?$/);
+
+/** Acceptance check 1. Starts at first run. */
+export async function checkSeededLibrary(page) {
+  await completeSetup(page, { trades: ["Beds and mulch", "Lawn care"] });
+  await openLibrary(page);
+  await expectLibraryPrice(page, "Compost", "No price yet");
+
+  const rows = (await exportLibrary(page)).trim().split("\r\n").slice(1);
+  expect(rows.filter((row) => !/,,(materials|labor)$/.test(row))).toEqual([]);
+  await expect(page.getByText(`${rows.length} items with no price`)).toBeVisible();
+  await searchLibrary(page, "aeration");
+  await expectLibraryPrice(page, "Core aeration", "No price yet");
+}
+
+/** Acceptance check 11. Starts on the tabs, with the sample prices in the library. */
+export async function checkAdjustmentUndo(page) {
+  await openLibrary(page);
+  const originalCsv = await exportLibrary(page);
+  await raiseAllPrices(page, "10");
+  await expectLibraryPrice(page, "Black dyed mulch", "$59.40 per cu yd");
+
+  await clickButton(page, "Undo");
+  await expectLibraryPrice(page, "Black dyed mulch", "$54.00 per cu yd");
+  expect(await exportLibrary(page)).toBe(originalCsv);
+}
