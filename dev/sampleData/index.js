@@ -2,6 +2,7 @@ import { addBusiness, addSampleBusiness } from "./business";
 import { addSampleContracts } from "./contracts";
 import { addSampleEstimates } from "./estimates";
 import { addSampleInvoices } from "./invoices";
+import { addSampleMeasurements } from "./measurements";
 import { addSampleLogo, addSampleMedia } from "./media";
 
 // In dependency order. Each part receives the service context, and an object for the ids that later parts need.
@@ -9,6 +10,7 @@ const SAMPLE_PARTS = [
   addSampleBusiness,
   addSampleLogo,
   addSampleEstimates,
+  addSampleMeasurements,
   addSampleMedia,
   addSampleInvoices,
   addSampleContracts,

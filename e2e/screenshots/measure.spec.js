@@ -1,5 +1,5 @@
 import { openEditorTab, startEstimate } from "../steps/editor";
-import { clickButton, clickDialogButton } from "../steps/estimates";
+import { clickButton, clickDialogButton, openEstimate } from "../steps/estimates";
 import {
   addCircle,
   addRectangle,
@@ -14,12 +14,13 @@ import {
 import { fillFields } from "../steps/setup";
 import { expect, test } from "../support/fixtures";
 
-test.beforeEach(async ({ page, app }) => {
+async function openNewEstimate(page, app) {
   await app.open({ scenario: "business" });
   await startEstimate(page);
-});
+}
 
-test("area form", async ({ page, captureScreen }) => {
+test("area form", async ({ page, app, captureScreen }) => {
+  await openNewEstimate(page, app);
   await captureScreen("measure-empty");
   await clickButton(page, "Shape");
   await captureScreen("measure-form-blank");
@@ -48,7 +49,8 @@ test("area form", async ({ page, captureScreen }) => {
   await captureScreen("measure-form-length");
 });
 
-test("list and calculator", { tag: "@tablet" }, async ({ page, captureScreen }) => {
+test("list and calculator", { tag: "@tablet" }, async ({ page, app, captureScreen }) => {
+  await openNewEstimate(page, app);
   await openCalculator(page);
   await captureScreen("calculator-no-areas");
   await clickButton(page, "Close");
@@ -84,6 +86,7 @@ test("list and calculator", { tag: "@tablet" }, async ({ page, captureScreen }) 
 });
 
 test("walk", async ({ page, app, captureScreen }) => {
+  await openNewEstimate(page, app);
   await clickButton(page, "Walk");
   await captureScreen("walk-ready");
   await clickButton(page, "Start");
@@ -119,6 +122,7 @@ test("walk", async ({ page, app, captureScreen }) => {
 });
 
 test("walk without a position", async ({ page, app, captureScreen }) => {
+  await openNewEstimate(page, app);
   await app.controls.setPermission("location", "denied");
   await clickButton(page, "Walk");
   await captureScreen("walk-denied");
@@ -133,4 +137,17 @@ test("walk without a position", async ({ page, app, captureScreen }) => {
   await clickButton(page, "Try again");
   await expect(page.getByText("No GPS position")).toBeVisible({ timeout: 25_000 });
   await captureScreen("walk-no-fix");
+});
+
+test("a sent estimate whose measurements changed", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "sample" });
+  await openEstimate(page, "Oakridge HOA");
+  await clickButton(page, "Edit");
+  await openEditorTab(page, "Measure");
+  await getMeasurementRow(page, "Common lawn").click();
+  await fillFields(page, { Length: "100" });
+  await saveArea(page);
+  await captureScreen("measure-changed");
+  await clickButton(page, "Update quantities");
+  await expect(page.getByText("3 lines updated")).toBeVisible();
 });

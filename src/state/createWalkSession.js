@@ -21,6 +21,7 @@ const withWalk = (fixes) => ({ fixes, walk: measureWalk(fixes) });
  * access: requesting | granted | denied | approximate | servicesOff | failed
  * signal: searching | usable | poor | lost
  * phase: ready | recording | paused | interrupted | stopped
+ * unrecordedFix: the latest fix while not recording, which shows the way back to the end of the line
  */
 export function createWalkSession({ appState, keepAwake, links, location }) {
   let activeWatch = null;
@@ -37,9 +38,10 @@ export function createWalkSession({ appState, keepAwake, links, location }) {
       restartFixTimer();
       if (!isFixAccepted(fix)) return set({ signal: "poor" });
       const signal = { signal: "usable", accuracyM: fix.accuracyM };
-      if (get().phase !== "recording") return set(signal);
+      if (get().phase !== "recording") return set({ ...signal, unrecordedFix: fix });
       const fixes = [...get().fixes, fix];
-      return set({ ...signal, ...withWalk(fixes), phase: fixes.length < MAX_FIX_COUNT ? "recording" : "stopped" });
+      const phase = fixes.length < MAX_FIX_COUNT ? "recording" : "stopped";
+      return set({ ...signal, ...withWalk(fixes), phase, unrecordedFix: null });
     }
 
     function stopWatching() {
@@ -81,6 +83,7 @@ export function createWalkSession({ appState, keepAwake, links, location }) {
       access: "requesting",
       signal: "searching",
       accuracyM: null,
+      unrecordedFix: null,
       phase: "ready",
       ...withWalk([]),
       open() {

@@ -17,3 +17,8 @@ export const MATERIALS = {
   wallBlocks: { label: "Wall blocks", section: "hardscape", kind: "wallBlocks", laborSeedKey: "build-wall" },
   wallCaps: { label: "Wall caps", section: "hardscape", kind: "wallCaps" },
 };
+
+/** A count is named by its material: "124 plants", not "124 each". */
+export function getOrderUnitLabel(material, unit) {
+  return unit === "each" ? MATERIALS[material].label.toLowerCase() : unit;
+}

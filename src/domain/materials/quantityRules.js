@@ -1,8 +1,6 @@
 // A quantity rule is { kind, measurementIds, ...parameters }; docs/measuring.md lists the parameters of each kind.
 import { toBig } from "../../utils/decimal";
 import { WALK_DISCLAIMER } from "../measurement/describeMeasurement";
-import { sumLengths, sumNetAreas } from "../measurement/measurementTotals";
-import { DEPTH_UNITS_PER_LENGTH } from "../measurement/unitConversion";
 import { UNITS } from "../units";
 import {
   calculateApplicationWeight,
@@ -13,6 +11,7 @@ import {
   calculateRowLength,
 } from "./areaCalculators";
 import { calculateEdgingLength, calculateWallBlocks, calculateWallCaps } from "./lengthCalculators";
+import { resolveAreaInput, resolveLengthInput } from "./ruleInputs";
 import { assertPositive, createResult, formatOperand, prependSteps, roundUpResult } from "./working";
 
 // `input` is what the calculator takes, and `output` the key of its unit in UNITS; a count has none.
@@ -38,32 +37,6 @@ export function getQuantityRuleUnit(rule, unitSystem) {
   return rule.derived?.unit ?? UNITS[unitSystem][RULE_KINDS[rule.kind].output] ?? "each";
 }
 
-function resolveLength(rule, selectedMeasurements, unitSystem) {
-  const measuredLength = sumLengths(selectedMeasurements, unitSystem);
-  const adjustment = toBig(rule.lengthAdjustment ?? 0);
-  const adjustedLength = measuredLength.plus(adjustment);
-  const length = adjustedLength.gt(0) ? adjustedLength : toBig(0);
-  if (adjustment.eq(0) || measuredLength.eq(0)) return { length, steps: [] };
-
-  const format = (value) => `${formatOperand(value)} ${UNITS[unitSystem].length}`;
-  const operator = adjustment.gt(0) ? "+" : "−";
-  const expression = `${format(measuredLength)} measured ${operator} ${format(adjustment.abs())}`;
-  return { length, steps: [`${expression} = ${format(length)}`] };
-}
-
-function resolveInput(rule, selectedMeasurements, measurements, unitSystem) {
-  if (getQuantityRuleBasis(rule) === "area") {
-    return { area: sumNetAreas(selectedMeasurements, measurements, unitSystem), steps: [] };
-  }
-  const { length, steps } = resolveLength(rule, selectedMeasurements, unitSystem);
-  if (!rule.stripWidth) return { length, steps };
-
-  const units = UNITS[unitSystem];
-  const area = length.times(rule.stripWidth).div(DEPTH_UNITS_PER_LENGTH[unitSystem]).round(2);
-  const product = `${formatOperand(length)} ${units.length} × ${formatOperand(rule.stripWidth)} ${units.depth}`;
-  return { length, area, steps: [...steps, `${product} = ${formatOperand(area)} ${units.area}`] };
-}
-
 // Hours or loads: the base quantity divided by the amount that one hour or load handles.
 function deriveResult(baseResult, { unit, amountPerUnit, step }) {
   assertPositive({ amountPerUnit });
@@ -87,7 +60,10 @@ export function evaluateQuantityRule(rule, measurements, unitSystem) {
   const selectedMeasurements = rule.measurementIds.map((id) => measurements.find((item) => item.id === id));
   if (selectedMeasurements.includes(undefined)) return null;
 
-  const { steps, ...input } = resolveInput(rule, selectedMeasurements, measurements, unitSystem);
+  const { steps, ...input } =
+    getQuantityRuleBasis(rule) === "area"
+      ? resolveAreaInput(selectedMeasurements, measurements, unitSystem)
+      : resolveLengthInput(rule, selectedMeasurements, unitSystem);
   const baseResult = prependSteps(steps, RULE_KINDS[rule.kind].calculate({ ...rule, ...input, unitSystem }));
   const result = rule.derived ? deriveResult(baseResult, rule.derived) : baseResult;
   const isWalked = selectedMeasurements.some(({ method }) => method === "walk");

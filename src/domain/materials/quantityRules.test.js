@@ -22,6 +22,10 @@ test("cut-outs are subtracted before waste is added", () => {
   expect(evaluate({ kind: "coverage", measurementIds: ["lawn"], wastePercent: "5" }).quantity).toBe("2814");
 });
 
+test("the working subtracts each cut-out", () => {
+  expect(evaluate({ kind: "area", measurementIds: ["lawn"] }).formulaNote).toBe("4,000 − 720 − 600 = 2,680 sq ft");
+});
+
 test("an area rule gives the net area without waste", () => {
   expect(evaluate({ kind: "area", measurementIds: ["lawn"] }).quantity).toBe("2680");
 });
@@ -36,7 +40,7 @@ test("a length rule adds perimeters and plain lengths", () => {
 
 test("a length adjustment appears in the working", () => {
   expect(evaluate({ kind: "length", measurementIds: ["bed"], lengthAdjustment: "-20" }).formulaNote).toBe(
-    "60 ft measured − 20 ft = 40 ft",
+    "60 − 20 = 40 ft",
   );
 });
 

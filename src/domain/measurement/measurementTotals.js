@@ -11,19 +11,27 @@ export function listCutOuts(measurement, measurements) {
   return measurements.filter(({ parentMeasurementId }) => parentMeasurementId === measurement.id);
 }
 
+export function getArea(measurement, unitSystem) {
+  return convertArea(measurement.area ?? 0, measurement.unitSystem, unitSystem);
+}
+
+/** A perimeter or a plain length. It is zero for an area with no perimeter. */
+export function getLength(measurement, unitSystem) {
+  return convertLength(measurement.perimeter ?? 0, measurement.unitSystem, unitSystem);
+}
+
 /** The measurement's area less its cut-outs, as a Big in unitSystem. */
 export function getNetArea(measurement, measurements, unitSystem) {
-  const getArea = (item) => convertArea(item.area ?? 0, item.unitSystem, unitSystem);
-  return getArea(measurement).minus(sum(listCutOuts(measurement, measurements).map(getArea)));
+  const cutOutAreas = listCutOuts(measurement, measurements).map((cutOut) => getArea(cutOut, unitSystem));
+  return getArea(measurement, unitSystem).minus(sum(cutOutAreas));
 }
 
 export function sumNetAreas(selectedMeasurements, measurements, unitSystem) {
   return sum(selectedMeasurements.map((measurement) => getNetArea(measurement, measurements, unitSystem)));
 }
 
-/** Adds perimeters and plain lengths. An area with no perimeter adds nothing. */
 export function sumLengths(selectedMeasurements, unitSystem) {
-  return sum(selectedMeasurements.map((item) => convertLength(item.perimeter ?? 0, item.unitSystem, unitSystem)));
+  return sum(selectedMeasurements.map((measurement) => getLength(measurement, unitSystem)));
 }
 
 /** The areas that the measurement with measurementId can be cut out of. Cut-outs are one level deep. */

@@ -1,5 +1,6 @@
 import { UNITS } from "../units";
 import { formatMeasure } from "./describeMeasurement";
+import { projectFixes } from "./geodesy";
 import { fitToBox, serializePath } from "./outline";
 import { convertLength } from "./unitConversion";
 
@@ -17,9 +18,19 @@ function createScaleBar(pixelsPerMeter, unitSystem) {
   };
 }
 
-/** Fits a result of measureWalk, with at least one fix, into a box of { width, height, padding } in pixels. */
-export function buildWalkPlot({ outline, end, position }, box, unitSystem) {
+function projectNear(reference, fix) {
+  const [, offset] = projectFixes([reference.fix, fix]);
+  return { x: reference.x + offset.x, y: reference.y + offset.y };
+}
+
+/**
+ * Fits a result of measureWalk, with at least one fix, into a box of { width, height, padding } in pixels.
+ * The position is that of `currentFix` if given, otherwise the walk's last.
+ */
+export function buildWalkPlot(walk, box, unitSystem, currentFix) {
+  const { outline, end } = walk;
   const points = [...outline, end];
+  const position = currentFix ? projectNear(end, currentFix) : walk.position;
   const { scale, transformPoint } = fitToBox([...points, position], { ...box, maxScale: MAX_PIXELS_PER_METER });
   return {
     path: serializePath(points.map(transformPoint), { isClosed: false }),

@@ -1,9 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useMemo } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
-import { Button, playHaptic, QueryView, Screen, showToast } from "../../components";
+import { playHaptic, QueryView, Screen, showToast } from "../../components";
 import { createCalculatedLineItem } from "../../domain/materials/calculatedLineItems";
 import { createCalculatorDefaults, createCalculatorSchema } from "../../domain/materials/calculatorForm";
 import { addLineItems } from "../../services/estimates/addLineItems";
@@ -12,30 +11,21 @@ import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { joinWithAnd } from "../../utils/text";
 import { EstimateRecordScreen } from "../editor/EstimateRecordScreen";
+import { AddLineBar } from "./AddLineBar";
 import { MaterialSelector } from "./MaterialSelector";
 import { MeasurementSelector } from "./MeasurementSelector";
 import { OrderCard } from "./OrderCard";
 import { CompactionField, ParameterFields } from "./ParameterFields";
 import { PricingCard } from "./PricingCard";
+import { findChosenItem, useCalculation } from "./useCalculation";
 
 const TITLE = "Material calculator";
 
-function findChosenItem({ materialItems }, libraryItemId) {
-  return materialItems.find(({ id }) => id === libraryItemId) ?? materialItems[0];
-}
-
-// Only this part watches every field, so typing renders the result and not the screen.
 function Calculation({ form, items, record }) {
-  const values = useWatch({ control: form.control });
-  const { material, laborItem } = items;
-  const schema = useMemo(() => createCalculatorSchema(material, record), [material, record]);
-  const { data: rule } = schema.safeParse(values);
-  const materialItem = findChosenItem(items, values.libraryItemId);
-  const materialLine = rule && createCalculatedLineItem(rule, materialItem, record);
-  const laborLine = rule && laborItem && createCalculatedLineItem(rule, laborItem, record);
+  const { materialItem, materialLine, laborLine } = useCalculation(form, items, record);
   return (
     <>
-      <OrderCard quantityRule={materialLine?.quantityRule} material={material} record={record} />
+      <OrderCard quantityRule={materialLine?.quantityRule} material={items.material} record={record} />
       <PricingCard
         form={form}
         items={items}
@@ -75,7 +65,9 @@ function Calculator({ record }) {
     <Screen
       header="close"
       title={TITLE}
-      bottomBar={<Button title="Add as line" onPress={form.handleSubmit(addLines)} />}
+      bottomBar={
+        <AddLineBar form={form} items={itemsQuery.data} record={record} onPress={form.handleSubmit(addLines)} />
+      }
     >
       <MeasurementSelector key={`${material}Selection`} form={form} material={material} record={record} />
       <MaterialSelector form={form} />

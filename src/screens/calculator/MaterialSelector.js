@@ -32,6 +32,7 @@ export function MaterialSelector({ form }) {
       />
       {isCommon ? null : (
         <ChipGroup
+          isScrollable
           isLabelHidden
           label="More materials"
           options={OTHER_OPTIONS}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Card, Text } from "../../components";
 import { getMaterialDefaults } from "../../domain/materials/materialDefaults";
-import { MATERIALS } from "../../domain/materials/materials";
+import { getOrderUnitLabel } from "../../domain/materials/materials";
 import { describePackaging } from "../../domain/materials/packaging";
 import { evaluateQuantityRule } from "../../domain/materials/quantityRules";
 import { formatOrderQuantity } from "../../domain/materials/working";
@@ -16,8 +16,7 @@ function Order({ quantityRule, material, record: { business, estimate, measureme
   return (
     <>
       <Text variant="hero">
-        {formatOrderQuantity(quantity, unit)}{" "}
-        <Text variant="heading">{unit === "each" ? MATERIALS[material].label.toLowerCase() : unit}</Text>
+        {formatOrderQuantity(quantity, unit)} <Text variant="heading">{getOrderUnitLabel(material, unit)}</Text>
       </Text>
       {alternatives.length > 0 ? (
         <Text variant="subhead" color="textSecondary">

@@ -5,6 +5,7 @@ import Svg, { Path } from "react-native-svg";
 import { Card, Text } from "../../../components";
 import { formatArea, formatDimensions, formatLength } from "../../../domain/measurement/describeMeasurement";
 import { createDimensionField, previewMeasurement } from "../../../domain/measurement/measurementForm";
+import { hasArea } from "../../../domain/measurement/measurementTotals";
 import { TYPED_METHODS } from "../../../domain/measurement/shapes";
 import { radii, spacing, tones } from "../../../theme";
 import { DotGrid } from "../DotGrid";
@@ -13,6 +14,7 @@ import { useLayoutSize } from "../useLayoutSize";
 import { createPreviewLayout, PREVIEW_HEIGHT, SAMPLE_DIMENSIONS } from "./previewLayout";
 
 const ANCHOR_SIZE = { width: 260, height: 80 };
+const MAX_LARGE_READOUT_LENGTH = 11;
 const MAX_FONT_SCALE = 1.15;
 
 /** Centers its children on a point of the preview. */
@@ -40,10 +42,14 @@ function DimensionPill({ method, name, text, unitSystem, color }) {
 }
 
 function Readout({ measurement: { area, perimeter }, unitSystem }) {
+  const text = area ? formatArea(area, unitSystem) : formatDimensions([perimeter], unitSystem);
   return (
     <>
-      <Text variant="amount" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {area ? formatArea(area, unitSystem) : formatDimensions([perimeter], unitSystem)}
+      <Text
+        variant={text.length > MAX_LARGE_READOUT_LENGTH ? "heading" : "amount"}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {text}
       </Text>
       {area && perimeter ? (
         <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -66,7 +72,11 @@ export function ShapePreview({ form, savedMeasurement, unitSystem, palette }) {
     <Card style={styles.card} onLayout={onLayout}>
       <Svg width={width} height={PREVIEW_HEIGHT}>
         <DotGrid width={width} height={PREVIEW_HEIGHT} />
-        <GlowingOutline path={layout.path} color={palette.outline} isDashed={values.parentMeasurementId !== null} />
+        <GlowingOutline
+          path={layout.path}
+          color={palette.outline}
+          isDashed={hasArea(values) && values.parentMeasurementId !== null}
+        />
         {layout.guide ? <Path d={layout.guide} stroke={palette.solid} strokeWidth={1.5} strokeDasharray="4 4" /> : null}
       </Svg>
       {layout.labels.map(({ name, x, y }) => (

@@ -49,9 +49,10 @@ function ScaleBar({ width, label }) {
 export function WalkPlot({ session, unitSystem, palette }) {
   const walk = useStore(session, (state) => state.walk);
   const isStopped = useStore(session, (state) => state.phase === "stopped");
+  const currentFix = useStore(session, (state) => (state.phase === "stopped" ? null : state.unrecordedFix));
   const [size, onLayout] = useLayoutSize();
   const box = { width: size.width, height: Math.max(size.height, MIN_PLOT_HEIGHT), padding: PLOT_PADDING };
-  const plot = walk.fixCount > 0 ? buildWalkPlot(walk, box, unitSystem) : null;
+  const plot = walk.fixCount > 0 ? buildWalkPlot(walk, box, unitSystem, currentFix) : null;
 
   return (
     <View accessible role="img" aria-label="Outline of the walk" onLayout={onLayout} style={styles.plot}>

@@ -22,10 +22,10 @@ function WalkFigures({ walk, unitSystem }) {
     <Row justify="space-between" isWrapping style={styles.figures}>
       <View>
         <Text variant="title" isTabular>
-          {walk.errorCode ? "–" : formatMeasure(area, unitSystem)} <Text variant="row">{UNITS[unitSystem].area}</Text>
+          {formatMeasure(walk.errorCode ? 0 : area, unitSystem)} <Text variant="row">{UNITS[unitSystem].area}</Text>
         </Text>
         <Text variant="subhead" color="textSecondary" isTabular>
-          ± {formatArea(plusMinusArea, unitSystem)}
+          {walk.errorCode ? "No area yet" : `± ${formatArea(plusMinusArea, unitSystem)}`}
         </Text>
       </View>
       <View>

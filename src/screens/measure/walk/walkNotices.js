@@ -24,7 +24,9 @@ const REFUSALS = {
 };
 
 const SIGNAL_WARNINGS = {
-  poor: createWarning("Waiting for better signal", "Step clear of trees and walls. Nothing is recorded until then."),
+  poor: createWarning("Waiting for better signal", "Step clear of trees and walls. Nothing is recorded until then.", {
+    offersTypedEntry: true,
+  }),
   lost: createWarning("No GPS position", "Move under open sky and keep this screen open.", { offersTypedEntry: true }),
 };
 
