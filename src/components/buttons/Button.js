@@ -21,8 +21,6 @@ export function Button({
   size = "regular",
   icon,
   trailingIcon,
-  isLoading,
-  onPress,
   style,
   ...props
 }) {
@@ -35,14 +33,12 @@ export function Button({
     <Touchable
       label={label}
       haptic={variant === "primary" ? "confirm" : undefined}
-      aria-busy={isLoading}
-      onPress={isLoading ? undefined : onPress}
       style={[styles.button, isSmall && styles.small, surface, style]}
       {...props}
     >
       {({ isPending }) => (
         <>
-          {isPending || isLoading ? <DelayedSpinner color={color}>{leadingIcon}</DelayedSpinner> : leadingIcon}
+          {isPending ? <DelayedSpinner color={color}>{leadingIcon}</DelayedSpinner> : leadingIcon}
           <Text variant="row" weight="bold" align="center" color={color} style={[styles.title, titleStyle]}>
             {title}
           </Text>

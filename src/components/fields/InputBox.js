@@ -34,7 +34,7 @@ function CenteredAffixes({ text, prefix, unit }) {
   );
 }
 
-/** The bordered text input inside every typed field. The return key focuses `nextRef`, or calls `onNext` or `onSubmit`. */
+/** The bordered text input inside every typed field. The return key calls `onNext`, or else `onSubmit`. */
 export function InputBox({
   fieldId,
   label,
@@ -45,7 +45,6 @@ export function InputBox({
   unit,
   isLarge,
   isMultiline,
-  nextRef,
   onNext,
   onSubmit,
   onFocus,
@@ -55,18 +54,11 @@ export function InputBox({
 }) {
   const defaultFieldId = useId();
   const [isFocused, setIsFocused] = useState(false);
-  const hasNextField = onNext !== undefined || nextRef !== undefined;
-
-  function handleReturnKey() {
-    if (nextRef) nextRef.current?.focus();
-    else (onNext ?? onSubmit)?.();
-  }
-
   const returnKeyProps = {
-    enterKeyHint: hasNextField ? "next" : "done",
-    submitBehavior: hasNextField ? "submit" : "blurAndSubmit",
-    blurOnSubmit: !hasNextField,
-    onSubmitEditing: handleReturnKey,
+    enterKeyHint: onNext ? "next" : "done",
+    submitBehavior: onNext ? "submit" : "blurAndSubmit",
+    blurOnSubmit: !onNext,
+    onSubmitEditing: () => (onNext ?? onSubmit)?.(),
   };
 
   return (

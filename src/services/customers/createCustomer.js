@@ -7,16 +7,9 @@ export function buildCustomerSearchText({ name, siteAddress = "", phone = "" }) 
 }
 
 /** Returns the id of the new customer. */
-export async function insertCustomer(handle, context, { name, phone = "", email = "", siteAddress = "", notes = "" }) {
+export async function createCustomer(context, { name, phone = "", email = "", siteAddress = "", notes = "" }) {
   const customer = { id: context.device.ids.createId(), name, phone, email, siteAddress, notes };
-  await customersTable.insert(handle, {
-    ...customer,
-    searchText: buildCustomerSearchText(customer),
-    createdAt: getTimestamp(context),
-  });
+  const row = { ...customer, searchText: buildCustomerSearchText(customer), createdAt: getTimestamp(context) };
+  await context.database.runTransaction((handle) => customersTable.insert(handle, row));
   return customer.id;
-}
-
-export function createCustomer(context, fields) {
-  return context.database.runTransaction((handle) => insertCustomer(handle, context, fields));
 }
