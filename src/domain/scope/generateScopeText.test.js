@@ -71,12 +71,18 @@ describe("template jobs", () => {
 describe("library lines", () => {
   test("plants absorb the labor of planting them", () => {
     expect(writeScope([buildSeedLine("boxwood", "8"), buildSeedLine("plant-medium", "8")])).toBe(
-      "We will supply and plant 8 boxwoods in #3 pots.",
+      "We will supply and plant 8 boxwoods (#3 pots).",
     );
   });
 
   test("a bulk material with no labor is only supplied", () => {
     expect(writeScope([buildSeedLine("compost", "2")])).toBe("We will supply 2 cubic yards of compost.");
+  });
+
+  test("a material that is only supplied is not said to be spread to its depth", () => {
+    expect(writeScope([buildSeedLine("compost", "2", { quantityRule: { depth: "3" } })])).toBe(
+      "We will supply 2 cubic yards of compost for a depth of 3 inches.",
+    );
   });
 
   test("recurring work states the number of visits once", () => {

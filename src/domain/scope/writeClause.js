@@ -26,7 +26,7 @@ function writeObject(task) {
 function writePlants({ quantity, noun, potSize }) {
   return isOne(quantity)
     ? `1 ${noun} (${potSize} pot)`
-    : `${formatDecimal(quantity)} ${pluralize(noun)} in ${potSize} pots`;
+    : `${formatDecimal(quantity)} ${pluralize(noun)} (${potSize} pots)`;
 }
 
 function spellDepth({ quantityRule }, unitSystem) {
@@ -59,5 +59,6 @@ export function writeClause(task, unitSystem) {
   const depth = spellDepth(task, unitSystem);
   if (depth && noun === "") return { verb, object: `to a depth of ${depth} (${spellAmount(quantity, unit)})` };
   const object = task.potSize !== null && noun ? writePlants(task) : writeObject(task);
-  return { verb, object: joinWords(object, note, depth && `${depth} deep`) };
+  const depthPhrase = verb === "supply" ? `for a depth of ${depth}` : `${depth} deep`;
+  return { verb, object: joinWords(object, note, depth && depthPhrase) };
 }
