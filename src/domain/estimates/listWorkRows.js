@@ -1,9 +1,9 @@
-import { formatMoney, sumCents } from "../../utils/money";
+import { sumCents } from "../../utils/money";
 
 const toFeeRow = (fee) => ({ id: fee.id, label: fee.name, amountCents: fee.amountCents });
 
 function toLineRow({ id, name, quantityText, unitPriceCents, amountCents }) {
-  return { id, label: name, detail: `${quantityText} × ${formatMoney(unitPriceCents ?? 0)}`, amountCents };
+  return { id, label: name, quantityText, unitPriceCents, amountCents };
 }
 
 const toSectionRow = ({ section, label, subtotalCents }) => ({ id: section, label, amountCents: subtotalCents });
@@ -28,7 +28,10 @@ const ROW_LISTERS = {
   single: listSinglePriceRows,
 };
 
-/** Lists a presentation's required work at its `priceDetail`, as `{ id, label, detail?, amountCents, isHeading? }`. */
+/**
+ * Lists a presentation's required work at its `priceDetail`. A row has `id`, `label` and `amountCents`, and may have
+ * `isHeading`, a `detail`, or `quantityText` with `unitPriceCents`.
+ */
 export function listWorkRows(presentation) {
   return ROW_LISTERS[presentation.priceDetail](presentation);
 }

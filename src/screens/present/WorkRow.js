@@ -5,7 +5,9 @@ import { Row, Stack, Text } from "../../components";
 import { spacing } from "../../theme";
 import { formatMoney } from "../../utils/money";
 
-export const WorkRow = memo(function WorkRow({ row: { label, detail, amountCents, isHeading } }) {
+export const WorkRow = memo(function WorkRow({ row }) {
+  const { label, quantityText, unitPriceCents, amountCents, isHeading } = row;
+  const detail = quantityText ? `${quantityText} × ${formatMoney(unitPriceCents)}` : row.detail;
   return (
     <Row align="flex-start" style={isHeading ? styles.heading : styles.row}>
       <Stack gap={2} style={styles.texts}>

@@ -1,0 +1,107 @@
+import { screen, userEvent, within } from "@testing-library/react-native";
+
+import { createSentEstimate, getTestEstimate, signTestEstimate } from "../../../dev/testing/estimateFixtures";
+import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
+import { renderApp } from "../../../dev/testing/renderApp";
+
+const press = async (name, role = "button") => userEvent.press(await screen.findByRole(role, { name }));
+
+async function pressInDialog(name) {
+  await userEvent.press(within(await screen.findByRole("dialog")).getByRole("button", { name }));
+}
+
+async function createSignedEstimate(context, options) {
+  const estimateId = await createTestEstimate(context, options);
+  await signTestEstimate(context, estimateId);
+  return estimateId;
+}
+
+async function openFirstEstimate(tabName, prepare) {
+  const app = await renderApp({ prepare });
+  await press(tabName, "tab");
+  await press(/Q-0001/);
+  return app;
+}
+
+test("an empty list invites the first estimate", async () => {
+  await renderApp();
+  expect(await screen.findByText("No estimates yet")).toBeOnTheScreen();
+});
+
+test("a search finds a customer under another status", async () => {
+  await renderApp({
+    async prepare(context) {
+      await createTestEstimate(context);
+      await createSentEstimate(context, { customerId: await createTestCustomer(context, { name: "Maple Court" }) });
+    },
+  });
+  await userEvent.type(await screen.findByLabelText("Search customers"), "map");
+  expect(await screen.findByText("Maple Court")).toBeOnTheScreen();
+  expect(screen.queryByText("Lakeside Dental")).toBeNull();
+});
+
+test("an estimate is accepted by phone with a note", async () => {
+  await openFirstEstimate("Sent", createSentEstimate);
+  await press("Mark accepted");
+  await pressInDialog("Accept");
+  expect(await screen.findByText(/Accepted May 12: “Said yes by phone”/)).toBeOnTheScreen();
+});
+
+test("a declined estimate can be reopened", async () => {
+  await openFirstEstimate("Sent", createSentEstimate);
+  await press("Mark declined");
+  await screen.findByText("Declined May 12");
+  await press("Reopen");
+  expect(await screen.findByText("Until Jun 11")).toBeOnTheScreen();
+});
+
+test("an estimate that expired while the app was closed can be extended", async () => {
+  await openFirstEstimate("Expired", async (context) => {
+    await createSentEstimate(context);
+    context.device.controls.setDate("2027-07-01");
+  });
+  await press("Extend");
+  await pressInDialog("14 days, to Jul 15");
+  expect(await screen.findByText("Until Jul 15")).toBeOnTheScreen();
+});
+
+test("Edit on a signed estimate opens a new variant", async () => {
+  await openFirstEstimate("Accepted", createSignedEstimate);
+  await press("Edit");
+  await pressInDialog("Create variant");
+  expect(await screen.findByRole("tab", { name: "Measure" })).toBeOnTheScreen();
+  expect(screen.getByText("Q-0002")).toBeOnTheScreen();
+});
+
+test("an accepted job is cancelled after a confirmation", async () => {
+  const { context, prepared: estimateId } = await openFirstEstimate("Accepted", createSignedEstimate);
+  await press("More actions");
+  await pressInDialog(/Cancel job/);
+  await screen.findByText("Cancel this job?");
+  await pressInDialog("Cancel job");
+  await screen.findByText("Cancelled May 12");
+  expect((await getTestEstimate(context, estimateId)).status).toBe("declined");
+});
+
+test("deleting a draft returns to the list without it", async () => {
+  await openFirstEstimate("Draft", createTestEstimate);
+  await press("More actions");
+  await pressInDialog(/Delete draft/);
+  await screen.findByText("Delete Q-0001?");
+  await pressInDialog("Delete draft");
+  expect(await screen.findByText("No estimates yet")).toBeOnTheScreen();
+});
+
+test("the order list is shared as text", async () => {
+  const { device } = await openFirstEstimate("Accepted", createSignedEstimate);
+  await press("Order list");
+  await press("Share list");
+  expect(device.controls.getCalls("sharing.shareText")[0][0].text).toContain("• Hardwood mulch: 1");
+});
+
+test("an accepted job with maintenance lines starts a contract from them", async () => {
+  const lineItems = [{ section: "maintenance", description: "Weekly mowing" }];
+  await openFirstEstimate("Accepted", (context) => createSignedEstimate(context, { lineItems }));
+  await press("Start a contract");
+  expect(await screen.findByText("Weekly mowing")).toBeOnTheScreen();
+});

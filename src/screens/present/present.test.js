@@ -1,0 +1,93 @@
+import { act, screen, userEvent } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
+
+import { getTestEstimate } from "../../../dev/testing/estimateFixtures";
+import { buildLineItem, createTestEstimate } from "../../../dev/testing/fixtures";
+import { renderApp } from "../../../dev/testing/renderApp";
+import { addLineItems } from "../../services/estimates/addLineItems";
+import { markEstimateSent } from "../../services/estimates/estimateStatus";
+import * as money from "../../utils/money";
+
+const press = async (name, role = "button") => userEvent.press(await screen.findByRole(role, { name }));
+
+async function createEstimateWithOptions(context) {
+  const estimateId = await createTestEstimate(context, {
+    lineItems: [
+      { unitPriceCents: 1200_00, unitCostCents: 731_19 },
+      { description: "Edging", unitPriceCents: 800_00 },
+    ],
+  });
+  for (const [optionGroupName, unitPriceCents] of [
+    ["Patio", 5000_00],
+    ["Drip line", 480_00],
+  ]) {
+    const lineItems = [buildLineItem({ description: optionGroupName, unitPriceCents, unitCostCents: 731_19 })];
+    await addLineItems(context, { estimateId, lineItems, optionGroupName });
+  }
+  await markEstimateSent(context, { estimateId });
+  return estimateId;
+}
+
+async function renderPresent() {
+  const app = await renderApp({ prepare: createEstimateWithOptions });
+  await press("Sent", "tab");
+  await press(/Q-0001/);
+  await press("Present");
+  await screen.findByLabelText("Total $7,480.00");
+  return app;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test("unticking an option updates the total", async () => {
+  await renderPresent();
+  await press(/^Patio/, "checkbox");
+  expect(await screen.findByLabelText("Total $2,480.00")).toBeOnTheScreen();
+});
+
+test("a tick renders only its own row and the totals again", async () => {
+  await renderPresent();
+  // Every row formats its amount when it renders.
+  const formatMoney = jest.spyOn(money, "formatMoney");
+  await press(/^Patio/, "checkbox");
+  await screen.findByLabelText("Total $2,480.00");
+  const renderedAmounts = new Set(formatMoney.mock.calls.flat());
+  expect([...renderedAmounts].sort()).toEqual([2480_00, 5000_00]);
+});
+
+test("Present shows no cost or margin", async () => {
+  await renderPresent();
+  expect(screen.queryByText(/731\.19|cost|margin/i)).toBeNull();
+});
+
+test("the lock button leaves Present only after a confirmation", async () => {
+  await renderPresent();
+  await press("Leave customer view");
+  await press("Stay");
+  expect(screen.getByRole("button", { name: "Accept and sign" })).toBeOnTheScreen();
+  await press("Leave customer view");
+  await press("Leave");
+  expect(await screen.findByRole("button", { name: "View PDF" })).toBeOnTheScreen();
+});
+
+test("the hardware back button asks before leaving Present", async () => {
+  const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+  await renderPresent();
+  const [[, handleBackPress]] = addEventListener.mock.calls;
+  await act(() => handleBackPress());
+  expect(await screen.findByText("Leave the customer view?")).toBeOnTheScreen();
+});
+
+test("Sign prefills the customer's name", async () => {
+  await renderPresent();
+  await press("Accept and sign");
+  expect(await screen.findByLabelText("Your name")).toHaveDisplayValue("Lakeside Dental");
+});
+
+test("Sign does not accept an empty signature", async () => {
+  const { context, prepared: estimateId } = await renderPresent();
+  await press("Accept and sign");
+  await press("Accept");
+  expect(await screen.findByText("Sign in the box first")).toBeOnTheScreen();
+  expect((await getTestEstimate(context, estimateId)).status).toBe("sent");
+});
