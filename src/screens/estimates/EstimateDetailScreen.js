@@ -70,7 +70,7 @@ function EstimateDetail({ record, navigation }) {
         />
       ) : null}
       <JobBillingCard record={record} />
-      <NextStepList record={record} actions={actions} />
+      <NextStepList record={record} actions={actions} mainActionTitle={mainButton?.title} />
       <SectionHeader title="What the customer gets" />
       <DocumentPreview kind="estimate" params={documentParams} />
     </Screen>

@@ -24,12 +24,13 @@ function listAcceptedJobItems({ estimate, lineItems, optionGroups }, navigation)
   ].filter(Boolean);
 }
 
-export function NextStepList({ record, actions }) {
+/** `mainActionTitle` is the action in the bottom bar, which is not repeated here. */
+export function NextStepList({ record, actions, mainActionTitle }) {
   const navigation = useNavigation();
   const isAcceptedJob = isActionAllowed(record.estimate, "cancel");
   const items = isAcceptedJob
     ? listAcceptedJobItems(record, navigation)
-    : listStatusMenuItems(record.estimate, actions);
+    : listStatusMenuItems(record.estimate, actions).filter(({ title }) => title !== mainActionTitle);
   if (items.length === 0) return null;
   return (
     <>

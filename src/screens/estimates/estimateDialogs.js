@@ -1,12 +1,11 @@
 import { showConfirm, showDialog, showPrompt } from "../../components";
 import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { acceptanceNoteField } from "../../domain/estimates/acceptanceFields";
-import { textField } from "../../domain/fields";
+import { DETAIL_FIELDS } from "../../domain/estimates/detailFields";
 import { addDaysToDate, formatDate } from "../../utils/dates";
 import { formatMoney } from "../../utils/money";
 
 const EXTENSION_DAY_COUNTS = [30, 14, 7];
-const MAX_VARIANT_LABEL_LENGTH = 40;
 const CANCEL_ACTION = { title: "Cancel", value: null, variant: "neutral" };
 
 export function confirmFixingProblem({ code, userMessage }) {
@@ -85,7 +84,7 @@ export function promptVariantLabel(initialValue) {
     placeholder: "Better, Best, With patio",
     initialValue,
     confirmTitle: "Create",
-    schema: textField({ maxLength: MAX_VARIANT_LABEL_LENGTH }),
+    schema: DETAIL_FIELDS.variantLabel,
     icon: "git-branch",
   });
 }

@@ -1,14 +1,9 @@
-import { screen, userEvent, within } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import { createSentEstimate, getTestEstimate, signTestEstimate } from "../../../dev/testing/estimateFixtures";
 import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
-
-const press = async (name, role = "button") => userEvent.press(await screen.findByRole(role, { name }));
-
-async function pressInDialog(name) {
-  await userEvent.press(within(await screen.findByRole("dialog")).getByRole("button", { name }));
-}
+import { pressControl } from "../../../dev/testing/userActions";
 
 async function createSignedEstimate(context, options) {
   const estimateId = await createTestEstimate(context, options);
@@ -18,8 +13,8 @@ async function createSignedEstimate(context, options) {
 
 async function openFirstEstimate(tabName, prepare) {
   const app = await renderApp({ prepare });
-  await press(tabName, "tab");
-  await press(/Q-0001/);
+  await pressControl(tabName, "tab");
+  await pressControl(/Q-0001/);
   return app;
 }
 
@@ -42,16 +37,16 @@ test("a search finds a customer under another status", async () => {
 
 test("an estimate is accepted by phone with a note", async () => {
   await openFirstEstimate("Sent", createSentEstimate);
-  await press("Mark accepted");
-  await pressInDialog("Accept");
+  await pressControl("Mark accepted");
+  await pressControl("Accept");
   expect(await screen.findByText(/Accepted May 12: “Said yes by phone”/)).toBeOnTheScreen();
 });
 
 test("a declined estimate can be reopened", async () => {
   await openFirstEstimate("Sent", createSentEstimate);
-  await press("Mark declined");
+  await pressControl("Mark declined");
   await screen.findByText("Declined May 12");
-  await press("Reopen");
+  await pressControl("Reopen");
   expect(await screen.findByText("Until Jun 11")).toBeOnTheScreen();
 });
 
@@ -60,48 +55,49 @@ test("an estimate that expired while the app was closed can be extended", async 
     await createSentEstimate(context);
     context.device.controls.setDate("2027-07-01");
   });
-  await press("Extend");
-  await pressInDialog("14 days, to Jul 15");
+  await pressControl("Extend");
+  await pressControl("14 days, to Jul 15");
   expect(await screen.findByText("Until Jul 15")).toBeOnTheScreen();
 });
 
 test("Edit on a signed estimate opens a new variant", async () => {
   await openFirstEstimate("Accepted", createSignedEstimate);
-  await press("Edit");
-  await pressInDialog("Create variant");
+  await pressControl("Edit");
+  await screen.findByText("Q-0001 is locked");
+  await pressControl("Create variant");
   expect(await screen.findByRole("tab", { name: "Measure" })).toBeOnTheScreen();
   expect(screen.getByText("Q-0002")).toBeOnTheScreen();
 });
 
 test("an accepted job is cancelled after a confirmation", async () => {
   const { context, prepared: estimateId } = await openFirstEstimate("Accepted", createSignedEstimate);
-  await press("More actions");
-  await pressInDialog(/Cancel job/);
+  await pressControl("More actions");
+  await pressControl(/Cancel job/);
   await screen.findByText("Cancel this job?");
-  await pressInDialog("Cancel job");
+  await pressControl("Cancel job");
   await screen.findByText("Cancelled May 12");
   expect((await getTestEstimate(context, estimateId)).status).toBe("declined");
 });
 
 test("deleting a draft returns to the list without it", async () => {
   await openFirstEstimate("Draft", createTestEstimate);
-  await press("More actions");
-  await pressInDialog(/Delete draft/);
+  await pressControl("More actions");
+  await pressControl(/Delete draft/);
   await screen.findByText("Delete Q-0001?");
-  await pressInDialog("Delete draft");
+  await pressControl("Delete draft");
   expect(await screen.findByText("No estimates yet")).toBeOnTheScreen();
 });
 
 test("the order list is shared as text", async () => {
   const { device } = await openFirstEstimate("Accepted", createSignedEstimate);
-  await press("Order list");
-  await press("Share list");
+  await pressControl("Order list");
+  await pressControl("Share list");
   expect(device.controls.getCalls("sharing.shareText")[0][0].text).toContain("• Hardwood mulch: 1");
 });
 
 test("an accepted job with maintenance lines starts a contract from them", async () => {
   const lineItems = [{ section: "maintenance", description: "Weekly mowing" }];
   await openFirstEstimate("Accepted", (context) => createSignedEstimate(context, { lineItems }));
-  await press("Start a contract");
-  expect(await screen.findByText("Weekly mowing")).toBeOnTheScreen();
+  await pressControl("Start a contract");
+  expect(await screen.findByDisplayValue("Weekly mowing")).toBeOnTheScreen();
 });

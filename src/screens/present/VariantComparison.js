@@ -5,7 +5,7 @@ import { spacing } from "../../theme";
 
 function ComparisonCell({ variantName, description }) {
   const isIncluded = description !== null;
-  const label = `${variantName}: ${isIncluded ? description || "included" : "not included"}`;
+  const label = `${variantName}: ${description ?? "not included"}`;
   return (
     <View accessible role="img" aria-label={label} style={styles.cell}>
       <Icon name={isIncluded ? "checkmark-circle" : "remove"} color={isIncluded ? "green" : "textSecondary"} />
@@ -25,9 +25,9 @@ export function VariantComparison({ variants, differences }) {
           </Text>
         ))}
       </Row>
-      {differences.map(({ name, cells }) => (
-        <Stack key={name} gap={spacing.xs} style={styles.row}>
-          <Text color="textSecondary">{name}</Text>
+      {differences.map(({ label, cells }, rowIndex) => (
+        <Stack key={rowIndex} gap={spacing.xs} style={styles.row}>
+          <Text color="textSecondary">{label}</Text>
           <Row>
             {variants.map((variant, index) => (
               <ComparisonCell key={variant.id} variantName={variant.name} description={cells[index]} />

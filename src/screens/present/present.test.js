@@ -1,14 +1,13 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
 import { getTestEstimate } from "../../../dev/testing/estimateFixtures";
 import { buildLineItem, createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { pressControl } from "../../../dev/testing/userActions";
 import { addLineItems } from "../../services/estimates/addLineItems";
 import { markEstimateSent } from "../../services/estimates/estimateStatus";
 import * as money from "../../utils/money";
-
-const press = async (name, role = "button") => userEvent.press(await screen.findByRole(role, { name }));
 
 async function createEstimateWithOptions(context) {
   const estimateId = await createTestEstimate(context, {
@@ -30,9 +29,9 @@ async function createEstimateWithOptions(context) {
 
 async function renderPresent() {
   const app = await renderApp({ prepare: createEstimateWithOptions });
-  await press("Sent", "tab");
-  await press(/Q-0001/);
-  await press("Present");
+  await pressControl("Sent", "tab");
+  await pressControl(/Q-0001/);
+  await pressControl("Present");
   await screen.findByLabelText("Total $7,480.00");
   return app;
 }
@@ -41,7 +40,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test("unticking an option updates the total", async () => {
   await renderPresent();
-  await press(/^Patio/, "checkbox");
+  await pressControl(/^Patio/, "checkbox");
   expect(await screen.findByLabelText("Total $2,480.00")).toBeOnTheScreen();
 });
 
@@ -49,7 +48,7 @@ test("a tick renders only its own row and the totals again", async () => {
   await renderPresent();
   // Every row formats its amount when it renders.
   const formatMoney = jest.spyOn(money, "formatMoney");
-  await press(/^Patio/, "checkbox");
+  await pressControl(/^Patio/, "checkbox");
   await screen.findByLabelText("Total $2,480.00");
   const renderedAmounts = new Set(formatMoney.mock.calls.flat());
   expect([...renderedAmounts].sort()).toEqual([2480_00, 5000_00]);
@@ -62,11 +61,11 @@ test("Present shows no cost or margin", async () => {
 
 test("the lock button leaves Present only after a confirmation", async () => {
   await renderPresent();
-  await press("Leave customer view");
-  await press("Stay");
+  await pressControl("Leave customer view");
+  await pressControl("Stay");
   expect(screen.getByRole("button", { name: "Accept and sign" })).toBeOnTheScreen();
-  await press("Leave customer view");
-  await press("Leave");
+  await pressControl("Leave customer view");
+  await pressControl("Leave");
   expect(await screen.findByRole("button", { name: "View PDF" })).toBeOnTheScreen();
 });
 
@@ -80,14 +79,14 @@ test("the hardware back button asks before leaving Present", async () => {
 
 test("Sign prefills the customer's name", async () => {
   await renderPresent();
-  await press("Accept and sign");
+  await pressControl("Accept and sign");
   expect(await screen.findByLabelText("Your name")).toHaveDisplayValue("Lakeside Dental");
 });
 
 test("Sign does not accept an empty signature", async () => {
   const { context, prepared: estimateId } = await renderPresent();
-  await press("Accept and sign");
-  await press("Accept");
+  await pressControl("Accept and sign");
+  await pressControl("Accept");
   expect(await screen.findByText("Sign in the box first")).toBeOnTheScreen();
   expect((await getTestEstimate(context, estimateId)).status).toBe("sent");
 });

@@ -2,8 +2,8 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { createSentEstimate } from "../../../dev/testing/estimateFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { pressControl } from "../../../dev/testing/userActions";
 
-const press = async (name, role = "button") => userEvent.press(await screen.findByRole(role, { name }));
 const listScheduledKinds = (device) => device.controls.getScheduledNotifications().map(({ data }) => data.kind);
 
 function renderWithExpiringEstimateAndNoPermission() {
@@ -25,9 +25,9 @@ test("the list asks for the permission and the reminders are then scheduled", as
 test("a switch cancels its reminder", async () => {
   const { device } = await renderApp({ prepare: createSentEstimate });
   await waitFor(() => expect(listScheduledKinds(device)).toContain("quiet"));
-  await press("More");
-  await press(/Reminders/);
-  await press(/Quiet quote/, "switch");
+  await userEvent.press(await screen.findByLabelText("More"));
+  await pressControl(/Reminders/);
+  await pressControl(/Quiet quote/, "switch");
   await screen.findByRole("switch", { name: /Quiet quote/, checked: false });
   await waitFor(() => expect(listScheduledKinds(device)).not.toContain("quiet"));
 });
@@ -35,13 +35,13 @@ test("a switch cancels its reminder", async () => {
 test("a banner opens its estimate when notifications are denied", async () => {
   await renderWithExpiringEstimateAndNoPermission();
   await screen.findByText("Lakeside Dental’s quote is about to expire");
-  await press("Open estimate");
+  await pressControl("Open estimate");
   expect(await screen.findByText("Expires in 2 days")).toBeOnTheScreen();
 });
 
 test("dismissing a banner shows the next", async () => {
   await renderWithExpiringEstimateAndNoPermission();
-  await press("Dismiss reminder");
+  await pressControl("Dismiss reminder");
   expect(await screen.findByText("Time to back up")).toBeOnTheScreen();
 });
 

@@ -1,8 +1,9 @@
 import { findJobEstimates } from "../../database/repositories/estimateRepository";
 import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
+import { listDifferenceRows, listOptionDifferenceRows } from "../../domain/estimates/compareVariants";
 import { isOpen, isPastValidUntil } from "../../domain/estimates/estimateStatus";
 import { listWorkRows } from "../../domain/estimates/listWorkRows";
-import { formatVariantName, listVariantDifferences } from "../../domain/estimates/variants";
+import { formatVariantName } from "../../domain/estimates/variants";
 import { getCurrentDate } from "../clock";
 import { loadEstimateRecord } from "./getEstimateRecord";
 
@@ -38,7 +39,8 @@ export function getCustomerView(context, { estimateId }) {
         name: formatVariantName(variant, index),
         totalCents: variant.totalCents,
       })),
-      variantDifferences: offered.length > 1 ? listVariantDifferences(offered) : [],
+      variantDifferences:
+        offered.length > 1 ? [...listDifferenceRows(offered), ...listOptionDifferenceRows(offered)] : [],
     };
   });
 }

@@ -45,5 +45,5 @@ test("only variants that can be signed are offered", async () => {
 
 test("the comparison lists only what differs between variants", async () => {
   await addLine(await createVariant(context, { estimateId }), { description: "Edging", quantity: "60", unit: "ft" });
-  expect((await getView()).variantDifferences).toEqual([{ name: "Edging", cells: [null, "60 ft"] }]);
+  expect((await getView()).variantDifferences).toEqual([{ label: "Edging", cells: [null, "60 ft"] }]);
 });
