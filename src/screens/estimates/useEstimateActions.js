@@ -19,7 +19,7 @@ export function useEstimateActions(record) {
   const navigation = useNavigation();
   const route = useRoute();
   const runService = useServiceRunner();
-  const preconditions = useEstimatePreconditions(record);
+  const preconditions = useEstimatePreconditions(record.estimate.id);
   const statusActions = { ...useStatusActions(record, preconditions), extend: preconditions.extend };
   const { estimate, isLocked } = record;
   const estimateId = estimate.id;

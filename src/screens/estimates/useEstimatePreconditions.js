@@ -4,19 +4,22 @@ import { showToast } from "../../components";
 import { isPastValidUntil } from "../../domain/estimates/estimateStatus";
 import { findReadinessProblem } from "../../domain/estimates/readiness";
 import { extendEstimate } from "../../services/estimates/estimateStatus";
+import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { formatDate } from "../../utils/dates";
 import { askForValidUntil, confirmFixingProblem } from "./estimateDialogs";
 import { openEstimateRoute } from "./estimateNavigation";
 
-/** The checks before an estimate is sent, presented or accepted, and the actions that make them pass. */
-export function useEstimatePreconditions(record) {
+/**
+ * The checks before an estimate is sent, presented or accepted, and the actions that make them pass. They read the
+ * stored record, because a tap can come before the screen has refetched the last edit.
+ */
+export function useEstimatePreconditions(estimateId) {
   const navigation = useNavigation();
   const runService = useServiceRunner();
   const currentDate = useCurrentDate();
-  const { estimate } = record;
-  const estimateId = estimate.id;
+  const loadRecord = () => runService(getEstimateRecord, { estimateId });
 
   function openProblem({ lineItemId }) {
     if (lineItemId) navigation.navigate("LineItemForm", { estimateId, lineItemId });
@@ -25,6 +28,7 @@ export function useEstimatePreconditions(record) {
 
   /** Resolves to whether the estimate was extended. */
   async function extend() {
+    const { estimate } = await loadRecord();
     const validUntil = await askForValidUntil(estimate, currentDate);
     if (validUntil === null) return false;
     await runService(extendEstimate, { estimateId, validUntil, includesVariants: true });
@@ -34,12 +38,14 @@ export function useEstimatePreconditions(record) {
 
   /** Resolves to whether the estimate is complete and in date. If it is not, the user is led to the cause. */
   async function ensureOfferable() {
+    const record = await loadRecord();
     const problem = findReadinessProblem(record);
     if (problem) {
       if (await confirmFixingProblem(problem)) openProblem(problem);
       return false;
     }
-    return estimate.status === "expired" || isPastValidUntil(estimate, currentDate) ? extend() : true;
+    const isOutdated = record.estimate.status === "expired" || isPastValidUntil(record.estimate, currentDate);
+    return isOutdated ? extend() : true;
   }
 
   return { openProblem, extend, ensureOfferable };
