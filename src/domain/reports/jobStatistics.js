@@ -8,11 +8,8 @@ const JOB_SIZE_RANGES = [
   { label: "$10k and up", limitCents: Infinity },
 ];
 
-/** `outcomeRows` is `[{ outcome, jobCount }]`. `winRatePercent` is null while no job is decided. */
-export function summarizeOutcomes(outcomeRows) {
-  const [wonCount, declinedCount, expiredCount, openCount] = ["won", "declined", "expired", "open"].map(
-    (outcome) => outcomeRows.find((row) => row.outcome === outcome)?.jobCount ?? 0,
-  );
+/** `winRatePercent` is null while no job is decided. */
+export function summarizeOutcomes({ wonCount, declinedCount, expiredCount, openCount }) {
   const decidedCount = wonCount + declinedCount + expiredCount;
   const winRatePercent = decidedCount === 0 ? null : Math.round((100 * wonCount) / decidedCount);
   return { wonCount, declinedCount, expiredCount, openCount, decidedCount, winRatePercent };

@@ -37,7 +37,7 @@ export async function insertInvoice(handle, context, { work, quoteNumber = null,
     issueDate,
     dueDate: addDaysToDate(issueDate, business.dueDays),
     snapshotId,
-    searchText: normalizeSearchText(searchTerms.filter(Boolean).join(" ")),
+    searchText: `${normalizeSearchText(searchTerms.filter(Boolean).join(" "))} ${customer.searchText}`,
   });
   return findInvoice(handle, id);
 }

@@ -3,14 +3,14 @@ import {
   hasAnyInvoice,
   sumOpenInvoicesByCurrency,
 } from "../../database/repositories/invoiceRepository";
-import { toLikePattern } from "../../utils/searchText";
+import { normalizeSearchText } from "../../utils/searchText";
 import { getCurrentDate } from "../clock";
 
 /** Lists invoices, newest first. `filter` is open, overdue, paid or void; open includes overdue. */
 export function listInvoices(context, { search = "", ...criteria }) {
-  const likePattern = search.trim() === "" ? null : toLikePattern(search);
+  const searchText = normalizeSearchText(search);
   const currentDate = getCurrentDate(context);
-  return context.database.runQuery((handle) => findInvoicePage(handle, { ...criteria, likePattern, currentDate }));
+  return context.database.runQuery((handle) => findInvoicePage(handle, { ...criteria, searchText, currentDate }));
 }
 
 /** `receivables` has one entry for each currency in which something is owed. */

@@ -2,6 +2,7 @@ import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createTestCustomer } from "../../../dev/testing/fixtures";
 import { createContractInvoice, createJobInvoice, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
 import { advanceCounter } from "../../database/repositories/counterRepository";
+import { customersTable } from "../../database/tables/businessTables";
 import { getInvoiceSummary, listInvoices } from "./listInvoices";
 import { voidInvoice } from "./voidInvoice";
 
@@ -42,6 +43,11 @@ test.each([
   ["%", []],
 ])("searches for %j", async (search, expectedNumbers) => {
   expect(await listNumbers({ search })).toEqual(expectedNumbers);
+});
+
+test("finds a renamed customer's invoice by its number and the new name", async () => {
+  await context.database.runTransaction((handle) => customersTable.update(handle, customerId, { searchText: "rosa" }));
+  expect(await listNumbers({ search: "Q-0001 Rosa" })).toEqual([1]);
 });
 
 test("filters by customer", async () => {

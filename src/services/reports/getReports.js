@@ -1,9 +1,9 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import {
-  countJobsByOutcome,
+  countUnwonJobs,
   findMostDeclinedOptions,
-  findUsedCurrencies,
-  findWonJobTotals,
+  findBilledCurrencies,
+  findWonJobs,
   sumCollectedByMonth,
   sumInvoicedByMonth,
 } from "../../database/repositories/reportRepository";
@@ -18,11 +18,13 @@ export function getReports(context, { startDate, endDate, currency: chosenCurren
     const profile = await findBusinessProfile(handle);
     const currency = chosenCurrency ?? profile.currency;
     const scope = { startDate, endDate, currency };
+    const wonJobs = await findWonJobs(handle, scope);
+    const usedCurrencies = [...(await findBilledCurrencies(handle)), ...wonJobs.map((job) => job.currency)];
     return {
       currency,
-      currencies: [...new Set([profile.currency, ...(await findUsedCurrencies(handle))])],
-      outcomes: summarizeOutcomes(await countJobsByOutcome(handle, scope)),
-      jobValues: summarizeJobValues(await findWonJobTotals(handle, scope)),
+      currencies: [...new Set([profile.currency, currency, ...usedCurrencies])],
+      outcomes: summarizeOutcomes({ wonCount: wonJobs.length, ...(await countUnwonJobs(handle, scope)) }),
+      jobValues: summarizeJobValues(wonJobs.filter((job) => job.currency === currency)),
       declinedOptions: await findMostDeclinedOptions(handle, { ...scope, limit: DECLINED_OPTION_LIMIT }),
       income: summarizeMonthlyIncome(await sumInvoicedByMonth(handle, scope), await sumCollectedByMonth(handle, scope)),
     };

@@ -19,6 +19,7 @@ CREATE TABLE invoices (
   issueDate TEXT NOT NULL,
   dueDate TEXT NOT NULL,
   snapshotId TEXT NOT NULL REFERENCES snapshots (id),
+  -- The invoice number, quote number and title, then the customer's searchText.
   searchText TEXT NOT NULL,
   CHECK ((estimateId IS NULL) <> (contractId IS NULL)),
   CHECK ((estimateId IS NULL) = (measurementSetId IS NULL)),
@@ -29,11 +30,20 @@ CREATE UNIQUE INDEX currentInvoiceByJob ON invoices (measurementSetId) WHERE sta
 CREATE UNIQUE INDEX automaticInvoiceByMonth ON invoices (contractId, periodMonth)
   WHERE isAutomatic AND status <> 'void';
 CREATE INDEX invoicesByStatus ON invoices (status, invoiceNumber);
-CREATE INDEX invoicesBySearchText ON invoices (invoiceNumber, searchText, customerId);
+CREATE INDEX invoicesBySearchText ON invoices (invoiceNumber, searchText);
+CREATE INDEX automaticInvoicesByNumber ON invoices (invoiceNumber) WHERE isAutomatic AND status <> 'void';
 CREATE INDEX invoicesByCustomer ON invoices (customerId, invoiceNumber);
 CREATE INDEX invoicesByContract ON invoices (contractId, invoiceNumber);
 CREATE INDEX invoicesByEstimate ON invoices (estimateId);
 CREATE INDEX invoicesByIssueDate ON invoices (currency, issueDate, status, totalCents);
+CREATE INDEX estimatesForReports
+  ON estimates (measurementSetId, status, replacedByEstimateId, decidedDate, currency, totalCents, id);
+
+CREATE TRIGGER updateInvoiceSearchText AFTER UPDATE OF searchText ON customers
+BEGIN
+  UPDATE invoices SET searchText = substr(searchText, 1, length(searchText) - length(OLD.searchText)) || NEW.searchText
+  WHERE customerId = NEW.id;
+END;
 
 CREATE TRIGGER rejectInvoiceTermsUpdate
 BEFORE UPDATE OF invoiceNumber, currency, totalCents, snapshotId ON invoices
