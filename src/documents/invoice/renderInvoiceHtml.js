@@ -1,11 +1,11 @@
 import { formatInvoiceNumber, formatQuoteNumber } from "../../domain/documentNumbers";
-import { getSignedAmountCents, sumReceivedCents } from "../../domain/invoices/account";
+import { getSignedAmountCents } from "../../domain/invoices/account";
 import { formatPaymentMethod, PAYMENT_KIND_LABELS } from "../../domain/invoices/payments";
 import { formatDate } from "../../utils/dates";
 import { renderDocument } from "../documentShell";
 import { html } from "../html";
 import { renderLetterhead, renderSummaryRow } from "../letterhead";
-import { renderAmountTable, renderTotals } from "../tables";
+import { renderTotals } from "../tables";
 import { renderCallout, renderTextBlock } from "../textBlocks";
 import { renderWorkTables } from "./workTables";
 
@@ -17,32 +17,24 @@ function getOutstandingRow({ balanceCents, excessCents }) {
     : { label: "Balance due", amountCents: balanceCents };
 }
 
-/** The total, what is deducted from it, and the rest. Each kind of payment is one row. */
+function toDeductionRow(payment) {
+  const { kind, date, method, currency } = payment;
+  const methodText = formatPaymentMethod(method, currency).toLowerCase();
+  return {
+    label: `${PAYMENT_KIND_LABELS[kind]}, ${formatDate(date, currency)} (${methodText})`,
+    amountCents: -getSignedAmountCents(payment),
+  };
+}
+
 function listClosingRows(record) {
   const { invoice, work, payments } = record;
-  const sumKind = (kind) => sumReceivedCents(payments.filter((payment) => payment.kind === kind));
-  const deductionRows = [
-    { label: "Voided", amountCents: invoice.status === "void" ? -invoice.totalCents : 0 },
-    { label: "Deposit received", amountCents: -sumKind("deposit") },
-    { label: "Payments received", amountCents: -sumKind("payment") },
-    { label: "Refunded", amountCents: -sumKind("refund") },
-  ];
   return [
     ...work.totalRows,
     { label: `Total (${invoice.currency})`, amountCents: invoice.totalCents, emphasis: "strong" },
-    ...deductionRows.filter((row) => row.amountCents !== 0),
+    ...(invoice.status === "void" ? [{ label: "Voided", amountCents: -invoice.totalCents }] : []),
+    ...payments.map(toDeductionRow),
     { ...getOutstandingRow(record), emphasis: "total" },
   ];
-}
-
-function toPaymentRow(payment) {
-  const { kind, date, method, currency } = payment;
-  return {
-    label: [formatDate(date, currency, "long"), PAYMENT_KIND_LABELS[kind], formatPaymentMethod(method, currency)].join(
-      " · ",
-    ),
-    amountCents: getSignedAmountCents(payment),
-  };
 }
 
 function renderTerms({ invoice, business, work }) {
@@ -57,7 +49,7 @@ function renderTerms({ invoice, business, work }) {
 
 /** Renders the result of `getInvoiceRecord`, plus a document `title` and `logoDataUri`. */
 export function renderInvoiceHtml({ title, logoDataUri, ...record }) {
-  const { invoice, business, customer, work, payments } = record;
+  const { invoice, business, customer, work } = record;
   const outstandingRow = getOutstandingRow(record);
   const blocks = [
     renderLetterhead({
@@ -83,7 +75,6 @@ export function renderInvoiceHtml({ title, logoDataUri, ...record }) {
     }),
     renderWorkTables(work),
     renderTotals({ aside: renderTerms(record), rows: listClosingRows(record) }),
-    renderAmountTable({ label: "Payments", rows: payments.map(toPaymentRow) }),
   ];
   return renderDocument({ title, paperSize: business.paperSize, body: html`${blocks}` });
 }

@@ -75,7 +75,7 @@ test("prints the full total, the deposit once, later payments and the balance", 
   await recordTestPayment(context, { invoiceId: invoice.id, kind: "deposit", amountCents: 250_00 });
   await recordTestPayment(context, { invoiceId: invoice.id, amountCents: 50_00 });
   expect(await readText(invoice)).toContain(
-    "Total (USD) $1,100.00 Deposit received −$250.00 Payments received −$50.00 Balance due $800.00",
+    "Total (USD) $1,100.00 Deposit, May 12, 2027 (check) −$250.00 Payment, May 12, 2027 (check) −$50.00 Balance due $800.00",
   );
 });
 
