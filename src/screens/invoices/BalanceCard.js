@@ -11,15 +11,16 @@ export function BalanceCard({ record }) {
   const badge = getInvoiceBadge(invoice, useCurrentDate());
   const label = excessCents > 0 ? "Owed to customer" : "Balance due";
   const isVoid = invoice.status === "void";
+  const amount = formatMoney(excessCents || balanceCents);
 
   return (
-    <Card>
+    <Card role="status" aria-label={`${label} ${amount}`}>
       <Row justify="space-between" isWrapping gap={4}>
         <Text variant="caption">{currency === profile.currency ? label : `${label} in ${currency}`}</Text>
         <Badge {...badge} />
       </Row>
       <Text variant="hero" isTabular numberOfLines={1} adjustsFontSizeToFit color={isVoid ? "textSecondary" : "text"}>
-        {formatMoney(excessCents || balanceCents)}
+        {amount}
       </Text>
       {!isVoid && <ProgressBar label="Share received" fraction={balanceCents === 0 ? 1 : receivedCents / totalCents} />}
       <Text variant="caption">

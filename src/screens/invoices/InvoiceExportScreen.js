@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { Button, Card, IconTile, QueryView, Row, Screen, Stack, Text } from "../../components";
 import { countExportRows, exportInvoicesCsv, exportPaymentsCsv } from "../../services/invoices/bookkeepingExport";
 import { useServiceRunner } from "../../state/ServiceProvider";
@@ -12,7 +14,7 @@ function ExportCard({ noun, rowCount, description, icon, color, onExport }) {
       <Stack>
         <Row>
           <IconTile icon={icon} color={color} />
-          <Stack gap={2} style={{ flex: 1 }}>
+          <Stack gap={2} style={styles.texts}>
             <Text variant="heading">{isEmpty ? `No ${noun}s in these dates` : formatCount(rowCount, noun)}</Text>
             <Text variant="caption">{isEmpty ? "Choose other dates above." : description}</Text>
           </Stack>
@@ -66,3 +68,5 @@ export function InvoiceExportScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ texts: { flex: 1 } });

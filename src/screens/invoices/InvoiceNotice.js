@@ -42,6 +42,6 @@ export function InvoiceNotice({ record }) {
     const message = `The customer has since accepted ${quoteNumber}. Reissue this invoice from there.`;
     return <Notice tone="amber" icon="alert-circle" message={message} action={createEstimateLink(jobEstimate)} />;
   }
-  const message = `Issued as accepted. To change the work, create a variant of ${quoteNumber}.`;
+  const message = `This invoice is locked. To change the work, create a variant of ${quoteNumber}.`;
   return <Notice tone="amber" icon="lock-closed" message={message} />;
 }

@@ -57,7 +57,6 @@ export function PaymentForm(props) {
         hint={`Up to ${formatMoney(maxAmountCents)}`}
         isLarge
         autoFocus={!onDelete}
-        selectTextOnFocus
       />
       <FormChipGroup form={form} name="method" label={isRefund ? "Refunded by" : "Paid by"} options={methodOptions} />
       <FormDateField

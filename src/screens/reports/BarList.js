@@ -2,7 +2,6 @@ import { StyleSheet } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
 import { Row, Stack, Text } from "../../components";
-import { colors } from "../../theme";
 
 const BAR_HEIGHT = 10;
 
@@ -21,7 +20,6 @@ export function BarList({ bars, color }) {
         </Text>
       </Row>
       <Svg width="100%" height={BAR_HEIGHT} aria-hidden>
-        <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors.page} />
         <Rect width={`${(100 * count) / maxCount}%`} height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={color} />
       </Svg>
     </Stack>

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Button, IconButton, Row, Stack, Text } from "../../components";
 import { colors } from "../../theme";
@@ -6,6 +7,7 @@ import { formatMonth } from "../../utils/dates";
 import { formatMoney } from "../../utils/money";
 import { LegendDot } from "./LegendDot";
 import { MonthlyChart } from "./MonthlyChart";
+import { MonthlyTable } from "./MonthlyTable";
 import { ReportCard } from "./ReportCard";
 
 const MONTHS_PER_PAGE = 12;
@@ -13,19 +15,6 @@ const SERIES = [
   { key: "invoicedCents", label: "Invoiced", color: colors.blue },
   { key: "collectedCents", label: "Collected", color: colors.green },
 ];
-
-function MonthlyFigures({ months }) {
-  return months.map((entry) => (
-    <Row key={entry.month} gap={4} isEven accessible>
-      <Text variant="caption">{formatMonth(entry.month, "medium")}</Text>
-      {SERIES.map(({ key, label, color }) => (
-        <Text key={key} variant="label" color={color} align="right" isTabular accessibilityHint={label}>
-          {formatMoney(entry[key])}
-        </Text>
-      ))}
-    </Row>
-  ));
-}
 
 /** Shows twelve months at a time, starting with the latest. */
 function MonthlyIncome({ months }) {
@@ -47,7 +36,7 @@ function MonthlyIncome({ months }) {
             isDisabled={startIndex === 0}
             onPress={() => setPageIndex(pageIndex + 1)}
           />
-          <Text variant="label" align="center" style={{ flexShrink: 1 }}>
+          <Text variant="label" align="center" style={styles.pageLabel}>
             {pageLabel}
           </Text>
           <IconButton
@@ -60,7 +49,7 @@ function MonthlyIncome({ months }) {
         </Row>
       )}
       <MonthlyChart months={pageMonths} series={SERIES} label={`Invoiced and collected, ${pageLabel}`} />
-      {isShowingFigures && <MonthlyFigures months={pageMonths} />}
+      {isShowingFigures && <MonthlyTable months={pageMonths} series={SERIES} />}
       <Button
         title={isShowingFigures ? "Hide monthly figures" : "Show monthly figures"}
         variant="plain"
@@ -94,3 +83,5 @@ export function IncomeCard({ income }) {
     </ReportCard>
   );
 }
+
+const styles = StyleSheet.create({ pageLabel: { flexShrink: 1 } });

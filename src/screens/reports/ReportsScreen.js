@@ -32,8 +32,7 @@ export function ReportsScreen({ navigation }) {
   function renderReports(reports) {
     const { currencies, outcomes, jobValues, declinedOptions, income } = reports;
     const hasSeveralCurrencies = currencies.length > 1;
-    const hasJobs = outcomes.decidedCount + outcomes.openCount > 0;
-    if (!hasJobs && income.months.length === 0 && !hasSeveralCurrencies) return renderEmptyState();
+    if (outcomes.decidedCount === 0 && income.months.length === 0 && !hasSeveralCurrencies) return renderEmptyState();
 
     return (
       <>

@@ -1,0 +1,72 @@
+import { chooseMenuAction, clickButton, clickDialogButton, openEstimate, openStatusTab } from "../steps/estimates";
+import { expectInvoiceBalance, openInvoice, savePaymentForm } from "../steps/invoices";
+import { openTab } from "../steps/settings";
+import { expect, test } from "../support/fixtures";
+
+test("invoice list and export @tablet", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "sample" });
+  await openTab(page, "Invoices");
+  await expect(page.getByText("Total owed")).toBeVisible();
+  await captureScreen("invoices-open");
+  await openStatusTab(page, "Paid");
+  await captureScreen("invoices-paid");
+  await page.getByLabel("Search all invoices").fill("nobody");
+  await captureScreen("invoices-no-match");
+  await clickButton(page, "Export for bookkeeper");
+  await captureScreen("invoices-export");
+  await page.getByRole("radio", { name: "Last year" }).click();
+  await page.getByRole("radio", { name: "Custom" }).click();
+  await captureScreen("invoices-export-custom-empty");
+});
+
+test("no invoices", async ({ page, app, captureScreen }) => {
+  await app.open();
+  await openTab(page, "Invoices");
+  await expect(page.getByText("No invoices yet")).toBeVisible();
+  await captureScreen("invoices-empty");
+});
+
+test("invoice detail, payment and void", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "sample" });
+  await openInvoice(page, "Courtyard patio");
+  await captureScreen("invoice-detail");
+  await clickButton(page, /^Share/);
+  await app.waitForPdf("screenshots/invoice.pdf");
+  await clickButton(page, /^Deposit/);
+  await captureScreen("payment-edit");
+  await clickButton(page, "Close");
+  await clickButton(page, "Add payment");
+  await captureScreen("payment-new");
+  const balance = await page.getByRole("textbox", { name: "Amount" }).inputValue();
+  await savePaymentForm(page, { amount: "99999" });
+  await captureScreen("payment-too-large");
+  await savePaymentForm(page, { amount: balance });
+  await expectInvoiceBalance(page, "$0.00");
+  await captureScreen("invoice-paid");
+  await chooseMenuAction(page, "Void invoice");
+  await captureScreen("invoice-void-confirm");
+  await clickDialogButton(page, "Void invoice");
+  await captureScreen("invoice-void");
+});
+
+test("converting an estimate", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "sample" });
+  await openEstimate(page, "Q-0033");
+  await page.getByRole("button", { name: "Record deposit" }).scrollIntoViewIfNeeded();
+  await captureScreen("job-deposit-due");
+  await clickButton(page, "Convert to invoice");
+  await captureScreen("job-deposit-question");
+  await clickDialogButton(page, /^Yes/);
+  await captureScreen("job-deposit-form");
+});
+
+test("refunding a cancelled job", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "sample" });
+  await openEstimate(page, "Q-0026");
+  await chooseMenuAction(page, "Cancel job");
+  await clickDialogButton(page, "Cancel job");
+  await page.getByRole("button", { name: /^Payment/ }).scrollIntoViewIfNeeded();
+  await captureScreen("job-cancelled-refund-due");
+  await clickButton(page, "Record refund");
+  await captureScreen("job-refund-form");
+});

@@ -1,0 +1,82 @@
+import { screen, userEvent, within } from "@testing-library/react-native";
+
+import {
+  acceptReplacement,
+  createContractInvoice,
+  createJobInvoice,
+  recordTestPayment,
+} from "../../../dev/testing/invoiceFixtures";
+import { renderApp } from "../../../dev/testing/renderApp";
+import { voidInvoice } from "../../services/invoices/voidInvoice";
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole("button", { name }));
+}
+
+async function pressDialogButton(name) {
+  await userEvent.press(within(await screen.findByRole("dialog")).getByRole("button", { name }));
+}
+
+async function openInvoices(prepare) {
+  const app = await renderApp({ prepare });
+  await userEvent.press(await screen.findByLabelText(/^Invoices/));
+  return app;
+}
+
+async function createPartPaidInvoice(context) {
+  const invoice = await createJobInvoice(context, 2000_00);
+  await recordTestPayment(context, { invoiceId: invoice.id, kind: "deposit", amountCents: 500_00 });
+  return invoice;
+}
+
+test("the list explains where invoices come from when there are none", async () => {
+  await openInvoices();
+  expect(await screen.findByText("No invoices yet")).toBeOnTheScreen();
+});
+
+test("saving the prefilled balance marks the invoice paid", async () => {
+  await openInvoices(createPartPaidInvoice);
+  await pressButton(/INV-0001/);
+  await pressButton("Add payment");
+  await pressButton("Save payment");
+  expect(await screen.findByText("$2,000.00 of $2,000.00 received")).toBeOnTheScreen();
+});
+
+test("deleting a deposit restores the balance", async () => {
+  await openInvoices(createPartPaidInvoice);
+  await pressButton(/INV-0001/);
+  await pressButton(/^Deposit/);
+  await pressButton("Delete deposit");
+  await pressDialogButton("Delete");
+  expect(await screen.findByLabelText("Balance due $2,000.00")).toBeOnTheScreen();
+});
+
+test("reissuing for a cheaper variant shows the excess as owed to the customer", async () => {
+  await openInvoices(async (context) => {
+    await acceptReplacement(context, (await createPartPaidInvoice(context)).estimateId, 400_00);
+  });
+  await pressButton(/INV-0001/);
+  await pressButton("Open Q-0002");
+  await pressButton("Void and reissue");
+  await pressDialogButton("Void and reissue");
+  expect(await screen.findByLabelText("Owed to customer $100.00")).toBeOnTheScreen();
+});
+
+test("a payment on a void contract invoice can be refunded", async () => {
+  await openInvoices(async (context) => {
+    const { id: invoiceId } = await createContractInvoice(context, 300_00);
+    await recordTestPayment(context, { invoiceId, amountCents: 120_00 });
+    await voidInvoice(context, { invoiceId });
+  });
+  await userEvent.press(await screen.findByRole("tab", { name: "Void" }));
+  await pressButton(/INV-0001/);
+  await pressButton("Record refund");
+  await pressButton("Save refund");
+  expect(await screen.findByText("−$120.00")).toBeOnTheScreen();
+});
+
+test("the export screen counts the invoices of its dates", async () => {
+  await openInvoices(createPartPaidInvoice);
+  await pressButton("Export for bookkeeper");
+  expect(await screen.findByText("1 invoice")).toBeOnTheScreen();
+});
