@@ -22,7 +22,7 @@ export async function convertToInvoice(page, { depositAnswer } = {}) {
   await clickButton(page, "Convert to invoice");
   if (depositAnswer) await clickDialogButton(page, new RegExp(`^${depositAnswer},`));
   if (depositAnswer === "Yes") await savePaymentForm(page);
-  await expect(page.getByText(/^INV-\d+ · from Q-/)).toBeVisible();
+  await expect(page.getByRole("status", { name: /^Balance due/ })).toBeVisible();
 }
 
 /** On an invoice's detail screen. */

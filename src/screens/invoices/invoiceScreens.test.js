@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 
 import {
   acceptReplacement,
@@ -11,10 +11,6 @@ import { voidInvoice } from "../../services/invoices/voidInvoice";
 
 async function pressButton(name) {
   await userEvent.press(await screen.findByRole("button", { name }));
-}
-
-async function pressDialogButton(name) {
-  await userEvent.press(within(await screen.findByRole("dialog")).getByRole("button", { name }));
 }
 
 async function openInvoices(prepare) {
@@ -45,9 +41,9 @@ test("saving the prefilled balance marks the invoice paid", async () => {
 test("deleting a deposit restores the balance", async () => {
   await openInvoices(createPartPaidInvoice);
   await pressButton(/INV-0001/);
-  await pressButton(/^Deposit/);
+  await pressButton(/Deposit/);
   await pressButton("Delete deposit");
-  await pressDialogButton("Delete");
+  await pressButton("Delete");
   expect(await screen.findByLabelText("Balance due $2,000.00")).toBeOnTheScreen();
 });
 
@@ -58,7 +54,8 @@ test("reissuing for a cheaper variant shows the excess as owed to the customer",
   await pressButton(/INV-0001/);
   await pressButton("Open Q-0002");
   await pressButton("Void and reissue");
-  await pressDialogButton("Void and reissue");
+  await screen.findByText("Void INV-0001 and reissue?");
+  await pressButton("Void and reissue");
   expect(await screen.findByLabelText("Owed to customer $100.00")).toBeOnTheScreen();
 });
 

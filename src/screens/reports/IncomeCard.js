@@ -64,7 +64,7 @@ export function IncomeCard({ income }) {
   return (
     <ReportCard
       title="Invoiced and collected"
-      method="Invoices by the month issued, leaving out void ones. Money by the month received, less refunds."
+      method="By month issued and month received, less void invoices and refunds."
       emptyMessage={income.months.length === 0 && "Nothing was invoiced or collected in these dates."}
     >
       <Row isWrapping justify="space-between">

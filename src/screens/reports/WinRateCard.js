@@ -20,7 +20,7 @@ export function WinRateCard({ outcomes }) {
   return (
     <ReportCard
       title="Win rate"
-      method="Jobs won out of those won, declined or expired. A job with several variants counts once."
+      method="Jobs won out of all won, declined or expired. Variants count as one job."
       emptyMessage={decidedCount === 0 && `No job was decided in these dates. ${openText}`.trim()}
     >
       <Row gap={24} isWrapping justify="center">

@@ -1,4 +1,5 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
+import { createSentEstimate } from "../../../dev/testing/estimateFixtures";
 import { buildLineItem, createTestEstimate } from "../../../dev/testing/fixtures";
 import {
   acceptReplacement,
@@ -25,12 +26,6 @@ let context;
 beforeEach(async () => {
   context = await createTestContext({ date: "2027-05-12" });
 });
-
-async function createSentJob() {
-  const estimateId = await createTestEstimate(context);
-  await markEstimateSent(context, { estimateId });
-  return estimateId;
-}
 
 describe("a job won from three variants", () => {
   let estimateIds;
@@ -63,11 +58,11 @@ describe("a job won from three variants", () => {
 describe("win rate", () => {
   test("is won over won, declined and expired, with open jobs apart", async () => {
     await createAcceptedJob(context, 100_00);
-    await declineEstimate(context, { estimateId: await createSentJob() });
-    await createSentJob();
+    await declineEstimate(context, { estimateId: await createSentEstimate(context) });
+    await createSentEstimate(context);
     context.device.controls.setDate("2027-07-01");
     await expireEstimates(context);
-    await createSentJob();
+    await createSentEstimate(context);
 
     expect((await getReports(context, YEAR)).outcomes).toEqual({
       wonCount: 1,
@@ -80,7 +75,7 @@ describe("win rate", () => {
   });
 
   test("counts a job on the date that it was decided, not sent", async () => {
-    const estimateId = await createSentJob();
+    const estimateId = await createSentEstimate(context);
     context.device.controls.setDate("2027-06-01");
     await acceptTestEstimate(context, estimateId);
     expect((await getReports(context, MAY)).outcomes.winRatePercent).toBeNull();
