@@ -2,7 +2,7 @@ import { createDatabaseAdapter } from "./database";
 import { createFilesAdapter } from "./files";
 import { images } from "./images";
 import { location } from "./location";
-import { createNotificationsAdapter } from "./notifications";
+import { notifications } from "./notifications";
 import { documentPicker, imagePicker } from "./pickers";
 import { printing } from "./printing";
 import { links, mail, sharing } from "./sharing";
@@ -26,7 +26,7 @@ export function createDevice({ databaseName = "spadework.db", filesRootName } = 
     links,
     location,
     mail,
-    notifications: createNotificationsAdapter(),
+    notifications,
     printing,
     sharing,
     views: { DatePicker, HtmlPreview, Pager },
