@@ -1,12 +1,10 @@
 import { createHash } from "node:crypto";
-import { existsSync } from "node:fs";
+import { closeSync, existsSync, openSync, readSync } from "node:fs";
 import fs from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 
-import { createTaskQueue } from "../../src/utils/createTaskQueue";
-
-const HASH_CHUNK_BYTE_COUNT = 1 << 20;
+const hashBuffer = new Uint8Array(2 ** 20);
 
 const toUri = (...segments) => pathToFileURL(join(...segments)).href;
 
@@ -21,28 +19,27 @@ function assertBytes(bytes) {
   return bytes;
 }
 
+function hashFile(path) {
+  const hash = createHash("sha256");
+  const descriptor = openSync(path);
+  for (let length; (length = readSync(descriptor, hashBuffer)) > 0; ) hash.update(hashBuffer.subarray(0, length));
+  closeSync(descriptor);
+  return hash.digest("hex");
+}
+
 /** The files adapter on real directories under `rootDirectory`. */
 export function createNodeFiles(rootDirectory) {
-  const hashBuffer = new Uint8Array(HASH_CHUNK_BYTE_COUNT);
-  const enqueueHashTask = createTaskQueue();
   const directoryQueue = [];
   let freeByteCount = Number.MAX_SAFE_INTEGER;
-
-  async function hashFile(uri) {
-    const hash = createHash("sha256");
-    const file = await fs.open(fileURLToPath(uri));
-    for (let read; (read = await file.read(hashBuffer)).bytesRead > 0;) {
-      hash.update(hashBuffer.subarray(0, read.bytesRead));
-    }
-    await file.close();
-    return hash.digest("hex");
-  }
 
   const adapter = {
     getDocumentUri: (relativePath) => toUri(rootDirectory, "documents", relativePath),
     getCacheUri: (relativePath) => toUri(rootDirectory, "cache", relativePath),
     getDisplayUri: async (uri) => uri,
-    readBytes: async (uri) => new Uint8Array(await fs.readFile(fileURLToPath(uri))),
+    async readBytes(uri) {
+      const { buffer, byteOffset, length } = await fs.readFile(fileURLToPath(uri));
+      return new Uint8Array(buffer, byteOffset, length);
+    },
     readBase64: (uri) => fs.readFile(fileURLToPath(uri), "base64"),
     writeBytes: async (uri, bytes) => fs.writeFile(await toWritablePath(uri), assertBytes(bytes)),
     move: async (fromUri, toUri) => fs.rename(fileURLToPath(fromUri), await toWritablePath(toUri)),
@@ -52,7 +49,7 @@ export function createNodeFiles(rootDirectory) {
     getSize: async (uri) => (await fs.stat(fileURLToPath(uri))).size,
     getModifiedAt: async (uri) => new Date((await fs.stat(fileURLToPath(uri))).mtimeMs),
     getFreeByteCount: async () => freeByteCount,
-    getSha256: (uri) => enqueueHashTask(() => hashFile(uri)),
+    getSha256: async (uri) => hashFile(fileURLToPath(uri)),
     async listFiles(directoryUri) {
       const directory = fileURLToPath(directoryUri);
       if (!existsSync(directory)) return [];

@@ -10,7 +10,8 @@ import { createZipWriter } from "../../utils/zip/zipWriter";
 import { createProgressTracker, discardTemporary, withOpenFile } from "./transfer";
 
 const WORK_DIRECTORY = "backup";
-const COPY_CHUNK_BYTE_COUNT = 2 ** 20;
+// Photos are reduced when they are stored, so a batch takes a few megabytes.
+const READ_BATCH_SIZE = 8;
 // The JavaScript thread calculates the CRC of one such chunk between frames.
 const CRC_CHUNK_BYTE_COUNT = 2 ** 17;
 
@@ -32,34 +33,40 @@ function exportRecords({ database, device }, databaseUri) {
   });
 }
 
-function appendFile({ files, zip, advance }, { name, uri, crc32 }) {
-  const chunkByteCount = crc32 === undefined ? CRC_CHUNK_BYTE_COUNT : COPY_CHUNK_BYTE_COUNT;
+function appendDatabase({ files, zip, advance }, uri) {
   return withOpenFile(files.openReader(uri), async (reader) => {
-    const append = zip.startEntry(name, crc32);
-    let offset = 0;
-    do {
-      const length = Math.min(chunkByteCount, reader.byteCount - offset);
+    const append = zip.startEntry(DATABASE_ENTRY_NAME);
+    for (let offset = 0; offset < reader.byteCount; offset += CRC_CHUNK_BYTE_COUNT) {
+      const length = Math.min(CRC_CHUNK_BYTE_COUNT, reader.byteCount - offset);
       const bytes = await reader.read(offset, length);
-      if (bytes.length !== length) throw new Error(`Expected length ${length} from ${name}, read ${bytes.length}`);
-      offset += length;
-      await append(bytes, offset === reader.byteCount);
+      if (bytes.length !== length) throw new Error(`Expected length ${length} from ${uri}, read ${bytes.length}`);
+      await append(bytes, offset + length === reader.byteCount);
       advance(length);
-    } while (offset < reader.byteCount);
+    }
   });
 }
 
-/** Appends each file that still has its recorded checksum. An altered one would make the whole backup fail to verify. */
-async function appendStoredFiles(transfer, fileRows) {
-  const { files, advance } = transfer;
+/** Returns null for a file that is missing or altered: an altered one would make the whole backup fail to verify. */
+async function readVerifiedFile(files, { relativePath, sha256 }) {
+  const uri = files.getDocumentUri(relativePath);
+  if (!(await files.exists(uri))) return null;
+  const [bytes, actualSha256] = await Promise.all([files.readBytes(uri), files.getSha256(uri)]);
+  return actualSha256 === sha256 ? bytes : null;
+}
+
+async function appendStoredFiles({ files, zip, advance }, fileRows) {
   const entries = [];
   const missingFiles = [];
-  for (const { relativePath: name, byteCount, crc32, sha256 } of fileRows) {
-    const uri = files.getDocumentUri(name);
-    if ((await files.exists(uri)) && (await files.getSha256(uri)) === sha256) {
-      await appendFile(transfer, { name, uri, crc32 });
-      entries.push({ name, byteCount, sha256 });
-    } else {
-      missingFiles.push(name);
+  for (let start = 0; start < fileRows.length; start += READ_BATCH_SIZE) {
+    const batch = fileRows.slice(start, start + READ_BATCH_SIZE);
+    const contents = await Promise.all(batch.map((row) => readVerifiedFile(files, row)));
+    for (const [index, { relativePath: name, byteCount, crc32, sha256 }] of batch.entries()) {
+      if (contents[index]) {
+        await zip.startEntry(name, crc32)(contents[index], true);
+        entries.push({ name, byteCount, sha256 });
+      } else {
+        missingFiles.push(name);
+      }
       advance(byteCount);
     }
   }
@@ -78,7 +85,7 @@ async function writeArchive(context, { writer, databaseUri, createdAt, onProgres
   const totalByteCount = databaseEntry.byteCount + fileByteCount;
   const transfer = { files, zip, advance: createProgressTracker({ totalCount: totalByteCount, onProgress, signal }) };
 
-  await appendFile(transfer, { name: DATABASE_ENTRY_NAME, uri: databaseUri });
+  await appendDatabase(transfer, databaseUri);
   const { entries, missingFiles } = await appendStoredFiles(transfer, fileRows);
   const manifest = buildManifest({
     schemaVersion,

@@ -2,6 +2,8 @@ import CRC32 from "crc-32";
 import { Zip } from "fflate";
 
 const STORED_METHOD = 0;
+// Headers and small entries are collected, because each write is a round trip to a native thread.
+const BUFFER_BYTE_COUNT = 2 ** 21;
 // The DOS timestamp of a zip entry cannot represent other years.
 const EARLIEST_ENTRY_TIME = new Date(1980, 0, 2);
 const LATEST_ENTRY_TIME = new Date(2099, 0, 1);
@@ -9,14 +11,29 @@ const LATEST_ENTRY_TIME = new Date(2099, 0, 1);
 /** Streams uncompressed entries, one at a time, to the async function `write(bytes)`. */
 export function createZipWriter(write, modifiedAt) {
   const mtime = Math.min(Math.max(modifiedAt, EARLIEST_ENTRY_TIME), LATEST_ENTRY_TIME);
+  const buffer = new Uint8Array(BUFFER_BYTE_COUNT);
   const pendingChunks = [];
+  let bufferedByteCount = 0;
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
-    if (chunk.length > 0) pendingChunks.push(chunk);
+    pendingChunks.push(chunk);
   });
 
+  async function writeBuffer() {
+    if (bufferedByteCount > 0) await write(buffer.slice(0, bufferedByteCount));
+    bufferedByteCount = 0;
+  }
+
   async function flush() {
-    for (const chunk of pendingChunks.splice(0)) await write(chunk);
+    for (const chunk of pendingChunks.splice(0)) {
+      if (bufferedByteCount + chunk.length > buffer.length) await writeBuffer();
+      if (chunk.length > buffer.length) {
+        await write(chunk);
+      } else {
+        buffer.set(chunk, bufferedByteCount);
+        bufferedByteCount += chunk.length;
+      }
+    }
   }
 
   return {
@@ -34,9 +51,10 @@ export function createZipWriter(write, modifiedAt) {
         return flush();
       };
     },
-    finish() {
+    async finish() {
       zip.end();
-      return flush();
+      await flush();
+      await writeBuffer();
     },
   };
 }
