@@ -22,7 +22,7 @@ function assertBytes(bytes) {
 function hashFile(path) {
   const hash = createHash("sha256");
   const descriptor = openSync(path);
-  for (let length; (length = readSync(descriptor, hashBuffer)) > 0; ) hash.update(hashBuffer.subarray(0, length));
+  for (let length; (length = readSync(descriptor, hashBuffer)) > 0;) hash.update(hashBuffer.subarray(0, length));
   closeSync(descriptor);
   return hash.digest("hex");
 }

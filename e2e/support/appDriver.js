@@ -43,6 +43,14 @@ export function createAppDriver(page, testInfo) {
     },
     /** Closes the app and opens it again on the same data. */
     relaunch: launch,
+    /** Airplane mode. The app's own files, which a phone has in its bundle, are served from the disk. */
+    async goOffline() {
+      await page.context().route(`${new URL(page.url()).origin}/**`, (route) => {
+        const { pathname } = new URL(route.request().url());
+        return route.fulfill({ path: `dev/dist${pathname === "/" ? "/index.html" : decodeURIComponent(pathname)}` });
+      });
+      await page.context().setOffline(true);
+    },
     /** Erases the app's storage, and opens it at first run. */
     async reinstall() {
       const { origin } = new URL(page.url());
