@@ -35,13 +35,25 @@ function useStoredStep(form, initialStepIndex) {
   return [stepIndex, goToStep];
 }
 
+/** react-hook-form revalidates on change only after a submit, and Continue validates without submitting. */
+function useRevalidation(form) {
+  useEffect(() => {
+    function revalidateField({ name }) {
+      if (name && form.getFieldState(name).invalid) form.trigger(name);
+    }
+    const subscription = form.watch((values, change) => revalidateField(change));
+    return () => subscription.unsubscribe();
+  }, [form]);
+}
+
 function SetupWizard({ draft }) {
   const runService = useServiceRunner();
-  const form = useForm({ resolver: zodResolver(setupSchema), defaultValues: draft.values, mode: "onTouched" });
+  const form = useForm({ resolver: zodResolver(setupSchema), defaultValues: draft.values });
   const [stepIndex, goToStep] = useStoredStep(form, draft.stepIndex);
   const { title, message, Fields, fieldNames, isSkippable } = SETUP_STEPS[stepIndex];
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;
 
+  useRevalidation(form);
   usePreventRemove(stepIndex > 0, () => goToStep(stepIndex - 1));
 
   async function goToNextStep() {

@@ -28,37 +28,44 @@ export function WelcomeScreen({ navigation }) {
 
   return (
     <Screen header="none" bottomBar={bottomBar}>
-      <Stack gap={spacing.xs} style={styles.hero}>
-        <Illustration
-          name="welcome"
-          width={Math.min(height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT, MAX_ILLUSTRATION_WIDTH)}
-        />
-        <Text role="heading" variant="hero" align="center">
-          Spadework
-        </Text>
-        <Text color="textSecondary" align="center">
-          A signed quote before you leave the yard.
-        </Text>
+      <Stack gap={spacing.xl} style={styles.content}>
+        <Stack gap={spacing.xs} style={styles.hero}>
+          <Illustration
+            name="welcome"
+            width={Math.min(height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT, MAX_ILLUSTRATION_WIDTH)}
+          />
+          <Text role="heading" variant="hero" align="center">
+            Spadework
+          </Text>
+          <Text color="textSecondary" align="center">
+            A signed quote before you leave the yard.
+          </Text>
+        </Stack>
+        <CardList>
+          <ListRow
+            icon="shapes-outline"
+            iconColor="blue"
+            title="Measure and price"
+            subtitle="Materials worked out for you"
+          />
+          <ListRow
+            icon="create-outline"
+            iconColor="indigo"
+            title="Sign and invoice"
+            subtitle="On your phone, on the spot"
+          />
+          <ListRow
+            icon="cloud-offline-outline"
+            title="No signal needed"
+            subtitle="No account. The app sends nothing."
+          />
+        </CardList>
       </Stack>
-      <CardList>
-        <ListRow
-          icon="shapes-outline"
-          iconColor="blue"
-          title="Measure and price"
-          subtitle="Materials worked out for you"
-        />
-        <ListRow
-          icon="create-outline"
-          iconColor="indigo"
-          title="Sign and invoice"
-          subtitle="On your phone, on the spot"
-        />
-        <ListRow icon="cloud-offline-outline" title="No signal needed" subtitle="No account. The app sends nothing." />
-      </CardList>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingVertical: spacing.sm },
+  content: { flexGrow: 1, justifyContent: "center" },
+  hero: { alignItems: "center" },
 });

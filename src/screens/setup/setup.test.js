@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { INITIAL_SETUP_VALUES } from "../../domain/business/profileForm";
 import { getBusinessProfile } from "../../services/business/getBusinessProfile";
@@ -31,6 +31,14 @@ test("Continue asks for a trade", async () => {
   await openSetupAt(1);
   await press("button", "Continue");
   expect(await screen.findByText("Choose at least one trade")).toBeOnTheScreen();
+});
+
+test("choosing a trade removes the message", async () => {
+  await openSetupAt(1);
+  await press("button", "Continue");
+  await screen.findByText("Choose at least one trade");
+  await press("checkbox", /Planting/);
+  await waitFor(() => expect(screen.queryByText("Choose at least one trade")).toBeNull());
 });
 
 test("Back returns to the previous step", async () => {
