@@ -56,14 +56,14 @@ test("closing a sketch with unsaved strokes asks first", async ({ page }) => {
 });
 
 test("past work added once can be picked for the next estimate", async ({ page, app }) => {
-  await clickButton(page, /^Pick past work/);
+  await clickButton(page, "Pick past work");
   await pickPhotos(page, "Add photos", ["patio", "walkway"]);
   await expect(page.getByText("2 picked for this estimate")).toBeVisible();
   await app.relaunch();
   await startEstimate(page, { name: "Birch Lane" });
   await openEditorTab(page, "Media");
 
-  await clickButton(page, /^Pick past work/);
+  await clickButton(page, "Pick past work");
   await page.getByRole("checkbox", { name: "Past work photo 2" }).click();
   await clickButton(page, "Done");
 

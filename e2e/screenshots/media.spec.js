@@ -18,7 +18,7 @@ test("media of the sample job @tablet", async ({ page, app, captureScreen }) => 
   await clickButton(page, "Sketch 1");
   await captureScreen("media-sketch-edit");
   await clickButton(page, "Close");
-  await clickButton(page, /^Pick past work/);
+  await clickButton(page, "Pick past work");
   await captureScreen("media-past-work");
 });
 
@@ -34,7 +34,7 @@ test("empty, denied and failed media", async ({ page, app, captureScreen }) => {
   await expect(page.getByRole("alert")).toBeVisible();
   await captureScreen("media-save-failed");
   await clickButton(page, "Skip");
-  await clickButton(page, /^Pick past work/);
+  await clickButton(page, "Pick past work");
   await captureScreen("media-past-work-empty");
   await clickButton(page, "Done");
 

@@ -24,7 +24,14 @@ export function MediaTab({ record }) {
         <ActionTile title="Sketch" icon="brush-outline" color="indigo" onPress={() => openSketch()} />
       </Row>
       <CardList>
-        <ListRow title="Pick past work" icon="ribbon-outline" iconColor="amber" hasChevron onPress={openPastWork} />
+        <ListRow
+          title="Pick past work"
+          label="Pick past work"
+          icon="ribbon-outline"
+          iconColor="amber"
+          hasChevron
+          onPress={openPastWork}
+        />
       </CardList>
       <PhotoImportStatus photoImport={photoImport} />
       {record.photos.length === 0 && (

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 
 import { createPngBytes } from "../../../dev/fakes/createPngBytes";
@@ -11,6 +11,11 @@ async function pressControl(role, name) {
 }
 
 const findButton = (name) => screen.findByRole("button", { name });
+
+async function expectThumbnail(role, name) {
+  const tile = await screen.findByRole(role, { name });
+  await waitFor(() => expect(tile.queryAll(({ props }) => props.source?.[0]?.uri)).toHaveLength(1));
+}
 
 /** Opens the Media tab of a draft that has `photo`, if given, and returns the device's controls. */
 async function openMediaTab(photo) {
@@ -54,7 +59,7 @@ test("a photo that failed to save is saved by Try again", async () => {
   await pressControl("button", "Camera");
   await pressControl("button", "Try again");
 
-  expect(await findButton("Site photo 1")).toBeOnTheScreen();
+  await expectThumbnail("button", "Site photo 1");
 });
 
 test("a photo is deleted after a confirmation", async () => {
@@ -74,7 +79,7 @@ test("a stroke is saved as a sketch", async () => {
   await drawStroke();
   await pressControl("button", "Save sketch");
 
-  expect(await findButton("Sketch 1")).toBeOnTheScreen();
+  await expectThumbnail("button", "Sketch 1");
 });
 
 test("Undo removes the only stroke, so there is nothing to save", async () => {
@@ -98,13 +103,14 @@ test("a sketch that failed to export can be saved again", async () => {
   await pressControl("button", "OK");
   await pressControl("button", "Save sketch");
 
-  expect(await findButton("Sketch 1")).toBeOnTheScreen();
+  await expectThumbnail("button", "Sketch 1");
 });
 
 test("a past-work photo can be unpicked", async () => {
   await openMediaTab({ kind: "pastWork", caption: "Patio" });
 
-  await pressControl("button", /^Pick past work/);
+  await pressControl("button", "Pick past work");
+  await expectThumbnail("checkbox", "Patio");
   await pressControl("checkbox", "Patio");
 
   expect(await screen.findByText("0 picked for this estimate")).toBeOnTheScreen();
@@ -119,5 +125,5 @@ test("a photo taken while Android had closed the app opens on its estimate", asy
     },
   });
 
-  expect(await findButton("Site photo 1")).toBeOnTheScreen();
+  await expectThumbnail("button", "Site photo 1");
 });
