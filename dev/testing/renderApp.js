@@ -26,6 +26,9 @@ export async function renderApp({ scenario = "business", date = DEFAULT_DATE, pr
   await SCENARIOS[scenario](context);
   device.controls.setDate(date);
   const prepared = await prepare?.(context);
+  // Queries and list timers update the screen between a test's steps, as on a phone, so React must not warn about
+  // updates outside act(). Tests wait with findBy*, and Testing Library sets the flag again inside its own act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await render(<App device={device} />);
   return { device, context, prepared };
 }
