@@ -21,7 +21,7 @@ test("backup", async ({ page, app, captureScreen }) => {
   await openFromMore(page, "Backup");
   await captureWhenShown("What goes in it", "backup-overview");
   await pressButton(page, "Back up now");
-  await captureWhenShown("Where should the backup go?", "backup-destination");
+  await captureWhenShown("Where should it go?", "backup-destination");
 
   await app.controls.pauseNext("files.read", { skipCount: 4 });
   await app.controls.failNext("files.copyIntoDirectory");

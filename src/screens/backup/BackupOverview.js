@@ -40,7 +40,7 @@ function StatusCard({ status }) {
         </View>
       </Row>
       <Text variant="subhead" color="textSecondary">
-        Your records are only on this phone. Keep a backup somewhere else, in case it is lost or broken.
+        Your records are only on this phone, so keep a backup somewhere else.
       </Text>
     </Card>
   );

@@ -95,7 +95,7 @@ export function BackupScreen({ navigation, route }) {
 
   function chooseDestination() {
     return showActionMenu({
-      title: "Where should the backup go?",
+      title: "Where should it go?",
       actions: [
         {
           title: "Save to a folder",
@@ -118,7 +118,7 @@ export function BackupScreen({ navigation, route }) {
       return (
         <TransferProgress
           title="Making your backup"
-          message="Packing your records and photos into one file."
+          message="Packing your records and photos."
           fraction={fraction}
           onCancel={cancelTransfer}
         />

@@ -8,7 +8,7 @@ export function MissingFilesNotice({ missingFileCount }) {
       tone="amber"
       icon="warning"
       title={`${formatCount(missingFileCount, "picture")} left out`}
-      message="Missing or damaged on the phone when the backup was made. Everything else is in it."
+      message="Missing or damaged on the phone. Everything else is in the backup."
     />
   );
 }

@@ -94,7 +94,7 @@ export function RestoreScreen({ navigation }) {
       return (
         <TransferProgress
           title="Checking the backup"
-          message="Making sure that every record and photo is whole."
+          message="Reading every record and photo."
           fraction={fraction}
           onCancel={cancelTransfer}
         />
@@ -121,7 +121,7 @@ export function RestoreScreen({ navigation }) {
       return (
         <TransferFailure
           screenTitle="Restore"
-          title="That file wasn’t restored"
+          title="Nothing was restored"
           error={state.error}
           retryTitle="Choose a backup"
           onRetry={chooseBackup}

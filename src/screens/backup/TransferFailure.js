@@ -1,6 +1,6 @@
 import { Button, EmptyState, Notice, Screen } from "../../components";
 
-const DEFAULT_MESSAGE = "Check that there is free storage, then try again.";
+const DEFAULT_MESSAGE = "A file couldn’t be read or written. Check that there is free storage, then try again.";
 
 export function TransferFailure({ screenTitle, title, error, retryTitle, onRetry }) {
   return (
