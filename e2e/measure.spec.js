@@ -1,5 +1,5 @@
-import { openEditorTab, startEstimate } from "./steps/editor";
-import { clickButton } from "./steps/estimates";
+import { expectEditorTotal, openEditorTab, startEstimate } from "./steps/editor";
+import { clickButton, clickDialogButton } from "./steps/estimates";
 import {
   addCircle,
   addRectangle,
@@ -106,4 +106,17 @@ test.describe("measurements", () => {
     await clickButton(page, "Keep the walk");
     await expect(page.getByText("You are back at the start. Tap Stop.")).toBeVisible();
   });
+});
+
+test("a material that the library lacks is priced in the calculator", async ({ page, app }) => {
+  await openJob(page, app, "metric");
+  await addNamedRectangle(page, "Lawn", [10, 10]);
+  await openCalculator(page);
+  await chooseOtherMaterial(page, "Sod");
+  await clickButton(page, "Set a price");
+  await fillFields(page, { "Price per m²": "12" });
+  await clickDialogButton(page, "Save");
+  await expect(page.getByText("$12.00 per m²")).toBeVisible();
+  await clickButton(page, "Add as line");
+  await expectEditorTotal(page, "$1,260.00");
 });

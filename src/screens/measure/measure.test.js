@@ -1,10 +1,17 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 
+import { WALK_SCRIPTS } from "../../../dev/fakeLocation";
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { buildRectangleValues } from "../../../dev/testing/measurementFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { ScreenHeader } from "../../components";
 import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
 import { saveMeasurement } from "../../services/measurements/saveMeasurement";
+
+// The header renders whenever its whole screen does, so its calls count those renders.
+jest.mock("../../components/screen/ScreenHeader", () => ({
+  ScreenHeader: jest.fn(jest.requireActual("../../components/screen/ScreenHeader").ScreenHeader),
+}));
 
 const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -86,4 +93,35 @@ test("denied location offers typed entry", async () => {
   await screen.findByText("Location is not allowed");
   await press("Type it instead");
   expect(await screen.findByLabelText("Width")).toBeOnTheScreen();
+});
+
+describe("the whole screen is not rendered again", () => {
+  async function countScreenRenders(action) {
+    ScreenHeader.mockClear();
+    await action();
+    return ScreenHeader.mock.calls.length;
+  }
+
+  test("by typing a dimension", async () => {
+    await openMeasureTab();
+    await press("Shape");
+    await type("Length", "2");
+    expect(await countScreenRenders(() => type("Length", "20"))).toBe(0);
+  });
+
+  test("by typing a depth", async () => {
+    await openMeasureTab();
+    await press("Calculator");
+    await screen.findByText("Rounded up to 2.00 cu yd");
+    expect(await countScreenRenders(() => type("Depth", "4"))).toBe(0);
+  });
+
+  test("by a new fix", async () => {
+    const { device } = await openMeasureTab();
+    const [firstFix, ...laterFixes] = WALK_SCRIPTS.good.createFixes(0);
+    await press("Walk");
+    await press("Start");
+    await act(() => device.controls.emitFixes([firstFix]));
+    expect(await countScreenRenders(() => act(() => device.controls.emitFixes(laterFixes)))).toBe(0);
+  });
 });
