@@ -1,3 +1,4 @@
+import { listDifferenceRows } from "../../domain/estimates/compareVariants";
 import { formatVariantName } from "../../domain/estimates/variants";
 import { formatDate } from "../../utils/dates";
 import { formatMoney } from "../../utils/money";
@@ -6,7 +7,7 @@ import { formatCount } from "../../utils/text";
 import { html } from "../html";
 import { renderLetterhead, renderSummaryRow } from "../letterhead";
 import { renderCallout } from "../textBlocks";
-import { listDifferenceRows, listOptionRows, listPriceRows, listWorkRows } from "./comparisonRows";
+import { listOptionRows, listPriceRows, listWorkRows } from "./comparisonRows";
 
 const MAX_COLUMN_COUNT = 4;
 const ROWS_PER_PAGE = 16;

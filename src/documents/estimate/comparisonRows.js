@@ -1,3 +1,4 @@
+import { alignEntries } from "../../domain/estimates/compareVariants";
 import { SECTION_LABELS, SECTIONS } from "../../domain/sections";
 import { formatMoney } from "../../utils/money";
 import { html } from "../html";
@@ -5,34 +6,7 @@ import { renderCheckbox } from "../tables";
 
 const SECTION_ORDER = SECTIONS.map((section) => SECTION_LABELS[section]);
 
-/**
- * Aligns the `[label, cell]` entries of each variant into `{ label, cells }` rows, with one cell for each variant.
- * A label that a variant repeats, such as two lines of the same name, gets a row for each occurrence.
- */
-function alignEntries(presentations, listEntries) {
-  const rowsByLabel = new Map();
-  presentations.forEach((presentation, columnIndex) => {
-    for (const [label, cell] of listEntries(presentation)) {
-      const rows = rowsByLabel.get(label) ?? [];
-      if (!rows.some(({ cells }) => cells[columnIndex] === null)) {
-        rows.push({ label, cells: presentations.map(() => null) });
-      }
-      rows.find(({ cells }) => cells[columnIndex] === null).cells[columnIndex] = cell;
-      rowsByLabel.set(label, rows);
-    }
-  });
-  return [...rowsByLabel.values()].flat();
-}
-
 const formatWorkAmount = ({ priceDetail }, cents) => (priceDetail === "single" ? "Included" : formatMoney(cents));
-
-/** The required lines that are absent from a variant or differ in quantity. */
-export function listDifferenceRows(presentations) {
-  const rows = alignEntries(presentations, ({ sections }) =>
-    sections.flatMap(({ lines }) => lines.map(({ name, quantityText }) => [name, quantityText])),
-  );
-  return rows.filter(({ cells }) => new Set(cells).size > 1);
-}
 
 export function listWorkRows(presentations) {
   const sectionRows = alignEntries(presentations, (presentation) =>

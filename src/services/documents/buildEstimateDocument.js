@@ -2,20 +2,19 @@ import { findJobEstimates } from "../../database/repositories/estimateRepository
 import { composeEstimateEmail } from "../../documents/estimate/estimateEmail";
 import { renderEstimateHtml } from "../../documents/estimate/renderEstimateHtml";
 import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
+import { isOpen } from "../../domain/estimates/estimateStatus";
 import { findReadinessProblem } from "../../domain/estimates/readiness";
 import { toDateString } from "../../utils/dates";
 import { loadEstimateRecord } from "../estimates/getEstimateRecord";
 import { readImageDataUri } from "./readImageDataUri";
-
-const OPEN_STATUSES = ["draft", "sent"];
 
 async function loadRecords(handle, { estimateId, includesVariants }) {
   const record = await loadEstimateRecord(handle, estimateId);
   if (!includesVariants || record.isLocked) return [record];
 
   const records = [];
-  for (const { id, status } of await findJobEstimates(handle, record.estimate.measurementSetId)) {
-    if (id === estimateId || OPEN_STATUSES.includes(status)) records.push(await loadEstimateRecord(handle, id));
+  for (const variant of await findJobEstimates(handle, record.estimate.measurementSetId)) {
+    if (variant.id === estimateId || isOpen(variant)) records.push(await loadEstimateRecord(handle, variant.id));
   }
   return records.filter((variant) => variant.estimate.id === estimateId || findReadinessProblem(variant) === null);
 }
