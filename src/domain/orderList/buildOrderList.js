@@ -1,15 +1,16 @@
 import { toBig } from "../../utils/decimal";
 import { formatQuoteNumber } from "../documentNumbers";
 import { formatLineName, formatLineQuantity } from "../estimates/lineItems";
+import { listIncludedLineItems } from "../estimates/listIncludedLineItems";
 import { getMaterialDefaults } from "../materials/materialDefaults";
 import { describePackaging } from "../materials/packaging";
 import { SECTIONS } from "../sections";
 
-function listOrderedLines({ lineItems, optionGroups }) {
-  const declinedGroupIds = new Set(optionGroups.filter((group) => !group.isAccepted).map((group) => group.id));
-  const isOrdered = (line) =>
-    line.costClass === "materials" && line.pricingMode !== "hour" && !declinedGroupIds.has(line.optionGroupId);
-  return SECTIONS.flatMap((section) => lineItems.filter((line) => line.section === section && isOrdered(line)));
+function listOrderedLines(record) {
+  const lines = listIncludedLineItems(record).filter(
+    (line) => line.costClass === "materials" && line.pricingMode !== "hour",
+  );
+  return SECTIONS.flatMap((section) => lines.filter((line) => line.section === section));
 }
 
 /** Adds up the quantities of lines with the same name and unit. */

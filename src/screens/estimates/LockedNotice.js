@@ -1,5 +1,4 @@
 import { Notice } from "../../components";
-import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { formatDate, toDateString } from "../../utils/dates";
 import { useEstimateActions } from "./useEstimateActions";
 
@@ -10,12 +9,11 @@ function describeAcceptance({ acceptedAt, currency, signerName, acceptanceNote }
 
 export function LockedNotice({ record }) {
   const { startVariant } = useEstimateActions(record);
-  const { estimate } = record;
   return (
     <Notice
       tone="amber"
       icon="lock-closed"
-      message={`${describeAcceptance(estimate)} To change the work, create a variant of ${formatQuoteNumber(estimate.quoteNumber)}.`}
+      message={`${describeAcceptance(record.estimate)} To change the work, create a variant.`}
       action={{ title: "Create variant", onPress: startVariant }}
     />
   );

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 
 import { CardList, ListRow, SectionHeader } from "../../components";
 import { isActionAllowed } from "../../domain/estimates/estimateStatus";
+import { listIncludedLineItems } from "../../domain/estimates/listIncludedLineItems";
 import { listStatusMenuItems } from "./listStatusMenuItems";
 
-function listAcceptedJobItems({ estimate, lineItems, optionGroups }, navigation) {
-  const params = { estimateId: estimate.id };
-  const isDeclined = (line) => optionGroups.some((group) => group.id === line.optionGroupId && !group.isAccepted);
-  const hasMaintenance = lineItems.some((line) => line.section === "maintenance" && !isDeclined(line));
+function listAcceptedJobItems(record, navigation) {
+  const params = { estimateId: record.estimate.id };
+  const hasMaintenance = listIncludedLineItems(record).some((line) => line.section === "maintenance");
   return [
     {
       title: "Order list",

@@ -68,20 +68,25 @@ function SignForm({ view, navigation }) {
       title={TITLE}
       subtitle={`${view.quoteNumber} · ${view.business.name}`}
       bottomBar={
-        <Row gap={spacing.sm}>
-          <Button
-            title="Clear"
-            variant="neutral"
-            onPress={() => canvasRef.current.clear()}
-            style={styles.clearButton}
-          />
-          <Button
-            title="Accept"
-            icon="checkmark"
-            onPress={() => form.handleSubmit(accept)()}
-            style={styles.acceptButton}
-          />
-        </Row>
+        <>
+          <Text variant="caption" align="center">
+            By signing you accept this estimate and its terms.
+          </Text>
+          <Row gap={spacing.sm}>
+            <Button
+              title="Clear"
+              variant="neutral"
+              onPress={() => canvasRef.current.clear()}
+              style={styles.clearButton}
+            />
+            <Button
+              title="Accept"
+              icon="checkmark"
+              onPress={() => form.handleSubmit(accept)()}
+              style={styles.acceptButton}
+            />
+          </Row>
+        </>
       }
     >
       <AgreementCard view={view} />
@@ -91,9 +96,6 @@ function SignForm({ view, navigation }) {
         error={form.formState.errors.root?.signature?.message}
         onChange={handleDrawingChange}
       />
-      <Text variant="subhead" color="textSecondary" align="center">
-        By signing you accept this estimate and its terms.
-      </Text>
     </Screen>
   );
 }

@@ -1,34 +1,33 @@
 import { StyleSheet, View } from "react-native";
 
-import { Card, Stack, Text } from "../../components";
+import { Card, Text } from "../../components";
 import { DrawingCanvas } from "../../components/drawing/DrawingCanvas";
 import { colors, spacing } from "../../theme";
 
-const ASPECT_RATIO = 1.5;
+const ASPECT_RATIO = 1.7;
 
+/** `error` replaces the hint inside the pad, where the bottom bar of a small phone cannot cover it. */
 export function SignaturePad({ canvasRef, error, onChange }) {
   return (
-    <Stack gap={6}>
-      <Card style={[styles.card, error && styles.invalid]}>
-        <DrawingCanvas
-          ref={canvasRef}
-          aspectRatio={ASPECT_RATIO}
-          accessibilityLabel="Signature pad"
-          onChange={onChange}
+    <Card style={[styles.card, error && styles.invalid]}>
+      <DrawingCanvas
+        ref={canvasRef}
+        aspectRatio={ASPECT_RATIO}
+        accessibilityLabel="Signature pad"
+        onChange={onChange}
+      />
+      <View style={styles.baseline}>
+        <Text
+          role={error ? "alert" : undefined}
+          variant="subhead"
+          color={error ? "red" : "textSecondary"}
+          align="center"
+          maxFontSizeMultiplier={1.3}
         >
-          <View style={styles.baseline}>
-            <Text variant="subhead" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
-              Sign above with your finger
-            </Text>
-          </View>
-        </DrawingCanvas>
-      </Card>
-      {error ? (
-        <Text role="alert" variant="label" color="red" style={styles.error}>
-          {error}
+          {error ?? "Sign above with your finger"}
         </Text>
-      ) : null}
-    </Stack>
+      </View>
+    </Card>
   );
 }
 
@@ -45,5 +44,4 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     pointerEvents: "none",
   },
-  error: { paddingHorizontal: spacing.xs },
 });

@@ -20,16 +20,18 @@ export function setReminderSwitch({ database }, { kind, isEnabled }) {
   );
 }
 
-/** Derives the reminders from the records; none is stored. */
-export function listReminders(context) {
-  return context.database.runQuery(async (handle) =>
-    buildReminders({
-      sentEstimates: await findValidSentEstimates(handle, getCurrentDate(context)),
-      lastBackupAt: await getSetting(handle, "lastBackupAt"),
-      firstCustomerAt: await findFirstCustomerTimestamp(handle),
-      switches: await loadSwitches(handle),
-    }),
-  );
+/** Returns the argument of `buildReminders`. Reminders are derived from the records; none is stored. */
+export function getReminderInputs(context) {
+  return context.database.runQuery(async (handle) => ({
+    sentEstimates: await findValidSentEstimates(handle, getCurrentDate(context)),
+    lastBackupAt: await getSetting(handle, "lastBackupAt"),
+    firstCustomerAt: await findFirstCustomerTimestamp(handle),
+    switches: await loadSwitches(handle),
+  }));
+}
+
+export async function listReminders(context) {
+  return buildReminders(await getReminderInputs(context));
 }
 
 /** A dismissal holds until the reminder gets a later due date; that of a backup reminder holds for a week. */
