@@ -1,3 +1,4 @@
+import { addCustomLine, presentEstimate, startEstimate } from "../steps/editor";
 import { chooseMenuAction, clickButton, clickDialogButton, openEstimate, openStatusTab } from "../steps/estimates";
 import { expect, test } from "../support/fixtures";
 
@@ -68,7 +69,7 @@ test("an expired estimate", async ({ page, app, captureScreen }) => {
   await clickButton(page, /^Grace Lindqvist/);
   await waitForText(page, "View PDF");
   await captureScreen("estimate-detail-expired");
-  await page.getByRole("button", { name: "Extend" }).last().click();
+  await clickButton(page, "Extend");
   await captureScreen("estimate-extend");
 });
 
@@ -81,4 +82,30 @@ test("reminders without the notification permission", async ({ page, app, captur
   await clickButton(page, /Reminders/);
   await waitForText(page, "Notifications are off");
   await captureScreen("reminder-settings");
+});
+
+test("an unfinished draft for a customer with a long name", async ({ page, app, captureScreen }) => {
+  await app.open();
+  await startEstimate(page, { name: "The Residences at Whispering Pines Homeowners Association, Phase Two" });
+  await addCustomLine(page, { description: "Retaining wall", price: "1,250,000" });
+  await presentEstimate(page);
+  await waitForText(page, "Accept and sign");
+  await captureScreen("present-long-name");
+  await clickButton(page, "Leave customer view");
+  await clickDialogButton(page, "Leave");
+
+  await addCustomLine(page, { description: "Stump grinding" });
+  await presentEstimate(page);
+  await waitForText(page, "A line needs a price");
+  await captureScreen("estimate-unpriced-dialog");
+  await clickDialogButton(page, "Cancel");
+  await clickButton(page, "More actions");
+  await captureScreen("estimate-menu");
+  await clickDialogButton(page, /Preview and share/);
+  await waitForText(page, "marked Draft");
+  await captureScreen("estimate-detail-unpriced");
+  await clickButton(page, "Back");
+  await clickButton(page, "Back");
+  await waitForText(page, "being priced");
+  await captureScreen("estimates-long-name");
 });

@@ -1,4 +1,7 @@
+import { getSetting, putSetting } from "../../database/repositories/settingRepository";
 import { listReminders } from "./reminders";
+
+const HAS_REQUESTED_KEY = "hasRequestedNotifications";
 
 export function getNotificationPermission({ device }) {
   return device.notifications.getPermission();
@@ -6,13 +9,21 @@ export function getNotificationPermission({ device }) {
 
 export async function requestNotificationPermission({ device, database }) {
   await device.notifications.requestPermission();
-  // The schedule and the banners depend on the permission, and both are derived again by database listeners.
+  await database.runTransaction((handle) => putSetting(handle, HAS_REQUESTED_KEY, true));
+  // The schedule and the banners depend on the permission, so they are derived again even if no row changed.
   database.notifyListeners();
 }
 
-/** Shows the system prompt if it has never been answered and there is a reminder to deliver. */
+/** Android 13 and later report "denied" with `canAskAgain` both before the first prompt and after one refusal. */
+async function isFirstRequest(context) {
+  const { status, canAskAgain } = await getNotificationPermission(context);
+  if (status !== "denied") return status === "undetermined";
+  return canAskAgain && !(await context.database.runQuery((handle) => getSetting(handle, HAS_REQUESTED_KEY, false)));
+}
+
+/** Shows the system prompt if it has never been shown and there is a reminder to deliver. */
 export async function requestNotificationPermissionIfUseful(context) {
-  const { status } = await getNotificationPermission(context);
-  if (status !== "undetermined" || (await listReminders(context)).length === 0) return;
-  await requestNotificationPermission(context);
+  if ((await isFirstRequest(context)) && (await listReminders(context)).length > 0) {
+    await requestNotificationPermission(context);
+  }
 }

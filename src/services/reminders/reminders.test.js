@@ -122,6 +122,16 @@ describe("the permission prompt", () => {
     await requestNotificationPermissionIfUseful(context);
     expect(controls.getCalls("notifications.requestPermission")).toHaveLength(1);
   });
+
+  test("is shown once on Android, which reports a permission that was never requested as denied", async () => {
+    jest
+      .spyOn(context.device.notifications, "getPermission")
+      .mockResolvedValue({ status: "denied", canAskAgain: true });
+    await createSentEstimate(context);
+    await requestNotificationPermissionIfUseful(context);
+    await requestNotificationPermissionIfUseful(context);
+    expect(controls.getCalls("notifications.requestPermission")).toHaveLength(1);
+  });
 });
 
 describe("banners", () => {
