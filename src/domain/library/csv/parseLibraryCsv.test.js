@@ -42,6 +42,7 @@ describe("one price list saved in different ways", () => {
     ["other headers", "Category,Item,UOM,Unit price ($)\nLawn,Sod,sq ft,0.85"],
     ["a delimiter directive", "sep=;\nsection;name;unit;price\nLawn;Sod;sq ft;0,85"],
     ["another spelling of the unit", `${HEADER}\nLawn,Sod,Sq. Ft.,0.85`],
+    ["a space before each quoted cell", `"section", "name", "unit", "price"\n"Lawn", "Sod", "sq ft", "0,85"`],
     ["spaces around cells", "section , name , unit , price\n Lawn , Sod , sq ft , 0.85 "],
   ])("reads a file with %s", (form, text) => {
     expect(parseText(text)).toMatchObject({

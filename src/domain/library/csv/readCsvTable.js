@@ -33,7 +33,11 @@ export function normalizeLineEndings(text) {
   return text.replace(/\r\n?/g, "\n");
 }
 
-const splitCells = (text, delimiter) => Papa.parse(text, { delimiter, newline: "\n" });
+function splitCells(text, delimiter) {
+  // Papa Parse takes a quotation mark after a space as literal text, but typed files put a space after each delimiter.
+  const quotedCellPattern = new RegExp(`(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`, "g");
+  return Papa.parse(text.replace(quotedCellPattern, "$1$2"), { delimiter, newline: "\n" });
+}
 
 /** Returns `[{ column, index }]` for the recognized cells of a candidate header row. */
 function matchColumns(cells) {
