@@ -26,11 +26,12 @@ function TemplatePreview({ template, record, navigation }) {
   const needsMeasurements = hasLengthLines || hasLineWithBasis(template.lines, "area");
 
   const addLines = form.handleSubmit(async ({ lines }) => {
-    const includedLines = lines.filter((line, index) => rows[index].isIncluded);
+    const excludedIndexes = rows.flatMap((row, index) => (row.isIncluded ? [] : index));
     await runService(applyJobTemplate, {
       estimateId,
       name: template.name,
-      lines: includedLines,
+      lines,
+      excludedIndexes,
       measurementIds,
       isOptional,
     });

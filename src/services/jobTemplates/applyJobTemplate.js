@@ -17,16 +17,17 @@ async function saveMissingPrice(handle, context, item) {
 }
 
 /**
- * Adds a template's `lines`, as previewed, for the chosen measurements. A line whose quantity is zero is left out.
- * The first work on an untitled estimate gives it its title.
+ * Adds a template's `lines`, as previewed, for the chosen measurements. A line that is excluded, or whose quantity is
+ * zero, is left out, but its price is still saved. The first work on an untitled estimate gives it its title.
  */
-export function applyJobTemplate(context, { estimateId, name, lines, measurementIds, isOptional = false }) {
+export function applyJobTemplate(context, params) {
+  const { estimateId, name, lines, measurementIds, excludedIndexes = [], isOptional = false } = params;
   return editEstimate(context, estimateId, async (handle, record) => {
     const lineItems = [];
-    for (const line of lines) {
+    for (const [index, line] of lines.entries()) {
       const libraryItem = await saveMissingPrice(handle, context, line.libraryItem);
       const lineItem = buildTemplateLineItem({ ...line, libraryItem }, record, measurementIds);
-      if (lineItem) lineItems.push(lineItem);
+      if (lineItem && !excludedIndexes.includes(index)) lineItems.push(lineItem);
     }
     if (lineItems.length === 0) {
       throw new RuleError(`measurementIds [${measurementIds}] give no line a quantity`, {

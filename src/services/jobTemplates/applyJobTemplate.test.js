@@ -20,12 +20,12 @@ async function createJob(context, shapes = [RECTANGLE]) {
 }
 
 /** Applies a template as its preview does, with `answers` typed over the defaults, and returns the estimate record. */
-async function applyTemplate(context, jobTemplateId, { shapes, answers, isOptional } = {}) {
+async function applyTemplate(context, jobTemplateId, { shapes, answers, ...options } = {}) {
   const job = await createJob(context, shapes);
   const template = await getJobTemplate(context, { jobTemplateId });
   const { schema, defaultValues } = createTemplateChoices(template);
   const { lines } = schema.parse({ ...defaultValues, ...answers });
-  await applyJobTemplate(context, { ...job, name: template.name, lines, isOptional });
+  await applyJobTemplate(context, { ...job, name: template.name, lines, ...options });
   return getEstimateRecord(context, job);
 }
 
@@ -112,6 +112,12 @@ describe("applyJobTemplate", () => {
     await applyTemplate(context, MULCH_BED, { answers: { prices: ["48", "45", "4.25", ""] } });
     const { missingPrices } = createTemplateChoices(await getJobTemplate(context, { jobTemplateId: MULCH_BED }));
     expect(missingPrices.map(({ libraryItem }) => libraryItem.name)).toEqual(["Install edging"]);
+  });
+
+  test("a price typed for an excluded line is still saved", async () => {
+    const context = await createLibraryContext({ isPriced: false });
+    await applyTemplate(context, MULCH_BED, { answers: { prices: ["48", "", "", ""] }, excludedIndexes: [0] });
+    expect((await getSeededItem(context, "hardwood-mulch")).priceCents).toBe(4800);
   });
 
   test("an item deleted from the library returns with the typed price", async () => {
