@@ -2,13 +2,14 @@ import { useState } from "react";
 
 import {
   Button,
-  ChipGroup,
   EmptyState,
   LoadingState,
   Notice,
   PagedList,
   Screen,
+  SegmentedControl,
   showToast,
+  Text,
   getErrorMessage,
 } from "../../components";
 import { applyLibraryImport, previewLibraryImport } from "../../services/library/libraryCsv";
@@ -19,13 +20,18 @@ import { formatCount } from "../../utils/text";
 import { IMPORT_GROUPS } from "./importGroups";
 
 function ImportPreview({ plan, screenProps, onImport, onClose }) {
-  const groups = Object.keys(IMPORT_GROUPS).filter((group) => plan[group].length > 0);
-  const [shownGroup, setShownGroup] = useState(groups[0]);
+  const groups = Object.keys(IMPORT_GROUPS);
+  const [shownGroup, setShownGroup] = useState(groups.find((group) => plan[group].length > 0));
   const importCount = plan.newItems.length + plan.changedItems.length;
 
   const groupOptions = groups.map((group) => ({
     value: group,
-    label: `${formatDecimal(plan[group].length)} ${IMPORT_GROUPS[group].label.toLowerCase()}`,
+    label: IMPORT_GROUPS[group].label,
+    renderIcon: (color) => (
+      <Text variant="heading" color={color} isTabular>
+        {formatDecimal(plan[group].length)}
+      </Text>
+    ),
   }));
   const notice =
     plan.errors.length > 0 ? (
@@ -46,7 +52,7 @@ function ImportPreview({ plan, screenProps, onImport, onClose }) {
       {...screenProps}
       layout="list"
       toolbar={
-        <ChipGroup label="Rows" isLabelHidden options={groupOptions} value={shownGroup} onChange={setShownGroup} />
+        <SegmentedControl label="Rows" role="tab" options={groupOptions} value={shownGroup} onChange={setShownGroup} />
       }
       bottomBar={
         importCount > 0 ? (
@@ -66,6 +72,11 @@ function ImportPreview({ plan, screenProps, onImport, onClose }) {
         keyExtractor={(row, index) => String(index)}
         renderRow={IMPORT_GROUPS[shownGroup].renderRow}
         header={notice}
+        empty={
+          <Text variant="caption" align="center">
+            No {IMPORT_GROUPS[shownGroup].label.toLowerCase()} rows in this file.
+          </Text>
+        }
       />
     </Screen>
   );

@@ -2,8 +2,7 @@ import { useRef, useState } from "react";
 
 import { AutosaveField, Button, CardList, NumberField, ProgressBar, QueryView, Screen, Text } from "../../components";
 import { moneyField } from "../../domain/fields";
-import { describePricingUnit, getLibraryItemTitle } from "../../domain/library/libraryItem";
-import { SECTION_LABELS } from "../../domain/sections";
+import { COST_CLASS_LABELS, describePricingUnit, getLibraryItemTitle } from "../../domain/library/libraryItem";
 import { listLibraryItemsByIds, saveLibraryItem } from "../../services/library/libraryItems";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
@@ -23,7 +22,7 @@ function PriceFields({ items, onFinish }) {
         <FieldRow
           key={item.id}
           title={getLibraryItemTitle(item)}
-          subtitle={`${SECTION_LABELS[item.section]} · ${describePricingUnit(item.unit)}`}
+          subtitle={`${COST_CLASS_LABELS[item.costClass]} · ${describePricingUnit(item.unit)}`}
         >
           <AutosaveField
             as={NumberField}
