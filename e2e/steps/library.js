@@ -52,7 +52,11 @@ export async function previewTemplate(page, name) {
   await expect(page.getByRole("switch", { name: /Offer as an option/ })).toBeAttached();
 }
 
-export const addPreviewedLines = (page) => clickButton(page, /^Add \d+ lines?$/);
+/** From a template's preview or the library picker to the editor's Lines tab. */
+export async function addPreviewedLines(page) {
+  await clickButton(page, /^Add \d+ lines?$/);
+  await expect(page.getByRole("button", { name: "Save as template" })).toBeAttached();
+}
 
 /** Acceptance check 1. Starts at first run. */
 export async function checkSeededLibrary(page) {
