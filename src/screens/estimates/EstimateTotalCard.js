@@ -4,6 +4,9 @@ import { useCurrentDate } from "../../state/useCurrentDate";
 import { formatMoney } from "../../utils/money";
 import { formatCount } from "../../utils/text";
 
+// The longest amount that fits a 360 pt screen in the hero size: "$999,999.99".
+const MAX_HERO_LENGTH = 11;
+
 function describeTotal({ totals, optionGroups }) {
   const acceptedCount = optionGroups.filter((group) => group.isAccepted).length;
   return [
@@ -17,6 +20,7 @@ function describeTotal({ totals, optionGroups }) {
 
 export function EstimateTotalCard({ record, replacedByQuoteNumber }) {
   const badge = getEstimateBadge({ ...record.estimate, replacedByQuoteNumber }, useCurrentDate());
+  const total = formatMoney(record.totals.totalCents);
   const description = describeTotal(record);
   return (
     <Card>
@@ -24,8 +28,8 @@ export function EstimateTotalCard({ record, replacedByQuoteNumber }) {
         <Text variant="caption">Total</Text>
         <Badge {...badge} />
       </Row>
-      <Text variant="hero" numberOfLines={1} adjustsFontSizeToFit>
-        {formatMoney(record.totals.totalCents)}
+      <Text variant={total.length > MAX_HERO_LENGTH ? "title" : "hero"} numberOfLines={1} adjustsFontSizeToFit>
+        {total}
       </Text>
       {description ? <Text variant="caption">{description}</Text> : null}
     </Card>

@@ -70,7 +70,7 @@ function SignForm({ view, navigation }) {
       bottomBar={
         <>
           <Text variant="caption" align="center">
-            By signing you accept this estimate and its terms.
+            Signing accepts this price and its terms.
           </Text>
           <Row gap={spacing.sm}>
             <Button
