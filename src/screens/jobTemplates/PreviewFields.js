@@ -56,6 +56,7 @@ export function MissingPriceFields({ form, missingPrices }) {
               nextName={getFieldName(index + 1)}
               accessibleLabel={`Price of ${getLibraryItemTitle(libraryItem)}`}
               prefix="$"
+              selectTextOnFocus={false}
             />
           </FieldRow>
         ))}

@@ -31,6 +31,7 @@ function PriceFields({ items, onFinish }) {
             }}
             accessibleLabel={`Price of ${getLibraryItemTitle(item)}`}
             prefix="$"
+            selectTextOnFocus={false}
             autoFocus={index === 0}
             value={formatMoneyInput(item.priceCents)}
             schema={PRICE_FIELD}
