@@ -85,7 +85,8 @@ export function createFilesAdapter(rootName = "") {
       const earlierUris = new Set(directory.list().map((entry) => entry.uri));
       await source.copy(directory);
       const newEntries = directory.list().filter((entry) => !earlierUris.has(entry.uri));
-      const copy = newEntries.find(({ name }) => name === source.name) ?? newEntries[0];
+      const copy =
+        newEntries.find(({ name }) => name === source.name) ?? newEntries.find(({ size }) => size === source.size);
       if (!copy) throw new Error(`Copy of ${source.name} is not listed in directoryUri ${directoryUri}`);
       return copy.uri;
     },
