@@ -5,11 +5,11 @@ import {
   checkRestoreOnCleanInstall,
   chooseBackup,
   dismissRestoredDialog,
-  openFromMore,
-  pressButton,
   saveBackup,
   startBackup,
 } from "./steps/backup";
+import { clickButton } from "./steps/estimates";
+import { openMoreEntry } from "./steps/settings";
 import { expect, test } from "./support/fixtures";
 
 test("a restore on a clean install reproduces every row and file", async ({ page, app }) => {
@@ -26,48 +26,48 @@ test("unzip accepts the archive", async ({ page, app }, testInfo) => {
 
 test("a backup saved to a folder is remembered after a relaunch", async ({ page, app }) => {
   await app.open();
-  await openFromMore(page, "Backup");
-  await startBackup(page, "Save to a folder");
+  await openMoreEntry(page, "Backup");
+  await startBackup(page, /^Save to a folder/);
   await expect(page.getByText("Backup saved")).toBeVisible();
   await app.relaunch();
-  await openFromMore(page, "Backup");
+  await openMoreEntry(page, "Backup");
   await expect(page.getByText("Backed up today")).toBeVisible();
 });
 
 test("a shared backup does not count until the owner confirms it", async ({ page, app }) => {
   await app.open();
-  await openFromMore(page, "Backup");
-  await startBackup(page, "Send with another app");
-  await pressButton(page, "Not saved");
+  await openMoreEntry(page, "Backup");
+  await startBackup(page, /^Send with another app/);
+  await clickButton(page, "Not saved");
   await expect(page.getByRole("heading", { name: "Not backed up yet" })).toBeVisible();
 });
 
 test("Cancel stops a backup", async ({ page, app }) => {
   await app.open();
-  await openFromMore(page, "Backup");
+  await openMoreEntry(page, "Backup");
   await app.controls.pauseNext("files.read");
-  await startBackup(page, "Save to a folder");
+  await startBackup(page, /^Save to a folder/);
   await expect(page.getByText("Making your backup")).toBeVisible();
-  await pressButton(page, "Cancel");
+  await clickButton(page, "Cancel");
   await app.controls.resume();
   await expect(page.getByRole("heading", { name: "Not backed up yet" })).toBeVisible();
 });
 
 test("a failed backup says so and can be tried again", async ({ page, app }) => {
   await app.open();
-  await openFromMore(page, "Backup");
+  await openMoreEntry(page, "Backup");
   await app.controls.failNext("files.copyIntoDirectory");
-  await startBackup(page, "Save to a folder");
+  await startBackup(page, /^Save to a folder/);
   await expect(page.getByText("The backup wasn’t saved")).toBeVisible();
-  await pressButton(page, "Try again");
-  await pressButton(page, "Save to a folder");
+  await clickButton(page, "Try again");
+  await clickButton(page, /^Save to a folder/);
   await expect(page.getByText("Backup saved")).toBeVisible();
 });
 
 test("a truncated backup is refused", async ({ page, app }) => {
   await app.open();
   const bytes = await saveBackup(page);
-  await openFromMore(page, "Restore");
+  await openMoreEntry(page, "Restore");
   await chooseBackup(page, bytes.subarray(0, -500));
   await expect(page.getByText("This backup is incomplete")).toBeVisible();
 });
@@ -75,13 +75,13 @@ test("a truncated backup is refused", async ({ page, app }) => {
 test("the owner can back up the phone in the middle of a restore, and then finish it", async ({ page, app }) => {
   await app.open();
   const bytes = await saveBackup(page);
-  await openFromMore(page, "Restore");
+  await openMoreEntry(page, "Restore");
   await chooseBackup(page, bytes);
-  await pressButton(page, "Back up this phone first");
-  await startBackup(page, "Save to a folder");
-  await pressButton(page, "Done");
-  await pressButton(page, "Restore this backup");
-  await pressButton(page, "Replace everything");
+  await clickButton(page, "Back up this phone first");
+  await startBackup(page, /^Save to a folder/);
+  await clickButton(page, "Done");
+  await clickButton(page, "Restore this backup");
+  await clickButton(page, "Replace everything");
   await dismissRestoredDialog(page);
   await expect(page.getByRole("heading", { name: "Estimates", exact: true })).toBeVisible();
 });

@@ -1,4 +1,6 @@
-import { chooseBackup, openFromMore, pressButton, saveBackup } from "../steps/backup";
+import { chooseBackup, saveBackup } from "../steps/backup";
+import { clickButton } from "../steps/estimates";
+import { openMoreEntry } from "../steps/settings";
 import { expect, test } from "../support/fixtures";
 
 async function removeOneStoredFile(page) {
@@ -18,26 +20,26 @@ function createCapture(page, captureScreen) {
 test("backup", async ({ page, app, captureScreen }) => {
   const captureWhenShown = createCapture(page, captureScreen);
   await app.open({ scenario: "sample" });
-  await openFromMore(page, "Backup");
+  await openMoreEntry(page, "Backup");
   await captureWhenShown("What goes in it", "backup-overview");
-  await pressButton(page, "Back up now");
+  await clickButton(page, "Back up now");
   await captureWhenShown("Where should it go?", "backup-destination");
 
   await app.controls.pauseNext("files.read", { skipCount: 4 });
   await app.controls.failNext("files.copyIntoDirectory");
-  await pressButton(page, "Save to a folder");
+  await clickButton(page, /^Save to a folder/);
   await captureWhenShown("Making your backup", "backup-progress");
   await app.controls.resume();
   await captureWhenShown("The backup wasn’t saved", "backup-failed");
 
   await removeOneStoredFile(page);
-  await pressButton(page, "Try again");
-  await pressButton(page, "Send with another app");
+  await clickButton(page, "Try again");
+  await clickButton(page, /^Send with another app/);
   await captureWhenShown("Was the backup saved?", "backup-confirm-shared");
-  await pressButton(page, "Yes, it’s saved");
+  await clickButton(page, "Yes, it’s saved");
   await captureWhenShown("1 picture left out", "backup-saved-picture-missing");
-  await pressButton(page, "Done");
-  await openFromMore(page, "Backup");
+  await clickButton(page, "Done");
+  await openMoreEntry(page, "Backup");
   await captureWhenShown("Backed up today", "backup-up-to-date");
 });
 
@@ -45,7 +47,7 @@ test("restore @tablet", async ({ page, app, captureScreen }) => {
   const captureWhenShown = createCapture(page, captureScreen);
   await app.open({ scenario: "sample" });
   const bytes = await saveBackup(page);
-  await openFromMore(page, "Restore");
+  await openMoreEntry(page, "Restore");
   await captureWhenShown("Bring your business back", "restore-introduction");
   await chooseBackup(page, Buffer.from("not a zip"));
   await captureWhenShown("isn’t a Spadework backup", "restore-not-a-backup");
@@ -57,13 +59,13 @@ test("restore @tablet", async ({ page, app, captureScreen }) => {
   await captureWhenShown("Checking the backup", "restore-checking");
   await app.controls.resume();
   await captureWhenShown("Back up this phone first", "restore-review");
-  await pressButton(page, "Restore this backup");
+  await clickButton(page, "Restore this backup");
   await captureWhenShown("Replace everything?", "restore-confirm");
-  await pressButton(page, "Replace everything");
+  await clickButton(page, "Replace everything");
   await captureWhenShown("Backup restored", "restore-done");
 
   await app.reinstall();
-  await pressButton(page, "Restore from a backup");
+  await clickButton(page, "Restore from a backup");
   await chooseBackup(page, bytes);
   await captureWhenShown("Backup of May 12, 2027", "restore-review-first-run");
 });

@@ -3,42 +3,37 @@ import { DatabaseSync } from "node:sqlite";
 import { writeFileSync } from "node:fs";
 
 import { expect, getApp, test } from "../support/fixtures";
-
-export const pressButton = (page, name) => page.getByRole("button", { name }).last().click();
-
-export async function openFromMore(page, rowName) {
-  await page.getByRole("tab", { name: "More" }).click();
-  await pressButton(page, new RegExp(`^${rowName}`));
-}
+import { clickButton } from "./estimates";
+import { openMoreEntry } from "./settings";
 
 export async function startBackup(page, destination) {
-  await pressButton(page, "Back up now");
-  await pressButton(page, destination);
+  await clickButton(page, "Back up now");
+  await clickButton(page, destination);
 }
 
 /** From any tab, backs up through the share sheet and returns the archive. Ends on the More tab. */
 export async function saveBackup(page) {
-  await openFromMore(page, "Backup");
-  await startBackup(page, "Send with another app");
-  await pressButton(page, "Yes, it’s saved");
-  await pressButton(page, "Done");
+  await openMoreEntry(page, "Backup");
+  await startBackup(page, /^Send with another app/);
+  await clickButton(page, "Yes, it’s saved");
+  await clickButton(page, "Done");
   return (await getApp(page).waitForSharedFile()).bytes;
 }
 
 export async function chooseBackup(page, bytes) {
   await getApp(page).controls.queuePickedDocument({ name: "backup.zip", bytes });
-  await pressButton(page, "Choose a backup");
+  await clickButton(page, "Choose a backup");
 }
 
 export async function dismissRestoredDialog(page) {
   await expect(page.getByText("Backup restored")).toBeVisible();
-  await pressButton(page, "OK");
+  await clickButton(page, "OK");
 }
 
 export async function restoreAtFirstRun(page, bytes) {
-  await pressButton(page, "Restore from a backup");
+  await clickButton(page, "Restore from a backup");
   await chooseBackup(page, bytes);
-  await pressButton(page, "Restore this backup");
+  await clickButton(page, "Restore this backup");
   await dismissRestoredDialog(page);
 }
 

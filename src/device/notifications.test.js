@@ -3,7 +3,16 @@ import { Platform } from "react-native";
 
 import { notifications } from "./notifications";
 
-jest.mock("expo-notifications");
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: "date" },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}));
 
 const toResponse = (data) => ({ notification: { request: { content: { data } } } });
 

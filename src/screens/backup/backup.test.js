@@ -2,9 +2,8 @@ import { screen, userEvent } from "@testing-library/react-native";
 
 import { createArchiveBytes, createFilledContext } from "../../../dev/testing/backupFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { pressControl } from "../../../dev/testing/userActions";
 import { getBusinessProfile } from "../../services/business/getBusinessProfile";
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 async function openFromMore(rowName) {
   await userEvent.press(await screen.findByLabelText("More"));
@@ -13,13 +12,13 @@ async function openFromMore(rowName) {
 
 async function chooseBackup(device, bytes) {
   device.controls.queuePickedDocument({ name: "backup.zip", bytes });
-  await pressButton("Choose a backup");
+  await pressControl("Choose a backup");
 }
 
 async function backUpToDirectory() {
   await openFromMore("Backup");
-  await pressButton("Back up now");
-  await pressButton(/Save to a folder/);
+  await pressControl("Back up now");
+  await pressControl(/Save to a folder/);
 }
 
 const createOtherBackup = async () => createArchiveBytes(await createFilledContext("Other Co."));
@@ -41,10 +40,10 @@ test("says how much storage a backup needs", async () => {
 
 test("restores from the first-run screen into the app", async () => {
   const { device } = await renderApp({ scenario: "firstRun" });
-  await pressButton("Restore from a backup");
+  await pressControl("Restore from a backup");
   await chooseBackup(device, await createOtherBackup());
-  await pressButton("Restore this backup");
-  await pressButton("OK");
+  await pressControl("Restore this backup");
+  await pressControl("OK");
   expect(await screen.findByText("Lakeside Dental")).toBeOnTheScreen();
 });
 
@@ -59,8 +58,8 @@ test("keeps the data when the replacement is not confirmed", async () => {
   const { device, context } = await renderApp();
   await openFromMore("Restore");
   await chooseBackup(device, await createOtherBackup());
-  await pressButton("Restore this backup");
-  await pressButton("Cancel");
+  await pressControl("Restore this backup");
+  await pressControl("Cancel");
   expect((await getBusinessProfile(context)).name).toBe("Evergreen Yard Co.");
 });
 

@@ -1,11 +1,11 @@
 import { countRecords, getStorageUsage } from "../../database/repositories/backupRepository";
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import { getSetting, putSetting } from "../../database/repositories/settingRepository";
+import { BACKUP_DAY_COUNT } from "../../domain/reminders/reminderKinds";
 import { countDaysBetween, formatDate, toDateString } from "../../utils/dates";
 import { getCurrentDate } from "../clock";
 
 export const LAST_BACKUP_SETTING = "lastBackupAt";
-const BACKUP_INTERVAL_DAYS = 7;
 
 /** `lastBackupAt` and `ageDays` are null when there has been no backup. */
 export function getBackupStatus(context) {
@@ -17,7 +17,7 @@ export function getBackupStatus(context) {
     const ageDays = Math.max(0, countDaysBetween(date, getCurrentDate(context)));
     const { currency } = await findBusinessProfile(handle);
     const description = `Last backup: ${formatDate(date, currency)}`;
-    return { lastBackupAt, ageDays, isOverdue: ageDays >= BACKUP_INTERVAL_DAYS, description };
+    return { lastBackupAt, ageDays, isOverdue: ageDays >= BACKUP_DAY_COUNT, description };
   });
 }
 
