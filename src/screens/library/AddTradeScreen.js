@@ -1,13 +1,13 @@
 import { useState } from "react";
 
-import { Badge, Button, OptionCard, QueryView, Screen, showToast, Text } from "../../components";
-import { TRADE_DESCRIPTIONS, TRADE_LABELS, TRADES } from "../../domain/library/trades";
+import { Badge, Button, QueryView, Screen, showToast, Text } from "../../components";
+import { TRADES } from "../../domain/library/trades";
 import { getLibrarySummary } from "../../services/library/getLibrarySummary";
 import { addTrades } from "../../services/library/seedLibrary";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
-import { tradeStyles } from "../../theme";
 import { formatCount } from "../../utils/text";
+import { TradeCard } from "./TradeCard";
 
 export function AddTradeScreen({ navigation }) {
   const runService = useServiceRunner();
@@ -40,12 +40,9 @@ export function AddTradeScreen({ navigation }) {
       <QueryView query={query}>
         {(summary) =>
           TRADES.map((trade) => (
-            <OptionCard
+            <TradeCard
               key={trade}
-              role="checkbox"
-              title={TRADE_LABELS[trade]}
-              description={TRADE_DESCRIPTIONS[trade]}
-              {...tradeStyles[trade]}
+              trade={trade}
               isSelected={chosenTrades.includes(trade)}
               isDisabled={summary.trades.includes(trade)}
               right={summary.trades.includes(trade) ? <Badge label="Added" tone="green" /> : undefined}

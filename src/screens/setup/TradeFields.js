@@ -1,7 +1,7 @@
 import { useController } from "react-hook-form";
-import { Notice, OptionCard } from "../../components";
-import { TRADE_DESCRIPTIONS, TRADE_LABELS, TRADES } from "../../domain/library/trades";
-import { tradeStyles } from "../../theme";
+import { Notice } from "../../components";
+import { TRADES } from "../../domain/library/trades";
+import { TradeCard } from "../library/TradeCard";
 
 export function TradeFields({ form }) {
   const { field, fieldState } = useController({ control: form.control, name: "trades" });
@@ -15,15 +15,7 @@ export function TradeFields({ form }) {
     <>
       {fieldState.error ? <Notice tone="red" icon="alert-circle" message={fieldState.error.message} /> : null}
       {TRADES.map((trade) => (
-        <OptionCard
-          key={trade}
-          role="checkbox"
-          title={TRADE_LABELS[trade]}
-          description={TRADE_DESCRIPTIONS[trade]}
-          {...tradeStyles[trade]}
-          isSelected={trades.includes(trade)}
-          onPress={() => toggleTrade(trade)}
-        />
+        <TradeCard key={trade} trade={trade} isSelected={trades.includes(trade)} onPress={() => toggleTrade(trade)} />
       ))}
     </>
   );
