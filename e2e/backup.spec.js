@@ -5,6 +5,7 @@ import {
   checkRestoreOnCleanInstall,
   chooseBackup,
   dismissRestoredDialog,
+  restoreAtFirstRun,
   saveBackup,
   startBackup,
 } from "./steps/backup";
@@ -84,4 +85,17 @@ test("the owner can back up the phone in the middle of a restore, and then finis
   await clickButton(page, "Replace everything");
   await dismissRestoredDialog(page);
   await expect(page.getByRole("heading", { name: "Estimates", exact: true })).toBeVisible();
+});
+
+test("reminders are rebuilt from the restored records", async ({ page, app }) => {
+  const listReminders = async () =>
+    (await app.controls.getScheduledNotifications()).filter(({ data }) => data.estimateId);
+  await app.open({ scenario: "sample", controls: [["setPermission", "notifications", "granted"]] });
+  const bytes = await saveBackup(page);
+  const expectedReminders = await listReminders();
+  expect(expectedReminders).not.toHaveLength(0);
+
+  await app.reinstall();
+  await restoreAtFirstRun(page, bytes);
+  await expect.poll(listReminders).toEqual(expectedReminders);
 });
