@@ -1,7 +1,7 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 
-// Android and iOS derive these codes from differently named exceptions.
-const PICKER_CANCELLED_CODES = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
+// The error code comes from a class name, which differs by platform and which R8 may rename; the message does not.
+const PICKER_CANCELLED_MESSAGE = "was cancelled by the user";
 
 function toWritableFile(uri) {
   const file = new File(uri);
@@ -72,7 +72,7 @@ export function createFilesAdapter(rootName = "") {
       try {
         return (await Directory.pickDirectoryAsync()).uri;
       } catch (error) {
-        if (PICKER_CANCELLED_CODES.includes(error.code)) return null;
+        if (error.message.includes(PICKER_CANCELLED_MESSAGE)) return null;
         throw error;
       }
     },

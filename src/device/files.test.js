@@ -65,8 +65,11 @@ test("finds the copy among the other files of a picked directory", async () => {
   expect(copyUri).toBe(files.getCacheUri("picked/later.zip"));
 });
 
-test.each(["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"])("resolves to null for %s", async (code) => {
-  jest.spyOn(Directory, "pickDirectoryAsync").mockRejectedValue(Object.assign(new Error("Cancelled"), { code }));
+test.each([
+  ["Android", "The file picker was cancelled by the user"],
+  ["iOS", "File picking was cancelled by the user"],
+])("resolves to null for the cancellation error of %s", async (_platform, message) => {
+  jest.spyOn(Directory, "pickDirectoryAsync").mockRejectedValue(new Error(message));
   expect(await files.pickDirectory()).toBeNull();
 });
 
