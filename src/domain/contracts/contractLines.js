@@ -1,6 +1,7 @@
 import { formatDate } from "../../utils/dates";
 import { sumCents } from "../../utils/money";
 import { formatLineName } from "../estimates/lineItems";
+import { listIncludedLineItems } from "../estimates/listIncludedLineItems";
 import { calculateLineAmount } from "../pricing/calculateTotals";
 
 // A contract line is { description, unitPriceCents, costClass, isTaxExempt }, priced per visit or per month.
@@ -33,10 +34,9 @@ export function buildVisitInvoiceLines(visits, currency) {
 }
 
 /** Converts an estimate's ticked maintenance lines to the lines of one visit. */
-export function listContractLinesOfEstimate({ lineItems, optionGroups }) {
-  const isTicked = (line) => optionGroups.find((group) => group.id === line.optionGroupId)?.isAccepted ?? true;
-  return lineItems
-    .filter((line) => line.section === "maintenance" && isTicked(line))
+export function listContractLinesOfEstimate(record) {
+  return listIncludedLineItems(record)
+    .filter((line) => line.section === "maintenance")
     .map((line) => ({
       description: formatLineName(line),
       unitPriceCents: line.unit === "visit" ? line.unitPriceCents : calculateLineAmount(line),
