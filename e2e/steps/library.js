@@ -25,7 +25,7 @@ export async function raiseAllPrices(page, percent) {
 }
 
 /** From the Library tab; returns the text of the shared file. */
-async function exportLibrary(page) {
+export async function exportLibrary(page) {
   const { controls, waitForSharedFile } = getApp(page);
   const countShares = async () => (await controls.getCalls("sharing.shareFile")).length;
   const earlierShareCount = await countShares();
