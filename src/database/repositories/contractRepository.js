@@ -48,3 +48,9 @@ export function summarizeAutomaticInvoices(handle, invoiceNumber) {
     [invoiceNumber],
   );
 }
+
+/** Returns `{ id, periodMonth }` for each void invoice of a contract that still holds money. */
+export function findVoidInvoicesWithPayments(handle, contractId) {
+  const sql = "SELECT id, periodMonth FROM invoices WHERE contractId = ? AND +status = 'void' AND receivedCents > 0";
+  return handle.getAll(sql, [contractId]);
+}

@@ -8,6 +8,10 @@ export function findOwnerPayments(handle, { measurementSetId, invoiceId }) {
   ]);
 }
 
+export async function moveInvoicePayments(handle, { fromInvoiceId, toInvoiceId }) {
+  await handle.run("UPDATE payments SET invoiceId = ? WHERE invoiceId = ?", [toInvoiceId, fromInvoiceId]);
+}
+
 /** The job's accepted estimate that no variant has replaced, or null. */
 export function findAcceptedEstimate(handle, measurementSetId) {
   return handle.getFirst(

@@ -17,7 +17,9 @@ export function InvoiceNotice({ record }) {
   if (invoice.contractId) {
     if (invoice.status !== "void") return null;
     const onPress = () => navigation.navigate("ContractDetail", { contractId: invoice.contractId });
-    const message = "This work will not be billed again by itself. To bill it, use Bill now on the contract.";
+    const moneyText =
+      account.receivedCents > 0 ? ` The ${formatMoney(account.receivedCents)} received moves to the new invoice.` : "";
+    const message = `This work will not be billed again by itself. To bill it, use Bill now on the contract.${moneyText}`;
     return <Notice tone="blue" icon="repeat" message={message} action={{ title: "Open contract", onPress }} />;
   }
 

@@ -9,7 +9,7 @@ import { formatMoney } from "../../utils/money";
 function describeVoiding({ contractId, receivedCents }) {
   const received = `The ${formatMoney(receivedCents)} received`;
   const paymentText = contractId
-    ? `${received} will show as owed to the customer.`
+    ? `${received} moves to the new invoice if you bill this work again. Until then it shows as owed to the customer.`
     : `${received} stays with the job and counts toward its next invoice.`;
   return ["It keeps its number, and nothing is owed on it.", receivedCents > 0 && paymentText, "This cannot be undone."]
     .filter(Boolean)

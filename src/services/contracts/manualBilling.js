@@ -1,4 +1,9 @@
-import { findContractInvoicePeriods } from "../../database/repositories/contractRepository";
+import {
+  findContractInvoicePeriods,
+  findVoidInvoicesWithPayments,
+} from "../../database/repositories/contractRepository";
+import { findInvoice } from "../../database/repositories/invoiceRepository";
+import { moveInvoicePayments } from "../../database/repositories/paymentRepository";
 import { findUnbilledVisits } from "../../database/repositories/visitRepository";
 import { contractsTable } from "../../database/tables/contractTables";
 import { listManuallyBillableMonths } from "../../domain/contracts/billingMonths";
@@ -6,6 +11,7 @@ import { sumContractLines } from "../../domain/contracts/contractLines";
 import { sumCents } from "../../utils/money";
 import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate } from "../clock";
+import { updateInvoiceBalance } from "../payments/account";
 import { invoiceMonth, invoiceVisits } from "./contractInvoices";
 import { loadContract } from "./loadContract";
 
@@ -21,6 +27,16 @@ export async function listUnbilledCharges(handle, context, contract) {
   return charges.filter((charge) => charge.amountCents > 0);
 }
 
+/** Moves the payments of the void invoices that `invoice` replaces: those of its month, or any for visits. */
+async function transferVoidPayments(handle, invoice) {
+  for (const voidInvoice of await findVoidInvoicesWithPayments(handle, invoice.contractId)) {
+    if (invoice.periodMonth !== null && invoice.periodMonth !== voidInvoice.periodMonth) continue;
+    await moveInvoicePayments(handle, { fromInvoiceId: voidInvoice.id, toInvoiceId: invoice.id });
+    await updateInvoiceBalance(handle, { invoiceId: voidInvoice.id });
+  }
+  await updateInvoiceBalance(handle, { invoiceId: invoice.id });
+}
+
 /** Bills one month of a monthly contract, or all unbilled visits if `periodMonth` is null. Returns the invoice. */
 export function billNow(context, { contractId, periodMonth = null }) {
   return context.database.runTransaction(async (handle) => {
@@ -34,7 +50,9 @@ export function billNow(context, { contractId, periodMonth = null }) {
       });
     }
     const invoiceCharge = periodMonth ? invoiceMonth : invoiceVisits;
-    return invoiceCharge(handle, context, contract, { ...charge, isAutomatic: false });
+    const invoice = await invoiceCharge(handle, context, contract, { ...charge, isAutomatic: false });
+    await transferVoidPayments(handle, invoice);
+    return findInvoice(handle, invoice.id);
   });
 }
 

@@ -1,7 +1,7 @@
 import { findJobInvoice } from "../../database/repositories/invoiceRepository";
 import { invoicesTable } from "../../database/tables/invoiceTables";
 
-/** A job's payments stay with the job for its next invoice. A contract invoice keeps its own, to be refunded. */
+/** A job's payments stay with the job for its next invoice. A contract invoice keeps its own until rebilled. */
 function markInvoiceVoid(handle, invoice) {
   const receivedCents = invoice.measurementSetId ? 0 : invoice.receivedCents;
   return invoicesTable.update(handle, invoice.id, { status: "void", receivedCents });
