@@ -36,9 +36,10 @@ function listClosingRows({ totalRows, totalCents, deposit }) {
 }
 
 function renderSignature(acceptance, currency) {
+  const markText = acceptance?.isSigned ? "Signed on screen" : "Accepted without a signature";
   const mark = acceptance?.signatureDataUri
     ? html`<img src="${acceptance.signatureDataUri}" alt="Signature" />`
-    : acceptance && html`<span class="muted">Accepted without a signature</span>`;
+    : acceptance && html`<span class="muted">${markText}</span>`;
 
   return html`<div class="signature">
     <div class="signer">

@@ -1,4 +1,5 @@
 import { findJobEstimates } from "../../database/repositories/estimateRepository";
+import { customersTable } from "../../database/tables/businessTables";
 import { composeEstimateEmail } from "../../documents/estimate/estimateEmail";
 import { renderEstimateHtml } from "../../documents/estimate/renderEstimateHtml";
 import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
@@ -24,6 +25,7 @@ async function buildVariant(context, record) {
   const acceptance = isLocked && {
     signerName: estimate.signerName,
     date: toDateString(new Date(estimate.acceptedAt)),
+    isSigned: signatureFile !== null,
     signatureDataUri: await readImageDataUri(context, signatureFile?.relativePath),
   };
   return { presentation: buildEstimatePresentation(record), acceptance: acceptance || null };
@@ -36,7 +38,7 @@ async function embedPhotos(context, records) {
   for (const { kind, caption, relativePath } of photosByFileId.values()) {
     embeddedPhotos.push({ kind, caption, dataUri: await readImageDataUri(context, relativePath) });
   }
-  return embeddedPhotos;
+  return embeddedPhotos.filter(({ dataUri }) => dataUri !== null);
 }
 
 /**
@@ -46,6 +48,8 @@ async function embedPhotos(context, records) {
 export async function buildEstimateDocument(context, { estimateId, includesVariants = false, includesPhotos = true }) {
   const records = await context.database.runQuery((handle) => loadRecords(handle, { estimateId, includesVariants }));
   const [{ business, customer, measurements }] = records;
+  // A snapshot holds the customer as they were at signing, but the email goes to their current address.
+  const recipient = await context.database.runQuery((handle) => customersTable.findById(handle, customer.id));
   const variants = await Promise.all(records.map((record) => buildVariant(context, record)));
   const quoteNumbers = variants.map(({ presentation }) => presentation.quoteNumber);
   const numberRange = quoteNumbers.length > 1 ? `${quoteNumbers[0]} to ${quoteNumbers.at(-1)}` : quoteNumbers[0];
@@ -64,6 +68,6 @@ export async function buildEstimateDocument(context, { estimateId, includesVaria
     html,
     paperSize: business.paperSize,
     fileName,
-    email: composeEstimateEmail({ business, customer, variants }),
+    email: composeEstimateEmail({ business, customer: recipient, variants }),
   };
 }

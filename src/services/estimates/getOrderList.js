@@ -1,5 +1,6 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import { findLibraryItemsByIds } from "../../database/repositories/libraryRepository";
+import { customersTable } from "../../database/tables/businessTables";
 import { buildOrderList } from "../../domain/orderList/buildOrderList";
 import { loadEstimateRecord } from "./getEstimateRecord";
 
@@ -8,9 +9,13 @@ export function getOrderList({ database }, { estimateId }) {
     const record = await loadEstimateRecord(handle, estimateId);
     const libraryItemIds = record.lineItems.map((line) => line.libraryItemId).filter(Boolean);
     const libraryItems = await findLibraryItemsByIds(handle, libraryItemIds);
-    return buildOrderList(record, {
+    // A delivery needs the current address and phone number, not those of the snapshot.
+    const business = await findBusinessProfile(handle);
+    const customer = await customersTable.findById(handle, record.estimate.customerId);
+    const currentRecord = { ...record, business, customer };
+    return buildOrderList(currentRecord, {
       materialsByLibraryItemId: new Map(libraryItems.map((item) => [item.id, item.material])),
-      materialDefaults: (await findBusinessProfile(handle)).materialDefaults,
+      materialDefaults: business.materialDefaults,
     });
   });
 }
