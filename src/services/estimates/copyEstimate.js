@@ -1,3 +1,4 @@
+import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import { findMeasurements } from "../../database/repositories/estimateContentRepository";
 import { findPhotoRows } from "../../database/repositories/photoCopyRepository";
 import { extraFeesTable, lineItemsTable, optionGroupsTable } from "../../database/tables/estimateTables";
@@ -73,6 +74,12 @@ export function createVariant(context, { estimateId, variantLabel = "" }) {
   });
 }
 
+/** A new job takes today's taxes, unless its prices are in a currency that the business no longer uses. */
+async function findNewJobTaxes(handle, estimate) {
+  const profile = await findBusinessProfile(handle);
+  return profile.currency === estimate.currency ? profile.taxes : estimate.taxes;
+}
+
 /** Copies an estimate and its measurements as a new job, and returns its id. Site media stays with its customer. */
 export function duplicateEstimate(context, { estimateId, customerId }) {
   return context.database.runTransaction(async (handle) => {
@@ -95,6 +102,7 @@ export function duplicateEstimate(context, { estimateId, customerId }) {
     const photos = (await findPhotoRows(handle, estimateId)).filter(
       ({ kind }) => isSameCustomer || kind === "pastWork",
     );
-    return insertCopy(handle, context, { ...record, lineItems, photos }, { customerId, measurementSetId });
+    const fields = { customerId, measurementSetId, taxes: await findNewJobTaxes(handle, record.estimate) };
+    return insertCopy(handle, context, { ...record, lineItems, photos }, fields);
   });
 }

@@ -1,6 +1,8 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createSentEstimate, getTestEstimate, signTestEstimate } from "../../../dev/testing/estimateFixtures";
-import { buildLineItem, createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
+import { buildLineItem, buildTax, createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
+import { BUSINESS_PROFILE_ID } from "../../database/repositories/businessProfileRepository";
+import { businessProfileTable } from "../../database/tables/businessTables";
 import { setDiscount } from "../editor/estimateDetails";
 import { saveMeasurement } from "../measurements/saveMeasurement";
 import { addLineItems } from "./addLineItems";
@@ -75,6 +77,17 @@ describe("duplicateEstimate", () => {
 
   test("creates a draft for the chosen customer with the same total", async () => {
     expect(await getTestEstimate(context, copyId)).toMatchObject({ customerId, status: "draft", totalCents: 150_00 });
+  });
+
+  test.each([
+    ["takes the current tax", "USD", 12_00],
+    ["keeps its own tax if the currency has changed", "CAD", 0],
+  ])("%s", async (_description, currency, expectedTaxCents) => {
+    await context.database.runTransaction((handle) =>
+      businessProfileTable.update(handle, BUSINESS_PROFILE_ID, { currency, taxes: [buildTax()] }),
+    );
+    const nextJobId = await duplicateEstimate(context, { estimateId, customerId });
+    expect((await getTestEstimate(context, nextJobId)).taxCents).toBe(expectedTaxCents);
   });
 
   test("makes the copy's lines and cut-outs follow its own measurements only", async () => {
