@@ -75,7 +75,8 @@ export function listOutdatedLineItems({ estimate, lineItems, measurements }) {
   return lineItems.flatMap((lineItem) => {
     const result =
       lineItem.quantityRule && evaluateQuantityRule(lineItem.quantityRule, measurements, estimate.unitSystem);
-    if (!result) return [];
+    // Zero means that the edge is no longer known, as when a rectangle becomes a triangle. The line keeps its quantity.
+    if (!result || toBig(result.quantity).eq(0)) return [];
     const { quantity, formulaNote } = result;
     const isCurrent = toBig(quantity).eq(lineItem.quantity) && formulaNote === lineItem.formulaNote;
     return isCurrent ? [] : [{ lineItem, quantity, formulaNote }];

@@ -139,3 +139,12 @@ describe("deleting a measurement", () => {
     expect(await getQuantity()).toBe("300");
   });
 });
+
+test("an edging line keeps its length when its bed becomes a shape with no perimeter", async () => {
+  const quantityRule = { kind: "length", measurementIds: [bedId] };
+  const lineItems = [{ section: "lawn", description: "Edging", quantity: "60", unit: "ft", quantityRule }];
+  await addLineItems(context, { estimateId, lineItems });
+  const values = buildRectangleValues(20, 10, { method: "triangle" });
+  await saveMeasurement(context, { estimateId, measurementId: bedId, values });
+  expect((await getRecord()).lineItems.at(-1).quantity).toBe("60");
+});
