@@ -27,18 +27,19 @@ export function countUnwonJobs(handle, { startDate, endDate }) {
   );
 }
 
-/** An option group without a name is known by the description of its one line or fee. */
+/** An option group without a name is known by the description of its one line or fee, and that fee's `kind`. */
 export function findMostDeclinedOptions(handle, { startDate, endDate, limit }) {
   return handle.getAll(
-    `SELECT max(name) AS name, sum(NOT isAccepted) AS declinedCount, count(*) AS offeredCount
+    `SELECT max(name) AS name, feeKind, sum(NOT isAccepted) AS declinedCount, count(*) AS offeredCount
      FROM (
        SELECT optionGroups.isAccepted, trim(coalesce(
          nullif(optionGroups.name, ''),
          (SELECT description FROM lineItems WHERE optionGroupId = optionGroups.id),
-         (SELECT description FROM extraFees WHERE optionGroupId = optionGroups.id))) AS name
+         (SELECT description FROM extraFees WHERE optionGroupId = optionGroups.id))) AS name,
+         iif(optionGroups.name = '', (SELECT kind FROM extraFees WHERE optionGroupId = optionGroups.id), NULL) AS feeKind
        FROM (${WON_JOBS_IN_RANGE}) AS jobs
        JOIN optionGroups ON optionGroups.estimateId = jobs.estimateId)
-     GROUP BY name COLLATE NOCASE HAVING declinedCount > 0
+     GROUP BY name COLLATE NOCASE, feeKind HAVING declinedCount > 0
      ORDER BY declinedCount DESC, offeredCount, 1 LIMIT ?`,
     [startDate, endDate, limit],
   );

@@ -7,10 +7,19 @@ import {
   sumCollectedByMonth,
   sumInvoicedByMonth,
 } from "../../database/repositories/reportRepository";
+import { formatFeeName } from "../../domain/estimates/extraFees";
 import { summarizeJobValues, summarizeOutcomes } from "../../domain/reports/jobStatistics";
 import { summarizeMonthlyIncome } from "../../domain/reports/monthlyIncome";
 
 const DECLINED_OPTION_LIMIT = 5;
+
+async function listDeclinedOptions(handle, scope) {
+  const options = await findMostDeclinedOptions(handle, { ...scope, limit: DECLINED_OPTION_LIMIT });
+  return options.map(({ name, feeKind, ...counts }) => ({
+    name: feeKind ? formatFeeName({ kind: feeKind, description: name }) : name,
+    ...counts,
+  }));
+}
 
 /** Counts cover every job. Amounts cover one currency: `currency`, or else the profile's. */
 export function getReports(context, { startDate, endDate, currency: chosenCurrency }) {
@@ -25,7 +34,7 @@ export function getReports(context, { startDate, endDate, currency: chosenCurren
       currencies: [...new Set([profile.currency, currency, ...usedCurrencies])],
       outcomes: summarizeOutcomes({ wonCount: wonJobs.length, ...(await countUnwonJobs(handle, scope)) }),
       jobValues: summarizeJobValues(wonJobs.filter((job) => job.currency === currency)),
-      declinedOptions: await findMostDeclinedOptions(handle, { ...scope, limit: DECLINED_OPTION_LIMIT }),
+      declinedOptions: await listDeclinedOptions(handle, scope),
       income: summarizeMonthlyIncome(await sumInvoicedByMonth(handle, scope), await sumCollectedByMonth(handle, scope)),
     };
   });

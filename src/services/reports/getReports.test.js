@@ -9,6 +9,7 @@ import {
   createJobInvoice,
   recordTestPayment,
 } from "../../../dev/testing/invoiceFixtures";
+import { saveExtraFee } from "../editor/extraFees";
 import { addLineItems } from "../estimates/addLineItems";
 import { createVariant } from "../estimates/copyEstimate";
 import { cancelEstimate, declineEstimate, markEstimateSent } from "../estimates/estimateStatus";
@@ -119,6 +120,15 @@ describe("declined options", () => {
       { name: "Drip line", declinedCount: 2, offeredCount: 3 },
       { name: "Patio", declinedCount: 1, offeredCount: 1 },
     ]);
+  });
+
+  test("name a lone fee by its kind", async () => {
+    const estimateId = await createTestEstimate(context);
+    const option = { id: null, name: "", isAccepted: false };
+    await saveExtraFee(context, { estimateId, fields: { kind: "delivery", amountCents: 75_00 }, option });
+    await acceptTestEstimate(context, estimateId);
+
+    expect((await getReports(context, YEAR)).declinedOptions).toMatchObject([{ name: "Delivery" }]);
   });
 
   test("do not count on an estimate that was declined", async () => {
