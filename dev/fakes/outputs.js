@@ -31,7 +31,10 @@ export function createFakeOutputs({ files, ids, openFile = async () => {} }) {
       async shareText({ text }) {
         if (!text) throw new Error("text must not be empty");
       },
-      previewFile: sendFile,
+      async previewFile({ uri, mimeType }) {
+        if (!mimeType) throw new Error(`mimeType is required to preview ${uri}`);
+        await sendFile(uri);
+      },
     },
     mail: {
       isAvailable: async () => isMailAvailable,

@@ -15,7 +15,8 @@ export const sharing = {
   async shareText({ text, title }) {
     await Share.share({ message: text, title }, { subject: title, dialogTitle: title });
   },
-  previewFile: async (uri) => new File(uri).preview(),
+  // Android cannot infer the type of a file whose path contains a space or a non-ASCII character.
+  previewFile: async ({ uri, mimeType }) => new File(uri).preview({ mimeType }),
 };
 
 export const mail = {

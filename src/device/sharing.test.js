@@ -1,3 +1,4 @@
+import { File } from "expo-file-system";
 import { composeAsync } from "expo-mail-composer";
 import { shareAsync } from "expo-sharing";
 import { Linking, Share } from "react-native";
@@ -23,6 +24,12 @@ test("shares text with its title as the subject", async () => {
     { message: "2 cu yd", title: "Order" },
     { subject: "Order", dialogTitle: "Order" },
   );
+});
+
+test("previews a file with an explicit MIME type", async () => {
+  const preview = jest.spyOn(File.prototype, "preview").mockResolvedValue();
+  await sharing.previewFile({ uri: "file:///Q-0001%20Lakeside.pdf", mimeType: "application/pdf" });
+  expect(preview).toHaveBeenCalledWith({ mimeType: "application/pdf" });
 });
 
 test("passes attachments to the mail composer", async () => {

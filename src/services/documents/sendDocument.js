@@ -1,6 +1,8 @@
 import { PAGE_MARGIN_PT, PAPER_SIZES } from "../../documents/paperSizes";
 import { toSafeFileName } from "../../utils/text";
 
+const PDF_MIME_TYPE = "application/pdf";
+
 // Each function takes `{ buildDocument, params }`. `buildDocument(context, params)` is a service that resolves to
 // `{ html, paperSize, fileName, email: { recipient, subject, body } }`.
 
@@ -15,7 +17,7 @@ async function createPdf(context, { buildDocument, params }) {
 }
 
 function sharePdfFile({ device }, { uri, email }) {
-  return device.sharing.shareFile({ uri, mimeType: "application/pdf", dialogTitle: email.subject });
+  return device.sharing.shareFile({ uri, mimeType: PDF_MIME_TYPE, dialogTitle: email.subject });
 }
 
 export async function shareDocument(context, request) {
@@ -25,7 +27,9 @@ export async function shareDocument(context, request) {
 /** Opens the PDF in the system viewer, or in the share sheet on a phone that has no viewer. */
 export async function openDocument(context, request) {
   const pdf = await createPdf(context, request);
-  await context.device.sharing.previewFile(pdf.uri).catch(() => sharePdfFile(context, pdf));
+  await context.device.sharing
+    .previewFile({ uri: pdf.uri, mimeType: PDF_MIME_TYPE })
+    .catch(() => sharePdfFile(context, pdf));
 }
 
 export async function emailDocument(context, request) {
