@@ -1,7 +1,7 @@
 import { File } from "expo-file-system";
 import { backupDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
-// SQLite takes file system paths, not URIs.
+// VACUUM INTO takes a file system path, not a URI.
 const toPath = (uri) => decodeURIComponent(uri.replace(/^file:\/\//, ""));
 
 export function createDatabaseAdapter(databaseName) {
@@ -15,7 +15,7 @@ export function createDatabaseAdapter(databaseName) {
     /** Opens the database file at `uri` on a connection of its own. */
     async openFile(uri) {
       const file = new File(uri);
-      return openDatabaseAsync(file.name, { useNewConnection: true }, toPath(file.parentDirectory.uri));
+      return openDatabaseAsync(file.name, { useNewConnection: true }, file.parentDirectory.uri);
     },
     /** Writes a consistent copy of the live database. `uri` must not exist, and no transaction may be open. */
     async exportDatabase(uri) {
