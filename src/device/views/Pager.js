@@ -11,10 +11,11 @@ export function Pager({ pageIndex, onPageChange, isSwipeEnabled = true, style, c
   useEffect(() => {
     if (nativePageIndexRef.current === pageIndex) return;
     nativePageIndexRef.current = pageIndex;
-    pagerRef.current.setPage(pageIndex);
+    // An interrupted animation reports the page at which it stopped, which would be taken for a swipe.
+    pagerRef.current.setPageWithoutAnimation(pageIndex);
   }, [pageIndex]);
 
-  // The native event also fires at mount and after setPage; only a swipe is a change.
+  // The native event also fires at mount and after a change of pageIndex; only a swipe is a change.
   function handlePageSelected({ nativeEvent: { position } }) {
     if (nativePageIndexRef.current === position) return;
     nativePageIndexRef.current = position;
