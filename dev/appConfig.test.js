@@ -1,5 +1,7 @@
 import { execFileSync } from "node:child_process";
-import { existsSync } from "node:fs";
+import { existsSync, globSync, readFileSync } from "node:fs";
+
+import { colors } from "../src/theme";
 
 let config;
 let androidResults;
@@ -18,9 +20,10 @@ beforeAll(() => {
   ({ android: androidResults, ios: iosResults } = config._internal.modResults);
 });
 
-test("the Android release manifest removes the internet permission", () => {
+test("the Android release manifest removes the network permissions", () => {
   expect(androidResults.releaseManifest.manifest["uses-permission"]).toEqual([
     { $: { "android:name": "android.permission.INTERNET", "tools:node": "remove" } },
+    { $: { "android:name": "android.permission.ACCESS_NETWORK_STATE", "tools:node": "remove" } },
   ]);
 });
 
@@ -38,6 +41,33 @@ test("the Android main manifest declares only the permissions in use", () => {
     "VIBRATE",
     "WRITE_EXTERNAL_STORAGE",
   ]);
+});
+
+test("the installed libraries add only permissions in use to an Android release", () => {
+  const manifests = globSync("node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml").map((manifestPath) =>
+    readFileSync(manifestPath, "utf8"),
+  );
+  const libraryPermissions = manifests.join("").match(/(?<=<uses-permission\s+android:name=")[^"]+/g);
+  const removedPermissions = [androidResults.manifest, androidResults.releaseManifest]
+    .flatMap(({ manifest }) => manifest["uses-permission"])
+    .filter(({ $ }) => $["tools:node"] === "remove")
+    .map(({ $ }) => $["android:name"]);
+  const keptPermissions = new Set(libraryPermissions).difference(new Set(removedPermissions));
+  expect([...keptPermissions].map((name) => name.replace("android.permission.", "")).sort()).toEqual([
+    "ACCESS_COARSE_LOCATION",
+    "ACCESS_FINE_LOCATION",
+    "CAMERA",
+    "POST_NOTIFICATIONS",
+    "READ_EXTERNAL_STORAGE",
+    "RECEIVE_BOOT_COMPLETED",
+    "VIBRATE",
+    "WRITE_EXTERNAL_STORAGE",
+  ]);
+});
+
+test("the Android theme has the accent color of the app", () => {
+  const appTheme = androidResults.styles.resources.style.find(({ $ }) => $.name === "AppTheme");
+  expect(appTheme.item).toContainEqual({ $: { name: "colorAccent" }, _: colors.blue });
 });
 
 test("iOS has usage descriptions only for the camera, photos and foreground location", () => {

@@ -1,18 +1,20 @@
 const path = require("node:path");
 const { AndroidConfig, BaseMods } = require("expo/config-plugins");
 
+const NETWORK_PERMISSIONS = ["android.permission.INTERNET", "android.permission.ACCESS_NETWORK_STATE"];
+
 const RELEASE_MANIFEST = {
   manifest: {
     $: {
       "xmlns:android": "http://schemas.android.com/apk/res/android",
       "xmlns:tools": "http://schemas.android.com/tools",
     },
-    "uses-permission": [{ $: { "android:name": "android.permission.INTERNET", "tools:node": "remove" } }],
+    "uses-permission": NETWORK_PERMISSIONS.map((name) => ({ $: { "android:name": name, "tools:node": "remove" } })),
   },
 };
 
 /**
- * Removes the INTERNET permission from Android release builds. Gradle merges src/release/AndroidManifest.xml into
+ * Removes the network permissions from Android release builds. Gradle merges src/release/AndroidManifest.xml into
  * that variant only, so a debug build still reaches Metro.
  */
 module.exports = function withOfflineRelease(config) {
