@@ -12,7 +12,8 @@ import { useLineRowActions } from "./useLineRowActions";
 import { useLineRows } from "./useLineRows";
 
 // The list's pan must activate just after a row's long press, so that scrolling and the pager keep every other swipe.
-const PAN_DELAY_MS = DRAG_DELAY_MS + 20;
+// Activation cancels any press in the list, and the long press is timed on the JavaScript thread, so it can be late.
+const PAN_DELAY_MS = DRAG_DELAY_MS + 50;
 
 const getRowKey = (row) => row.key;
 

@@ -6,7 +6,7 @@ import { Badge, GroupedRow, Icon, ListRow, playHaptic, Text, Touchable, useGuard
 import { spacing } from "../../../theme";
 import { OptionBadge } from "../options/OptionBadge";
 
-export const DRAG_DELAY_MS = 250;
+export const DRAG_DELAY_MS = 400;
 
 const ACCESSIBILITY_ACTIONS = [
   { name: "moveUp", label: "Move up" },
