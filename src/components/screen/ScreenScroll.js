@@ -17,6 +17,7 @@ export function ScreenScroll({ contentContainerStyle, ...props }) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={bottomBarHeight + FIELD_CLEARANCE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={[listContentStyle, styles.content, contentContainerStyle]}
