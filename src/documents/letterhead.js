@@ -1,3 +1,4 @@
+import { getTaxNumberLabel, localizeWords } from "../domain/regionalWords";
 import { formatMoney } from "../utils/money";
 import { html } from "./html";
 import { renderParagraph } from "./textBlocks";
@@ -9,8 +10,13 @@ function formatInsurance({ insurer, policyNumber }) {
   return policyNumber ? `Insured by ${insurer}, policy ${policyNumber}` : `Insured by ${insurer}`;
 }
 
+/** A number that was typed with its name, such as "GST 123456789 RT0001", needs no label. */
+function formatTaxNumber({ taxNumber, currency }) {
+  if (!taxNumber || /^[a-z]{3}/i.test(taxNumber)) return taxNumber;
+  return `${getTaxNumberLabel(currency)} ${taxNumber}`;
+}
+
 function listBusinessLines(business) {
-  const isAustralian = business.currency === "AUD";
   const address = business.address.replace(/\s*\n\s*/g, ", ");
   const contactLines = business.email
     ? [address, joinDetails([business.phone, business.email])]
@@ -18,9 +24,9 @@ function listBusinessLines(business) {
   return [
     ...contactLines,
     joinDetails([
-      business.licenseNumber && `${business.currency === "USD" ? "License" : "Licence"} ${business.licenseNumber}`,
+      business.licenseNumber && `${localizeWords("License", business.currency)} ${business.licenseNumber}`,
       formatInsurance(business),
-      business.taxNumber && `${isAustralian ? "ABN" : "Tax number"} ${business.taxNumber}`,
+      formatTaxNumber(business),
     ]),
   ];
 }

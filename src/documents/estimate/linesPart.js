@@ -1,3 +1,4 @@
+import { localizeWords } from "../../domain/regionalWords";
 import { html } from "../html";
 import { renderCheckbox, renderLineTable } from "../tables";
 
@@ -12,7 +13,7 @@ function renderOptionTable(option, hasPrices) {
 }
 
 /** Returns the `{ title, blocks }` that list an estimate's lines, with only the prices that `priceDetail` allows. */
-export function buildLinesPart({ priceDetail, sections, options }) {
+export function buildLinesPart({ priceDetail, sections, options, currency }) {
   const hasPrices = priceDetail === "itemized";
   const sectionTables = sections.map(({ label, lines, subtotalCents }) =>
     renderLineTable({
@@ -24,7 +25,7 @@ export function buildLinesPart({ priceDetail, sections, options }) {
   );
 
   return {
-    title: hasPrices ? "Itemized lines" : "Details of the work",
+    title: hasPrices ? localizeWords("Itemized lines", currency) : "Details of the work",
     hasLongBlocks: true,
     blocks: [...sectionTables, ...options.map((option) => renderOptionTable(option, hasPrices))],
   };

@@ -41,15 +41,20 @@ export const setupSchema = profileSchema.extend({
 });
 
 function getRegionalDefaults(currency) {
-  if (currency === "AUD") return { invoiceTitle: "Tax Invoice", paperSize: "a4" };
+  if (currency === "AUD") return { invoiceTitle: "Tax Invoice", paperSize: "a4", unitSystem: "metric" };
   return { invoiceTitle: "Invoice", paperSize: "letter" };
 }
 
-/** Returns the regional fields that follow a change of currency: those still at the default of `previousCurrency`. */
+/**
+ * Returns the regional fields that follow a change of currency: those still at the default of `previousCurrency`.
+ * Only Australia has one unit system, so leaving AUD keeps the units.
+ */
 export function getRegionalChanges(values, previousCurrency, currency) {
   const previousDefaults = getRegionalDefaults(previousCurrency);
   const entries = Object.entries(getRegionalDefaults(currency));
-  return Object.fromEntries(entries.filter(([name]) => values[name] === previousDefaults[name]));
+  return Object.fromEntries(
+    entries.filter(([name]) => !(name in previousDefaults) || values[name] === previousDefaults[name]),
+  );
 }
 
 export const INITIAL_SETUP_VALUES = {
@@ -67,7 +72,7 @@ export const INITIAL_SETUP_VALUES = {
   taxes: toTaxFormValues([]),
   depositPercent: "",
   validDays: "30",
-  paymentTerms: "Balance due on completion.",
+  paymentTerms: "We invoice the balance on completion.",
   warranty: "",
   sodWastePercent: "5",
   paverWastePercent: "10",

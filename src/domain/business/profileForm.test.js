@@ -16,12 +16,24 @@ test("a blank invoice title is Invoice", () => {
   expect(setupSchema.parse({ ...MINIMAL_VALUES, invoiceTitle: " " }).invoiceTitle).toBe("Invoice");
 });
 
-test("changing to AUD selects Tax Invoice and A4", () => {
-  expect(getRegionalChanges(MINIMAL_VALUES, "USD", "AUD")).toEqual({ invoiceTitle: "Tax Invoice", paperSize: "a4" });
+test("changing to AUD selects Tax Invoice, A4 and metres", () => {
+  expect(getRegionalChanges(MINIMAL_VALUES, "USD", "AUD")).toEqual({
+    invoiceTitle: "Tax Invoice",
+    paperSize: "a4",
+    unitSystem: "metric",
+  });
 });
 
 test("changing currency keeps a custom invoice title", () => {
-  expect(getRegionalChanges({ ...MINIMAL_VALUES, invoiceTitle: "Bill" }, "USD", "AUD")).toEqual({ paperSize: "a4" });
+  expect(getRegionalChanges({ ...MINIMAL_VALUES, invoiceTitle: "Bill" }, "USD", "AUD")).not.toHaveProperty(
+    "invoiceTitle",
+  );
+});
+
+test("changing to CAD keeps the chosen units", () => {
+  expect(getRegionalChanges({ ...MINIMAL_VALUES, unitSystem: "metric" }, "USD", "CAD")).not.toHaveProperty(
+    "unitSystem",
+  );
 });
 
 test("a document number cannot move backward", () => {

@@ -22,8 +22,8 @@ function presentLine(line) {
   };
 }
 
-function presentFee(fee) {
-  return { id: fee.id, name: formatFeeName(fee), amountCents: fee.amountCents };
+function presentFee(fee, currency) {
+  return { id: fee.id, name: formatFeeName(fee, currency), amountCents: fee.amountCents };
 }
 
 /** Groups line items into the non-empty sections, each `{ section, label, lines, subtotalCents }`. */
@@ -36,7 +36,9 @@ export function presentSections(lineItems) {
 
 function presentOption(group, { estimate, lineItems, extraFees }) {
   const lines = lineItems.filter((line) => line.optionGroupId === group.id).map(presentLine);
-  const fees = extraFees.filter((fee) => fee.optionGroupId === group.id).map(presentFee);
+  const fees = extraFees
+    .filter((fee) => fee.optionGroupId === group.id)
+    .map((fee) => presentFee(fee, estimate.currency));
   const members = [...lines, ...fees];
   return {
     id: group.id,
@@ -58,7 +60,7 @@ export function buildEstimatePresentation(record) {
   const { estimate, totals } = record;
   const isRequired = (item) => item.optionGroupId === null;
   const sections = presentSections(record.lineItems.filter(isRequired));
-  const fees = record.extraFees.filter(isRequired).map(presentFee);
+  const fees = record.extraFees.filter(isRequired).map((fee) => presentFee(fee, estimate.currency));
   return {
     estimateId: estimate.id,
     quoteNumber: formatQuoteNumber(estimate.quoteNumber),

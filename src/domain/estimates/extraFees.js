@@ -1,3 +1,5 @@
+import { localizeWords } from "../regionalWords";
+
 export const EXTRA_FEE_LABELS = {
   dump: "Dump fee",
   delivery: "Delivery",
@@ -5,6 +7,7 @@ export const EXTRA_FEE_LABELS = {
   permit: "Permit",
 };
 
-export function formatFeeName({ kind, description }) {
-  return description ? `${EXTRA_FEE_LABELS[kind]}: ${description}` : EXTRA_FEE_LABELS[kind];
+export function formatFeeName({ kind, description }, currency) {
+  const label = localizeWords(EXTRA_FEE_LABELS[kind], currency);
+  return description ? `${label}: ${description}` : label;
 }

@@ -21,9 +21,9 @@ export function buildEstimateWork(record) {
   };
 }
 
-export function buildContractWork({ lineItems, taxes }) {
+export function buildContractWork({ lineItems, taxes, currency }) {
   const lines = lineItems.map((lineItem) => ({ ...LINE_ITEM_DEFAULTS, ...lineItem, isAccepted: true }));
-  const terms = { taxes, discount: NO_AMOUNT, fuel: NO_AMOUNT, deposit: NO_AMOUNT };
+  const terms = { taxes, currency, discount: NO_AMOUNT, fuel: NO_AMOUNT, deposit: NO_AMOUNT };
   const totals = calculateTotals({ lines, extraFees: [], ...terms });
   return {
     priceDetail: "itemized",

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { moneyField, textField } from "../fields";
+import { localizeWords } from "../regionalWords";
 import { describeAmountLimit } from "./account";
 
 export const PAYMENT_KIND_LABELS = { deposit: "Deposit", payment: "Payment", refund: "Refund" };
@@ -10,7 +11,7 @@ export const PAYMENT_METHODS = ["cash", "check", "card", "transfer", "other"];
 const PAYMENT_METHOD_LABELS = { cash: "Cash", check: "Check", card: "Card", transfer: "Transfer", other: "Other" };
 
 export function formatPaymentMethod(method, currency) {
-  return method === "check" && currency !== "USD" ? "Cheque" : PAYMENT_METHOD_LABELS[method];
+  return localizeWords(PAYMENT_METHOD_LABELS[method], currency);
 }
 
 export function createPaymentSchema({ kind, maxAmountCents }) {

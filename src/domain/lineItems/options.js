@@ -26,7 +26,8 @@ export function listOptionMembers({ lineItems, extraFees }, optionGroupId) {
 export function getOptionName(record, optionGroup) {
   if (optionGroup.name) return optionGroup.name;
   const { lineItems, extraFees } = listOptionMembers(record, optionGroup.id);
-  const name = lineItems.length > 0 ? formatLineName(lineItems[0]) : formatFeeName(extraFees[0]);
+  const name =
+    lineItems.length > 0 ? formatLineName(lineItems[0]) : formatFeeName(extraFees[0], record.estimate.currency);
   return name.slice(0, MAX_OPTION_NAME_LENGTH);
 }
 

@@ -1,5 +1,6 @@
 import { toBig } from "../../utils/decimal";
 import { joinWithAnd } from "../../utils/text";
+import { localizeWords } from "../regionalWords";
 import { SECTIONS } from "../sections";
 import { buildPassages } from "./buildPassages";
 import { buildTasks } from "./buildTasks";
@@ -55,8 +56,8 @@ function writeWorkSentences(lineItems, record, condition) {
   return sentences;
 }
 
-function writeFeeSentences(extraFees, subject) {
-  const feeNames = [...new Set(extraFees.map(({ kind }) => FEE_NAMES[kind]))];
+function writeFeeSentences(extraFees, subject, currency) {
+  const feeNames = [...new Set(extraFees.map(({ kind }) => localizeWords(FEE_NAMES[kind], currency)))];
   return feeNames.length === 0 ? [] : [`${subject} includes ${joinWithAnd(feeNames)}.`];
 }
 
@@ -70,7 +71,10 @@ export function generateScopeText(record) {
     const isInPart = (row) => row.optionGroupId === optionGroupId;
     const sentences = writeWorkSentences(pricedLineItems.filter(isInPart), record, condition);
     if (sentences.length === 0) return [];
-    return [...sentences, ...writeFeeSentences(record.extraFees.filter(isInPart), feeSubject)];
+    return [
+      ...sentences,
+      ...writeFeeSentences(record.extraFees.filter(isInPart), feeSubject, record.estimate.currency),
+    ];
   }
 
   const optionSentences = record.optionGroups.flatMap(({ id, name }) =>

@@ -33,7 +33,7 @@ function spellDepth({ quantityRule }, unitSystem) {
   return quantityRule?.depth && !quantityRule.derived ? spellAmount(quantityRule.depth, UNITS[unitSystem].depth) : null;
 }
 
-/** A labor line that names no action: "Spring cleanup", "Hardscape crew labor", "Paver patio". */
+/** A labor line that names no action: "Spring cleanup", "Hardscape work", "Paver patio". */
 function writeServiceClause(task) {
   const { noun, quantity, unit } = task;
   if (unit === "hr") {

@@ -80,7 +80,7 @@ function ContractForm({ contract, customer, hasBillingHistory }) {
       <FormTextField form={form} name="title" label="Contract name" placeholder="Same as the first service" />
       <SectionHeader title="Visits" />
       <ScheduleFields form={form} contract={contract} currentDate={currentDate} />
-      <TaxFields form={form} />
+      <TaxFields form={form} hasFees={false} />
     </Screen>
   );
 }

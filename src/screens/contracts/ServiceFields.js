@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { Button, FormNumberField, FormSegmentedControl, FormTextField, IconButton, Row, Stack } from "../../components";
 import { BLANK_SERVICE } from "../../domain/contracts/contractForm";
+import { useWordLocalizer } from "../../state/useWordLocalizer";
 
 const TAX_CLASS_OPTIONS = [
   { value: "labor", label: "Labor" },
@@ -12,6 +13,7 @@ const TAX_CLASS_OPTIONS = [
 
 export function ServiceFields({ form, isAutoFocused }) {
   const { control } = form;
+  const localize = useWordLocalizer();
   const { fields, append, remove } = useFieldArray({ control, name: "lineItems" });
   const hasTax = useWatch({ control, name: "taxes", compute: (taxes) => taxes.some((tax) => tax.ratePercent !== "") });
 
@@ -54,7 +56,7 @@ export function ServiceFields({ form, isAutoFocused }) {
             name={`${path}.taxClass`}
             label={`${name} is taxed as`}
             isLabelHidden
-            options={TAX_CLASS_OPTIONS}
+            options={TAX_CLASS_OPTIONS.map(({ value, label }) => ({ value, label: localize(label) }))}
           />
         )}
       </Stack>

@@ -2,6 +2,7 @@ import { Card, CardList, ListRow, Notice, Screen, SectionHeader, Text, ValueRow 
 import { formatLineName, formatLineRate } from "../../domain/estimates/lineItems";
 import { calculateEstimateMargin } from "../../domain/lineItems/margin";
 import { listTotalRows } from "../../domain/pricing/listTotalRows";
+import { localizeWords } from "../../domain/regionalWords";
 import { formatMoney } from "../../utils/money";
 import { formatCount } from "../../utils/text";
 import { EstimateRecordScreen } from "./EstimateRecordScreen";
@@ -12,7 +13,7 @@ const MAX_UNCOSTED_ROW_COUNT = 20;
 function TotalsCard({ record: { estimate, totals } }) {
   const rows = [
     { key: "materials", label: "Materials", amountCents: totals.materialsCents },
-    { key: "labor", label: "Labor", amountCents: totals.laborCents },
+    { key: "labor", label: localizeWords("Labor", estimate.currency), amountCents: totals.laborCents },
     ...(totals.extraFeesCents > 0 ? [{ key: "fees", label: "Fees", amountCents: totals.extraFeesCents }] : []),
     ...listTotalRows(estimate, totals).filter(({ key }) => key !== "subtotal"),
   ];

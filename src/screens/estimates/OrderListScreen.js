@@ -32,7 +32,7 @@ function OrderList({ orderList }) {
           <EmptyState
             illustration="lines"
             title="Nothing to order"
-            message="This job is all labor. Accepted lines classed as materials are listed here."
+            message="Accepted lines classed as materials are listed here."
           />
         }
       />

@@ -38,7 +38,7 @@ export function TemplateCards({ templates, onSelect }) {
       <EmptyState
         illustration="templates"
         title="No templates yet"
-        message="A template turns a measurement into every material and labor line of a job. Each trade brings its own."
+        message="A template turns a measurement into all the lines of a job. Each trade brings its own."
         action={{ title: "Add a trade", icon: "add", onPress: openTrades }}
       />
     );

@@ -28,7 +28,7 @@ import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { sectionStyles } from "../../theme";
 
-const HINTS = { wastePercent: "Leave blank to use the sod or paver waste from Settings." };
+const HINTS = { wastePercent: "Leave blank to use the waste from Settings." };
 
 function TemplateLineForm({ template, line, lineIndex, hasNewItem, navigation }) {
   const runService = useServiceRunner();

@@ -35,7 +35,7 @@ export function AddTradeScreen({ navigation }) {
       <Text variant="subhead" color="textSecondary">
         {hasEveryTrade
           ? "Every trade is in your library. For other work, add your own items."
-          : "A trade brings its usual materials, labor and job templates. You set the prices."}
+          : "A trade brings its usual materials, services and job templates. You set the prices."}
       </Text>
       <QueryView query={query}>
         {(summary) =>

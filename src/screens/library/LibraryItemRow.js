@@ -7,6 +7,7 @@ import {
   getLibraryItemTitle,
 } from "../../domain/library/libraryItem";
 import { calculateMargin } from "../../domain/lineItems/margin";
+import { useWordLocalizer } from "../../state/useWordLocalizer";
 import { formatMoney } from "../../utils/money";
 
 function describeMargin(item) {
@@ -16,12 +17,13 @@ function describeMargin(item) {
 
 /** `details` follow the item's cost class under its title; null entries are skipped. */
 export function LibraryItemRow({ item, details = [describeMargin(item)], onPress }) {
+  const localize = useWordLocalizer();
   const title = getLibraryItemTitle(item);
   return (
     <ListRow
       label={`${title}, ${describeLibraryPrice(item)}`}
       title={title}
-      subtitle={[COST_CLASS_LABELS[item.costClass], ...details].filter(Boolean).join(" · ")}
+      subtitle={[localize(COST_CLASS_LABELS[item.costClass]), ...details].filter(Boolean).join(" · ")}
       value={item.priceCents === null ? <Badge label="No price" tone="amber" /> : formatMoney(item.priceCents)}
       valueCaption={describePricingUnit(item.unit)}
       onPress={onPress}

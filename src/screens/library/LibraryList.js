@@ -22,7 +22,7 @@ function EmptyLibrary({ filter, onChangeFilter }) {
       <EmptyState
         illustration="library"
         title="Your library is empty"
-        message="Add a trade to get its usual materials and labor, ready for your prices."
+        message="Add a trade to get its usual materials and services, ready for your prices."
         action={{ title: "Add a trade", icon: "add", onPress: () => navigation.navigate("AddTrade") }}
       />
     );

@@ -1,4 +1,5 @@
 import { profileSchema, toProfileFormValues } from "../../domain/business/profileForm";
+import { localizeWords } from "../../domain/regionalWords";
 import { updateBusinessProfile } from "../../services/business/updateBusinessProfile";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
 import { PROFILE_SECTIONS } from "./profileSections";
@@ -9,8 +10,8 @@ export function ProfileSectionScreen({ route }) {
   const { title, note, Fields } = PROFILE_SECTIONS[route.params.section];
   return (
     <SettingsForm
-      title={title}
-      note={note}
+      title={localizeWords(title, profile.currency)}
+      note={note && localizeWords(note, profile.currency)}
       schema={profileSchema}
       defaultValues={toProfileFormValues(profile)}
       service={updateBusinessProfile}

@@ -1,6 +1,7 @@
 import { CardList, ListRow, Screen, SectionHeader } from "../../components";
 import { formatInvoiceNumber, formatQuoteNumber } from "../../domain/documentNumbers";
 import { getTradeLabel } from "../../domain/library/trades";
+import { localizeWords } from "../../domain/regionalWords";
 import { getNextDocumentNumbers } from "../../services/business/documentNumbering";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
 import { useServiceQuery } from "../../state/useServiceQuery";
@@ -16,7 +17,7 @@ export function SettingsScreen({ navigation }) {
     const { title, icon, color, describe } = PROFILE_SECTIONS[section];
     return (
       <ListRow
-        title={title}
+        title={localizeWords(title, profile.currency)}
         subtitle={describe(profile)}
         icon={icon}
         iconColor={color}

@@ -1,4 +1,4 @@
-import { useFieldArray } from "react-hook-form";
+import { useFieldArray, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
   Button,
@@ -12,10 +12,12 @@ import {
   Stack,
 } from "../../components";
 import { createBlankTax, MAX_TAX_COUNT, TAX_TARGET_LABELS } from "../../domain/business/taxForm";
+import { useWordLocalizer } from "../../state/useWordLocalizer";
 
-const TAX_TARGET_OPTIONS = Object.entries(TAX_TARGET_LABELS).map(([value, label]) => ({ value, label }));
-
-function SingleTaxFields({ form, index, onRemove }) {
+function SingleTaxFields({ form, index, hasFees, onRemove }) {
+  // Setup has no profile yet, so its form supplies the currency.
+  const localize = useWordLocalizer(useWatch({ control: form.control, name: "currency" }));
+  const targetOptions = Object.entries(TAX_TARGET_LABELS).map(([value, label]) => ({ value, label: localize(label) }));
   const title = index === 0 ? "Tax" : "Second tax";
   const path = `taxes.${index}`;
   return (
@@ -45,31 +47,28 @@ function SingleTaxFields({ form, index, onRemove }) {
           style={styles.rate}
         />
       </Row>
-      <FormSegmentedControl
-        form={form}
-        name={`${path}.taxOn`}
-        label={`${title} applies to`}
-        options={TAX_TARGET_OPTIONS}
-      />
-      <CardList>
-        <FormSwitchRow
-          form={form}
-          name={`${path}.includesFees`}
-          title="Also tax fees and fuel"
-          subtitle="Dump, delivery, rental and permits"
-        />
-      </CardList>
+      <FormSegmentedControl form={form} name={`${path}.taxOn`} label={`${title} applies to`} options={targetOptions} />
+      {hasFees && (
+        <CardList>
+          <FormSwitchRow
+            form={form}
+            name={`${path}.includesFees`}
+            title="Also tax fees and fuel"
+            subtitle={localize("Dump, delivery, rental and permits")}
+          />
+        </CardList>
+      )}
     </Stack>
   );
 }
 
 /** Edits the `taxes` field of `form`, whose schema is `taxesSchema`. */
-export function TaxFields({ form }) {
+export function TaxFields({ form, hasFees = true }) {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: "taxes" });
   return (
     <>
       {fields.map((field, index) => (
-        <SingleTaxFields key={field.id} form={form} index={index} onRemove={() => remove(index)} />
+        <SingleTaxFields key={field.id} form={form} index={index} hasFees={hasFees} onRemove={() => remove(index)} />
       ))}
       {fields.length < MAX_TAX_COUNT ? (
         <Button title="Add a second tax" icon="add" variant="tinted" onPress={() => append(createBlankTax())} />

@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { FormNumberField, FormSegmentedControl, FormTextField, Row } from "../../components";
 import { CURRENCIES, getRegionalChanges } from "../../domain/business/profileForm";
+import { getTaxNumberLabel, localizeWords } from "../../domain/regionalWords";
 import { LogoField } from "./LogoField";
 
 // The sections of the profile form, shared by Setup and Settings.
@@ -14,7 +15,13 @@ const PAPER_OPTIONS = [
   { value: "letter", label: "Letter" },
   { value: "a4", label: "A4" },
 ];
-const TAX_NUMBER_HINTS = { USD: "Such as your EIN", CAD: "Such as your GST/HST number", AUD: "Your ABN" };
+const TAX_NUMBER_HINTS = {
+  USD: "Such as your EIN",
+  CAD: "Each number after its name, like GST 123456789 RT0001, QST 1234567890 TQ0001",
+  AUD: "It prints on every estimate and invoice",
+};
+
+const useFormCurrency = (form) => useWatch({ control: form.control, name: "currency" });
 
 export function BusinessFields({ form, autoFocus }) {
   return (
@@ -29,7 +36,7 @@ export function BusinessFields({ form, autoFocus }) {
 }
 
 export function RegionFields({ form }) {
-  const currentCurrency = useWatch({ control: form.control, name: "currency" });
+  const currentCurrency = useFormCurrency(form);
 
   function applyRegionalDefaults(currency) {
     const changes = getRegionalChanges(form.getValues(), currentCurrency, currency);
@@ -38,7 +45,6 @@ export function RegionFields({ form }) {
 
   return (
     <>
-      <FormSegmentedControl form={form} name="unitSystem" label="Units" options={UNIT_OPTIONS} />
       <FormSegmentedControl
         form={form}
         name="currency"
@@ -46,18 +52,31 @@ export function RegionFields({ form }) {
         options={CURRENCY_OPTIONS}
         onChange={applyRegionalDefaults}
       />
+      <FormSegmentedControl form={form} name="unitSystem" label="Units" options={UNIT_OPTIONS} />
     </>
   );
 }
 
 export function CredentialFields({ form }) {
-  const currency = useWatch({ control: form.control, name: "currency" });
+  const currency = useFormCurrency(form);
   return (
     <>
-      <FormTextField form={form} name="licenseNumber" nextName="insurer" label="License number" kind="code" />
+      <FormTextField
+        form={form}
+        name="licenseNumber"
+        nextName="insurer"
+        label={localizeWords("License number", currency)}
+        kind="code"
+      />
       <FormTextField form={form} name="insurer" nextName="policyNumber" label="Insurer" kind="name" />
       <FormTextField form={form} name="policyNumber" nextName="taxNumber" label="Policy number" kind="code" />
-      <FormTextField form={form} name="taxNumber" label="Tax number" kind="code" hint={TAX_NUMBER_HINTS[currency]} />
+      <FormTextField
+        form={form}
+        name="taxNumber"
+        label={getTaxNumberLabel(currency)}
+        kind="code"
+        hint={TAX_NUMBER_HINTS[currency]}
+      />
     </>
   );
 }
@@ -89,15 +108,23 @@ export function EstimateTermsFields({ form }) {
 }
 
 export function WasteFields({ form }) {
+  const currency = useFormCurrency(form);
   return (
     <Row align="flex-start" isEven>
-      <FormNumberField form={form} name="sodWastePercent" nextName="paverWastePercent" label="Sod waste" unit="%" />
+      <FormNumberField
+        form={form}
+        name="sodWastePercent"
+        nextName="paverWastePercent"
+        label={localizeWords("Sod waste", currency)}
+        unit="%"
+      />
       <FormNumberField form={form} name="paverWastePercent" label="Paver waste" unit="%" />
     </Row>
   );
 }
 
 export function InvoiceFields({ form }) {
+  const currency = useFormCurrency(form);
   return (
     <>
       <Row align="flex-start" isEven>
@@ -115,7 +142,7 @@ export function InvoiceFields({ form }) {
         form={form}
         name="paymentInstructions"
         label="Payment instructions"
-        placeholder="Who to make checks out to, or your bank details"
+        placeholder={localizeWords("Your bank details, or who to make checks out to", currency)}
         isMultiline
       />
       <FormSegmentedControl form={form} name="paperSize" label="Paper size" options={PAPER_OPTIONS} />

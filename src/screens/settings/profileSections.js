@@ -1,4 +1,5 @@
 import { describeTaxes } from "../../domain/business/taxForm";
+import { localizeWords } from "../../domain/regionalWords";
 import { formatCount } from "../../utils/text";
 import {
   BusinessFields,
@@ -30,7 +31,7 @@ export const PROFILE_SECTIONS = {
     icon: "shield-checkmark-outline",
     color: "green",
     Fields: CredentialFields,
-    note: "These print on page one of your estimates.",
+    note: "These print on page one of your estimates and invoices.",
     describe: (profile) => joinFacts([profile.licenseNumber, profile.insurer, profile.taxNumber], "Not entered"),
   },
   region: {
@@ -79,6 +80,10 @@ export const PROFILE_SECTIONS = {
     color: "amber",
     Fields: WasteFields,
     note: "Added to the area for cuts and breakage when you calculate sod or pavers.",
-    describe: (profile) => joinFacts([`Sod ${profile.sodWastePercent}%`, `pavers ${profile.paverWastePercent}%`]),
+    describe: (profile) =>
+      joinFacts([
+        `${localizeWords("Sod", profile.currency)} ${profile.sodWastePercent}%`,
+        `pavers ${profile.paverWastePercent}%`,
+      ]),
   },
 };

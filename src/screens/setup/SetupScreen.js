@@ -1,10 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { usePreventRemove } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { Button, ProgressBar, QueryScreen, Screen, ScreenScroll, Stack, Text } from "../../components";
 import { setupSchema } from "../../domain/business/profileForm";
+import { localizeWords } from "../../domain/regionalWords";
 import { completeSetup, getSetupDraft, saveSetupDraft } from "../../services/business/setup";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
@@ -51,6 +52,7 @@ function SetupWizard({ draft }) {
   const form = useForm({ resolver: zodResolver(setupSchema), defaultValues: draft.values });
   const [stepIndex, goToStep] = useStoredStep(form, draft.stepIndex);
   const { title, message, Fields, fieldNames, isSkippable } = SETUP_STEPS[stepIndex];
+  const currency = useWatch({ control: form.control, name: "currency" });
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;
 
   useRevalidation(form);
@@ -87,7 +89,7 @@ function SetupWizard({ draft }) {
       <ScreenScroll key={stepIndex}>
         <Stack gap={spacing.xs} style={styles.heading}>
           <Text role="heading" variant="amount">
-            {title}
+            {localizeWords(title, currency)}
           </Text>
           <Text variant="subhead" color="textSecondary">
             {message}

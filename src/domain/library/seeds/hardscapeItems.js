@@ -25,7 +25,7 @@ export const HARDSCAPE_ITEMS = {
     defineMaterial("drain-pipe", { imperial: "Perforated drain pipe, 4 in", metric: "Ag pipe, 100 mm" }, "length"),
     defineMaterial("stone-step", "Stone step", "each"),
     defineMaterial("stepping-stone", "Stepping stone", "each"),
-    defineLabor("hardscape-labor", "Hardscape crew labor", "hr"),
+    defineLabor("hardscape-labor", "Hardscape work", "hr"),
   ],
   cleanup: [defineLabor("haul-spoil", "Haul away excavated soil", "load")],
 };

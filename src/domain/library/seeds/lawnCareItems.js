@@ -11,7 +11,9 @@ export const LAWN_CARE_ITEMS = {
     defineLabor("spread-lawn-soil", "Spread lawn soil", "volume"),
     defineMaterial("grass-seed", "Grass seed, sun and shade", "weight", { material: "seed" }),
     defineMaterial("shade-seed", "Grass seed, dense shade", "weight", { material: "seed" }),
-    defineMaterial("starter-fertilizer", "Starter fertilizer", "weight", { material: "fertilizer" }),
+    defineMaterial("starter-fertilizer", { imperial: "Starter fertilizer", metric: "Starter fertiliser" }, "weight", {
+      material: "fertilizer",
+    }),
     defineLabor("sow-seed", "Seed and rake in", "area"),
     defineMaterial("straw-cover", "Straw cover", "area"),
     defineLabor("core-aeration", "Core aeration", "area"),
@@ -25,8 +27,10 @@ export const LAWN_CARE_ITEMS = {
     defineLabor("trim-edges", "Trim and edge", "length"),
     defineLabor("overgrown-mowing", "Overgrown first cut", "hr"),
     defineLabor("bag-clippings", "Bag and remove clippings", "visit"),
-    defineMaterial("lawn-fertilizer", "Lawn fertilizer", "weight", { material: "fertilizer" }),
-    defineLabor("apply-fertilizer", "Apply fertilizer", "visit"),
+    defineMaterial("lawn-fertilizer", { imperial: "Lawn fertilizer", metric: "Lawn fertiliser" }, "weight", {
+      material: "fertilizer",
+    }),
+    defineLabor("apply-fertilizer", { imperial: "Apply fertilizer", metric: "Apply fertiliser" }, "visit"),
     defineLabor("weed-control", "Broadleaf weed control", "visit"),
     defineLabor("grub-control", "Grub control", "visit"),
     defineLabor("hedge-trimming", "Hedge trimming", "hr"),

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { CardList, ListRow } from "../../../components";
 import { EXTRA_FEE_LABELS } from "../../../domain/estimates/extraFees";
+import { useWordLocalizer } from "../../../state/useWordLocalizer";
 import { formatMoney } from "../../../utils/money";
 import { OptionBadge } from "../options/OptionBadge";
 import { FEE_APPEARANCE } from "./feeAppearance";
@@ -9,6 +10,7 @@ import { FEE_APPEARANCE } from "./feeAppearance";
 /** A fee that belongs to one of `optionGroups` is marked as optional. */
 export function ExtraFeeList({ estimateId, extraFees, optionGroups = [] }) {
   const navigation = useNavigation();
+  const localize = useWordLocalizer();
   if (extraFees.length === 0) return null;
 
   function renderFee({ id, kind, description, amountCents, optionGroupId }) {
@@ -18,7 +20,7 @@ export function ExtraFeeList({ estimateId, extraFees, optionGroups = [] }) {
         key={id}
         icon={FEE_APPEARANCE[kind].icon}
         iconColor={FEE_APPEARANCE[kind].color}
-        title={EXTRA_FEE_LABELS[kind]}
+        title={localize(EXTRA_FEE_LABELS[kind])}
         titleAccessory={optionGroup && <OptionBadge isAccepted={optionGroup.isAccepted} />}
         subtitle={[description, optionGroup?.name && `With ${optionGroup.name}`].filter(Boolean).join(" · ")}
         value={formatMoney(amountCents)}
