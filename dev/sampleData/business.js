@@ -10,7 +10,7 @@ const PROFILE = {
   licenseNumber: "LC-204817",
   insurer: "Harbor Mutual",
   policyNumber: "GL-7731-042",
-  paymentTerms: "Balance due on completion.",
+  paymentTerms: "We invoice the balance on completion.",
   warranty: "Plants we supply and install are warranted for one year.",
   paymentInstructions: "Make checks payable to Evergreen Yard Co.",
   trades: TRADES,

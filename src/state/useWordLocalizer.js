@@ -4,5 +4,5 @@ import { useBusinessProfile } from "./useBusinessProfile";
 /** Returns `localize(label)` for the region of `currency`, which defaults to the profile's. */
 export function useWordLocalizer(currency) {
   const profile = useBusinessProfile();
-  return (label) => localizeWords(label, currency ?? profile?.currency ?? "USD");
+  return (label) => localizeWords(label, currency ?? profile?.currency);
 }

@@ -2,6 +2,7 @@ import { useController } from "react-hook-form";
 
 import { ChipGroup, SegmentedControl } from "../../components";
 import { MATERIALS } from "../../domain/materials/materials";
+import { useWordLocalizer } from "../../state/useWordLocalizer";
 
 const COMMON_MATERIALS = ["mulch", "topsoil", "compost", "gravel"];
 const MORE = "more";
@@ -14,6 +15,7 @@ const OTHER_OPTIONS = Object.keys(MATERIALS)
 
 export function MaterialSelector({ form }) {
   const { field } = useController({ control: form.control, name: "material" });
+  const localize = useWordLocalizer();
   const isCommon = COMMON_MATERIALS.includes(field.value);
 
   function selectMaterial(material) {
@@ -35,7 +37,7 @@ export function MaterialSelector({ form }) {
           isScrollable
           isLabelHidden
           label="More materials"
-          options={OTHER_OPTIONS}
+          options={OTHER_OPTIONS.map(({ value, label }) => ({ value, label: localize(label) }))}
           value={field.value}
           onChange={selectMaterial}
         />

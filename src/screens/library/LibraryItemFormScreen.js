@@ -10,15 +10,17 @@ import { deleteLibraryItem, getLibraryItem, saveLibraryItem } from "../../servic
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
 import { useServiceQuery } from "../../state/useServiceQuery";
+import { useWordLocalizer } from "../../state/useWordLocalizer";
 
 function MaterialField({ form }) {
+  const localize = useWordLocalizer();
   const [pricingMode, unit, costClass] = useWatch({
     control: form.control,
     name: ["pricingMode", "unit", "costClass"],
   });
   const materials = listMaterialsForItem({ unit: resolveUnit({ pricingMode, unit }), costClass });
   if (materials.length === 0) return null;
-  const options = materials.map((material) => ({ value: material, label: MATERIALS[material].label }));
+  const options = materials.map((material) => ({ value: material, label: localize(MATERIALS[material].label) }));
   return (
     <FormChipGroup
       form={form}

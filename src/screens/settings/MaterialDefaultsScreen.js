@@ -4,12 +4,13 @@ import {
   listMaterialDefaultFields,
   materialDefaultsSchema,
 } from "../../domain/materials/materialDefaults";
+import { localizeWords } from "../../domain/regionalWords";
 import { updateMaterialDefaults } from "../../services/business/updateBusinessProfile";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
 import { SettingsForm } from "./SettingsForm";
 
 export function MaterialDefaultsScreen() {
-  const { materialDefaults, unitSystem } = useBusinessProfile();
+  const { materialDefaults, unitSystem, currency } = useBusinessProfile();
   const fields = listMaterialDefaultFields(unitSystem);
   return (
     <SettingsForm
@@ -21,7 +22,13 @@ export function MaterialDefaultsScreen() {
     >
       {(form) =>
         fields.map((field, index) => (
-          <FormNumberField key={field.name} form={form} nextName={fields[index + 1]?.name} {...field} />
+          <FormNumberField
+            key={field.name}
+            form={form}
+            nextName={fields[index + 1]?.name}
+            {...field}
+            label={localizeWords(field.label, currency)}
+          />
         ))
       }
     </SettingsForm>

@@ -16,7 +16,7 @@ const DECLINED_OPTION_LIMIT = 5;
 async function listDeclinedOptions(handle, scope) {
   const options = await findMostDeclinedOptions(handle, { ...scope, limit: DECLINED_OPTION_LIMIT });
   return options.map(({ name, feeKind, ...counts }) => ({
-    name: feeKind ? formatFeeName({ kind: feeKind, description: name }) : name,
+    name: feeKind ? formatFeeName({ kind: feeKind, description: name }, scope.currency) : name,
     ...counts,
   }));
 }

@@ -1,5 +1,6 @@
 import { AutosaveField, DateField, ScreenScroll, SectionHeader, SegmentedControl } from "../../../components";
 import { DETAIL_FIELDS } from "../../../domain/estimates/detailFields";
+import { localizeWords } from "../../../domain/regionalWords";
 import { useCurrentDate } from "../../../state/useCurrentDate";
 import { AmountRuleFields } from "../AmountRuleFields";
 import { useEstimateEditing } from "../useEstimateEditing";
@@ -46,7 +47,10 @@ export function DetailsTab({ record }) {
       <SectionHeader title="What the customer sees" />
       <SegmentedControl
         label="Price detail"
-        options={PRICE_DETAIL_OPTIONS}
+        options={PRICE_DETAIL_OPTIONS.map(({ value, label }) => ({
+          value,
+          label: localizeWords(label, estimate.currency),
+        }))}
         value={estimate.priceDetail}
         hint={PRICE_DETAIL_OPTIONS.find(({ value }) => value === estimate.priceDetail).hint}
         onChange={(priceDetail) => updateDetails({ priceDetail })}
