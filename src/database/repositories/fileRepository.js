@@ -6,7 +6,10 @@ export async function listFilePaths(handle) {
   return (await handle.getAll("SELECT relativePath FROM files")).map((row) => row.relativePath);
 }
 
-/** The referencing columns are read from the schema, so a new table's files are kept without a change here. */
+/**
+ * Returns the paths of the deleted rows. The referencing columns are read from the schema, so a new table's files are
+ * kept without a change here.
+ */
 export async function deleteUnreferencedFileRows(handle) {
   const references = await handle.getAll(
     `SELECT tables.name AS tableName, keys."from" AS columnName
@@ -16,5 +19,6 @@ export async function deleteUnreferencedFileRows(handle) {
   const conditions = references.map(
     ({ tableName, columnName }) => `id NOT IN (SELECT ${columnName} FROM ${tableName} WHERE ${columnName} IS NOT NULL)`,
   );
-  await handle.run(`DELETE FROM files WHERE ${conditions.join(" AND ")}`);
+  const rows = await handle.getAll(`DELETE FROM files WHERE ${conditions.join(" AND ")} RETURNING relativePath`);
+  return rows.map((row) => row.relativePath);
 }

@@ -43,9 +43,9 @@ export async function commitRestore(context, { staged, onProgress }) {
     await addStagedFiles(context, { fileNames: staged.fileNames, onProgress });
     await importStagedDatabase(context, staged);
   } finally {
-    await discardStagedRestore(context);
-    // Whichever data lost leaves files behind. If removing them fails, the cleanup at launch tries again.
+    // Whichever data lost leaves files behind. While the staging area exists, the cleanup at launch looks for them.
     await removeFilesWithoutRows(context, { minAgeMs: 0 }).catch(() => {});
+    await discardStagedRestore(context);
   }
   context.database.notifyListeners();
 }

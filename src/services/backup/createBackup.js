@@ -7,6 +7,7 @@ import { listFileChecksums } from "../../database/repositories/fileRepository";
 import { assertEnoughStorage } from "../../domain/backup/backupErrors";
 import { DATABASE_ENTRY_NAME, MANIFEST_ENTRY_NAME, buildManifest } from "../../domain/backup/manifest";
 import { createZipWriter } from "../../utils/zip/zipWriter";
+import { removeFilesWithoutRows } from "../files/removeUnusedFiles";
 import { createProgressTracker, discardTemporary, withOpenFile } from "./transfer";
 
 const WORK_DIRECTORY = "backup";
@@ -113,6 +114,7 @@ export async function createBackup(context, { onProgress, signal } = {}) {
 
   try {
     await files.remove(directoryUri);
+    await removeFilesWithoutRows(context).catch(() => {});
     const manifest = await withOpenFile(files.openWriter(uri), (writer) =>
       writeArchive(context, { writer, databaseUri, createdAt, onProgress, signal }),
     );

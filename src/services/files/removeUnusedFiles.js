@@ -1,4 +1,5 @@
 import { deleteUnreferencedFileRows, listFilePaths } from "../../database/repositories/fileRepository";
+import { getStagedUri } from "../backup/stagingArea";
 import { STORED_FILE_DIRECTORY } from "./storeFile";
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -22,8 +23,11 @@ async function removeOldFiles({ files, clock }, uris, minAgeMs) {
   }
 }
 
-/** Removes the stored files that have no row and are at least `minAgeMs` old. */
-export async function removeFilesWithoutRows({ database, device }, { minAgeMs }) {
+/**
+ * Removes the stored files that have no row and are at least `minAgeMs` old. It lists every stored file, which takes
+ * too long for an ordinary launch, so it runs with a backup or a restore.
+ */
+export async function removeFilesWithoutRows({ database, device }, { minAgeMs = UNREFERENCED_FILE_MIN_AGE_MS } = {}) {
   const uris = await device.files.listFiles(device.files.getDocumentUri(STORED_FILE_DIRECTORY));
   const fileNames = new Set((await database.runQuery(listFilePaths)).map(getFileName));
   const orphanUris = uris.filter((uri) => !fileNames.has(getFileName(uri)));
@@ -33,8 +37,11 @@ export async function removeFilesWithoutRows({ database, device }, { minAgeMs })
 /** Removes the files that nothing references, and old cache files. Run it only at launch, when no Undo is pending. */
 export async function removeUnusedFiles(context) {
   const { files } = context.device;
-  await context.database.runTransaction(deleteUnreferencedFileRows);
-  await removeFilesWithoutRows(context, { minAgeMs: UNREFERENCED_FILE_MIN_AGE_MS });
+  for (const relativePath of await context.database.runTransaction(deleteUnreferencedFileRows)) {
+    await files.remove(files.getDocumentUri(relativePath));
+  }
+  const wasRestoreInterrupted = (await files.listFiles(getStagedUri(context))).length > 0;
+  if (wasRestoreInterrupted) await removeFilesWithoutRows(context);
   for (const directory of CACHE_DIRECTORIES) {
     await removeOldFiles(context.device, await files.listFiles(files.getCacheUri(directory)), CACHE_FILE_MIN_AGE_MS);
   }

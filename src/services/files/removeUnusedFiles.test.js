@@ -4,6 +4,8 @@ import { strToU8 } from "fflate";
 import { addTestPhoto } from "../../../dev/testing/backupFixtures";
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { photosTable } from "../../database/tables/mediaTables";
+import { createBackup } from "../backup/createBackup";
+import { getStagedUri } from "../backup/stagingArea";
 import { insertSnapshot } from "./insertSnapshot";
 import { removeUnusedFiles } from "./removeUnusedFiles";
 
@@ -48,8 +50,29 @@ test("keeps the file of a deleted photo that a snapshot references", async () =>
   expect(await existsAfterCleanup(files.getDocumentUri(file.relativePath), { ageHours: 999 })).toBe(true);
 });
 
-test("keeps a new file whose row is not inserted yet", async () => {
-  expect(await existsAfterCleanup(await writeFile(files.getDocumentUri("files/new.jpg")), { ageHours: 0 })).toBe(true);
+async function writeFileWithoutRow({ ageHours }) {
+  const uri = await writeFile(files.getDocumentUri("files/unlisted.jpg"));
+  context.device.controls.setDate(addHours(await files.getModifiedAt(uri), ageHours));
+  return uri;
+}
+
+test("a backup keeps a new file whose row is not inserted yet", async () => {
+  const uri = await writeFileWithoutRow({ ageHours: 0 });
+  await createBackup(context);
+  expect(await files.exists(uri)).toBe(true);
+});
+
+test("a backup removes an old file that has no row", async () => {
+  const uri = await writeFileWithoutRow({ ageHours: 2 });
+  await createBackup(context);
+  expect(await files.exists(uri)).toBe(false);
+});
+
+test("the launch after an interrupted restore removes an old file that has no row", async () => {
+  const uri = await writeFileWithoutRow({ ageHours: 2 });
+  await writeFile(getStagedUri(context, "staged.db"));
+  await removeUnusedFiles(context);
+  expect(await files.exists(uri)).toBe(false);
 });
 
 test.each([
