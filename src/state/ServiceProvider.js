@@ -12,6 +12,9 @@ const QUERY_DEFAULTS = {
   refetchOnWindowFocus: false,
 };
 
+/** The first key of every query that reads the database. A commit leaves the others, such as image URIs, alone. */
+export const RECORDS_KEY = "records";
+
 /** Provides the service context, and refetches the queries on screen after each commit. */
 export function ServiceProvider({ context, children }) {
   const [queryClient] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
@@ -20,8 +23,8 @@ export function ServiceProvider({ context, children }) {
     () =>
       context.database.subscribe(() => {
         // A first fetch that is in flight may have read before the commit, and invalidation alone would keep it.
-        queryClient.cancelQueries();
-        queryClient.invalidateQueries();
+        queryClient.cancelQueries({ queryKey: [RECORDS_KEY] });
+        queryClient.invalidateQueries({ queryKey: [RECORDS_KEY] });
       }),
     [context, queryClient],
   );

@@ -1,12 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { getBusinessProfile } from "../services/business/getBusinessProfile";
-import { useServiceContext } from "./ServiceProvider";
+import { RECORDS_KEY, useServiceContext } from "./ServiceProvider";
 
 /** The one query that all screens share. Its `data` is null before Setup. */
 export function useBusinessProfileQuery() {
   const context = useServiceContext();
-  return useQuery({ queryKey: ["businessProfile"], queryFn: () => getBusinessProfile(context) });
+  return useQuery({ queryKey: [RECORDS_KEY, "businessProfile"], queryFn: () => getBusinessProfile(context) });
 }
 
 /** For screens behind Setup, where the profile is already loaded. */

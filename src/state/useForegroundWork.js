@@ -2,7 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { runForegroundWork } from "../services/runForegroundWork";
-import { useServiceContext } from "./ServiceProvider";
+import { RECORDS_KEY, useServiceContext } from "./ServiceProvider";
 import { useCurrentDate } from "./useCurrentDate";
 
 /** Runs `runForegroundWork` on mount, on each return to the foreground and when the date changes. */
@@ -14,7 +14,7 @@ export function useForegroundWork(onError) {
   useEffect(() => {
     function runWork() {
       // Results such as "overdue" depend on the date, so queries are refetched even if no row changed.
-      runForegroundWork(context).then(() => queryClient.invalidateQueries(), onError);
+      runForegroundWork(context).then(() => queryClient.invalidateQueries({ queryKey: [RECORDS_KEY] }), onError);
     }
     runWork();
     return context.device.appState.subscribe((isForeground) => {

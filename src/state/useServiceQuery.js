@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useCallback, useId } from "react";
 
-import { useServiceContext } from "./ServiceProvider";
+import { RECORDS_KEY, useServiceContext } from "./ServiceProvider";
 
 const PAGE_SIZE = 30;
 
@@ -10,7 +10,11 @@ const PAGE_SIZE = 30;
 function useQueryOptions(params, isEnabled) {
   const instanceId = useId();
   const isFocused = useIsFocused();
-  return { queryKey: [instanceId, params], enabled: isEnabled && isFocused, placeholderData: keepPreviousData };
+  return {
+    queryKey: [RECORDS_KEY, instanceId, params],
+    enabled: isEnabled && isFocused,
+    placeholderData: keepPreviousData,
+  };
 }
 
 /** Runs a read-only service, and again after each commit while the screen is focused. */
