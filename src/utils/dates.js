@@ -3,7 +3,7 @@ import { addMonths } from "date-fns/addMonths";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { format } from "date-fns/format";
-import { lightFormat } from "date-fns/lightFormat";
+import { formatISO } from "date-fns/formatISO";
 
 // A date is a local "yyyy-MM-dd" string and a month is "yyyy-MM". Both compare correctly as strings.
 
@@ -24,7 +24,7 @@ const DAY_FIRST_PATTERNS = {
 const MONTH_PATTERNS = { short: "MMM", medium: "MMM yyyy", long: "MMMM yyyy" };
 
 export function toDateString(dateTime) {
-  return lightFormat(dateTime, "yyyy-MM-dd");
+  return formatISO(dateTime, { representation: "date" });
 }
 
 /** Returns local midnight of a date, or of the first day of a month. */

@@ -3,13 +3,23 @@ import { measurementsTable } from "../tables/measurementTables";
 
 const BY_ESTIMATE = "WHERE estimateId = ? ORDER BY sortIndex, rowid";
 
-/** Returns the `{ lineItems, optionGroups, extraFees }` that an estimate's totals are calculated from. */
-export async function findPricedContent(handle, estimateId) {
+async function findContent(handle, estimateId, lineItemColumns) {
+  const lineItems = await handle.getAll(`SELECT ${lineItemColumns} FROM lineItems ${BY_ESTIMATE}`, [estimateId]);
   return {
-    lineItems: await lineItemsTable.findAll(handle, BY_ESTIMATE, [estimateId]),
+    lineItems: lineItems.map(lineItemsTable.parseRow),
     optionGroups: await optionGroupsTable.findAll(handle, BY_ESTIMATE, [estimateId]),
     extraFees: await extraFeesTable.findAll(handle, BY_ESTIMATE, [estimateId]),
   };
+}
+
+/** Returns the `{ lineItems, optionGroups, extraFees }` of an estimate. */
+export function findPricedContent(handle, estimateId) {
+  return findContent(handle, estimateId, "*");
+}
+
+/** Like `findPricedContent`, with only the columns of a line that its estimate's totals depend on. */
+export function findTotalsContent(handle, estimateId) {
+  return findContent(handle, estimateId, "quantity, unitPriceCents, costClass, isTaxExempt, optionGroupId");
 }
 
 export function findMeasurements(handle, measurementSetId) {

@@ -13,7 +13,9 @@ export async function findPhoto(handle, photoId) {
 /** Returns a page of the business's past-work photos, newest first. */
 export function findPastWorkPhotos(handle, { offset, limit }) {
   return handle.getAll(
-    `${SELECT_PHOTOS} WHERE estimateId IS NULL ORDER BY photos.createdAt DESC, photos.rowid DESC LIMIT ? OFFSET ?`,
+    `${SELECT_PHOTOS} WHERE photos.rowid IN (
+       SELECT rowid FROM photos WHERE estimateId IS NULL ORDER BY createdAt DESC, rowid DESC LIMIT ? OFFSET ?)
+     ORDER BY photos.createdAt DESC, photos.rowid DESC`,
     [limit, offset],
   );
 }

@@ -8,18 +8,24 @@ const PLANTING_VERB = "supply and plant";
 
 const toStem = (word) => word.toLowerCase().replace(/s$/, "");
 const getHeadStem = (noun) => toStem(noun.replace(/ mix$/, "").split(" ").at(-1));
+const listStems = (noun) => noun.split(" ").flatMap((word) => (word.length > 2 ? toStem(word) : []));
+
+function parseTask(lineItem) {
+  const description = parseDescription(lineItem);
+  const { noun } = description;
+  return { ...lineItem, ...description, headStem: getHeadStem(noun), nounStems: listStems(noun) };
+}
 
 function isMaterial({ verb, noun, costClass, potSize }) {
   return verb === null && (potSize !== null || (costClass === "materials" && !isServiceName(noun)));
 }
 
-/** Whether `labor` is the work of putting `material` in: "Spread mulch" for "Hardwood mulch". */
+/** Whether `labor`, which has an installation verb, puts `material` in: "Spread mulch" for "Hardwood mulch". */
 function isInstallationOf(labor, material) {
-  if (labor.section !== material.section || !INSTALLATION_VERB.test(labor.verb ?? "")) return false;
+  if (labor.section !== material.section) return false;
   if (material.potSize !== null) return labor.verb === "plant";
-  const headStem = getHeadStem(material.noun);
-  if (labor.noun === "") return headStem === "seed" && labor.verb.includes("seed");
-  const isNamed = labor.noun.split(" ").some((word) => word.length > 2 && headStem.endsWith(toStem(word)));
+  if (labor.noun === "") return material.headStem === "seed" && labor.verb.includes("seed");
+  const isNamed = labor.nounStems.some((stem) => material.headStem.endsWith(stem));
   const isSameLoad = BULK_UNITS.has(labor.unit) && labor.unit === material.unit && labor.quantity === material.quantity;
   return isNamed || isSameLoad;
 }
@@ -54,15 +60,20 @@ function getInstalledQuantity(material, labor, materialCount) {
  * installs it, and that labor line is dropped, so that the work is stated once.
  */
 export function buildTasks(lineItems) {
-  const tasks = lineItems.map((lineItem) => ({ ...lineItem, ...parseDescription(lineItem) }));
+  const tasks = lineItems.map(parseTask);
   const materials = tasks.filter(isMaterial);
-  const laborTasks = tasks.filter((task) => !isMaterial(task));
+  const hasLabor = materials.length < tasks.length;
+  const installations = tasks
+    .filter((task) => INSTALLATION_VERB.test(task.verb ?? ""))
+    .map((labor) => ({ labor, materials: new Set(materials.filter((material) => isInstallationOf(labor, material))) }))
+    .filter((installation) => installation.materials.size > 0);
+  const mergedLabor = new Set(installations.map(({ labor }) => labor));
 
   return tasks.flatMap((task) => {
-    if (!isMaterial(task)) return materials.some((material) => isInstallationOf(task, material)) ? [] : [task];
-    const labor = laborTasks.find((laborTask) => isInstallationOf(laborTask, task));
-    if (!labor || task.potSize !== null) return [{ ...task, verb: chooseMaterialVerb(task, laborTasks.length > 0) }];
-    const materialCount = materials.filter((material) => isInstallationOf(labor, material)).length;
-    return [{ ...task, verb: getInstallationVerb(labor), quantity: getInstalledQuantity(task, labor, materialCount) }];
+    if (!isMaterial(task)) return mergedLabor.has(task) ? [] : [task];
+    const installation = installations.find((candidate) => candidate.materials.has(task));
+    if (!installation || task.potSize !== null) return [{ ...task, verb: chooseMaterialVerb(task, hasLabor) }];
+    const quantity = getInstalledQuantity(task, installation.labor, installation.materials.size);
+    return [{ ...task, verb: getInstallationVerb(installation.labor), quantity }];
   });
 }

@@ -25,20 +25,11 @@ async function getScopeChanges(handle, estimate, content) {
   return { scopeText: generateScopeText({ ...content, estimate, measurements }) };
 }
 
-/**
- * Checks the limits and stores the totals of an unlocked estimate after its content changed. `keepsScope` skips the
- * scope of work, for a change that cannot affect it.
- */
-export async function reconcileEstimate(handle, context, estimateId, { keepsScope = false } = {}) {
-  await deleteEmptyOptionGroups(handle, estimateId);
-  const estimate = await loadEstimate(handle, estimateId);
-  const content = await findPricedContent(handle, estimateId);
-  assertLineItemLimits(content.lineItems);
-  const discountChanges = getOrphanedDiscountChanges(estimate, content.optionGroups);
-  const totals = calculateEstimateTotals({ ...content, estimate: { ...estimate, ...discountChanges } });
-  await estimatesTable.update(handle, estimateId, {
-    ...discountChanges,
-    ...(keepsScope ? {} : await getScopeChanges(handle, estimate, content)),
+/** Stores `changes` and the totals that follow from them and from `content`, and records activity. */
+export function storeTotals(handle, context, { estimate, content, changes = {} }) {
+  const totals = calculateEstimateTotals({ ...content, estimate: { ...estimate, ...changes } });
+  return estimatesTable.update(handle, estimate.id, {
+    ...changes,
     subtotalCents: totals.subtotalCents,
     taxCents: totals.taxCents,
     totalCents: totals.totalCents,
@@ -46,18 +37,34 @@ export async function reconcileEstimate(handle, context, estimateId, { keepsScop
   });
 }
 
+/** Checks the limits and stores the totals of an unlocked estimate after its content changed. */
+export async function reconcileEstimate(handle, context, estimateId) {
+  await deleteEmptyOptionGroups(handle, estimateId);
+  const estimate = await loadEstimate(handle, estimateId);
+  const content = await findPricedContent(handle, estimateId);
+  assertLineItemLimits(content.lineItems);
+  const changes = {
+    ...getOrphanedDiscountChanges(estimate, content.optionGroups),
+    ...(await getScopeChanges(handle, estimate, content)),
+  };
+  await storeTotals(handle, context, { estimate, content, changes });
+}
+
+export function assertUnlocked({ id, snapshotId }) {
+  if (snapshotId === null) return;
+  throw new RuleError(`estimate ${id} is locked by snapshot ${snapshotId}`, {
+    userMessage: "This estimate was accepted, so it is locked. To change the work, create a variant.",
+    code: "locked",
+  });
+}
+
 /** Runs `applyChanges(handle, record)` in one transaction and returns its result. Refuses an accepted estimate. */
-export function editEstimate(context, estimateId, applyChanges, reconcileOptions) {
+export function editEstimate(context, estimateId, applyChanges) {
   return context.database.runTransaction(async (handle) => {
     const record = await loadEstimateRecord(handle, estimateId);
-    if (record.isLocked) {
-      throw new RuleError(`estimate ${estimateId} is locked by snapshot ${record.estimate.snapshotId}`, {
-        userMessage: "This estimate was accepted, so it is locked. To change the work, create a variant.",
-        code: "locked",
-      });
-    }
+    assertUnlocked(record.estimate);
     const result = await applyChanges(handle, record);
-    await reconcileEstimate(handle, context, estimateId, reconcileOptions);
+    await reconcileEstimate(handle, context, estimateId);
     return result;
   });
 }

@@ -1,7 +1,14 @@
+import { findTotalsContent } from "../../database/repositories/estimateContentRepository";
 import { optionGroupsTable } from "../../database/tables/estimateTables";
-import { editEstimate } from "./editEstimate";
+import { assertUnlocked, storeTotals } from "./editEstimate";
+import { loadEstimate } from "./getEstimateRecord";
 
+/** A tick changes no line and no scope text, so it skips the loading and the checks of `editEstimate`. */
 export function setOptionAccepted(context, { estimateId, optionGroupId, isAccepted }) {
-  const applyTick = (handle) => optionGroupsTable.update(handle, optionGroupId, { isAccepted });
-  return editEstimate(context, estimateId, applyTick, { keepsScope: true });
+  return context.database.runTransaction(async (handle) => {
+    const estimate = await loadEstimate(handle, estimateId);
+    assertUnlocked(estimate);
+    await optionGroupsTable.update(handle, optionGroupId, { isAccepted });
+    await storeTotals(handle, context, { estimate, content: await findTotalsContent(handle, estimateId) });
+  });
 }
