@@ -4,9 +4,9 @@ import { showConfirm } from "../dialogs/messageDialogs";
 
 /**
  * Asks before the screen closes while `hasChanges`. Call the returned function before navigating after a save.
- * `dialogTexts` overrides options of `showConfirm`.
+ * `onLeave` runs when such a screen does close, and `dialogTexts` overrides options of `showConfirm`.
  */
-export function useDiscardGuard(hasChanges, dialogTexts) {
+export function useDiscardGuard(hasChanges, { onLeave, ...dialogTexts } = {}) {
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
 
@@ -21,7 +21,9 @@ export function useDiscardGuard(hasChanges, dialogTexts) {
         isDestructive: true,
         ...dialogTexts,
       }));
-    if (shouldLeave) navigation.dispatch(data.action);
+    if (!shouldLeave) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
 
   return function allowLeaving() {

@@ -2,6 +2,7 @@ import { EstimateEditorScreen } from "../../screens/editor/EstimateEditorScreen"
 import { EstimateTotalsScreen } from "../../screens/editor/EstimateTotalsScreen";
 import { EstimateTaxesScreen } from "../../screens/editor/extras/EstimateTaxesScreen";
 import { ExtraFeeFormScreen } from "../../screens/editor/extras/ExtraFeeFormScreen";
+import { FormRecovery } from "../../screens/editor/FormRecovery";
 import { LineItemFormScreen } from "../../screens/editor/lines/LineItemFormScreen";
 import { OptionGroupScreen } from "../../screens/editor/options/OptionGroupScreen";
 import { FORM_OPTIONS } from "../screenOptions";
@@ -15,4 +16,5 @@ export const editorRoutes = {
     { name: "ExtraFeeForm", component: ExtraFeeFormScreen, options: FORM_OPTIONS },
     { name: "OptionGroup", component: OptionGroupScreen },
   ],
+  Listener: FormRecovery,
 };

@@ -1,22 +1,21 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
 import { z } from "zod";
 
-import { Button, Notice, Screen, useDiscardGuard } from "../../../components";
+import { Button, Notice, Screen } from "../../../components";
 import { taxesSchema, toTaxFormValues } from "../../../domain/business/taxForm";
 import { TaxFields } from "../../settings/TaxFields";
 import { EstimateRecordScreen } from "../EstimateRecordScreen";
 import { useEstimateEditing } from "../useEstimateEditing";
+import { useRecoverableForm } from "../useRecoverableForm";
 
 const FORM_SCHEMA = z.object({ taxes: taxesSchema });
 
 function EstimateTaxesForm({ estimate, navigation }) {
   const { updateDetails } = useEstimateEditing(estimate.id);
-  const form = useForm({
+  const { form, allowLeaving } = useRecoverableForm({
     resolver: zodResolver(FORM_SCHEMA),
     defaultValues: { taxes: toTaxFormValues(estimate.taxes) },
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   async function saveTaxes({ taxes }) {
     await updateDetails({ taxes });

@@ -1,22 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 
-import {
-  Button,
-  FormNumberField,
-  FormSegmentedControl,
-  FormTextField,
-  IconButton,
-  Screen,
-  useDiscardGuard,
-} from "../../../components";
+import { Button, FormNumberField, FormSegmentedControl, FormTextField, IconButton, Screen } from "../../../components";
 import { extraFeeSchema, toExtraFeeFormValues } from "../../../domain/lineItems/extraFeeSchema";
 import { splitOptionValues } from "../../../domain/lineItems/options";
 import { saveExtraFee } from "../../../services/editor/extraFees";
 import { EstimateRecordScreen } from "../EstimateRecordScreen";
 import { OptionFields } from "../options/OptionFields";
 import { useEstimateEditing } from "../useEstimateEditing";
+import { useRecoverableForm } from "../useRecoverableForm";
 import { FEE_APPEARANCE } from "./feeAppearance";
 
 const KIND_OPTIONS = Object.entries(FEE_APPEARANCE).map(([value, { label, icon }]) => ({ value, label, icon }));
@@ -26,11 +18,10 @@ function ExtraFeeForm({ record, navigation, route }) {
   const { runEdit, deleteWithUndo } = useEstimateEditing(record.estimate.id);
   const [extraFee] = useState(() => record.extraFees.find(({ id }) => id === extraFeeId) ?? { kind, optionGroupId });
   const isNew = extraFee.id === undefined;
-  const form = useForm({
+  const { form, allowLeaving } = useRecoverableForm({
     resolver: zodResolver(extraFeeSchema),
     defaultValues: toExtraFeeFormValues(extraFee, record.optionGroups),
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   async function saveFee(values) {
     await runEdit(saveExtraFee, { extraFeeId: extraFee.id, ...splitOptionValues(values) });

@@ -1,8 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 
-import { Button, CardList, FormSwitchRow, IconButton, Screen, useDiscardGuard } from "../../../components";
+import { Button, CardList, FormSwitchRow, IconButton, Screen } from "../../../components";
 import { PricedItemFields } from "../../../components/PricedItemFields";
 import { lineItemSchema, toLineItemFormValues } from "../../../domain/lineItems/lineItemSchema";
 import { splitOptionValues } from "../../../domain/lineItems/options";
@@ -11,6 +10,7 @@ import { saveLineItem } from "../../../services/editor/lineItems";
 import { EstimateRecordScreen } from "../EstimateRecordScreen";
 import { OptionFields } from "../options/OptionFields";
 import { useEstimateEditing } from "../useEstimateEditing";
+import { useRecoverableForm } from "../useRecoverableForm";
 import { LineTotal, QuantityWorking } from "./LineSummary";
 
 /** A new line starts in the section of the last one, and in the option that it is being added to. */
@@ -24,11 +24,10 @@ function LineItemForm({ record, navigation, route }) {
   const { runEdit, deleteWithUndo } = useEstimateEditing(record.estimate.id);
   const [lineItem] = useState(() => getInitialLine(record, route.params));
   const isNew = lineItem.id === undefined;
-  const form = useForm({
+  const { form, allowLeaving } = useRecoverableForm({
     resolver: zodResolver(lineItemSchema),
     defaultValues: toLineItemFormValues(lineItem, record.optionGroups),
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   function close() {
     allowLeaving();

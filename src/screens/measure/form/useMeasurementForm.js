@@ -1,24 +1,23 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useForm } from "react-hook-form";
 
-import { playHaptic, showToast, useDiscardGuard } from "../../../components";
+import { playHaptic, showToast } from "../../../components";
 import { createMeasurementSchema, toMeasurementFormValues } from "../../../domain/measurement/measurementForm";
 import { deleteMeasurement, restoreMeasurements } from "../../../services/measurements/deleteMeasurement";
 import { saveMeasurement } from "../../../services/measurements/saveMeasurement";
 import { useServiceRunner } from "../../../state/ServiceProvider";
 import { formatCount } from "../../../utils/text";
+import { useRecoverableForm } from "../../editor/useRecoverableForm";
 
 /** `measurement` is a saved one, or { method, unitSystem } for a new one. */
 export function useMeasurementForm(estimateId, measurement) {
   const navigation = useNavigation();
   const runService = useServiceRunner();
-  const form = useForm({
+  const { form, allowLeaving } = useRecoverableForm({
     defaultValues: toMeasurementFormValues(measurement),
     resolver: (values, ...options) =>
       zodResolver(createMeasurementSchema(values.method, measurement.unitSystem))(values, ...options),
   });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const params = { estimateId, measurementId: measurement.id };
 
   function closeForm() {

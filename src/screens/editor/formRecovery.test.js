@@ -1,0 +1,51 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+
+import { App } from "../../../App";
+import { createTestEstimate } from "../../../dev/testing/fixtures";
+import { renderApp } from "../../../dev/testing/renderApp";
+import { pressControl } from "../../../dev/testing/userActions";
+import { getFormDraft } from "../../services/editor/formDraft";
+
+let app;
+
+const findTotal = (amount) => screen.findByRole("button", { name: `Total, ${amount}. Show breakdown` });
+
+async function restartApp() {
+  await screen.unmount();
+  await render(<App device={app.device} />);
+}
+
+beforeEach(async () => {
+  app = await renderApp({ prepare: createTestEstimate });
+  await pressControl(/Lakeside Dental/);
+  await pressControl(/^Hardwood mulch/);
+  await fireEvent.changeText(await screen.findByLabelText("Quantity"), "2.5");
+});
+
+test("a line that was being edited when the app closed opens again, and can be saved", async () => {
+  await restartApp();
+  await pressControl("Save line");
+  expect(await findTotal("$250.00")).toBeOnTheScreen();
+});
+
+test("a saved form is not opened again", async () => {
+  await pressControl("Save line");
+  await findTotal("$250.00");
+  expect(await getFormDraft(app.context)).toBeNull();
+});
+
+test("a recovered form that is discarded is not opened again", async () => {
+  await restartApp();
+  await screen.findByDisplayValue("2.5");
+  await pressControl("Close");
+  await pressControl("Discard");
+  await findTotal("$100.00");
+  expect(await getFormDraft(app.context)).toBeNull();
+});
+
+test("a form whose text was typed back to the saved value is not opened again", async () => {
+  await fireEvent.changeText(screen.getByLabelText("Quantity"), "1");
+  await pressControl("Close");
+  await findTotal("$100.00");
+  expect(await getFormDraft(app.context)).toBeNull();
+});
