@@ -7,9 +7,13 @@ const SIBLINGS = `FROM estimates AS sibling INDEXED BY estimatesByJob
   WHERE sibling.measurementSetId = estimate.measurementSetId AND sibling.status = estimate.status`;
 const IS_FIRST_VARIANT = `NOT EXISTS (SELECT 1 ${SIBLINGS} AND sibling.quoteNumber < estimate.quoteNumber)`;
 
+const IS_JOB_WON = `EXISTS (SELECT 1 FROM estimates
+  WHERE measurementSetId = estimate.measurementSetId AND status = 'accepted' AND replacedByEstimateId IS NULL)`;
+
 const LIST_COLUMNS = `estimate.id, estimate.quoteNumber, estimate.title, estimate.variantLabel, estimate.status,
   estimate.declineReason, estimate.currency, estimate.totalCents, estimate.validUntil, estimate.decidedDate,
-  estimate.lastActivityAt, estimate.signatureFileId, estimate.replacedByEstimateId, customer.name AS customerName,
+  estimate.lastActivityAt, estimate.signatureFileId, estimate.replacedByEstimateId, estimate.sentTotalCents,
+  customer.name AS customerName,
   (SELECT quoteNumber FROM estimates WHERE id = estimate.replacedByEstimateId) AS replacedByQuoteNumber`;
 const LIST_SOURCE = "estimates AS estimate JOIN customers AS customer ON customer.id = estimate.customerId";
 
@@ -51,14 +55,15 @@ export function findJobListRows(handle, measurementSetId) {
 
 /**
  * Returns `{ currency, jobCount, totalCents }` for each currency of one status. A job counts once, with its first
- * variant; an estimate that another variant replaced or was chosen over does not count.
+ * variant. A replaced estimate does not count, nor does a declined or expired variant of a job that was won.
  */
 export function sumJobsByCurrency(handle, status) {
   // With min(), SQLite takes the other columns of a group from the row that holds the minimum.
   return handle.getAll(
     `SELECT currency, count(*) AS jobCount, sum(totalCents) AS totalCents
-     FROM (SELECT currency, totalCents, min(quoteNumber) FROM estimates
+     FROM (SELECT currency, totalCents, min(quoteNumber) FROM estimates AS estimate
            WHERE status = ? AND replacedByEstimateId IS NULL AND declineReason IS NOT 'otherVariant'
+             AND NOT (status IN ('declined', 'expired') AND ${IS_JOB_WON})
            GROUP BY measurementSetId)
      GROUP BY currency ORDER BY jobCount DESC`,
     [status],

@@ -11,8 +11,13 @@ export const ESTIMATE_STATUS_LABELS = {
 export const isOpen = (estimate) => estimate.status === "draft" || estimate.status === "sent";
 const isUndecided = (estimate) => isOpen(estimate) || estimate.status === "expired";
 
+/** Whether the customer holds a copy with another total. */
+export function isChangedSinceSent({ status, sentTotalCents, totalCents }) {
+  return status === "sent" && sentTotalCents !== null && sentTotalCents !== totalCents;
+}
+
 const ACTION_PRECONDITIONS = {
-  send: (estimate) => estimate.status === "draft",
+  send: (estimate) => estimate.status === "draft" || isChangedSinceSent(estimate),
   accept: isOpen,
   decline: isUndecided,
   extend: isUndecided,

@@ -3,6 +3,7 @@ import { isPastValidUntil } from "../../domain/estimates/estimateStatus";
 import { findReadinessProblem } from "../../domain/estimates/readiness";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { MeasurementsChangedNotice } from "../measure/MeasurementsChangedNotice";
+import { ChangedSinceSentNotice } from "./ChangedSinceSentNotice";
 import { LockedNotice } from "./LockedNotice";
 
 /** Says what blocks the next step of an estimate, if anything does. */
@@ -34,5 +35,10 @@ export function EstimateNotice({ record, actions }) {
       />
     );
   }
-  return <MeasurementsChangedNotice record={record} />;
+  return (
+    <>
+      <MeasurementsChangedNotice record={record} />
+      <ChangedSinceSentNotice record={record} />
+    </>
+  );
 }

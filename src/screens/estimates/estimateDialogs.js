@@ -2,6 +2,7 @@ import { showConfirm, showDialog, showPrompt } from "../../components";
 import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { acceptanceNoteField } from "../../domain/estimates/acceptanceFields";
 import { DETAIL_FIELDS } from "../../domain/estimates/detailFields";
+import { isChangedSinceSent } from "../../domain/estimates/estimateStatus";
 import { addDaysToDate, formatDate } from "../../utils/dates";
 import { formatMoney } from "../../utils/money";
 
@@ -64,10 +65,13 @@ export function confirmSentAfterShare({ customer }) {
   });
 }
 
-export function promptAcceptanceNote({ customer, totals }) {
+export function promptAcceptanceNote({ estimate, customer, totals }) {
+  const warning = isChangedSinceSent(estimate)
+    ? `The copy you sent was for ${formatMoney(estimate.sentTotalCents)}. `
+    : "";
   return showPrompt({
     title: "Accept without a signature?",
-    message: `${customer.name} agrees to ${formatMoney(totals.totalCents)}, with the options as they are ticked now. This locks the estimate.`,
+    message: `${warning}${customer.name} agrees to ${formatMoney(totals.totalCents)}, with the options as they are ticked now. This locks the estimate.`,
     label: "Note",
     initialValue: "Said yes by phone",
     confirmTitle: "Accept",

@@ -1,9 +1,10 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { createSentEstimate, getTestEstimate, signTestEstimate } from "../../../dev/testing/estimateFixtures";
-import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
+import { buildLineItem, createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { pressControl } from "../../../dev/testing/userActions";
+import { addLineItems } from "../../services/estimates/addLineItems";
 
 async function createSignedEstimate(context, options) {
   const estimateId = await createTestEstimate(context, options);
@@ -40,6 +41,17 @@ test("an estimate is accepted by phone with a note", async () => {
   await pressControl("Mark accepted");
   await pressControl("Accept");
   expect(await screen.findByText(/Accepted May 12: “Said yes by phone”/)).toBeOnTheScreen();
+});
+
+test("a sent estimate whose total has changed says so until it is shared again", async () => {
+  await openFirstEstimate("Sent", async (context) => {
+    await addLineItems(context, { estimateId: await createSentEstimate(context), lineItems: [buildLineItem()] });
+  });
+  await screen.findByText(/has a copy for \$100\.00/);
+  await pressControl("Share");
+  await screen.findByText("Did it go to Lakeside Dental?");
+  await pressControl("Mark sent");
+  await waitFor(() => expect(screen.queryByText(/has a copy for/)).toBeNull());
 });
 
 test("a declined estimate can be reopened", async () => {

@@ -1,7 +1,5 @@
 import { playHaptic, showToast } from "../../components";
-import { isActionAllowed } from "../../domain/estimates/estimateStatus";
-import { findReadinessProblem } from "../../domain/estimates/readiness";
-import { markEstimateSent, recordEstimateActivity } from "../../services/estimates/estimateStatus";
+import { canMarkEstimateSent, markEstimateSent, recordEstimateActivity } from "../../services/estimates/estimateStatus";
 import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
 import { requestNotificationPermissionIfUseful } from "../../services/reminders/notificationPermission";
 import { useServiceRunner } from "../../state/ServiceProvider";
@@ -20,8 +18,8 @@ export function useAfterShare() {
   const runService = useServiceRunner();
   return async function handleShared({ estimateId, includesVariants }) {
     await runService(recordEstimateActivity, { estimateId });
+    if (!(await runService(canMarkEstimateSent, { estimateId, includesVariants }))) return;
     const record = await runService(getEstimateRecord, { estimateId });
-    if (!isActionAllowed(record.estimate, "send") || findReadinessProblem(record)) return;
     if (await confirmSentAfterShare(record)) await sendEstimate(runService, { estimateId, includesVariants });
   };
 }

@@ -3,19 +3,21 @@ import { customersTable } from "../../database/tables/businessTables";
 import { composeEstimateEmail } from "../../documents/estimate/estimateEmail";
 import { renderEstimateHtml } from "../../documents/estimate/renderEstimateHtml";
 import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
-import { isOpen } from "../../domain/estimates/estimateStatus";
+import { isOpen, isPastValidUntil } from "../../domain/estimates/estimateStatus";
 import { findReadinessProblem } from "../../domain/estimates/readiness";
 import { toDateString } from "../../utils/dates";
+import { getCurrentDate } from "../clock";
 import { loadEstimateRecord } from "../estimates/getEstimateRecord";
 import { readImageDataUri } from "./readImageDataUri";
 
-async function loadRecords(handle, { estimateId, includesVariants }) {
+async function loadRecords(handle, context, { estimateId, includesVariants }) {
   const record = await loadEstimateRecord(handle, estimateId);
   if (!includesVariants || record.isLocked) return [record];
 
   const records = [];
   for (const variant of await findJobEstimates(handle, record.estimate.measurementSetId)) {
-    if (variant.id === estimateId || isOpen(variant)) records.push(await loadEstimateRecord(handle, variant.id));
+    const isOnOffer = isOpen(variant) && !isPastValidUntil(variant, getCurrentDate(context));
+    if (variant.id === estimateId || isOnOffer) records.push(await loadEstimateRecord(handle, variant.id));
   }
   return records.filter((variant) => variant.estimate.id === estimateId || findReadinessProblem(variant) === null);
 }
@@ -46,7 +48,9 @@ async function embedPhotos(context, records) {
  * variants and a comparison; `includesPhotos: false` skips the slow part, for a preview of page one.
  */
 export async function buildEstimateDocument(context, { estimateId, includesVariants = false, includesPhotos = true }) {
-  const records = await context.database.runQuery((handle) => loadRecords(handle, { estimateId, includesVariants }));
+  const records = await context.database.runQuery((handle) =>
+    loadRecords(handle, context, { estimateId, includesVariants }),
+  );
   const [{ business, customer, measurements }] = records;
   // A snapshot holds the customer as they were at signing, but the email goes to their current address.
   const recipient = await context.database.runQuery((handle) => customersTable.findById(handle, customer.id));

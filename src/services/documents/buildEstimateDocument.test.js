@@ -150,6 +150,14 @@ describe("a comparison", () => {
     expect(email.subject).toBe("Estimates Q-0001 and Q-0004 from Evergreen Yard Co.");
   });
 
+  test("leaves out a draft whose valid-until date has passed", async () => {
+    const outdatedId = await createTestEstimate(context);
+    context.device.controls.setDate("2028-01-10");
+    const estimateId = await createVariant(context, { estimateId: outdatedId });
+
+    expect(await buildText({ estimateId, includesVariants: true })).not.toContain("Q-0001");
+  });
+
   test("lists only the lines that differ", async () => {
     const estimateId = await createTestEstimate(context);
     const variantId = await createVariant(context, { estimateId });

@@ -35,16 +35,32 @@ function assertNotPast(validUntil, currentDate) {
   });
 }
 
-/** With `includesVariants`, the job's other drafts are sent too, except those that are unfinished or outdated. */
+async function isSendable(handle, estimate, currentDate) {
+  const problem = findReadinessProblem(await findPricedContent(handle, estimate.id));
+  return problem === null && !isPastValidUntil(estimate, currentDate);
+}
+
+/** Whether `markEstimateSent` would accept these parameters and change an estimate. */
+export function canMarkEstimateSent(context, { estimateId, includesVariants = false }) {
+  const currentDate = getCurrentDate(context);
+  return context.database.runQuery(async (handle) => {
+    const estimate = await loadEstimate(handle, estimateId);
+    if (isActionAllowed(estimate, "send")) return isSendable(handle, estimate, currentDate);
+    for (const variant of includesVariants ? await findJobEstimates(handle, estimate.measurementSetId) : []) {
+      if (isActionAllowed(variant, "send") && (await isSendable(handle, variant, currentDate))) return true;
+    }
+    return false;
+  });
+}
+
+/** With `includesVariants`, the job's other variants are sent too, except those that are unfinished or outdated. */
 export function markEstimateSent(context, params) {
   const currentDate = getCurrentDate(context);
   return changeStatus(context, params, "send", async (handle, estimate) => {
-    const record = { estimate, ...(await findPricedContent(handle, estimate.id)) };
-    const isSendable = findReadinessProblem(record) === null && !isPastValidUntil(estimate, currentDate);
-    if (!isSendable && estimate.id !== params.estimateId) return null;
-    assertEstimateReady(record);
+    if (estimate.id !== params.estimateId && !(await isSendable(handle, estimate, currentDate))) return null;
+    assertEstimateReady({ estimate, ...(await findPricedContent(handle, estimate.id)) });
     assertNotPast(estimate.validUntil, currentDate);
-    return { status: "sent", sentAt: getTimestamp(context) };
+    return { status: "sent", sentAt: getTimestamp(context), sentTotalCents: estimate.totalCents };
   });
 }
 

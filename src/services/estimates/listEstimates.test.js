@@ -5,7 +5,7 @@ import { advanceCounter } from "../../database/repositories/counterRepository";
 import { businessProfileTable } from "../../database/tables/businessTables";
 import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { createVariant } from "./copyEstimate";
-import { markEstimateSent } from "./estimateStatus";
+import { declineEstimate, markEstimateSent } from "./estimateStatus";
 import { getEstimateSummary, listEstimates } from "./listEstimates";
 
 let context;
@@ -70,6 +70,13 @@ describe("getEstimateSummary", () => {
 
   test("does not count a variant that was not chosen as lost", async () => {
     await signTestEstimate(context, await createSentJobWithTwoVariants());
+    expect(await getTotals("declined")).toEqual([]);
+  });
+
+  test("does not count a won job as lost when a change to it is declined", async () => {
+    const estimateId = await createTestEstimate(context);
+    await signTestEstimate(context, estimateId);
+    await declineEstimate(context, { estimateId: await createVariant(context, { estimateId }) });
     expect(await getTotals("declined")).toEqual([]);
   });
 

@@ -25,6 +25,7 @@ CREATE TABLE estimates (
   issueDate TEXT NOT NULL,
   validUntil TEXT NOT NULL,
   sentAt TEXT,
+  sentTotalCents INTEGER,
   acceptedAt TEXT,
   decidedDate TEXT,
   signerName TEXT,

@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Button, EmptyState, Row, ScreenScroll } from "../../../components";
 import { spacing } from "../../../theme";
+import { ChangedSinceSentNotice } from "../../estimates/ChangedSinceSentNotice";
+import { openEstimateRoute } from "../../estimates/estimateNavigation";
 import { MeasurementsChangedNotice } from "../../measure/MeasurementsChangedNotice";
 import { LineList } from "./LineList";
 import { UnpricedNotice } from "./UnpricedNotice";
@@ -11,6 +13,10 @@ export function LinesTab({ record, onDraggingChange }) {
   const openRoute = (name) => () => navigation.navigate(name, { estimateId: record.estimate.id });
   const addLineAction = { title: "Add line", icon: "add", onPress: openRoute("LibraryPicker") };
   const templateAction = { title: "Use template", icon: "layers-outline", onPress: openRoute("TemplatePicker") };
+  const shareAction = {
+    title: "Preview and share",
+    onPress: () => openEstimateRoute(navigation, "EstimateDetail", { estimateId: record.estimate.id }),
+  };
 
   if (record.lineItems.length === 0) {
     return (
@@ -34,6 +40,7 @@ export function LinesTab({ record, onDraggingChange }) {
         <>
           <MeasurementsChangedNotice record={record} />
           <UnpricedNotice record={record} />
+          <ChangedSinceSentNotice record={record} action={shareAction} />
         </>
       }
       footer={
