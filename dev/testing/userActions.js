@@ -1,6 +1,19 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
+import { createGestureController } from "react-native-gesture-handler/jest-utils";
 
 /** Waits for the control with this accessible name and role, and presses it. */
 export async function pressControl(name, role = "button") {
   await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Waits for the drawing canvas with this label, and draws one line on it. */
+export async function drawStroke(label) {
+  await screen.findByLabelText(label);
+  const gesture = createGestureController("drawing");
+  await act(() => {
+    gesture.begin({ x: 10, y: 10 });
+    gesture.activate({ x: 20, y: 20 });
+    gesture.update({ x: 200, y: 120 });
+    gesture.end({ x: 200, y: 120 });
+  });
 }

@@ -1,10 +1,10 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { createGestureController } from "react-native-gesture-handler/jest-utils";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { createPngBytes } from "../../../dev/fakes/createPngBytes";
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { addTestPhoto, openCameraWithoutReturn } from "../../../dev/testing/mediaFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { drawStroke } from "../../../dev/testing/userActions";
 
 async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, { name }));
@@ -28,17 +28,6 @@ async function openMediaTab(photo) {
   await pressControl("button", /Lakeside Dental/);
   await pressControl("tab", "Media");
   return device.controls;
-}
-
-async function drawStroke() {
-  await screen.findByLabelText("Sketch pad");
-  const gesture = createGestureController("drawing");
-  await act(() => {
-    gesture.begin({ x: 10, y: 10 });
-    gesture.activate({ x: 20, y: 20 });
-    gesture.update({ x: 200, y: 120 });
-    gesture.end({ x: 200, y: 120 });
-  });
 }
 
 test("a denied camera links to Settings", async () => {
@@ -76,7 +65,7 @@ test("a stroke is saved as a sketch", async () => {
   await openMediaTab();
   await pressControl("button", "Sketch");
 
-  await drawStroke();
+  await drawStroke("Sketch pad");
   await pressControl("button", "Save sketch");
 
   await expectThumbnail("button", "Sketch 1");
@@ -85,7 +74,7 @@ test("a stroke is saved as a sketch", async () => {
 test("Undo removes the only stroke, so there is nothing to save", async () => {
   await openMediaTab();
   await pressControl("button", "Sketch");
-  await drawStroke();
+  await drawStroke("Sketch pad");
   expect(await findButton("Save sketch")).toBeEnabled();
 
   await pressControl("button", "Undo");
@@ -96,7 +85,7 @@ test("Undo removes the only stroke, so there is nothing to save", async () => {
 test("a sketch that failed to export can be saved again", async () => {
   const controls = await openMediaTab();
   await pressControl("button", "Sketch");
-  await drawStroke();
+  await drawStroke("Sketch pad");
   controls.failNext("images.renderSvgToPng");
 
   await pressControl("button", "Save sketch");
