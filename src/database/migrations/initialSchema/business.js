@@ -53,4 +53,5 @@ CREATE TABLE customers (
   createdAt TEXT NOT NULL
 ) STRICT;
 CREATE INDEX customersByName ON customers (isArchived, searchText, id);
+CREATE INDEX customersForSearch ON customers (id, searchText);
 `;

@@ -39,7 +39,10 @@ CREATE TABLE estimates (
   createdAt TEXT NOT NULL,
   CHECK (status <> 'accepted' OR snapshotId IS NOT NULL)
 ) STRICT;
-CREATE INDEX estimatesByStatus ON estimates (status, quoteNumber);
+CREATE INDEX estimatesByStatus ON estimates (status, quoteNumber, measurementSetId);
+CREATE INDEX estimatesByStatusAndJob
+  ON estimates (status, measurementSetId, quoteNumber, replacedByEstimateId, declineReason, currency, totalCents);
+CREATE INDEX estimatesForSearch ON estimates (quoteNumber, customerId, title);
 CREATE INDEX estimatesByCustomer ON estimates (customerId, quoteNumber);
 CREATE INDEX estimatesByJob ON estimates (measurementSetId, quoteNumber);
 CREATE INDEX estimatesByParent ON estimates (parentEstimateId) WHERE parentEstimateId IS NOT NULL;
