@@ -46,6 +46,7 @@ module.exports = defineConfig({
     createScreenshotProject("phone", { width: 390, height: 844 }),
     createScreenshotProject("small", { width: 360, height: 640 }),
     createScreenshotProject("tablet", { width: 820, height: 1180 }, { grep: /@tablet/ }),
+    { name: "bench", testDir: "bench/screens", timeout: 600_000 },
   ],
   webServer: {
     command: `serve dev/dist --listen tcp://127.0.0.1:${PORT} --no-clipboard --no-compression --no-request-logging`,
