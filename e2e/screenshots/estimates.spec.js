@@ -46,7 +46,7 @@ test("a sent estimate with variants", async ({ page, app, captureScreen }) => {
   await captureScreen("estimate-mark-accepted");
   await clickDialogButton(page, "Cancel");
   await chooseMenuAction(page, "Create variant");
-  await waitForText(page, "Offer another option");
+  await waitForText(page, "Create a variant");
   await captureScreen("estimate-create-variant");
 });
 

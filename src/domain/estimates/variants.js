@@ -1,11 +1,38 @@
+import { formatMoney } from "../../utils/money";
 import { formatQuoteNumber } from "../documentNumbers";
+
+const TIER_LABELS = ["Good", "Better", "Best"];
 
 /** Names a variant for a customer; `index` is its position among the variants being compared. */
 export function formatVariantName({ variantLabel }, index) {
-  return variantLabel || `Option ${index + 1}`;
+  return variantLabel || `Choice ${index + 1}`;
+}
+
+/** The label offered for a job's next variant: the next tier while its `variants` follow the tiers, or else a number. */
+export function suggestVariantLabel(variants) {
+  const followsTiers = variants.every(
+    ({ variantLabel }, index) => variantLabel === TIER_LABELS[index] || (index === 0 && variantLabel === ""),
+  );
+  return formatVariantName({ variantLabel: followsTiers && TIER_LABELS[variants.length] }, variants.length);
+}
+
+/** An unlabeled estimate becomes "Good" when its variant is labeled "Better". */
+export function getOriginalLabel({ variantLabel }, newVariantLabel) {
+  return variantLabel === "" && newVariantLabel === TIER_LABELS[1] ? TIER_LABELS[0] : variantLabel;
 }
 
 /** "Q-0042 · Better · Front beds and patio" */
 export function formatEstimateSubtitle({ quoteNumber, variantLabel, title }) {
   return [formatQuoteNumber(quoteNumber), variantLabel, title].filter(Boolean).join(" · ");
+}
+
+/** Tells a customer how a revision of `totalCents` compares with the estimate that they already accepted. */
+export function describeRevision(acceptedEstimate, totalCents) {
+  const differenceCents = totalCents - acceptedEstimate.totalCents;
+  const comparison =
+    differenceCents === 0
+      ? "The price is the same"
+      : `It is ${formatMoney(Math.abs(differenceCents))} ${differenceCents > 0 ? "more" : "less"}`;
+  const quoteNumber = formatQuoteNumber(acceptedEstimate.quoteNumber);
+  return `This replaces ${quoteNumber}, accepted at ${formatMoney(acceptedEstimate.totalCents)}. ${comparison}.`;
 }

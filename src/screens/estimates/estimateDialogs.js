@@ -40,11 +40,11 @@ export function askForValidUntil({ validUntil, currency }, currentDate) {
 export function askForVariantScope({ title, icon, estimate, variantCount }) {
   return showDialog({
     title,
-    message: `This job has ${variantCount} options on offer.`,
+    message: `This job has ${variantCount} variants on offer.`,
     icon,
     tone: "blue",
     actions: [
-      { title: `All ${variantCount} options`, value: true, variant: "primary" },
+      { title: `All ${variantCount} variants`, value: true, variant: "primary" },
       {
         title: `Only ${estimate.variantLabel || formatQuoteNumber(estimate.quoteNumber)}`,
         value: false,
@@ -82,9 +82,9 @@ export function promptAcceptanceNote({ estimate, customer, totals }) {
 
 export function promptVariantLabel(initialValue) {
   return showPrompt({
-    title: "Offer another option",
+    title: "Create a variant",
     message: "It starts as a copy of this estimate, on the same measurements, with its own quote number.",
-    label: "Option name",
+    label: "Variant name",
     placeholder: "Better, Best, With patio",
     initialValue,
     confirmTitle: "Create",

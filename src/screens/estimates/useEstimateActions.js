@@ -3,7 +3,7 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { showActionMenu, showConfirm, showToast } from "../../components";
 import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { isActionAllowed } from "../../domain/estimates/estimateStatus";
-import { formatVariantName } from "../../domain/estimates/variants";
+import { suggestVariantLabel } from "../../domain/estimates/variants";
 import { createVariant, duplicateEstimate } from "../../services/estimates/copyEstimate";
 import { recordEstimateActivity } from "../../services/estimates/estimateStatus";
 import { listJobVariants } from "../../services/estimates/listEstimates";
@@ -27,7 +27,7 @@ export function useEstimateActions(record) {
   async function chooseVariantLabel() {
     if (isLocked) return estimate.variantLabel;
     const variants = await runService(listJobVariants, { measurementSetId: estimate.measurementSetId });
-    return promptVariantLabel(formatVariantName({}, variants.length));
+    return promptVariantLabel(suggestVariantLabel(variants));
   }
 
   async function startVariant() {

@@ -28,7 +28,14 @@ export const OptionRow = memo(function OptionRow({ estimateId, option, isItemize
       label={`${name}, ${amount}`}
       aria-checked={isAccepted}
       haptic="toggle"
-      onPress={() => runService(setOptionAccepted, { estimateId, optionGroupId: id, isAccepted: !isAccepted })}
+      onPress={() =>
+        runService(setOptionAccepted, {
+          estimateId,
+          optionGroupId: id,
+          isAccepted: !isAccepted,
+          includesVariants: true,
+        })
+      }
       style={[styles.card, isAccepted && styles.accepted]}
     >
       <Row>

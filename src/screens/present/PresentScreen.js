@@ -1,7 +1,9 @@
+import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 
-import { CardList, PagedList, QueryScreen, Screen, Stack, Text } from "../../components";
+import { CardList, Notice, PagedList, QueryScreen, Screen, Stack, Text } from "../../components";
 import { getCustomerView } from "../../services/estimates/getCustomerView";
+import { hideToast } from "../../state/toastStore";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { spacing } from "../../theme";
 import { formatDate } from "../../utils/dates";
@@ -13,7 +15,7 @@ import { usePresentExitGuard } from "./usePresentExitGuard";
 import { VariantPicker } from "./VariantPicker";
 import { WorkRow } from "./WorkRow";
 
-function Introduction({ view, onSelectVariant }) {
+function Introduction({ view, selectedId, onSelectVariant }) {
   return (
     <>
       <Stack gap={0} style={styles.inset}>
@@ -24,11 +26,12 @@ function Introduction({ view, onSelectVariant }) {
           For {view.customerName} · valid until {formatDate(view.validUntil, view.currency, "monthDay")}
         </Text>
       </Stack>
+      {view.revisionNote ? <Notice icon="swap-horizontal" message={view.revisionNote} /> : null}
       {view.variants.length > 1 ? (
         <VariantPicker
           variants={view.variants}
           differences={view.variantDifferences}
-          selectedId={view.estimateId}
+          selectedId={selectedId}
           onSelect={onSelectVariant}
         />
       ) : null}
@@ -67,8 +70,12 @@ function OptionsAndTerms({ view }) {
 
 /** Query results are structurally shared, so after a tick the memoized rows skip rendering unless they changed. */
 export function PresentScreen({ navigation, route }) {
-  const query = useServiceQuery(getCustomerView, { estimateId: route.params.estimateId });
+  // The route holds the selected variant; `view` is still the previous one until the selected one has loaded.
+  const { estimateId } = route.params;
+  const query = useServiceQuery(getCustomerView, { estimateId });
   usePresentExitGuard();
+  // A toast is for the estimator, and its Undo would edit the estimate.
+  useEffect(hideToast, []);
 
   return (
     <QueryScreen query={query}>
@@ -81,7 +88,7 @@ export function PresentScreen({ navigation, route }) {
               totalCents={view.totalCents}
               taxCents={view.taxCents}
               deposit={view.deposit}
-              onAccept={() => navigation.navigate("Sign", { estimateId: view.estimateId })}
+              onAccept={() => navigation.navigate("Sign", { estimateId })}
             />
           }
         >
@@ -89,7 +96,13 @@ export function PresentScreen({ navigation, route }) {
             query={{ items: view.workRows }}
             isHeaderItem={(row) => row.isHeading === true}
             renderRow={(row) => <WorkRow row={row} />}
-            header={<Introduction view={view} onSelectVariant={(estimateId) => navigation.setParams({ estimateId })} />}
+            header={
+              <Introduction
+                view={view}
+                selectedId={estimateId}
+                onSelectVariant={(id) => navigation.setParams({ estimateId: id })}
+              />
+            }
             footer={<OptionsAndTerms view={view} />}
           />
         </Screen>

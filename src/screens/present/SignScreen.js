@@ -23,6 +23,7 @@ function AgreementCard({ view }) {
   const details = [
     optionNames.length > 0 && `With ${joinWithAnd(optionNames)}`,
     view.deposit && formatDeposit(view.deposit),
+    view.revisionNote,
   ];
   return (
     <Card style={styles.agreement}>

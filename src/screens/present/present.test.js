@@ -6,6 +6,7 @@ import { buildLineItem, createTestEstimate } from "../../../dev/testing/fixtures
 import { renderApp } from "../../../dev/testing/renderApp";
 import { pressControl } from "../../../dev/testing/userActions";
 import { addLineItems } from "../../services/estimates/addLineItems";
+import { createVariant } from "../../services/estimates/copyEstimate";
 import { markEstimateSent } from "../../services/estimates/estimateStatus";
 import * as money from "../../utils/money";
 
@@ -27,8 +28,8 @@ async function createEstimateWithOptions(context) {
   return estimateId;
 }
 
-async function renderPresent() {
-  const app = await renderApp({ prepare: createEstimateWithOptions });
+async function renderPresent(prepare = createEstimateWithOptions) {
+  const app = await renderApp({ prepare });
   await pressControl("Sent", "tab");
   await pressControl(/Q-0001/);
   await pressControl("Present");
@@ -89,4 +90,15 @@ test("Sign does not accept an empty signature", async () => {
   await pressControl("Accept");
   expect(await screen.findByText("Sign in the box first")).toBeOnTheScreen();
   expect((await getTestEstimate(context, estimateId)).status).toBe("sent");
+});
+
+test("Sign opens the selected variant even before Present has loaded it", async () => {
+  const { device } = await renderPresent(async (context) => {
+    await createVariant(context, { estimateId: await createEstimateWithOptions(context), variantLabel: "Best" });
+  });
+  device.controls.pauseNext("database.getFirstAsync");
+  await pressControl(/^Best/, "radio");
+  await pressControl("Accept and sign");
+  await act(() => device.controls.resume());
+  expect(await screen.findByText("Q-0002 · Evergreen Yard Co.")).toBeOnTheScreen();
 });

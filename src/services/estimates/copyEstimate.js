@@ -1,9 +1,15 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import { findMeasurements } from "../../database/repositories/estimateContentRepository";
 import { findPhotoRows } from "../../database/repositories/photoCopyRepository";
-import { extraFeesTable, lineItemsTable, optionGroupsTable } from "../../database/tables/estimateTables";
+import {
+  estimatesTable,
+  extraFeesTable,
+  lineItemsTable,
+  optionGroupsTable,
+} from "../../database/tables/estimateTables";
 import { measurementsTable } from "../../database/tables/measurementTables";
 import { photosTable } from "../../database/tables/mediaTables";
+import { getOriginalLabel } from "../../domain/estimates/variants";
 import { listOutdatedLineItems } from "../../domain/materials/quantityRules";
 import { insertDraftEstimate, insertMeasurementSet } from "./createEstimate";
 import { reconcileEstimate } from "./editEstimate";
@@ -69,6 +75,11 @@ export function createVariant(context, { estimateId, variantLabel = "" }) {
       lineItems: recalculateLineItems(record, await findMeasurements(handle, measurementSetId)),
       photos: await findPhotoRows(handle, estimateId),
     };
+    if (!record.isLocked) {
+      await estimatesTable.update(handle, estimateId, {
+        variantLabel: getOriginalLabel(record.estimate, variantLabel),
+      });
+    }
     const fields = { customerId, measurementSetId, parentEstimateId: estimateId, variantLabel };
     return insertCopy(handle, context, content, fields);
   });

@@ -1,16 +1,16 @@
 import { findJobEstimates } from "../../database/repositories/estimateRepository";
 import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
 import { listDifferenceRows, listOptionDifferenceRows } from "../../domain/estimates/compareVariants";
-import { isOpen, isPastValidUntil } from "../../domain/estimates/estimateStatus";
+import { isActionAllowed, isOpen, isPastValidUntil } from "../../domain/estimates/estimateStatus";
 import { listWorkRows } from "../../domain/estimates/listWorkRows";
-import { formatVariantName } from "../../domain/estimates/variants";
+import { describeRevision, formatVariantName } from "../../domain/estimates/variants";
 import { getCurrentDate } from "../clock";
 import { loadEstimateRecord } from "./getEstimateRecord";
 
 /** Returns `presentation` and those of its job's other variants that could be signed today, by quote number. */
-async function loadOfferedPresentations(handle, context, { measurementSetId }, presentation) {
+async function loadOfferedPresentations(handle, context, variants, presentation) {
   const presentations = [];
-  for (const variant of await findJobEstimates(handle, measurementSetId)) {
+  for (const variant of variants) {
     if (variant.id === presentation.estimateId) {
       presentations.push(presentation);
     } else if (isOpen(variant) && !isPastValidUntil(variant, getCurrentDate(context))) {
@@ -27,11 +27,14 @@ export function getCustomerView(context, { estimateId }) {
     const record = await loadEstimateRecord(handle, estimateId);
     const { name, logoPath, licenseNumber, insurer } = record.business;
     const presentation = buildEstimatePresentation(record);
-    const offered = await loadOfferedPresentations(handle, context, record.estimate, presentation);
+    const variants = await findJobEstimates(handle, record.estimate.measurementSetId);
+    const offered = await loadOfferedPresentations(handle, context, variants, presentation);
+    const acceptedVariant = variants.find((variant) => variant.id !== estimateId && isActionAllowed(variant, "cancel"));
     return {
       ...presentation,
       business: { name, logoPath, isLicensed: licenseNumber !== "", isInsured: insurer !== "" },
       customerName: record.customer.name,
+      revisionNote: acceptedVariant ? describeRevision(acceptedVariant, presentation.totalCents) : null,
       workRows: listWorkRows(presentation),
       photos: record.photos,
       variants: offered.map((variant, index) => ({

@@ -1,6 +1,7 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { buildLineItem, createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
 import { updateEstimateDetails } from "../editor/estimateDetails";
+import { acceptEstimate } from "./acceptEstimate";
 import { addLineItems } from "./addLineItems";
 import { createVariant } from "./copyEstimate";
 import { declineEstimate } from "./estimateStatus";
@@ -40,10 +41,24 @@ test("only variants that can be signed are offered", async () => {
   await createVariant(context, { estimateId, variantLabel: "Better" });
   await addLine(await createVariant(context, { estimateId }), { unitPriceCents: null });
   await declineEstimate(context, { estimateId: await createVariant(context, { estimateId }) });
-  expect((await getView()).variants.map((variant) => variant.name)).toEqual(["Option 1", "Better"]);
+  expect((await getView()).variants.map((variant) => variant.name)).toEqual(["Good", "Better"]);
 });
 
 test("the comparison lists only what differs between variants", async () => {
   await addLine(await createVariant(context, { estimateId }), { description: "Edging", quantity: "60", unit: "ft" });
   expect((await getView()).variantDifferences).toEqual([{ label: "Edging", cells: [null, "60 ft"] }]);
+});
+
+test("a revision states what it replaces and the difference", async () => {
+  await acceptEstimate(context, { estimateId, acceptanceNote: "Said yes by phone" });
+  const revisionId = await createVariant(context, { estimateId });
+  await addLine(revisionId, { unitPriceCents: 45_50 });
+  expect((await getCustomerView(context, { estimateId: revisionId })).revisionNote).toBe(
+    "This replaces Q-0001, accepted at $200.00. It is $45.50 more.",
+  );
+});
+
+test("a variant of an open estimate is not a revision", async () => {
+  await createVariant(context, { estimateId });
+  expect((await getView()).revisionNote).toBeNull();
 });
