@@ -14,7 +14,8 @@ const LIST_COLUMNS = `estimate.id, estimate.quoteNumber, estimate.title, estimat
   estimate.declineReason, estimate.currency, estimate.totalCents, estimate.validUntil, estimate.decidedDate,
   estimate.lastActivityAt, estimate.signatureFileId, estimate.replacedByEstimateId, estimate.sentTotalCents,
   customer.name AS customerName,
-  (SELECT quoteNumber FROM estimates WHERE id = estimate.replacedByEstimateId) AS replacedByQuoteNumber`;
+  (SELECT quoteNumber FROM estimates WHERE id = estimate.replacedByEstimateId) AS replacedByQuoteNumber,
+  (SELECT status FROM invoices WHERE estimateId = estimate.id AND status <> 'void') AS invoiceStatus`;
 const LIST_SOURCE = "estimates AS estimate JOIN customers AS customer ON customer.id = estimate.customerId";
 
 const MATCHES_SEARCH = `(customer.searchText LIKE ? ESCAPE '\\' OR estimate.title LIKE ? ESCAPE '\\'

@@ -3,6 +3,8 @@ import { formatCount } from "../../utils/text";
 import { EXPIRING_DAY_COUNT, QUIET_DAY_COUNT } from "../reminders/reminderKinds";
 import { formatQuoteNumber } from "../documentNumbers";
 
+const INVOICE_BADGES = { open: { label: "Invoiced", tone: "blue" }, paid: { label: "Paid", tone: "neutral" } };
+
 const formatShortDate = (date, estimate) => formatDate(date, estimate.currency, "short");
 
 function describeRemainingDays(dayCount) {
@@ -28,6 +30,7 @@ function getAcceptedBadge(estimate) {
     const quoteNumber = estimate.replacedByQuoteNumber;
     return { label: quoteNumber ? `Replaced by ${formatQuoteNumber(quoteNumber)}` : "Replaced", tone: "neutral" };
   }
+  if (estimate.invoiceStatus) return INVOICE_BADGES[estimate.invoiceStatus];
   const verb = estimate.signatureFileId === null ? "Accepted" : "Signed";
   return { label: `${verb} ${formatShortDate(estimate.decidedDate, estimate)}`, tone: "green" };
 }
@@ -46,7 +49,7 @@ const BADGE_GETTERS = {
   expired: (estimate) => ({ label: `Expired ${formatShortDate(estimate.validUntil, estimate)}`, tone: "neutral" }),
 };
 
-/** Returns `{ label, tone }`. The replacement is named when `estimate.replacedByQuoteNumber` is present. */
+/** Returns `{ label, tone }`. A list row also has `replacedByQuoteNumber` and `invoiceStatus`, which refine it. */
 export function getEstimateBadge(estimate, currentDate) {
   return BADGE_GETTERS[estimate.status](estimate, currentDate);
 }

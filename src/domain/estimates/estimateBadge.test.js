@@ -18,6 +18,8 @@ test.each([
   ["Expires today", { status: "sent", validUntil: "2027-06-01" }],
   ["Signed May 21", { status: "accepted", signatureFileId: "file" }],
   ["Accepted May 21", { status: "accepted" }],
+  ["Invoiced", { status: "accepted", invoiceStatus: "open" }],
+  ["Paid", { status: "accepted", invoiceStatus: "paid" }],
   ["Replaced by Q-0007", { status: "accepted", replacedByEstimateId: "variant", replacedByQuoteNumber: 7 }],
   ["Another option chosen", { status: "declined", declineReason: "otherVariant" }],
   ["Cancelled May 21", { status: "declined", declineReason: "cancelled" }],

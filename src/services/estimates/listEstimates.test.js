@@ -4,6 +4,7 @@ import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fix
 import { advanceCounter } from "../../database/repositories/counterRepository";
 import { businessProfileTable } from "../../database/tables/businessTables";
 import { formatQuoteNumber } from "../../domain/documentNumbers";
+import { convertEstimateToInvoice } from "../invoices/convertEstimateToInvoice";
 import { createVariant } from "./copyEstimate";
 import { declineEstimate, markEstimateSent } from "./estimateStatus";
 import { getEstimateSummary, listEstimates } from "./listEstimates";
@@ -86,4 +87,11 @@ describe("getEstimateSummary", () => {
     await createTestEstimate(context);
     expect((await getTotals("draft")).map((total) => total.totalCents)).toEqual([100_00, 100_00]);
   });
+});
+
+test("an accepted job's row has the status of its invoice", async () => {
+  const estimateId = await createTestEstimate(context);
+  await signTestEstimate(context, estimateId);
+  await convertEstimateToInvoice(context, { estimateId });
+  expect(await listPage({ status: "accepted" })).toMatchObject([{ invoiceStatus: "open" }]);
 });
