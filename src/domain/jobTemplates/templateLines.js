@@ -8,6 +8,8 @@ import { evaluateQuantityRule, getQuantityRuleBasis } from "../materials/quantit
 import { hasArea } from "../measurement/measurementTotals";
 
 const WASTE_SETTINGS = { sod: "sodWastePercent", pavers: "paverWastePercent" };
+// Default measurement labels are "Area 1" and "Length 1", which say nothing of the work.
+const GENERIC_WORDS = ["and", "area", "length"];
 
 export const templateNameField = textField({ requiredMessage: "Enter a name for the template" });
 
@@ -23,18 +25,30 @@ export function hasLineWithBasis(lines, basis) {
   return lines.some((line) => getLineBasis(line) === basis);
 }
 
-const splitWords = (text) => normalizeSearchText(text).split(/\s+/);
+function splitSingularWords(text) {
+  const words = normalizeSearchText(text).split(/\s+/);
+  return words.map((word) => word.replace(/s$/, ""));
+}
+
+function listUsedMeasurementIds(lines, lineItems) {
+  const itemIds = lines.map((line) => line.libraryItem.id);
+  const templateLineItems = lineItems.filter(({ libraryItemId }) => itemIds.includes(libraryItemId));
+  return templateLineItems.flatMap(({ quantityRule }) => quantityRule?.measurementIds ?? []);
+}
 
 /**
- * The measurement that a template starts on: the latest of the kind it needs, and if possible one that shares a word
- * with its name, as "Front bed" does with "Mulch bed".
+ * The measurements that a template starts on, of the kind it needs and not yet priced with its items: all that share a
+ * word with its name, as "Front bed" does with "Mulch bed", or else the latest.
  */
-export function findDefaultMeasurement({ name, lines }, measurements) {
+export function listDefaultMeasurements({ name, lines }, { measurements, lineItems }) {
   const needsArea = hasLineWithBasis(lines, "area");
+  const usedIds = listUsedMeasurementIds(lines, lineItems);
   const outerMeasurements = measurements.filter((measurement) => !measurement.parentMeasurementId);
-  const candidates = outerMeasurements.filter((measurement) => hasArea(measurement) === needsArea);
-  const sharesWord = ({ label }) => splitWords(label).some((word) => splitWords(name).includes(word));
-  return candidates.findLast(sharesWord) ?? candidates.at(-1) ?? outerMeasurements.at(-1) ?? null;
+  const candidates = outerMeasurements.filter((item) => hasArea(item) === needsArea && !usedIds.includes(item.id));
+  const nameWords = splitSingularWords(name).filter((word) => !GENERIC_WORDS.includes(word));
+  const matches = candidates.filter(({ label }) => splitSingularWords(label).some((word) => nameWords.includes(word)));
+  if (matches.length > 0) return matches;
+  return (candidates.length > 0 ? candidates : outerMeasurements).slice(-1);
 }
 
 /** A chosen plain length replaces the perimeters, which would otherwise count the same edge twice. */

@@ -12,6 +12,12 @@ import { getQuantityRuleBasis } from "./quantityRules";
 
 // The prefilled length has two decimals, so a smaller difference is not an edit.
 const LENGTH_TOLERANCE = "0.005";
+// The calculator opens on the material of the first of these trades that the business has.
+const MATERIALS_BY_TRADE = { bedsAndMulch: "mulch", hardscape: "pavers", lawnCare: "sod", planting: "plants" };
+
+function getDefaultMaterial({ trades }) {
+  return Object.entries(MATERIALS_BY_TRADE).find(([trade]) => trades.includes(trade))?.[1] ?? "mulch";
+}
 
 function createDefaultParameters(business, unitSystem) {
   const select = (imperial, metric) => (unitSystem === "imperial" ? imperial : metric);
@@ -68,7 +74,7 @@ export function createCalculatorDefaults(record) {
   const latestArea = record.measurements.findLast((item) => hasArea(item) && !item.parentMeasurementId);
   const latestLength = record.measurements.findLast((item) => !hasArea(item));
   return {
-    material: latestLength && !latestArea ? "edging" : "mulch",
+    material: latestLength && !latestArea ? "edging" : getDefaultMaterial(record.business),
     selection: createSelection(latestArea ?? latestLength, record),
     wallSelection: createSelection(latestLength, record),
     ...createDefaultParameters(record.business, record.estimate.unitSystem),

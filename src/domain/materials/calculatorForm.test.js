@@ -6,7 +6,7 @@ import { MATERIALS } from "./materials";
 
 const RECORD = {
   estimate: { unitSystem: "imperial" },
-  business: { sodWastePercent: "5", paverWastePercent: "10", materialDefaults: {} },
+  business: { sodWastePercent: "5", paverWastePercent: "10", materialDefaults: {}, trades: ["bedsAndMulch"] },
   measurements: [buildRectangle("bed", 20, 10)],
 };
 
@@ -17,6 +17,11 @@ function parseForm(material, overrides = {}) {
 test.each(Object.keys(MATERIALS))("the defaults for %s give a rule", (material) => {
   const wallSelection = { measurementIds: [], length: "19" };
   expect(parseForm(material, { wallSelection }).data.kind).toBe(MATERIALS[material].kind);
+});
+
+test("a lawn care business starts on sod", () => {
+  const business = { ...RECORD.business, trades: ["lawnCare"] };
+  expect(createCalculatorDefaults({ ...RECORD, business }).material).toBe("sod");
 });
 
 test("waste starts at the owner's percentage for the material", () => {

@@ -60,6 +60,12 @@ test("hours are derived from the base quantity and rounded up to their step", ()
   });
 });
 
+test("the working counts loads in the plural", () => {
+  const derived = { unit: "load", amountPerUnit: "1.6", step: "1" };
+  const { formulaNote } = evaluate({ kind: "volume", measurementIds: ["bed"], depth: "3", derived });
+  expect(formulaNote).toMatch(/= 1\.25 loads\. Rounded up to 2 loads$/);
+});
+
 test("a measurement in feet is converted for a metric estimate", () => {
   expect(evaluate({ kind: "area", measurementIds: ["bed"] }, "metric")).toMatchObject({
     quantity: "18.58",

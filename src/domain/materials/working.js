@@ -54,12 +54,13 @@ export function prependSteps(steps, result) {
 /** Rounds exactQuantity up to `step`, and writes the working as "<expression> = 1.85 cu yd. Rounded up to 2.00 cu yd". */
 export function roundUpResult({ expression, exactQuantity, unit, noun = unit, step = ORDER_STEPS[unit] }) {
   const quantity = roundUpToStep(exactQuantity, step);
-  const orderText = `${formatOrderQuantity(quantity, unit)} ${noun}`.trim();
+  const appendNoun = (amount) => `${amount} ${noun === "load" && amount !== "1" ? "loads" : noun}`.trim();
+  const orderText = appendNoun(formatOrderQuantity(quantity, unit));
   const equate = (text) => (expression ? `${expression} = ${text}` : text);
   if (quantity.eq(exactQuantity)) return createResult({ quantity, unit, steps: [equate(orderText)] });
 
   // Two decimals would show 2.001 as "2, rounded up to 2.25".
   const maxDigits = exactQuantity.round(2).mod(step).eq(0) ? 4 : 2;
-  const exactText = `${formatDecimal(exactQuantity, { maxDigits })} ${noun}`.trim();
+  const exactText = appendNoun(formatDecimal(exactQuantity, { maxDigits }));
   return createResult({ quantity, exactQuantity, unit, steps: [equate(exactText), `Rounded up to ${orderText}`] });
 }

@@ -3,7 +3,7 @@ import { useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { createTemplateChoices } from "../../domain/jobTemplates/templateChoices";
-import { buildTemplateLineItem, findDefaultMeasurement } from "../../domain/jobTemplates/templateLines";
+import { buildTemplateLineItem, listDefaultMeasurements } from "../../domain/jobTemplates/templateLines";
 
 /** Holds what the estimator changes in a template before adding it, and the `rows` that result. */
 export function useTemplatePreview(template, record) {
@@ -25,8 +25,7 @@ export function useTemplatePreview(template, record) {
   });
   const { lines } = choices.previewSchema.parse(useWatch({ control: form.control }));
 
-  const defaultMeasurement = findDefaultMeasurement(template, record.measurements);
-  const measurementIds = chosenMeasurementIds ?? (defaultMeasurement ? [defaultMeasurement.id] : []);
+  const measurementIds = chosenMeasurementIds ?? listDefaultMeasurements(template, record).map(({ id }) => id);
   const rows = lines.map((line, index) => ({
     line,
     lineItem: buildTemplateLineItem(line, record, measurementIds),

@@ -1,3 +1,4 @@
+import { findJobTemplates } from "../../database/repositories/jobTemplateRepository";
 import { upsertLibraryItems } from "../../database/repositories/libraryRepository";
 import { estimatesTable } from "../../database/tables/estimateTables";
 import { buildTemplateLineItem } from "../../domain/jobTemplates/templateLines";
@@ -5,6 +6,8 @@ import { RuleError } from "../../utils/RuleError";
 import { insertLineItems } from "../estimates/addLineItems";
 import { editEstimate } from "../estimates/editEstimate";
 import { findCurrentLibraryItem } from "./jobTemplates";
+
+const TITLE_SEPARATOR = " + ";
 
 /** Stores a price that the library lacks, adding the item again if it was deleted. Returns the library's item. */
 async function saveMissingPrice(handle, context, item) {
@@ -16,9 +19,19 @@ async function saveMissingPrice(handle, context, item) {
   return pricedItem;
 }
 
+/** The first work names an untitled estimate. Required work extends a title that so far only names templates. */
+async function getJobTitle(handle, { estimate, lineItems }, { name, isOptional }) {
+  if (estimate.title === "") return lineItems.length === 0 ? name : "";
+  const titleParts = estimate.title.split(TITLE_SEPARATOR);
+  if (isOptional || titleParts.includes(name)) return estimate.title;
+  const templateNames = (await findJobTemplates(handle, estimate.unitSystem)).map((template) => template.name);
+  const isGenerated = titleParts.every((part) => templateNames.includes(part));
+  return isGenerated ? [...titleParts, name].join(TITLE_SEPARATOR) : estimate.title;
+}
+
 /**
  * Adds a template's `lines`, as previewed, for the chosen measurements. A line that is excluded, or whose quantity is
- * zero, is left out, but its price is still saved. The first work on an untitled estimate gives it its title.
+ * zero, is left out, but its price is still saved.
  */
 export function applyJobTemplate(context, params) {
   const { estimateId, name, lines, measurementIds, excludedIndexes = [], isOptional = false } = params;
@@ -34,9 +47,7 @@ export function applyJobTemplate(context, params) {
         userMessage: "None of these lines has a quantity yet. Choose a measurement first.",
       });
     }
-    if (record.estimate.title === "" && record.lineItems.length === 0) {
-      await estimatesTable.update(handle, estimateId, { title: name });
-    }
+    await estimatesTable.update(handle, estimateId, { title: await getJobTitle(handle, record, { name, isOptional }) });
     return insertLineItems(handle, context, record, { lineItems, optionGroupName: isOptional ? name : null });
   });
 }

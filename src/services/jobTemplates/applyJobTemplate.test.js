@@ -2,6 +2,7 @@ import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { createLibraryContext, getSeededItem } from "../../../dev/testing/libraryFixtures";
 import { createTemplateChoices } from "../../domain/jobTemplates/templateChoices";
 import { getQuantityRuleUnit } from "../../domain/materials/quantityRules";
+import { updateEstimateDetails } from "../editor/estimateDetails";
 import { getEstimateRecord } from "../estimates/getEstimateRecord";
 import { deleteLibraryItem, saveLibraryItem } from "../library/libraryItems";
 import { saveMeasurement } from "../measurements/saveMeasurement";
@@ -155,5 +156,29 @@ describe("saveEstimateAsTemplate", () => {
     const estimateId = await createTestEstimate(context, { lineItems: [lineItem] });
     const jobTemplateId = await saveAllLines(context, await getEstimateRecord(context, { estimateId }));
     expect((await applyTemplate(context, jobTemplateId)).lineItems).toMatchObject([lineItem]);
+  });
+});
+
+describe("the title after a second template", () => {
+  async function addPatio({ title, isOptional }) {
+    const context = await createLibraryContext();
+    const { estimate, measurements } = await applyTemplate(context, MULCH_BED);
+    const estimateId = estimate.id;
+    if (title) await updateEstimateDetails(context, { estimateId, changes: { title } });
+    const { name, lines } = await getJobTemplate(context, { jobTemplateId: "paver-patio-imperial" });
+    await applyJobTemplate(context, { estimateId, name, lines, isOptional, measurementIds: [measurements[0].id] });
+    return (await getEstimateRecord(context, { estimateId })).estimate.title;
+  }
+
+  test("names both", async () => {
+    expect(await addPatio({})).toBe("Mulch bed + Paver patio");
+  });
+
+  test("leaves out an option", async () => {
+    expect(await addPatio({ isOptional: true })).toBe("Mulch bed");
+  });
+
+  test("stays as the owner typed it", async () => {
+    expect(await addPatio({ title: "Back yard" })).toBe("Back yard");
   });
 });

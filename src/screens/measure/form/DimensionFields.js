@@ -13,6 +13,7 @@ export function DimensionFields({ form, method, unitSystem, autoFocus }) {
       name={name}
       nextName={dimensions[index + 1]?.[0] ?? "label"}
       label={label}
+      hint={method === "circle" ? "Half the distance across" : undefined}
       unit={isArea ? UNITS[unitSystem].area : UNITS[unitSystem].length}
       hasFeetAndInchKeys={!isArea && unitSystem === "imperial"}
       autoFocus={autoFocus && index === 0}
