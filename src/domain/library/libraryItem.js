@@ -20,6 +20,11 @@ export function describeLibraryPrice({ priceCents, unit }) {
   return priceCents === null ? "No price yet" : `${formatMoney(priceCents)} ${describePricingUnit(unit)}`;
 }
 
+/** Whether a line still describes `libraryItem`, so that its price and cost are also the item's. */
+export function isLineForItem({ description, unit, potSize }, libraryItem) {
+  return description === libraryItem.name && unit === libraryItem.unit && (potSize || null) === libraryItem.potSize;
+}
+
 export function createLineItemFromLibraryItem(libraryItem, quantity) {
   return {
     section: libraryItem.section,

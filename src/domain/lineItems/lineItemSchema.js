@@ -6,6 +6,8 @@ import { createPricedItemSchema, quantityField, toPricedItemFormValues } from ".
 export const lineItemSchema = createPricedItemSchema({
   ...OPTION_SHAPE,
   quantity: quantityField(),
+  libraryItemId: z.string().nullable(),
+  settingValue: z.string().nullable(),
   isTaxExempt: z.boolean(),
   savesToLibrary: z.boolean(),
 });
@@ -15,6 +17,8 @@ export function toLineItemFormValues(lineItem, optionGroups) {
   return {
     ...toPricedItemFormValues(lineItem),
     ...toOptionFormValues(optionGroups, lineItem.optionGroupId),
+    libraryItemId: lineItem.libraryItemId ?? null,
+    settingValue: null,
     isTaxExempt: lineItem.isTaxExempt ?? false,
     savesToLibrary: false,
   };

@@ -1,11 +1,11 @@
-import { CardList, FormSwitchRow, ListRow, showActionMenu, showPrompt } from "../../components";
+import { useWatch } from "react-hook-form";
+
+import { CardList, FormSwitchRow, ListRow, showActionMenu } from "../../components";
 import { formatLineQuantity } from "../../domain/estimates/lineItems";
-import { moneyField } from "../../domain/fields";
-import { describeLibraryPrice, describePricingUnit, getLibraryItemTitle } from "../../domain/library/libraryItem";
+import { describeLibraryPrice, getLibraryItemTitle } from "../../domain/library/libraryItem";
 import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
-import { saveLibraryItem } from "../../services/library/libraryItems";
-import { useServiceRunner } from "../../state/ServiceProvider";
-import { formatMoney, formatMoneyInput } from "../../utils/money";
+import { formatMoney } from "../../utils/money";
+import { usePricePrompt } from "../library/usePricePrompt";
 
 function formatAmount(lineItem) {
   return lineItem && lineItem.unitPriceCents !== null ? formatMoney(calculateLineAmount(lineItem)) : undefined;
@@ -13,22 +13,13 @@ function formatAmount(lineItem) {
 
 /** Chooses the library item that prices the material, and whether its labor is added. The lines may be undefined. */
 export function PricingCard({ form, items: { materialItems, laborItem }, materialItem, materialLine, laborLine }) {
-  const runService = useServiceRunner();
+  const promptForPrice = usePricePrompt();
+  const includesLabor = useWatch({ control: form.control, name: "includesLabor" });
+  const needsLaborPrice = includesLabor && Boolean(laborItem?.id) && laborItem.priceCents === null;
 
-  async function promptForPrice() {
-    const priceCents = await showPrompt({
-      title: getLibraryItemTitle(materialItem),
-      message: "This price is saved in your library.",
-      icon: "pricetag",
-      label: `Price ${describePricingUnit(materialItem.unit)}`,
-      initialValue: materialItem.priceCents === null ? "" : formatMoneyInput(materialItem.priceCents),
-      prefix: "$",
-      isNumeric: true,
-      schema: moneyField(),
-    });
-    if (priceCents === null) return;
-    const { id } = await runService(saveLibraryItem, { ...materialItem, id: materialItem.id ?? undefined, priceCents });
-    form.setValue("libraryItemId", id);
+  async function setMaterialPrice() {
+    const savedItem = await promptForPrice(materialItem);
+    if (savedItem) form.setValue("libraryItemId", savedItem.id);
   }
 
   function showItemMenu() {
@@ -41,7 +32,7 @@ export function PricingCard({ form, items: { materialItems, laborItem }, materia
     const priceAction = materialItem.priceCents !== null && {
       title: "Change price",
       icon: "pencil",
-      onPress: promptForPrice,
+      onPress: setMaterialPrice,
     };
     return showActionMenu({ title: "Price from your library", actions: [...itemActions, priceAction] });
   }
@@ -58,7 +49,7 @@ export function PricingCard({ form, items: { materialItems, laborItem }, materia
         onPress={showItemMenu}
       />
       {materialItem.priceCents === null ? (
-        <ListRow hasChevron icon="pencil" iconColor="blue" title="Set a price" onPress={promptForPrice} />
+        <ListRow hasChevron icon="pencil" iconColor="blue" title="Set a price" onPress={setMaterialPrice} />
       ) : null}
       {laborItem ? (
         <FormSwitchRow
@@ -68,6 +59,15 @@ export function PricingCard({ form, items: { materialItems, laborItem }, materia
           subtitle={[laborItem.name, laborLine && formatLineQuantity(laborLine), formatAmount(laborLine)]
             .filter(Boolean)
             .join(" · ")}
+        />
+      ) : null}
+      {needsLaborPrice ? (
+        <ListRow
+          hasChevron
+          icon="pencil"
+          iconColor="blue"
+          title={`Price “${laborItem.name}”`}
+          onPress={() => promptForPrice(laborItem)}
         />
       ) : null}
     </CardList>

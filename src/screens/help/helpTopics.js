@@ -53,6 +53,7 @@ const MEASURE_TOPICS = [
     icon: "list-outline",
     steps: [
       "On the *Lines* tab, tap *Add line*. Pick from your library or tap *Custom line*.",
+      "For an item with no price, tap *Set price*. Your library keeps it.",
       "To let the customer choose, open a line and switch on *Optional*.",
       "Dump fees, delivery, fuel and discounts are on the *Extras* tab.",
     ],
@@ -84,7 +85,8 @@ const SELL_TOPICS = [
     icon: "git-branch-outline",
     steps: [
       "In the estimate, tap *•••* and then *Create variant*.",
-      "Change its lines. It keeps the measurements and gets its own quote number.",
+      "Name it, such as Better or Best. It keeps the measurements and gets its own quote number.",
+      "Change its lines. To upgrade one, open it and tap *Swap material* or *Depth*.",
       "Present it. The variant that is accepted replaces the others.",
     ],
   },

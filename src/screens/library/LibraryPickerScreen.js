@@ -8,10 +8,13 @@ import { AddLinesBar } from "./AddLinesBar";
 import { LibraryFilters, NO_FILTER } from "./LibraryFilters";
 import { LibraryList } from "./LibraryList";
 import { PickerRow } from "./PickerRow";
+import { usePricePrompt } from "./usePricePrompt";
 
+/** With the `optionGroupId` param, the lines join that option. */
 export function LibraryPickerScreen({ navigation, route }) {
-  const { estimateId } = route.params;
+  const { estimateId, optionGroupId = null } = route.params;
   const runService = useServiceRunner();
+  const promptForPrice = usePricePrompt();
   const [filter, setFilter] = useState(NO_FILTER);
   const [lineItemsByItemId, setLineItemsByItemId] = useState(new Map());
   const lineItems = [...lineItemsByItemId.values()];
@@ -21,9 +24,14 @@ export function LibraryPickerScreen({ navigation, route }) {
     setLineItemsByItemId((previousLineItems) => {
       const nextLineItems = new Map(previousLineItems);
       if (quantity === null) nextLineItems.delete(item.id);
-      else nextLineItems.set(item.id, createLineItemFromLibraryItem(item, quantity));
+      else nextLineItems.set(item.id, { ...createLineItemFromLibraryItem(item, quantity), optionGroupId });
       return nextLineItems;
     });
+  }
+
+  async function setPrice(item) {
+    const savedItem = await promptForPrice(item);
+    if (savedItem) changeQuantity(savedItem, lineItemsByItemId.get(item.id).quantity);
   }
 
   async function saveChosenLines() {
@@ -33,12 +41,13 @@ export function LibraryPickerScreen({ navigation, route }) {
 
   async function addAndClose() {
     await saveChosenLines();
-    navigation.popTo("EstimateEditor", { estimateId, initialTab: "lines" });
+    if (optionGroupId) navigation.goBack();
+    else navigation.popTo("EstimateEditor", { estimateId, initialTab: "lines" });
   }
 
   async function addAndOpenCustomLine() {
     await saveChosenLines();
-    navigation.replace("LineItemForm", { estimateId });
+    navigation.replace("LineItemForm", { estimateId, optionGroupId });
   }
 
   return (
@@ -66,6 +75,7 @@ export function LibraryPickerScreen({ navigation, route }) {
             item={item}
             quantity={lineItemsByItemId.get(item.id)?.quantity ?? null}
             onChange={(quantity) => changeQuantity(item, quantity)}
+            onSetPrice={() => setPrice(item)}
           />
         )}
       />

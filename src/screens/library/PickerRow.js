@@ -9,7 +9,7 @@ import { spacing } from "../../theme";
 import { toBig } from "../../utils/decimal";
 import { formatMoney } from "../../utils/money";
 
-function QuantityControls({ item, quantity, onChange }) {
+function QuantityControls({ item, quantity, onChange, onSetPrice }) {
   const title = getLibraryItemTitle(item);
   const quantityText = formatLineQuantity({ quantity, unit: item.unit });
 
@@ -43,7 +43,16 @@ function QuantityControls({ item, quantity, onChange }) {
         onPress={promptForQuantity}
       />
       <IconButton icon="add" label={`More ${title}`} variant="plain" haptic="toggle" onPress={() => stepBy(1)} />
-      {item.priceCents === null ? null : (
+      {item.priceCents === null ? (
+        <Button
+          title="Set price"
+          label={`Set price of ${title}`}
+          variant="plain"
+          size="small"
+          style={styles.setPrice}
+          onPress={onSetPrice}
+        />
+      ) : (
         <Text variant="row" align="right" isTabular style={styles.amount}>
           {formatMoney(calculateLineAmount({ quantity, unitPriceCents: item.priceCents }))}
         </Text>
@@ -53,7 +62,7 @@ function QuantityControls({ item, quantity, onChange }) {
 }
 
 /** `quantity` is null while the item is not chosen. */
-export function PickerRow({ item, quantity, onChange }) {
+export function PickerRow({ item, quantity, onChange, onSetPrice }) {
   return (
     <>
       <CheckboxRow
@@ -62,7 +71,9 @@ export function PickerRow({ item, quantity, onChange }) {
         value={quantity !== null}
         onChange={(isChosen) => onChange(isChosen ? "1" : null)}
       />
-      {quantity === null ? null : <QuantityControls item={item} quantity={quantity} onChange={onChange} />}
+      {quantity === null ? null : (
+        <QuantityControls item={item} quantity={quantity} onChange={onChange} onSetPrice={onSetPrice} />
+      )}
     </>
   );
 }
@@ -70,5 +81,6 @@ export function PickerRow({ item, quantity, onChange }) {
 const styles = StyleSheet.create({
   controls: { paddingLeft: 44, paddingRight: spacing.lg, paddingBottom: spacing.md },
   quantity: { minWidth: 88 },
+  setPrice: { marginLeft: "auto", marginRight: -spacing.md },
   amount: { flexGrow: 1 },
 });

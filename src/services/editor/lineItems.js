@@ -1,6 +1,8 @@
-import { upsertLibraryItems } from "../../database/repositories/libraryRepository";
+import { findLibraryItem, upsertLibraryItems } from "../../database/repositories/libraryRepository";
 import { lineItemsTable } from "../../database/tables/estimateTables";
 import { LINE_ITEM_DEFAULTS } from "../../domain/estimates/lineItems";
+import { isLineForItem } from "../../domain/library/libraryItem";
+import { applyRuleSetting, listLinkedLineItems } from "../../domain/lineItems/ruleSetting";
 import { toBig } from "../../utils/decimal";
 import { insertLineItems, insertOptionGroup } from "../estimates/addLineItems";
 import { editEstimate } from "../estimates/editEstimate";
@@ -18,6 +20,24 @@ async function insertLibraryCopy(handle, context, lineItem) {
   return id;
 }
 
+/** Copies a line's price and cost to its library item where the item has none. */
+async function fillMissingLibraryPrices(handle, lineItem) {
+  const item = lineItem.libraryItemId && (await findLibraryItem(handle, lineItem.libraryItemId));
+  if (!item || !isLineForItem(lineItem, item)) return;
+  const priceCents = item.priceCents ?? lineItem.unitPriceCents;
+  const costCents = item.costCents ?? lineItem.unitCostCents;
+  const isChanged = priceCents !== item.priceCents || costCents !== item.costCents;
+  if (isChanged) await upsertLibraryItems(handle, [{ ...item, priceCents, costCents }]);
+}
+
+/** Stores `settingValue` on the lines linked to `lineItem`, and returns `lineItem` recalculated with it. */
+async function changeRuleSetting(handle, record, lineItem, settingValue) {
+  for (const linkedLine of listLinkedLineItems(lineItem, record)) {
+    await lineItemsTable.update(handle, linkedLine.id, applyRuleSetting(linkedLine, settingValue, record));
+  }
+  return applyRuleSetting(lineItem, settingValue, record);
+}
+
 /** A typed quantity, or another unit, no longer follows the measurements. */
 function getRuleChanges(storedLine, { quantity, unit }) {
   const keepsRule = toBig(quantity).eq(storedLine.quantity) && unit === storedLine.unit;
@@ -26,14 +46,18 @@ function getRuleChanges(storedLine, { quantity, unit }) {
 
 /**
  * Adds a line, or with `lineItemId` changes one, and returns its id. `option` is `{ id, name, isAccepted }`, with a null
- * `id` for a new option, or null for a line that is always included.
+ * `id` for a new option, or null for a line that is always included. `settingValue` changes the setting of a
+ * calculated line.
  */
-export function saveLineItem(context, { estimateId, lineItemId, fields, option = null, savesToLibrary = false }) {
+export function saveLineItem(context, params) {
+  const { estimateId, lineItemId, fields, option = null, settingValue = null, savesToLibrary = false } = params;
   return editEstimate(context, estimateId, async (handle, record) => {
-    const storedLine = lineItemId ? findEstimateRow(record.lineItems, lineItemId) : null;
+    let storedLine = lineItemId ? findEstimateRow(record.lineItems, lineItemId) : null;
+    if (settingValue !== null) storedLine = await changeRuleSetting(handle, record, storedLine, settingValue);
     const optionGroupId = await saveMemberOption(handle, context, record, { option, memberId: lineItemId });
     const lineItem = { ...LINE_ITEM_DEFAULTS, ...storedLine, ...fields, optionGroupId };
     if (savesToLibrary) lineItem.libraryItemId = await insertLibraryCopy(handle, context, lineItem);
+    else await fillMissingLibraryPrices(handle, lineItem);
 
     if (!storedLine) return (await insertLineItems(handle, context, record, { lineItems: [lineItem] }))[0];
     await lineItemsTable.update(handle, lineItemId, { ...lineItem, ...getRuleChanges(storedLine, lineItem) });

@@ -11,7 +11,8 @@ import { EstimateRecordScreen } from "../EstimateRecordScreen";
 import { OptionFields } from "../options/OptionFields";
 import { useEstimateEditing } from "../useEstimateEditing";
 import { useRecoverableForm } from "../useRecoverableForm";
-import { LineTotal, QuantityWorking } from "./LineSummary";
+import { LineSource } from "./LineSource";
+import { LineTotal } from "./LineSummary";
 
 /** A new line starts in the section of the last one, and in the option that it is being added to. */
 function getInitialLine({ lineItems }, { lineItemId, optionGroupId }) {
@@ -34,8 +35,13 @@ function LineItemForm({ record, navigation, route }) {
     navigation.goBack();
   }
 
-  async function save({ savesToLibrary, ...values }) {
-    await runEdit(saveLineItem, { lineItemId: lineItem.id, savesToLibrary, ...splitOptionValues(values) });
+  async function save({ savesToLibrary, settingValue, ...values }) {
+    await runEdit(saveLineItem, {
+      lineItemId: lineItem.id,
+      savesToLibrary,
+      settingValue,
+      ...splitOptionValues(values),
+    });
     close();
   }
 
@@ -64,7 +70,7 @@ function LineItemForm({ record, navigation, route }) {
         hasQuantity
         autoFocus={lineItem.unitPriceCents === null ? "price" : isNew}
       >
-        <QuantityWorking form={form} lineItem={lineItem} />
+        <LineSource form={form} record={record} lineItem={lineItem} />
       </PricedItemFields>
       <OptionFields form={form} record={record} />
       <CardList>

@@ -15,7 +15,7 @@ const ACCESSIBILITY_ACTIONS = [
 ];
 
 function renderAmount(amount, isAccepted) {
-  if (amount === null) return <Badge label="Needs price" tone="amber" />;
+  if (amount === null) return <Badge label="No price" tone="amber" />;
   return (
     <Text variant="row" color={isAccepted ? "text" : "textSecondary"} isTabular>
       {amount}

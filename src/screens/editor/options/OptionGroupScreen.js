@@ -27,7 +27,7 @@ function OptionGroup({ record, optionGroup, navigation }) {
   const { runEdit, deleteWithUndo } = useEstimateEditing(estimateId);
   const { lineItems, extraFees } = listOptionMembers(record, optionGroupId);
   const amountCents = sumCents(lineItems, calculateLineAmount) + sumCents(extraFees, (fee) => fee.amountCents);
-  const openForm = (name) => () => navigation.navigate(name, { estimateId, optionGroupId });
+  const openRoute = (name) => () => navigation.navigate(name, { estimateId, optionGroupId });
 
   async function makeRequired() {
     await runEdit(makeOptionRequired, { optionGroupId });
@@ -67,7 +67,7 @@ function OptionGroup({ record, optionGroup, navigation }) {
       subtitle={`${formatMoney(amountCents)}, ticked as one`}
       layout="list"
       headerRight={<IconButton icon="ellipsis-horizontal" label="Option actions" onPress={openMenu} />}
-      bottomBar={<Button title="Add line" icon="add" onPress={openForm("LineItemForm")} />}
+      bottomBar={<Button title="Add line" icon="add" onPress={openRoute("LibraryPicker")} />}
     >
       <LineList
         record={record}
@@ -92,7 +92,7 @@ function OptionGroup({ record, optionGroup, navigation }) {
         }
         footer={
           <>
-            <SectionHeader title="Fees" action={{ title: "Add fee", onPress: openForm("ExtraFeeForm") }} />
+            <SectionHeader title="Fees" action={{ title: "Add fee", onPress: openRoute("ExtraFeeForm") }} />
             <ExtraFeeList estimateId={estimateId} extraFees={extraFees} />
           </>
         }
