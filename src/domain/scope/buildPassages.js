@@ -1,5 +1,6 @@
 import { formatDecimal } from "../../utils/decimal";
 import { joinWithAnd } from "../../utils/text";
+import { sumNetAreas } from "../measurement/measurementTotals";
 import { UNITS } from "../units";
 import { addDefiniteArticle, toMidSentenceCase } from "./grammar";
 import { isOne, spellAmount } from "./spellAmount";
@@ -13,6 +14,14 @@ function describeLocation(task, measurements) {
   const labels = measurements.filter(({ id }) => measurementIds.includes(id)).map(({ label }) => label);
   if (labels.length === 0 || labels.some((label) => DEFAULT_MEASUREMENT_LABEL.test(label))) return null;
   return addDefiniteArticle(joinWithAnd(labels.map(toMidSentenceCase)));
+}
+
+/** The area behind hours that were derived from it, such as those of mowing, or null. */
+function describeTimedArea({ quantityRule, unit }, { estimate: { unitSystem }, measurements }) {
+  if (unit !== "hr" || quantityRule?.kind !== "area") return null;
+  const areas = measurements.filter(({ id }) => quantityRule.measurementIds.includes(id));
+  if (areas.length < quantityRule.measurementIds.length) return null;
+  return spellAmount(sumNetAreas(areas, measurements, unitSystem).round(), UNITS[unitSystem].area);
 }
 
 function describeVisits({ unit, quantity }) {
@@ -39,7 +48,8 @@ function makeLocationTheObject(passage) {
 /** Splits tasks into runs of `{ location, visits, area, tasks }` that one introduction can cover. */
 export function buildPassages(tasks, { estimate, measurements }) {
   const passages = [];
-  for (const task of tasks) {
+  for (const parsedTask of tasks) {
+    const task = { ...parsedTask, timedArea: describeTimedArea(parsedTask, { estimate, measurements }) };
     const location = describeLocation(task, measurements);
     const visits = describeVisits(task);
     const previous = passages.at(-1);

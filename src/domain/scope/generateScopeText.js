@@ -4,6 +4,7 @@ import { localizeWords } from "../regionalWords";
 import { SECTIONS } from "../sections";
 import { buildPassages } from "./buildPassages";
 import { buildTasks } from "./buildTasks";
+import { describeOverhead } from "./describeOverhead";
 import { joinPhrases } from "./grammar";
 import { writeClause } from "./writeClause";
 
@@ -27,8 +28,8 @@ function splitEvenly(clauses) {
   return Array.from({ length: sentenceCount }, (_, index) => clauses.slice(index * size, (index + 1) * size));
 }
 
-function writeSentence(introductions, predicate) {
-  const sentence = [...introductions.filter(Boolean), `we will ${predicate}.`].join(", ");
+function writeSentence(phrases) {
+  const sentence = `${phrases.filter(Boolean).join(", ")}.`;
   return sentence[0].toUpperCase() + sentence.slice(1);
 }
 
@@ -50,15 +51,25 @@ function writeWorkSentences(lineItems, record, condition) {
       const opening = index === 0 ? writeOpening(passage, sentenceCondition) : sentenceCondition;
       const isIntroduced = isFirst || passage.visits || (opening && !condition);
       const adverb = isIntroduced ? "" : ["also ", "then "][index % 2];
-      sentences.push(writeSentence([opening, passage.visits], adverb + joinPhrases(clauses)));
+      sentences.push(writeSentence([opening, passage.visits, `we will ${adverb}${joinPhrases(clauses)}`]));
     }
   }
   return sentences;
 }
 
-function writeFeeSentences(extraFees, subject, currency) {
-  const feeNames = [...new Set(extraFees.map(({ kind }) => localizeWords(FEE_NAMES[kind], currency)))];
-  return feeNames.length === 0 ? [] : [`${subject} includes ${joinWithAnd(feeNames)}.`];
+/** The sentences of the required work or, with its `condition`, of one option. */
+function writePart({ lineItems, extraFees }, record, condition) {
+  if (lineItems.length === 0) return [];
+  const overheads = lineItems.map(describeOverhead);
+  const workLineItems = lineItems.filter((lineItem, index) => overheads[index] === null);
+  const sentences = writeWorkSentences(workLineItems, record, condition);
+  const inclusions = [...new Set([...overheads.filter(Boolean), ...extraFees.map(({ kind }) => FEE_NAMES[kind])])];
+  if (inclusions.length === 0) return sentences;
+
+  const predicate = `includes ${joinWithAnd(inclusions)}`;
+  const isOptionIntroduced = condition && sentences.length > 0;
+  const phrases = isOptionIntroduced ? [`that option ${predicate}`] : [condition, `the price ${predicate}`];
+  return [...sentences, writeSentence(phrases)];
 }
 
 /** Writes the scope of work from the priced lines of an estimate record. Returns "" when there are none. */
@@ -67,18 +78,12 @@ export function generateScopeText(record) {
     ({ unitPriceCents, quantity }) => unitPriceCents !== null && toBig(quantity).gt(0),
   );
 
-  function writePart(optionGroupId, condition, feeSubject) {
-    const isInPart = (row) => row.optionGroupId === optionGroupId;
-    const sentences = writeWorkSentences(pricedLineItems.filter(isInPart), record, condition);
-    if (sentences.length === 0) return [];
-    return [
-      ...sentences,
-      ...writeFeeSentences(record.extraFees.filter(isInPart), feeSubject, record.estimate.currency),
-    ];
-  }
-
+  const selectRows = (optionGroupId) => ({
+    lineItems: pricedLineItems.filter((lineItem) => lineItem.optionGroupId === optionGroupId),
+    extraFees: record.extraFees.filter((fee) => fee.optionGroupId === optionGroupId),
+  });
   const optionSentences = record.optionGroups.flatMap(({ id, name }) =>
-    writePart(id, name ? `if you select the “${name}” option` : "if selected", "That option"),
+    writePart(selectRows(id), record, name ? `if you select the “${name}” option` : "if selected"),
   );
-  return [...writePart(null, null, "The price"), ...optionSentences].join(" ");
+  return [...writePart(selectRows(null), record, null), ...optionSentences].join(" ");
 }

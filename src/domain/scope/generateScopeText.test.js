@@ -49,9 +49,9 @@ describe("template jobs", () => {
     );
   });
 
-  test("a mowing job names the lawn that is mowed", () => {
+  test("a mowing job names the lawn and states its area", () => {
     expect(writeTemplateScope("mowing", { label: "Back lawn", area: "12400", perimeter: "452" })).toBe(
-      "We will mow the back lawn (1 hour), and trim and edge 452 feet of borders.",
+      "We will mow the back lawn (12,400 square feet), and trim and edge 452 feet of borders.",
     );
   });
 
@@ -110,6 +110,10 @@ describe("custom lines", () => {
     ["Remove old fence", "We will remove the old fence."],
     ["Paver patio", "We will install the paver patio."],
     ["Weekly mowing", "We will provide weekly mowing."],
+    ["Leaf pickup", "We will provide leaf pickup."],
+    ["Bobcat", "The price includes use of the bobcat."],
+    ["Skid steer rental", "The price includes skid steer rental."],
+    ["Trip charge", "The price includes the trip charge."],
     ["Japanese Maple", "We will install the Japanese maple."],
     ["Fix the gate latch. Customer supplies paint.", "We will fix the gate latch."],
     ["Beds <3 ft & edging", "We will install the beds <3 ft & edging."],
@@ -145,6 +149,20 @@ describe("what is left out or conditional", () => {
       "If you select the “Paver patio” option",
       "With that option",
     ]);
+  });
+
+  test("equipment is named beside the fees, with its amount", () => {
+    const lines = [mulchLine, { description: "Bobcat", quantity: "2", unit: "day" }];
+    expect(writeScope(lines, { extraFees: [{ kind: "dump", optionGroupId: null }] })).toBe(
+      "We will spread 2 cubic yards of mulch. The price includes use of the bobcat (2 days) and dump fees.",
+    );
+  });
+
+  test("optional equipment is conditional", () => {
+    const optionGroups = [{ id: "g", name: "" }];
+    expect(writeScope([{ description: "Dumpster", optionGroupId: "g" }], { optionGroups })).toBe(
+      "If selected, the price includes use of the dumpster.",
+    );
   });
 
   test("fees are named as included", () => {

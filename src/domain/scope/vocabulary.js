@@ -50,9 +50,22 @@ export const VERBS_BY_ACTION_NOUN = new Map(
 );
 
 /** Last words that make a description the name of a service, whatever it starts with: "Weed control". */
-export const SERVICE_NOUNS = toWordSet(
-  "care cleanup control cut delivery labor labour maintenance service treatment work",
-);
+export const SERVICE_NOUNS = toWordSet(`
+  application blowout care cleanup consultation control cut delivery design disposal fertilization fertilisation
+  haul-away hauling inspection labor labour maintenance pickup plowing prep preparation service spraying startup
+  treatment tune-up watering winterization work
+`);
+
+/** Last words that name a cost of the job rather than work or a thing to install: "Trip charge". */
+export const CHARGE_NOUNS = toWordSet(`
+  allowance charge charges fee fees hire materials misc miscellaneous permit permits rental supplies surcharge
+`);
+
+/** Last words that name equipment, which is used and taken away again. */
+export const EQUIPMENT_NOUNS = toWordSet(`
+  aerator auger backhoe bobcat chipper compactor crane digger dingo dumpster excavator forklift grinder loader skip
+  steer tractor trailer trencher truck
+`);
 
 /** Words that say when a service is done, not what it is done to: "Weekly mowing". */
 export const TIMING_WORDS = toWordSet(

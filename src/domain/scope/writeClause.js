@@ -40,7 +40,9 @@ function writeServiceClause(task) {
     const work = isServiceName(noun) ? noun : `work on ${addDefiniteArticle(noun)}`;
     return { verb: "provide", object: `${spellAmount(quantity, unit)} of ${work}` };
   }
-  if (unit === "visit" || (isServiceName(noun) && isOne(quantity))) return { verb: "provide", object: noun };
+  if (unit === "visit" || (isServiceName(noun) && isOne(quantity) && LUMP_SUM_UNITS.has(unit)))
+    return { verb: "provide", object: noun };
+  if (unit === "day") return { verb: "provide", object: `${noun} for ${spellAmount(quantity, unit)}` };
   return { verb: "complete", object: writeObject(task) };
 }
 
@@ -50,7 +52,8 @@ function writeServiceClause(task) {
  */
 export function writeClause(task, unitSystem) {
   const { verb, noun, quantity, unit } = task;
-  const notes = [task.qualifier, verb && unit === "hr" && spellAmount(quantity, unit)].filter(Boolean);
+  const extent = verb && unit === "hr" && (task.timedArea ?? `${spellAmount(quantity, unit)} allowed`);
+  const notes = [task.qualifier, extent].filter(Boolean);
   const note = notes.length > 0 && `(${notes.join(", ")})`;
   if (verb === null) {
     const clause = writeServiceClause(task);
