@@ -3,6 +3,7 @@ import { parseLibraryCsv } from "../../domain/library/csv/parseLibraryCsv";
 import { planLibraryImport } from "../../domain/library/csv/planLibraryImport";
 import { assertCsvSize } from "../../domain/library/csv/readCsvTable";
 import { serializeLibraryCsv } from "../../domain/library/csv/serializeLibraryCsv";
+import { inferMaterial } from "../../domain/library/inferMaterial";
 import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate } from "../clock";
 import { shareCsv } from "../shareCsv";
@@ -28,7 +29,11 @@ export async function previewLibraryImport(context, { uri }) {
 
 export function applyLibraryImport(context, { plan }) {
   const items = [
-    ...plan.newItems.map((item) => ({ ...item, id: item.id ?? context.device.ids.createId() })),
+    ...plan.newItems.map((item) => ({
+      ...item,
+      id: item.id ?? context.device.ids.createId(),
+      material: inferMaterial(item),
+    })),
     ...plan.changedItems.map(({ item, changes }) => ({ ...item, ...changes })),
   ];
   return context.database.runTransaction((handle) => upsertLibraryItems(handle, items));

@@ -1,4 +1,5 @@
 import { createLibraryContext, listAllLibraryItems } from "../../../dev/testing/libraryFixtures";
+import { getCalculatorItems } from "../measurements/getCalculatorItems";
 import { applyLibraryImport, exportLibraryCsv, previewLibraryImport } from "./libraryCsv";
 
 const PRICE_LIST = "section,name,unit,price\nLawn,Zoysia plugs,each,1.25\nLawn,Lime,lb,0.60";
@@ -59,4 +60,11 @@ test("a fault of the whole file is reported with its cause", async () => {
   await expect(previewText(await createLibraryContext({ trades: [] }), "")).rejects.toMatchObject({
     userMessage: "This file is empty.",
   });
+});
+
+test("the calculator offers an imported material", async () => {
+  const context = await createLibraryContext({ trades: [] });
+  await importText(context, "section,name,unit,price\nBed Prep,Our black mulch,cubic yards,52");
+  const { materialItems } = await getCalculatorItems(context, { material: "mulch", unitSystem: "imperial" });
+  expect(materialItems[0]).toMatchObject({ name: "Our black mulch", priceCents: 52_00 });
 });
