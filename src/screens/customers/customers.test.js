@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { createTestContract } from "../../../dev/testing/contractFixtures";
 import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { getCustomerCounts } from "../../services/customers/listCustomers";
@@ -11,8 +12,8 @@ async function createCustomerWithEstimate(context) {
   await createTestEstimate(context, { customerId });
 }
 
-async function openCustomerPage() {
-  const app = await renderApp({ prepare: createCustomerWithEstimate });
+async function openCustomerPage(prepare = createCustomerWithEstimate) {
+  const app = await renderApp({ prepare });
   await userEvent.press(await screen.findByLabelText("More"));
   await pressButton("Customers");
   await pressButton(/Lakeside Dental/);
@@ -45,6 +46,14 @@ test("deleting a customer with an estimate offers to archive", async () => {
   await pressButton("Delete customer");
   await pressButton("Archive");
   expect(await screen.findByRole("button", { name: "Unarchive" })).toBeOnTheScreen();
+});
+
+test("archiving a customer with a running contract leads to that contract", async () => {
+  await openCustomerPage(createTestContract);
+  await pressButton("More actions");
+  await pressButton("Archive");
+  await pressButton("Open contract");
+  expect(await screen.findByRole("switch", { name: /Active/ })).toBeOnTheScreen();
 });
 
 test("retrying after the estimate failed to save does not duplicate the customer", async () => {

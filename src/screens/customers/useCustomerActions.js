@@ -1,18 +1,41 @@
 import { useNavigation } from "@react-navigation/native";
-import { showActionMenu, showConfirm, showToast } from "../../components";
+import { showActionMenu, showConfirm, showDialog, showToast } from "../../components";
 import { deleteCustomer, restoreCustomer, setCustomerArchived } from "../../services/customers/editCustomer";
 import { createEstimate } from "../../services/estimates/createEstimate";
 import { useServiceRunner } from "../../state/ServiceProvider";
+import { useCurrentDate } from "../../state/useCurrentDate";
 
-export function useCustomerActions({ customer, hasHistory }) {
+/** Resolves to "open", "archive" or null. */
+function askAboutRunningContract({ title }) {
+  return showDialog({
+    title: "Their contract is still on",
+    message: `“${title}” keeps its visits and invoices until you switch it off, even if they are archived.`,
+    icon: "repeat",
+    tone: "amber",
+    actions: [
+      { title: "Open contract", value: "open", variant: "primary" },
+      { title: "Archive anyway", value: "archive", variant: "tinted" },
+      { title: "Cancel", value: null, variant: "neutral" },
+    ],
+  });
+}
+
+export function useCustomerActions({ customer, contracts, hasHistory }) {
   const navigation = useNavigation();
   const runService = useServiceRunner();
+  const currentDate = useCurrentDate();
   const customerId = customer.id;
 
   const editCustomer = () => navigation.navigate("CustomerForm", { customerId });
   const unarchiveCustomer = () => runService(setCustomerArchived, { customerId, isArchived: false });
 
   async function archiveCustomer() {
+    const contract = contracts.find(
+      ({ isActive, endDate }) => isActive && (endDate === null || endDate >= currentDate),
+    );
+    const answer = contract ? await askAboutRunningContract(contract) : "archive";
+    if (answer === "open") navigation.navigate("ContractDetail", { contractId: contract.id });
+    if (answer !== "archive") return;
     await runService(setCustomerArchived, { customerId, isArchived: true });
     showToast({ message: `${customer.name} archived`, onUndo: unarchiveCustomer });
   }
@@ -46,7 +69,7 @@ export function useCustomerActions({ customer, hasHistory }) {
       title: customer.name,
       actions: [
         { title: "Edit customer", icon: "create-outline", onPress: editCustomer },
-        {
+        !customer.isArchived && {
           title: "New contract",
           icon: "calendar-outline",
           onPress: () => navigation.navigate("ContractForm", { customerId }),
