@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import { showError, showToast } from "../../components";
-import { getFormDraft } from "../../services/editor/formDraft";
+import { takeFormDraft } from "../../services/editor/formDraft";
 import { useServiceRunner } from "../../state/ServiceProvider";
 
 /** At launch, opens the form of `useRecoverableForm` that held unsaved text when the app closed. Renders nothing. */
@@ -17,7 +17,7 @@ export function FormRecovery() {
       navigation.navigate(draft.routeName, { ...draft.params, recoveredValues: draft.values });
       showToast({ message: "Here is what you were typing" });
     }
-    runService(getFormDraft).then(openDraft, showError);
+    runService(takeFormDraft).then(openDraft, showError);
   }, [navigation, runService]);
 
   return null;

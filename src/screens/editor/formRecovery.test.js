@@ -4,7 +4,7 @@ import { App } from "../../../App";
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { pressControl } from "../../../dev/testing/userActions";
-import { getFormDraft } from "../../services/editor/formDraft";
+import { takeFormDraft } from "../../services/editor/formDraft";
 
 let app;
 
@@ -28,10 +28,17 @@ test("a line that was being edited when the app closed opens again, and can be s
   expect(await findTotal("$250.00")).toBeOnTheScreen();
 });
 
+test("a recovered form is kept through another restart", async () => {
+  await restartApp();
+  await screen.findByDisplayValue("2.5");
+  await restartApp();
+  expect(await screen.findByDisplayValue("2.5")).toBeOnTheScreen();
+});
+
 test("a saved form is not opened again", async () => {
   await pressControl("Save line");
   await findTotal("$250.00");
-  expect(await getFormDraft(app.context)).toBeNull();
+  expect(await takeFormDraft(app.context)).toBeNull();
 });
 
 test("a recovered form that is discarded is not opened again", async () => {
@@ -40,12 +47,12 @@ test("a recovered form that is discarded is not opened again", async () => {
   await pressControl("Close");
   await pressControl("Discard");
   await findTotal("$100.00");
-  expect(await getFormDraft(app.context)).toBeNull();
+  expect(await takeFormDraft(app.context)).toBeNull();
 });
 
 test("a form whose text was typed back to the saved value is not opened again", async () => {
   await fireEvent.changeText(screen.getByLabelText("Quantity"), "1");
   await pressControl("Close");
   await findTotal("$100.00");
-  expect(await getFormDraft(app.context)).toBeNull();
+  expect(await takeFormDraft(app.context)).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { useRoute } from "@react-navigation/native";
-import { useCallback, useEffect } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { useForm } from "react-hook-form";
 
 import { useDiscardGuard } from "../../components";
@@ -17,16 +17,23 @@ export function useRecoverableForm({ defaultValues, resolver }) {
   const form = useForm({ resolver, defaultValues: params.recoveredValues ?? defaultValues });
   // A failed draft is not reported: the text is still in the form, and Save reports its own failure.
   const storeDraft = useCallback((draft) => runService(saveFormDraft, { draft }).catch(() => {}), [runService]);
+  const unsubscribeRef = useRef(null);
 
   useEffect(() => {
     const { recoveredValues, ...routeParams } = params;
-    return form.subscribe({
-      formState: { values: true, isDirty: true },
-      callback: ({ values, isDirty }) =>
-        storeDraft(isDirty || isRecovered ? { routeName, params: routeParams, values } : null),
-    });
+    function updateDraft({ values, isDirty }) {
+      storeDraft(isDirty || isRecovered ? { routeName, params: routeParams, values } : null);
+    }
+    if (isRecovered) updateDraft({ values: form.getValues() });
+    unsubscribeRef.current = form.subscribe({ formState: { values: true, isDirty: true }, callback: updateDraft });
+    return unsubscribeRef.current;
   }, [form, isRecovered, params, routeName, storeDraft]);
 
-  const allowLeaving = useDiscardGuard(form.formState.isDirty || isRecovered, { onLeave: () => storeDraft(null) });
-  return { form, allowLeaving };
+  // The form still reports changes of state while its screen closes, and they must not store the draft again.
+  function removeDraft() {
+    unsubscribeRef.current();
+    storeDraft(null);
+  }
+
+  return { form, allowLeaving: useDiscardGuard(form.formState.isDirty || isRecovered, { onLeave: removeDraft }) };
 }

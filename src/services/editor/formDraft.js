@@ -2,9 +2,16 @@ import { getSetting, putSetting } from "../../database/repositories/settingRepos
 
 const FORM_DRAFT_KEY = "formDraft";
 
-/** Returns the `{ routeName, params, values }` of the form that was open with unsaved text, or null. */
-export function getFormDraft({ database }) {
-  return database.runQuery((handle) => getSetting(handle, FORM_DRAFT_KEY));
+/**
+ * Removes and returns the `{ routeName, params, values }` of the form that was open with unsaved text, or null. The
+ * form stores it again once it is open, so a draft that can no longer be opened is tried only once.
+ */
+export function takeFormDraft({ database }) {
+  return database.runTransaction(async (handle) => {
+    const draft = await getSetting(handle, FORM_DRAFT_KEY);
+    if (draft) await putSetting(handle, FORM_DRAFT_KEY, null);
+    return draft;
+  });
 }
 
 /** A null `draft` removes the stored one. */
