@@ -63,7 +63,8 @@ function writePart({ lineItems, extraFees }, record, condition) {
   const overheads = lineItems.map(describeOverhead);
   const workLineItems = lineItems.filter((lineItem, index) => overheads[index] === null);
   const sentences = writeWorkSentences(workLineItems, record, condition);
-  const inclusions = [...new Set([...overheads.filter(Boolean), ...extraFees.map(({ kind }) => FEE_NAMES[kind])])];
+  const feeNames = extraFees.map(({ kind }) => localizeWords(FEE_NAMES[kind], record.estimate.currency));
+  const inclusions = [...new Set([...overheads.filter(Boolean), ...feeNames])];
   if (inclusions.length === 0) return sentences;
 
   const predicate = `includes ${joinWithAnd(inclusions)}`;
