@@ -5,6 +5,7 @@ const PLAYBACK_INTERVAL_MS = 120;
 /** Location from scripted walks. With `isAutoPlaying`, starting a watch plays the selected walk fix by fix. */
 export function createFakeLocation({ clock, permissions, walkScripts = {}, isAutoPlaying = false }) {
   const watchers = createListenerSet();
+  const errorListeners = createListenerSet();
   let hasServicesEnabled = true;
   let selectedWalkName = Object.keys(walkScripts)[0];
   let playbackTimer;
@@ -32,9 +33,14 @@ export function createFakeLocation({ clock, permissions, walkScripts = {}, isAut
         return { ...permission, isPrecise: permission.status === "granted" && !permissions.isApproximate("location") };
       },
       hasServicesEnabled: async () => hasServicesEnabled,
-      async watchFixes(onFix) {
+      async watchFixes(onFix, onError) {
         if (permissions.getPermission("location").status !== "granted") throw new Error("Location is not permitted");
-        const unsubscribe = watchers.subscribe(onFix);
+        const removers = [watchers.subscribe(onFix), errorListeners.subscribe(endWatch)];
+        const unsubscribe = () => removers.forEach((removeListener) => removeListener());
+        function endWatch(error) {
+          unsubscribe();
+          onError?.(error);
+        }
         if (isAutoPlaying) startPlayback();
         return unsubscribe;
       },
@@ -49,6 +55,7 @@ export function createFakeLocation({ clock, permissions, walkScripts = {}, isAut
       },
       setLocationServicesEnabled(isEnabled) {
         hasServicesEnabled = isEnabled;
+        if (!isEnabled) errorListeners.emit(new Error("Location services are disabled"));
       },
     },
   };

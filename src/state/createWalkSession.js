@@ -26,7 +26,7 @@ const withWalk = (fixes) => ({ fixes, walk: measureWalk(fixes) });
 export function createWalkSession({ appState, keepAwake, links, location }) {
   let activeWatch = null;
   let fixTimer;
-  let isInSettings = false;
+  let shouldRestartInForeground = false;
 
   return createStore((set, get) => {
     function restartFixTimer() {
@@ -44,6 +44,12 @@ export function createWalkSession({ appState, keepAwake, links, location }) {
       return set({ ...signal, ...withWalk(fixes), phase, unrecordedFix: null });
     }
 
+    // iOS ends the watch at an error, such as location being turned off in Settings.
+    function handleWatchError() {
+      shouldRestartInForeground = true;
+      set({ signal: "lost" });
+    }
+
     function stopWatching() {
       clearTimeout(fixTimer);
       activeWatch?.unsubscribe?.();
@@ -59,7 +65,7 @@ export function createWalkSession({ appState, keepAwake, links, location }) {
         const access = await requestAccess(location);
         if (activeWatch !== watch) return;
         if (access === "granted") {
-          watch.unsubscribe = await location.watchFixes(receiveFix, () => set({ signal: "lost" }));
+          watch.unsubscribe = await location.watchFixes(receiveFix, handleWatchError);
           // The subscription can arrive after the screen has closed.
           if (activeWatch !== watch) return watch.unsubscribe();
           restartFixTimer();
@@ -73,8 +79,8 @@ export function createWalkSession({ appState, keepAwake, links, location }) {
     // Android leaves the foreground for a permission request, so only a return from Settings asks again.
     function handleAppStateChange(isForeground) {
       if (!isForeground && get().phase === "recording") set({ phase: "interrupted" });
-      if (isForeground && isInSettings) {
-        isInSettings = false;
+      if (isForeground && shouldRestartInForeground) {
+        shouldRestartInForeground = false;
         startWatching();
       }
     }
@@ -99,7 +105,7 @@ export function createWalkSession({ appState, keepAwake, links, location }) {
       },
       retryAccess: startWatching,
       openSettings() {
-        isInSettings = true;
+        shouldRestartInForeground = true;
         return links.openSettings();
       },
       record: () => set({ phase: "recording" }),

@@ -64,6 +64,18 @@ describe("access", () => {
   });
 });
 
+test("a watch that ended with an error restarts on return to the foreground", async () => {
+  await recordFixes(FIXES.slice(0, 3));
+  device.controls.setLocationServicesEnabled(false);
+  device.controls.setForeground(false);
+  device.controls.setLocationServicesEnabled(true);
+  device.controls.setForeground(true);
+  await jest.advanceTimersByTimeAsync(10);
+  getState().record();
+  device.controls.emitFixes(FIXES.slice(3, 5));
+  expect(getState().fixes).toEqual(FIXES.slice(0, 5));
+});
+
 test("fixes before Start are not recorded", async () => {
   await openSession();
   device.controls.emitFixes(FIXES.slice(0, 3));
