@@ -4,13 +4,22 @@ import { createServiceContext } from "../services/createServiceContext";
 
 const PENDING_LAUNCH = { context: null, error: null };
 
+// Android mounts the app again when it recreates the activity, as after the camera. Work from the earlier mount can
+// still be running on the same native connection, so both must share one transaction queue.
+const contextsByDevice = new WeakMap();
+
+async function getServiceContext(device) {
+  if (!contextsByDevice.has(device)) contextsByDevice.set(device, await createServiceContext(device));
+  return contextsByDevice.get(device);
+}
+
 /** Opens the database. Returns `{ context, error, retry }`; both values are null while it opens. */
 export function useLaunch(device) {
   const [launch, setLaunch] = useState(PENDING_LAUNCH);
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    createServiceContext(device).then(
+    getServiceContext(device).then(
       (context) => setLaunch({ context, error: null }),
       (error) => setLaunch({ context: null, error }),
     );

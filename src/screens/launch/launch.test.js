@@ -15,6 +15,18 @@ test("a database that fails to open keeps its data for a retry", async () => {
   expect(await screen.findByText("Fern & Flagstone")).toBeOnTheScreen();
 });
 
+test("a second mount does not open the database again", async () => {
+  const { device } = await createTestContext();
+  const openDatabase = jest.spyOn(device.database, "open");
+  const firstMount = await render(<App device={device} />);
+  await screen.findByLabelText("More");
+  await firstMount.unmount();
+
+  await render(<App device={device} />);
+  await screen.findByLabelText("More");
+  expect(openDatabase).toHaveBeenCalledTimes(1);
+});
+
 test("the error boundary renders its children again on request", async () => {
   const getText = jest.fn(() => {
     throw new Error("render failed");
