@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Button, Screen, useDiscardGuard } from "../../components";
 import { createLineItemFromLibraryItem } from "../../domain/library/libraryItem";
 import { addLineItems } from "../../services/estimates/addLineItems";
+import { listLibraryItemsByIds } from "../../services/library/libraryItems";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { AddLinesBar } from "./AddLinesBar";
 import { LibraryFilters, NO_FILTER } from "./LibraryFilters";
@@ -24,7 +25,7 @@ export function LibraryPickerScreen({ navigation, route }) {
     setLineItemsByItemId((previousLineItems) => {
       const nextLineItems = new Map(previousLineItems);
       if (quantity === null) nextLineItems.delete(item.id);
-      else nextLineItems.set(item.id, { ...createLineItemFromLibraryItem(item, quantity), optionGroupId });
+      else nextLineItems.set(item.id, createLineItemFromLibraryItem(item, quantity));
       return nextLineItems;
     });
   }
@@ -35,7 +36,15 @@ export function LibraryPickerScreen({ navigation, route }) {
   }
 
   async function saveChosenLines() {
-    if (lineItems.length > 0) await runService(addLineItems, { estimateId, lineItems });
+    // The items are read again, because a price that was just set may not have reached `lineItems` yet.
+    const items = await runService(listLibraryItemsByIds, { libraryItemIds: [...lineItemsByItemId.keys()] });
+    const pricesByItemId = new Map(items.map(({ id, priceCents }) => [id, priceCents]));
+    const newLineItems = lineItems.map((line) => ({
+      ...line,
+      optionGroupId,
+      unitPriceCents: pricesByItemId.get(line.libraryItemId),
+    }));
+    if (newLineItems.length > 0) await runService(addLineItems, { estimateId, lineItems: newLineItems });
     allowLeaving();
   }
 
