@@ -111,5 +111,8 @@ module.exports = defineConfig([
     },
   },
   { files: [...TEST_FILES, "dev/testing/**"], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
-  { files: ["**/*.config.js", "e2e/**", "bench/**", "plugins/**"], languageOptions: { globals: globals.node } },
+  {
+    files: ["**/*.config.js", "e2e/**", "bench/**", "plugins/**", "scripts/**"],
+    languageOptions: { globals: globals.node },
+  },
 ]);
