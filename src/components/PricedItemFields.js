@@ -4,12 +4,17 @@ import { useWatch } from "react-hook-form";
 import { resolveUnit } from "../domain/lineItems/pricedItemSchema";
 import { SECTION_LABELS, SECTIONS } from "../domain/sections";
 import { UNITS } from "../domain/units";
+import { sectionStyles } from "../theme";
 import { Row } from "./basics/Row";
 import { ChipGroup } from "./choices/ChipGroup";
 import { FormChipGroup, FormNumberField, FormSegmentedControl, FormTextField } from "./fields/formBindings";
 
 const OTHER_UNIT = "";
-const SECTION_OPTIONS = SECTIONS.map((section) => ({ value: section, label: SECTION_LABELS[section] }));
+const SECTION_OPTIONS = SECTIONS.map((section) => ({
+  value: section,
+  label: SECTION_LABELS[section],
+  ...sectionStyles[section],
+}));
 const PRICING_MODE_OPTIONS = [
   { value: "unit", label: "By unit" },
   { value: "hour", label: "By hour" },
@@ -40,6 +45,7 @@ function UnitFields({ form, unitSystem }) {
     <>
       <ChipGroup
         label="Unit"
+        columnCount={4}
         options={[...commonUnits.map((value) => ({ value, label: value })), { value: OTHER_UNIT, label: "Other" }]}
         value={isOther ? OTHER_UNIT : unit}
         onChange={chooseUnit}
@@ -109,7 +115,9 @@ export function PricedItemFields({
         />
       ) : null}
       <FormSegmentedControl form={form} name="costClass" label="Counts as" options={COST_CLASS_OPTIONS} />
-      {hasSection ? <FormChipGroup form={form} name="section" label="Section" options={SECTION_OPTIONS} /> : null}
+      {hasSection ? (
+        <FormChipGroup form={form} name="section" label="Section" options={SECTION_OPTIONS} isScrollable />
+      ) : null}
       {hasCost ? (
         <FormNumberField
           {...moneyProps}

@@ -2,8 +2,10 @@ import { getMeasurementColors } from "../../theme";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 
+const MINOR_WORDS = ["&", "and", "of", "the"];
+
 function getInitials(name) {
-  const words = name.split(/\s+/).filter((word) => word && word !== "&");
+  const words = name.split(/\s+/).filter((word) => word && !MINOR_WORDS.includes(word.toLowerCase()));
   const firstCharacters = words.slice(0, 2).map(([firstCharacter]) => firstCharacter);
   return firstCharacters.join("").toUpperCase();
 }

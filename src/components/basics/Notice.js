@@ -1,13 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { radii, sizes, spacing, tones } from "../../theme";
+import { radii, sizes, spacing, tones, withOpacity } from "../../theme";
 import { Touchable } from "../buttons/Touchable";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 export function Notice({ tone = "blue", icon, title, message, action, style }) {
   const { background, text } = tones[tone];
+  const surface = { backgroundColor: background, borderColor: withOpacity(text, 0.1) };
   return (
-    <View role={tone === "red" ? "alert" : undefined} style={[styles.notice, { backgroundColor: background }, style]}>
+    <View role={tone === "red" ? "alert" : undefined} style={[styles.notice, surface, style]}>
       <View style={styles.content}>
         {icon ? <Icon name={icon} size={19} color={text} /> : null}
         <View style={styles.texts}>
@@ -36,7 +37,7 @@ export function Notice({ tone = "blue", icon, title, message, action, style }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: 14, paddingVertical: 11, borderRadius: radii.input },
+  notice: { paddingHorizontal: 13, paddingVertical: 10, borderWidth: 1, borderRadius: radii.input },
   content: { flexDirection: "row", alignItems: "center", gap: 10 },
   texts: { flex: 1, gap: 2 },
   message: { fontSize: 14, lineHeight: 20 },

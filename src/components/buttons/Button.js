@@ -11,7 +11,6 @@ const VARIANTS = {
   neutral: { color: colors.text, surface: { backgroundColor: colors.track } },
   destructive: { color: tones.red.text, surface: { backgroundColor: tones.red.background } },
   plain: { color: colors.blueText },
-  plainDestructive: { color: colors.red },
 };
 
 export function Button({

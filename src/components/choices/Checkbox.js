@@ -13,6 +13,12 @@ export function Checkbox({ isChecked, isRound, size = 28 }) {
 }
 
 const styles = StyleSheet.create({
-  box: { alignItems: "center", justifyContent: "center", borderWidth: 2, borderColor: colors.outline },
+  box: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 2,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
   checked: { borderColor: colors.green, backgroundColor: colors.green },
 });

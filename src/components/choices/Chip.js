@@ -4,7 +4,8 @@ import { Icon } from "../basics/Icon";
 import { Text } from "../basics/Text";
 import { Touchable } from "../buttons/Touchable";
 
-export function Chip({ label, isSelected = false, icon, role = "checkbox", style, ...props }) {
+/** A chip that `isCompact` has no room for an icon or a check mark. */
+export function Chip({ label, isSelected = false, isCompact, icon, iconColor, role = "checkbox", style, ...props }) {
   const color = isSelected ? "textOnColor" : "text";
   const iconName = isSelected && role === "checkbox" ? "checkmark" : icon;
   return (
@@ -13,10 +14,10 @@ export function Chip({ label, isSelected = false, icon, role = "checkbox", style
       label={label}
       aria-checked={role === "button" ? undefined : isSelected}
       haptic="toggle"
-      style={[styles.chip, isSelected && styles.selected, style]}
+      style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected, style]}
       {...props}
     >
-      {iconName ? <Icon name={iconName} size={16} color={color} /> : null}
+      {iconName && !isCompact ? <Icon name={iconName} size={16} color={isSelected ? color : iconColor} /> : null}
       <Text variant="subhead" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
@@ -37,6 +38,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
+  compact: { paddingHorizontal: 0 },
   selected: { backgroundColor: colors.blue },
   label: { flexShrink: 1 },
 });

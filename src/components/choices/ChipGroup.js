@@ -1,11 +1,33 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { useRef } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
+import { useIsLargeText } from "../basics/fontScale";
 import { Row } from "../basics/Row";
 import { FieldFrame } from "../fields/FieldFrame";
 import { Chip } from "./Chip";
 
-/** With `isMultiple`, `value` is an array of option values. */
-export function ChipGroup({ label, isLabelHidden, options, value, onChange, isMultiple, isScrollable, ...frameProps }) {
+// Seven columns of 44 pt touch targets fit a 360 pt screen only with this gap.
+const GRID_GAP = 3;
+// Leaves part of the previous chip in view, to show that the line scrolls.
+const SCROLL_MARGIN = 56;
+
+/**
+ * Chips wrap, scroll on one line (`isScrollable`) or fill `columnCount` equal columns. With `isMultiple`, `value` is an
+ * array of option values.
+ */
+export function ChipGroup({
+  label,
+  isLabelHidden,
+  options,
+  value,
+  onChange,
+  isMultiple,
+  isScrollable,
+  columnCount,
+  ...frameProps
+}) {
+  const scrollerRef = useRef(null);
+  const isGrid = !useIsLargeText() && columnCount !== undefined;
   const isSelected = (option) => (isMultiple ? value.includes(option.value) : value === option.value);
 
   function selectOption(option) {
@@ -13,18 +35,39 @@ export function ChipGroup({ label, isLabelHidden, options, value, onChange, isMu
     return onChange(isSelected(option) ? value.filter((item) => item !== option.value) : [...value, option.value]);
   }
 
-  const chips = (
-    <Row role={isMultiple ? "group" : "radiogroup"} aria-label={label} gap={spacing.sm} isWrapping={!isScrollable}>
-      {options.map((option) => (
+  function scrollToInitialSelection(option, { x }) {
+    if (option.value === value) scrollerRef.current?.scrollTo({ x: Math.max(x - SCROLL_MARGIN, 0), animated: false });
+  }
+
+  function renderChip(option) {
+    return (
+      <View
+        key={String(option.value)}
+        onLayout={isScrollable ? (event) => scrollToInitialSelection(option, event.nativeEvent.layout) : undefined}
+        style={isGrid ? [styles.gridCell, { flexBasis: `${Math.floor(100 / columnCount)}%` }] : styles.cell}
+      >
         <Chip
-          key={String(option.value)}
           role={isMultiple ? "checkbox" : "radio"}
           label={option.label}
           icon={option.icon}
+          iconColor={option.color}
           isSelected={isSelected(option)}
+          isCompact={isGrid}
           onPress={() => selectOption(option)}
         />
-      ))}
+      </View>
+    );
+  }
+
+  const chips = (
+    <Row
+      role={isMultiple ? "group" : "radiogroup"}
+      aria-label={label}
+      gap={isGrid ? 0 : spacing.sm}
+      isWrapping={!isScrollable}
+      style={isGrid && styles.grid}
+    >
+      {options.map(renderChip)}
     </Row>
   );
 
@@ -32,6 +75,7 @@ export function ChipGroup({ label, isLabelHidden, options, value, onChange, isMu
     <FieldFrame label={isLabelHidden ? null : label} {...frameProps}>
       {isScrollable ? (
         <ScrollView
+          ref={scrollerRef}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
@@ -48,6 +92,9 @@ export function ChipGroup({ label, isLabelHidden, options, value, onChange, isMu
 }
 
 const styles = StyleSheet.create({
+  cell: { maxWidth: "100%" },
+  grid: { margin: -GRID_GAP / 2 },
+  gridCell: { flexGrow: 1, padding: GRID_GAP / 2 },
   scroller: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   scrollerContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { colors, spacing } from "../../theme";
+import { useIsLargeText } from "../basics/fontScale";
 import { Icon } from "../basics/Icon";
 import { IconTile } from "../basics/IconTile";
 import { Text } from "../basics/Text";
@@ -8,6 +9,7 @@ import { cardSurface } from "../lists/Card";
 import { Checkbox } from "./Checkbox";
 
 export function OptionCard({ title, description, icon, color, isSelected, role = "button", right, style, ...props }) {
+  const isLargeText = useIsLargeText();
   const isSelectable = role !== "button";
   const indicator = isSelectable ? (
     <Checkbox isChecked={isSelected} isRound={role === "radio"} />
@@ -22,7 +24,7 @@ export function OptionCard({ title, description, icon, color, isSelected, role =
       style={[cardSurface, styles.card, isSelected && styles.selected, style]}
       {...props}
     >
-      {icon ? <IconTile icon={icon} color={color} /> : null}
+      {icon && !isLargeText ? <IconTile icon={icon} color={color} /> : null}
       <View style={styles.texts}>
         <Text variant="row">{title}</Text>
         {description ? <Text variant="caption">{description}</Text> : null}

@@ -1,15 +1,17 @@
 import { Keyboard, StyleSheet, View } from "react-native";
 import { openDialog } from "../../state/dialogStore";
-import { spacing } from "../../theme";
+import { colors, radii, spacing } from "../../theme";
+import { useIsLargeText } from "../basics/fontScale";
 import { Button } from "../buttons/Button";
 import { ListRow } from "../lists/ListRow";
 import { DialogHeading } from "./DialogHeading";
 
 function ActionMenu({ title, message, actions, onClose }) {
+  const isLargeText = useIsLargeText();
   return (
     <>
       <DialogHeading title={title} message={message} />
-      <View>
+      <View style={styles.list}>
         {actions.map((action) => (
           <ListRow
             key={action.title}
@@ -17,14 +19,14 @@ function ActionMenu({ title, message, actions, onClose }) {
             subtitle={action.subtitle}
             label={action.subtitle ? undefined : action.title}
             icon={action.icon}
-            iconColor="blue"
+            iconColor={action.color ?? "blue"}
             isDestructive={action.isDestructive}
             onPress={() => onClose(action)}
-            style={styles.row}
+            style={[styles.row, (!action.icon || isLargeText) && styles.withoutIcon]}
           />
         ))}
       </View>
-      <Button title="Cancel" variant="neutral" onPress={() => onClose(null)} />
+      <Button title="Cancel" variant="plain" onPress={() => onClose(null)} style={styles.cancel} />
     </>
   );
 }
@@ -37,5 +39,14 @@ export async function showActionMenu({ title, message, actions }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 0, paddingVertical: spacing.xs + 2 },
+  list: { gap: 6 },
+  row: {
+    paddingLeft: 6,
+    paddingRight: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.card - 2,
+    backgroundColor: colors.page,
+  },
+  withoutIcon: { paddingLeft: spacing.lg },
+  cancel: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -1,5 +1,7 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { openDialog } from "../../state/dialogStore";
+import { spacing } from "../../theme";
 import { Row } from "../basics/Row";
 import { Button } from "../buttons/Button";
 import { NumberField } from "../fields/NumberField";
@@ -26,9 +28,9 @@ function PromptDialog({ heading, initialValue = "", confirmTitle = "Save", schem
     <>
       <DialogHeading {...heading} />
       <Field autoFocus value={text} onChange={changeText} onSubmit={submit} error={error} {...fieldProps} />
-      <Row isEven>
-        <Button title="Cancel" variant="neutral" onPress={() => onClose(null)} />
-        <Button title={confirmTitle} onPress={submit} />
+      <Row gap={spacing.sm} isWrapping>
+        <Button title="Cancel" variant="neutral" onPress={() => onClose(null)} style={styles.cancel} />
+        <Button title={confirmTitle} onPress={submit} style={styles.confirm} />
       </Row>
     </>
   );
@@ -47,3 +49,8 @@ export function showPrompt({ title, message, icon, initialValue, confirmTitle, s
     fieldProps,
   });
 }
+
+const styles = StyleSheet.create({
+  cancel: { flexGrow: 1 },
+  confirm: { flexGrow: 3, maxWidth: "100%" },
+});

@@ -2,6 +2,7 @@ import { useId, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { recordFieldFocus } from "../../state/fieldFocusStore";
 import { colors, fonts, spacing, textVariants } from "../../theme";
+import { Icon } from "../basics/Icon";
 import { Text } from "../basics/Text";
 import { getInputBoxStyle } from "./FieldFrame";
 
@@ -41,6 +42,7 @@ export function InputBox({
   value,
   onChange,
   error,
+  icon,
   prefix,
   unit,
   isLarge,
@@ -63,6 +65,7 @@ export function InputBox({
 
   return (
     <View style={[getInputBoxStyle({ isActive: isFocused, error }), style]}>
+      {icon ? <Icon name={icon} size={19} color="textSecondary" style={styles.icon} /> : null}
       {prefix && !isLarge ? <Affix style={styles.prefix}>{prefix}</Affix> : null}
       <TextInput
         aria-label={label}
@@ -120,6 +123,7 @@ const styles = StyleSheet.create({
     textAlign: "center",
   },
   multiline: { minHeight: 104, fontSize: 16, lineHeight: 22, textAlignVertical: "top" },
+  icon: { marginLeft: 14, marginRight: -spacing.xs },
   prefix: { paddingLeft: 14 },
   unit: { paddingRight: 14 },
   overlay: { position: "absolute", inset: 0, justifyContent: "center", overflow: "hidden", pointerEvents: "none" },

@@ -4,8 +4,9 @@ import { InputBox } from "./InputBox";
 const INPUT_PROPS_BY_KIND = {
   text: { autoCapitalize: "sentences" },
   name: { autoCapitalize: "words", autoCorrect: false },
-  email: { inputMode: "email", autoCapitalize: "none", autoCorrect: false },
-  phone: { inputMode: "tel" },
+  email: { icon: "mail-outline", inputMode: "email", autoCapitalize: "none", autoCorrect: false },
+  phone: { icon: "call-outline", inputMode: "tel" },
+  address: { icon: "location-outline", autoCapitalize: "words", autoCorrect: false },
   code: { autoCapitalize: "characters", autoCorrect: false },
 };
 

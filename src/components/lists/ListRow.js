@@ -1,6 +1,7 @@
 import { isValidElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
+import { useIsLargeText } from "../basics/fontScale";
 import { Icon } from "../basics/Icon";
 import { IconTile } from "../basics/IconTile";
 import { Text } from "../basics/Text";
@@ -11,7 +12,10 @@ function renderText(content, textProps) {
   return content || content === 0 ? <Text {...textProps}>{content}</Text> : null;
 }
 
-/** `right` is part of the pressable row; `accessory` is outside it and can be a control of its own. */
+/**
+ * `right` is part of the pressable row; `accessory` is outside it and can be a control of its own. Under large text the
+ * value moves below the title and the icon is left out.
+ */
 export function ListRow({
   title,
   subtitle,
@@ -29,25 +33,34 @@ export function ListRow({
   style,
   ...touchableProps
 }) {
+  const isLargeText = useIsLargeText();
   const rowStyle = [styles.row, accessory && styles.besideAccessory, style];
+  const values =
+    value || value === 0 || valueCaption ? (
+      <View style={isLargeText ? styles.stackedValues : styles.values}>
+        {renderText(value, { variant: "row", align: "right", isTabular: true })}
+        {renderText(valueCaption, { variant: "caption", align: "right" })}
+      </View>
+    ) : null;
   const content = (
     <>
-      {icon ? <IconTile icon={icon} color={isDestructive ? "red" : iconColor} size={44} /> : left}
+      {icon && !isLargeText ? <IconTile icon={icon} color={isDestructive ? "red" : iconColor} size={44} /> : left}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text variant="row" color={isDestructive ? "red" : "text"} numberOfLines={3} style={styles.title}>
+          <Text
+            variant="row"
+            color={isDestructive ? "red" : "text"}
+            numberOfLines={isLargeText ? 6 : 3}
+            style={styles.title}
+          >
             {title}
           </Text>
           {titleAccessory}
         </View>
         {renderText(subtitle, { variant: "caption" })}
+        {isLargeText ? values : null}
       </View>
-      {value || value === 0 || valueCaption ? (
-        <View style={styles.values}>
-          {renderText(value, { variant: "row", align: "right", isTabular: true })}
-          {renderText(valueCaption, { variant: "caption", align: "right" })}
-        </View>
-      ) : null}
+      {isLargeText ? null : values}
       {right}
       {hasChevron ? <Icon name="chevron-forward" size={18} color="outline" style={styles.chevron} /> : null}
     </>
@@ -82,7 +95,8 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6, rowGap: 2 },
   title: { flexShrink: 1 },
-  values: { alignItems: "flex-end", gap: 3, maxWidth: "50%" },
+  values: { alignItems: "flex-end", gap: 3, maxWidth: "55%" },
+  stackedValues: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   chevron: { marginHorizontal: -spacing.xs },
   accessory: { paddingHorizontal: spacing.xs },
 });

@@ -25,10 +25,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexBasis: "45%" },
   action: { marginVertical: -11, marginRight: -spacing.md },
 });

@@ -4,7 +4,7 @@ import { Text } from "../basics/Text";
 
 export function ValueRow({ label, value, isStrong, style }) {
   return (
-    <Row align="flex-start" style={style}>
+    <Row align="flex-start" isWrapping style={[styles.row, style]}>
       <Text variant={isStrong ? "heading" : "subhead"} color={isStrong ? "text" : "textSecondary"} style={styles.label}>
         {label}
       </Text>
@@ -16,6 +16,8 @@ export function ValueRow({ label, value, isStrong, style }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
-  value: { maxWidth: "65%" },
+  // The value wraps below the label when it would leave the label less than its basis.
+  row: { rowGap: 0 },
+  label: { flexGrow: 1, flexBasis: "40%" },
+  value: { maxWidth: "100%", marginLeft: "auto" },
 });

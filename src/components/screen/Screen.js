@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, sizes, spacing } from "../../theme";
+import { MAX_COMPACT_FONT_SCALE, MaxFontScaleContext } from "../basics/fontScale";
 import { IconButton } from "../buttons/IconButton";
 import { ScreenHeader } from "./ScreenHeader";
 import { BottomBarHeightContext, ScreenScroll } from "./ScreenScroll";
@@ -58,24 +59,31 @@ export function Screen({
   return (
     <View style={[styles.screen, safeAreaPadding, { backgroundColor: colors[background] }]}>
       <View style={styles.column}>
-        <Header header={header} title={title} subtitle={subtitle} right={headerRight} onBack={onBack} />
-        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+          <Header header={header} title={title} subtitle={subtitle} right={headerRight} onBack={onBack} />
+          {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        </MaxFontScaleContext>
         <BottomBarHeightContext value={barHeight}>
           <View style={[styles.body, layout === "fixed" && [styles.fixedBody, fixedPadding]]}>
             {layout === "scroll" ? <ScreenScroll>{children}</ScreenScroll> : children}
           </View>
         </BottomBarHeightContext>
-        {bottomBar ? (
-          <KeyboardStickyView offset={keyboardOffset} style={{ marginTop: -barOverlap, marginBottom: bottomMargin }}>
-            <View onLayout={(event) => setMeasuredBarHeight(event.nativeEvent.layout.height)} style={styles.bottomBar}>
-              {bottomBar}
-            </View>
-          </KeyboardStickyView>
-        ) : null}
-        <View style={[styles.floating, { bottom: bottomMargin + barHeight + (bottomBar ? spacing.md : spacing.xs) }]}>
-          {isRoute ? <Toast keyboardOffset={keyboardOffset} /> : null}
-          {floatingAction ? <KeyboardStickyView offset={keyboardOffset}>{floatingAction}</KeyboardStickyView> : null}
-        </View>
+        <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+          {bottomBar ? (
+            <KeyboardStickyView offset={keyboardOffset} style={{ marginTop: -barOverlap, marginBottom: bottomMargin }}>
+              <View
+                onLayout={(event) => setMeasuredBarHeight(event.nativeEvent.layout.height)}
+                style={styles.bottomBar}
+              >
+                {bottomBar}
+              </View>
+            </KeyboardStickyView>
+          ) : null}
+          <View style={[styles.floating, { bottom: bottomMargin + barHeight + (bottomBar ? spacing.md : spacing.xs) }]}>
+            {isRoute ? <Toast keyboardOffset={keyboardOffset} /> : null}
+            {floatingAction ? <KeyboardStickyView offset={keyboardOffset}>{floatingAction}</KeyboardStickyView> : null}
+          </View>
+        </MaxFontScaleContext>
       </View>
     </View>
   );

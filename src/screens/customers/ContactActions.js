@@ -1,4 +1,4 @@
-import { ActionTile, Row, showConfirm, showDialog } from "../../components";
+import { ActionTile, ActionTileRow, showConfirm, showDialog } from "../../components";
 import { getContactUrls } from "../../domain/customers/contactUrls";
 import { useDevice } from "../../state/DeviceProvider";
 
@@ -34,7 +34,7 @@ export function ContactActions({ customer, onEdit }) {
   }
 
   return (
-    <Row align="stretch" gap={10}>
+    <ActionTileRow>
       {CHANNELS.map((channel) => (
         <ActionTile
           key={channel.key}
@@ -44,6 +44,6 @@ export function ContactActions({ customer, onEdit }) {
           onPress={() => openChannel(channel)}
         />
       ))}
-    </Row>
+    </ActionTileRow>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { ActionTile, Row } from "../../components";
+import { ActionTile, ActionTileRow } from "../../components";
 import { useDocumentActions } from "../../components/documents/useDocumentActions";
 import { DOCUMENT_BUILDERS } from "./documentBuilders";
 
@@ -10,7 +10,7 @@ export function DocumentActions({ kind, params, onShared }) {
   const { sharePdf, emailPdf } = useDocumentActions(DOCUMENT_BUILDERS[kind], params, onShared);
 
   return (
-    <Row align="stretch">
+    <ActionTileRow>
       <ActionTile
         title="View PDF"
         icon="document-text-outline"
@@ -19,6 +19,6 @@ export function DocumentActions({ kind, params, onShared }) {
       />
       <ActionTile title="Share" icon="share-outline" color="indigo" onPress={sharePdf} />
       <ActionTile title="Email" icon="mail-outline" color="green" onPress={emailPdf} />
-    </Row>
+    </ActionTileRow>
   );
 }

@@ -1,6 +1,4 @@
-import { StyleSheet } from "react-native";
-
-import { Card, IconTile, Row, Stack, Text } from "../../components";
+import { SummaryCard } from "../../components";
 import { formatDecimal } from "../../utils/decimal";
 import { formatCount } from "../../utils/text";
 
@@ -15,24 +13,10 @@ const SUMMARIES = {
 /** `totals` has one entry for each currency, since amounts in different currencies are never added. */
 export function EstimateSummaryCard({ status, totals }) {
   const { icon, color, describe } = SUMMARIES[status];
-  return (
-    <Card>
-      <Row>
-        <Stack gap={0} style={styles.texts}>
-          <Text variant="caption">{describe(totals.reduce((count, total) => count + total.jobCount, 0))}</Text>
-          {totals.map(({ currency, totalCents }) => (
-            <Text key={currency} variant="title">
-              ${formatDecimal(totalCents / 100, { maxDigits: 0 })}
-              {totals.length > 1 ? ` ${currency}` : ""}
-            </Text>
-          ))}
-        </Stack>
-        <IconTile icon={icon} color={color} />
-      </Row>
-    </Card>
-  );
+  const jobCount = totals.reduce((count, total) => count + total.jobCount, 0);
+  const figures = totals.map(({ currency, totalCents }) => {
+    const amount = `$${formatDecimal(totalCents / 100, { maxDigits: 0 })}`;
+    return totals.length > 1 ? `${amount} ${currency}` : amount;
+  });
+  return <SummaryCard caption={describe(jobCount)} figures={figures} icon={icon} color={color} />;
 }
-
-const styles = StyleSheet.create({
-  texts: { flex: 1 },
-});

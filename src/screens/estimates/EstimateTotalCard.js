@@ -1,11 +1,8 @@
-import { Badge, Card, Row, Text } from "../../components";
+import { AmountCard, Text } from "../../components";
 import { getEstimateBadge } from "../../domain/estimates/estimateBadge";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { formatMoney } from "../../utils/money";
 import { formatCount } from "../../utils/text";
-
-// The longest amount that fits a 360 pt screen in the hero size: "$999,999.99".
-const MAX_HERO_LENGTH = 11;
 
 function describeTotal({ totals, optionGroups }) {
   const acceptedCount = optionGroups.filter((group) => group.isAccepted).length;
@@ -20,18 +17,10 @@ function describeTotal({ totals, optionGroups }) {
 
 export function EstimateTotalCard({ record, replacedByQuoteNumber }) {
   const badge = getEstimateBadge({ ...record.estimate, replacedByQuoteNumber }, useCurrentDate());
-  const total = formatMoney(record.totals.totalCents);
   const description = describeTotal(record);
   return (
-    <Card>
-      <Row justify="space-between" isWrapping>
-        <Text variant="caption">Total</Text>
-        <Badge {...badge} />
-      </Row>
-      <Text variant={total.length > MAX_HERO_LENGTH ? "title" : "hero"} numberOfLines={1} adjustsFontSizeToFit>
-        {total}
-      </Text>
+    <AmountCard caption="Total" amount={formatMoney(record.totals.totalCents)} badge={badge}>
       {description ? <Text variant="caption">{description}</Text> : null}
-    </Card>
+    </AmountCard>
   );
 }

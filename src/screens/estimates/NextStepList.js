@@ -19,6 +19,7 @@ function listAcceptedJobItems(record, navigation) {
       title: "Start a contract",
       subtitle: "From the maintenance lines",
       icon: "calendar-outline",
+      color: "indigo",
       onPress: () => navigation.navigate("ContractForm", params),
     },
   ].filter(Boolean);
@@ -36,8 +37,8 @@ export function NextStepList({ record, actions, mainActionTitle }) {
     <>
       <SectionHeader title={isAcceptedJob ? "Do the job" : "Status"} />
       <CardList>
-        {items.map((item) => (
-          <ListRow key={item.title} label={item.title} iconColor="blue" hasChevron {...item} />
+        {items.map(({ color = "blue", ...item }) => (
+          <ListRow key={item.title} label={item.title} iconColor={color} hasChevron {...item} />
         ))}
       </CardList>
     </>

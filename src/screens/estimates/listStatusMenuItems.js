@@ -9,11 +9,22 @@ export function listStatusMenuItems(estimate, actions) {
       title: "Mark accepted",
       subtitle: "For a yes by phone or text",
       icon: "checkmark-circle-outline",
+      color: "green",
       onPress: actions.markAccepted,
     },
-    isAllowed("decline") && { title: "Mark declined", icon: "close-circle-outline", onPress: actions.markDeclined },
+    isAllowed("decline") && {
+      title: "Mark declined",
+      icon: "close-circle-outline",
+      color: "red",
+      onPress: actions.markDeclined,
+    },
     isAllowed("extend") &&
-      estimate.status !== "draft" && { title: "Extend", icon: "hourglass-outline", onPress: actions.extend },
+      estimate.status !== "draft" && {
+        title: "Extend",
+        icon: "hourglass-outline",
+        color: "amber",
+        onPress: actions.extend,
+      },
     isAllowed("reopen") && { title: "Reopen", icon: "refresh-outline", onPress: actions.reopen },
   ].filter(Boolean);
 }

@@ -1,4 +1,4 @@
-import { Badge, Card, ProgressBar, Row, Text } from "../../components";
+import { AmountCard, ProgressBar, Text } from "../../components";
 import { getInvoiceBadge } from "../../domain/invoices/invoiceStatus";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
 import { useCurrentDate } from "../../state/useCurrentDate";
@@ -14,20 +14,20 @@ export function BalanceCard({ record }) {
   const amount = formatMoney(excessCents || balanceCents);
 
   return (
-    <Card role="status" aria-label={`${label} ${amount}`}>
-      <Row justify="space-between" isWrapping gap={4}>
-        <Text variant="caption">{currency === profile.currency ? label : `${label} in ${currency}`}</Text>
-        <Badge {...badge} />
-      </Row>
-      <Text variant="hero" isTabular numberOfLines={1} adjustsFontSizeToFit color={isVoid ? "textSecondary" : "text"}>
-        {amount}
-      </Text>
+    <AmountCard
+      role="status"
+      aria-label={`${label} ${amount}`}
+      caption={currency === profile.currency ? label : `${label} in ${currency}`}
+      amount={amount}
+      color={isVoid ? "textSecondary" : "text"}
+      badge={badge}
+    >
       {!isVoid && <ProgressBar label="Share received" fraction={balanceCents === 0 ? 1 : receivedCents / totalCents} />}
       <Text variant="caption">
         {isVoid
           ? `Voided. It was for ${formatMoney(totalCents)}.`
           : `${formatMoney(receivedCents)} of ${formatMoney(totalCents)} received`}
       </Text>
-    </Card>
+    </AmountCard>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { EmptyState, IconButton, PagedList, Row, Screen, SearchField, SegmentedControl, Stack } from "../../components";
+import { EmptyState, IconButton, PagedList, Screen, SearchField, SegmentedControl } from "../../components";
 import { getInvoiceSummary, listInvoices } from "../../services/invoices/listInvoices";
 import { usePagedServiceQuery, useServiceQuery } from "../../state/useServiceQuery";
 import { BillingBanner } from "../contracts/BillingBanner";
@@ -47,7 +47,7 @@ export function InvoiceListScreen({ navigation }) {
           illustration="search"
           title="No invoices match"
           message="Try a customer’s name, the job, or an invoice or quote number."
-          action={{ title: "Clear search", onPress: () => setSearch("") }}
+          secondaryAction={{ title: "Clear search", onPress: () => setSearch("") }}
         />
       );
     }
@@ -55,22 +55,22 @@ export function InvoiceListScreen({ navigation }) {
   }
 
   const headerButtons = (
-    <Row gap={8}>
-      <IconButton icon="bar-chart-outline" label="Reports" onPress={() => navigation.navigate("Reports")} />
+    <>
+      <IconButton icon="stats-chart-outline" label="Reports" onPress={() => navigation.navigate("Reports")} />
       <IconButton
         icon="download-outline"
         label="Export for bookkeeper"
         onPress={() => navigation.navigate("InvoiceExport")}
       />
-    </Row>
+    </>
   );
   const toolbar = (
-    <Stack gap={8}>
+    <>
       <SearchField placeholder="Search all invoices" value={search} onChange={setSearch} />
       {!isSearching && (
         <SegmentedControl role="tab" label="Status" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
       )}
-    </Stack>
+    </>
   );
   const listHeader = (
     <>

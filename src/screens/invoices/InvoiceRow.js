@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 
-import { Badge, ListRow } from "../../components";
+import { RecordRow } from "../../components";
 import { formatInvoiceNumber } from "../../domain/documentNumbers";
 import { getInvoiceBadge } from "../../domain/invoices/invoiceStatus";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
@@ -17,11 +17,11 @@ export const InvoiceRow = memo(function InvoiceRow({ invoice }) {
   const currencySuffix = invoice.currency === profile.currency ? "" : ` ${invoice.currency}`;
 
   return (
-    <ListRow
-      title={invoice.customerName}
-      subtitle={[formatInvoiceNumber(invoice.invoiceNumber), invoice.title].filter(Boolean).join(" · ")}
-      value={formatMoney(amountCents) + currencySuffix}
-      valueCaption={<Badge {...badge} />}
+    <RecordRow
+      customerName={invoice.customerName}
+      description={[formatInvoiceNumber(invoice.invoiceNumber), invoice.title].filter(Boolean).join(" · ")}
+      amount={formatMoney(amountCents) + currencySuffix}
+      badge={badge}
       onPress={() => navigation.navigate("InvoiceDetail", { invoiceId: invoice.id })}
     />
   );

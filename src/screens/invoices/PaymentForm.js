@@ -3,10 +3,11 @@ import { useForm } from "react-hook-form";
 
 import {
   Button,
-  FormChipGroup,
   FormDateField,
   FormNumberField,
+  FormSegmentedControl,
   FormTextField,
+  IconButton,
   Screen,
   useDiscardGuard,
 } from "../../components";
@@ -47,6 +48,16 @@ export function PaymentForm(props) {
       header="close"
       title={title}
       subtitle={subtitle}
+      headerRight={
+        onDelete && (
+          <IconButton
+            icon="trash-outline"
+            label={`Delete ${kind}`}
+            color="red"
+            onPress={() => onDelete(allowLeaving)}
+          />
+        )
+      }
       bottomBar={<Button title={saveTitle} haptic="save" onPress={submit} />}
     >
       <FormNumberField
@@ -58,7 +69,12 @@ export function PaymentForm(props) {
         isLarge
         autoFocus={!onDelete}
       />
-      <FormChipGroup form={form} name="method" label={isRefund ? "Refunded by" : "Paid by"} options={methodOptions} />
+      <FormSegmentedControl
+        form={form}
+        name="method"
+        label={isRefund ? "Refunded by" : "Paid by"}
+        options={methodOptions}
+      />
       <FormDateField
         form={form}
         name="date"
@@ -73,14 +89,6 @@ export function PaymentForm(props) {
         placeholder={`${formatPaymentMethod("check", currency)} number or reference`}
         hint="For you and your bookkeeper. It is not printed."
       />
-      {onDelete && (
-        <Button
-          title={`Delete ${kind}`}
-          variant="plainDestructive"
-          icon="trash-outline"
-          onPress={() => onDelete(allowLeaving)}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { Badge, Card, Row, Text } from "../../components";
+import { Badge, Row, SummaryCard } from "../../components";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
 import { formatMoney } from "../../utils/money";
 import { formatCount } from "../../utils/text";
@@ -8,17 +8,16 @@ export function ReceivablesCard({ receivables }) {
   const profile = useBusinessProfile();
 
   return (
-    <Card>
-      <Row justify="space-between" isWrapping gap={4}>
-        <Text variant="label">{currency === profile.currency ? "Total owed" : `Total owed in ${currency}`}</Text>
-        {overdueCount > 0 && <Badge tone="red" label={`${formatMoney(overdueCents)} overdue`} />}
+    <SummaryCard
+      caption={currency === profile.currency ? "Total owed" : `Total owed in ${currency}`}
+      figures={[formatMoney(owedCents)]}
+      icon="wallet"
+      color="green"
+    >
+      <Row gap={6} isWrapping>
+        <Badge label={formatCount(openCount, "open invoice")} />
+        {overdueCount > 0 && <Badge tone="red" icon="alert-circle" label={`${formatMoney(overdueCents)} overdue`} />}
       </Row>
-      <Row justify="space-between" align="baseline" isWrapping gap={4}>
-        <Text variant="title" isTabular>
-          {formatMoney(owedCents)}
-        </Text>
-        <Text variant="caption">{formatCount(openCount, "open invoice")}</Text>
-      </Row>
-    </Card>
+    </SummaryCard>
   );
 }

@@ -1,8 +1,7 @@
-import { CardList, FormNumberField, Notice } from "../../components";
+import { CardList, FieldRow, FormNumberField, Notice } from "../../components";
 import { describePricingUnit, getLibraryItemTitle } from "../../domain/library/libraryItem";
 import { UNITS } from "../../domain/units";
 import { formatCount } from "../../utils/text";
-import { FieldRow } from "../library/FieldRow";
 
 export function SiteSettingFields({ form, settings, hasLengthLines, unitSystem }) {
   if (settings.length === 0 && !hasLengthLines) return null;

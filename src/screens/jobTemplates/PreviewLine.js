@@ -85,7 +85,7 @@ export function PreviewLine({ line, lineItem, isIncluded, onChangeIncluded, onSw
 }
 
 const styles = StyleSheet.create({
-  details: { marginTop: -spacing.sm, paddingLeft: 52, paddingRight: spacing.lg, paddingBottom: spacing.md },
+  details: { marginTop: -spacing.sm, paddingLeft: 56, paddingRight: spacing.lg, paddingBottom: spacing.md },
   working: { flex: 1 },
   swap: { marginVertical: -spacing.sm, marginRight: -spacing.md },
 });

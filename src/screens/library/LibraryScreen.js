@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { ActionTile, Button, FloatingActionButton, Notice, Row, Screen } from "../../components";
+import { ActionTile, ActionTileRow, Button, FloatingActionButton, Notice, Screen } from "../../components";
 import { getLibrarySummary } from "../../services/library/getLibrarySummary";
 import { listUnpricedItemIds } from "../../services/library/libraryItems";
 import { useServiceQuery } from "../../state/useServiceQuery";
@@ -31,7 +31,7 @@ export function LibraryScreen({ navigation }) {
 
   const overview = (
     <>
-      <Row align="stretch">
+      <ActionTileRow>
         <ActionTile
           title="Templates"
           icon="layers-outline"
@@ -51,7 +51,7 @@ export function LibraryScreen({ navigation }) {
           color="green"
           onPress={showSpreadsheetMenu}
         />
-      </Row>
+      </ActionTileRow>
       {summary?.undoablePercent ? <AdjustmentNotice percent={summary.undoablePercent} /> : null}
       {unpricedNotice}
     </>

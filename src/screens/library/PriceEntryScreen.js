@@ -1,13 +1,22 @@
 import { useRef, useState } from "react";
 
-import { AutosaveField, Button, CardList, NumberField, ProgressBar, QueryView, Screen, Text } from "../../components";
+import {
+  AutosaveField,
+  Button,
+  CardList,
+  FieldRow,
+  NumberField,
+  ProgressBar,
+  QueryView,
+  Screen,
+  Text,
+} from "../../components";
 import { moneyField } from "../../domain/fields";
 import { COST_CLASS_LABELS, describePricingUnit, getLibraryItemTitle } from "../../domain/library/libraryItem";
 import { listLibraryItemsByIds, saveLibraryItem } from "../../services/library/libraryItems";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { formatMoneyInput } from "../../utils/money";
-import { FieldRow } from "./FieldRow";
 
 // Fields are paged rather than virtualized, because the Next key can only focus a mounted field.
 const PAGE_SIZE = 20;

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { ActionTile, Button, CardList, EmptyState, Row, ScreenScroll } from "../../components";
+import { ActionTile, ActionTileRow, Button, CardList, EmptyState, Row, ScreenScroll } from "../../components";
 import { MeasurementRow } from "./MeasurementRow";
 import { MeasurementsChangedNotice } from "./MeasurementsChangedNotice";
 
@@ -13,7 +13,7 @@ export function MeasureTab({ record }) {
   return (
     <ScreenScroll>
       <MeasurementsChangedNotice record={record} />
-      <Row align="stretch" gap={10}>
+      <ActionTileRow>
         <ActionTile
           title="Shape"
           icon="shapes-outline"
@@ -27,7 +27,7 @@ export function MeasureTab({ record }) {
           onPress={() => openForm({ method: "direct" })}
         />
         <ActionTile title="Walk" icon="walk-outline" color="green" onPress={() => openRoute("Walk")} />
-      </Row>
+      </ActionTileRow>
       {measurements.length === 0 ? (
         <EmptyState
           isCompact

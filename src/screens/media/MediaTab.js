@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { ActionTile, CardList, EmptyState, ListRow, Row, ScreenScroll } from "../../components";
+import { ActionTile, ActionTileRow, CardList, EmptyState, ListRow, ScreenScroll } from "../../components";
 import { PhotoImportStatus } from "./PhotoImportStatus";
 import { PhotoSection } from "./PhotoSection";
 import { usePhotoImport } from "./usePhotoImport";
@@ -18,11 +18,11 @@ export function MediaTab({ record }) {
 
   return (
     <ScreenScroll>
-      <Row align="stretch">
+      <ActionTileRow>
         <ActionTile title="Camera" icon="camera-outline" color="green" onPress={() => importPhotos("camera")} />
         <ActionTile title="Gallery" icon="image-outline" color="blue" onPress={() => importPhotos("gallery")} />
         <ActionTile title="Sketch" icon="brush-outline" color="indigo" onPress={() => openSketch()} />
-      </Row>
+      </ActionTileRow>
       <CardList>
         <ListRow
           title="Pick past work"

@@ -1,4 +1,4 @@
-import { ActionTile, CardList, Row, Screen } from "../../components";
+import { ActionTile, ActionTileRow, CardList, Screen } from "../../components";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
 import { BusinessLogo } from "../settings/BusinessLogo";
 import { DataLinks } from "./DataLinks";
@@ -17,7 +17,7 @@ export function MoreScreen({ navigation }) {
           left={<BusinessLogo relativePath={profile.logoPath} fallbackIcon="settings-outline" />}
         />
       </CardList>
-      <Row align="stretch" gap={10}>
+      <ActionTileRow>
         <ActionTile
           title="Customers"
           icon="people-outline"
@@ -36,7 +36,7 @@ export function MoreScreen({ navigation }) {
           color="green"
           onPress={() => navigation.navigate("PastWork")}
         />
-      </Row>
+      </ActionTileRow>
       <CardList>
         <LinkRow
           routeName="TemplateList"

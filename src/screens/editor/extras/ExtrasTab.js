@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { ActionTile, CardList, ListRow, Row, ScreenScroll, SectionHeader } from "../../../components";
+import { ActionTile, ActionTileRow, CardList, ListRow, ScreenScroll, SectionHeader } from "../../../components";
 import { EXTRA_FEE_LABELS } from "../../../domain/estimates/extraFees";
 import { formatTaxLabel } from "../../../domain/pricing/listTotalRows";
-import { spacing } from "../../../theme";
 import { formatMoney } from "../../../utils/money";
 import { AmountRuleFields } from "../AmountRuleFields";
 import { useEstimateEditing } from "../useEstimateEditing";
@@ -50,7 +49,7 @@ export function ExtrasTab({ record }) {
         title={extraFees.length > 0 ? "Fees" : "Add a fee"}
         value={extraFees.length > 0 ? formatMoney(totals.extraFeesCents) : null}
       />
-      <Row gap={spacing.sm} align="stretch">
+      <ActionTileRow>
         {Object.entries(FEE_APPEARANCE).map(([kind, { label, icon, color }]) => (
           <ActionTile
             key={kind}
@@ -61,7 +60,7 @@ export function ExtrasTab({ record }) {
             onPress={() => navigation.navigate("ExtraFeeForm", { estimateId, kind })}
           />
         ))}
-      </Row>
+      </ActionTileRow>
       <ExtraFeeList estimateId={estimateId} extraFees={extraFees} optionGroups={optionGroups} />
       <AmountRuleFields
         title="Fuel surcharge"

@@ -1,7 +1,8 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
-
-import { Row, Stack, Text } from "../../components";
 import { spacing } from "../../theme";
+import { Row } from "../basics/Row";
+import { Stack } from "../basics/Stack";
+import { Text } from "../basics/Text";
 
 const FIELD_WIDTH = 128;
 
@@ -12,7 +13,7 @@ export function FieldRow({ title, subtitle, children }) {
     <Row isWrapping style={styles.row}>
       <Stack gap={2} style={[styles.texts, { flexBasis: FIELD_WIDTH * fontScale }]}>
         <Text variant="row">{title}</Text>
-        <Text variant="caption">{subtitle}</Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </Stack>
       <Stack style={{ width: FIELD_WIDTH * fontScale }}>{children}</Stack>
     </Row>
