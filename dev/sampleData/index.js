@@ -1,6 +1,7 @@
 import { addBusiness, addSampleBusiness } from "./business";
 import { addSampleContracts } from "./contracts";
 import { addSampleEstimates } from "./estimates";
+import { addExtremes } from "./extremes";
 import { addSampleInvoices } from "./invoices";
 import { addSampleMeasurements } from "./measurements";
 import { addSampleLogo, addSampleMedia } from "./media";
@@ -26,4 +27,5 @@ export const SCENARIOS = {
   firstRun: async () => {},
   business: addBusiness,
   sample: addSampleSeason,
+  extremes: addExtremes,
 };

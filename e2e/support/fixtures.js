@@ -39,11 +39,14 @@ async function listAccessibilityViolations(page) {
 }
 
 export const test = baseTest.extend({
-  app: async ({ page }, provide, testInfo) => {
+  /** Text of an error that the test causes on purpose. Any other error fails the test. */
+  expectedError: [null, { option: true }],
+
+  app: async ({ page, expectedError }, provide, testInfo) => {
     const problems = watchForProblems(page);
     appsByPage.set(page, createAppDriver(page, testInfo));
     await provide(getApp(page));
-    expect(problems).toEqual([]);
+    expect(problems.filter((problem) => !expectedError || !problem.includes(expectedError))).toEqual([]);
   },
 
   /** Writes screenshots/<size>/<name>.png, and checks labels and contrast at the phone size. */

@@ -16,7 +16,7 @@ function formatTaxNumber({ taxNumber, currency }) {
   return `${getTaxNumberLabel(currency)} ${taxNumber}`;
 }
 
-function listBusinessLines(business) {
+export function listBusinessLines(business) {
   const address = business.address.replace(/\s*\n\s*/g, ", ");
   const contactLines = business.email
     ? [address, joinDetails([business.phone, business.email])]

@@ -21,6 +21,13 @@ export function findVisitsBetween(handle, { firstDate, lastDate, offset, limit }
   return selectVisits(handle, clauses, [firstDate, lastDate, limit, offset]);
 }
 
+/** Returns `{ date, visitCount, doneCount }` for each date that has a visit. Skipped visits are not counted. */
+export function countVisitsByDate(handle, { firstDate, lastDate }) {
+  const sql = `SELECT date, count(*) AS visitCount, sum(status = 'done') AS doneCount FROM visits
+    WHERE date BETWEEN ? AND ? AND status <> 'skipped' GROUP BY date`;
+  return handle.getAll(sql, [firstDate, lastDate]);
+}
+
 export function findPlannedVisitsBefore(handle, { date, offset, limit }) {
   const clauses = "WHERE visits.status = 'planned' AND date < ? ORDER BY date, visits.rowid LIMIT ? OFFSET ?";
   return selectVisits(handle, clauses, [date, limit, offset]);

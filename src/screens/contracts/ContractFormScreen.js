@@ -71,14 +71,15 @@ function ContractForm({ contract, customer, hasBillingHistory }) {
         />
       }
     >
+      <SectionHeader title="Work and price" icon="pricetag" iconColor="green" />
       {hasBillingHistory ? (
-        <Notice tone="blue" message={PRICE_CHANGE_MESSAGES[contract.billing]} />
+        <Notice icon="information-circle" message={PRICE_CHANGE_MESSAGES[contract.billing]} />
       ) : (
         <FormSegmentedControl form={form} name="billing" label="Price is" options={BILLING_OPTIONS} />
       )}
       <ServiceFields form={form} isAutoFocused={!contract.lineItems} />
       <FormTextField form={form} name="title" label="Contract name" placeholder="Same as the first service" />
-      <SectionHeader title="Visits" />
+      <SectionHeader title="Visits" icon="calendar" iconColor="blue" />
       <ScheduleFields form={form} contract={contract} currentDate={currentDate} />
       <TaxFields form={form} hasFees={false} />
     </Screen>

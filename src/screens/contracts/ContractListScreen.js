@@ -18,6 +18,7 @@ import { formatCount } from "../../utils/text";
 import { BillingBanner } from "./BillingBanner";
 import { ContractRow } from "./ContractRow";
 import { VisitAgenda } from "./VisitAgenda";
+import { WeekSummaryCard } from "./WeekSummaryCard";
 
 const VIEW_OPTIONS = [
   { value: "week", label: "This week" },
@@ -44,6 +45,7 @@ function WeekAgenda({ undecidedVisitCount, onOpenUndecided }) {
       listVisits={listWeekVisits}
       header={
         <>
+          <WeekSummaryCard />
           <BillingBanner />
           {undecidedVisitCount > 0 && (
             <Notice

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { Badge, Button, Card, CardList, ListRow, Row, SwitchRow, Text, ValueRow } from "../../components";
+import { AmountCard, Button, Card, CardList, ListRow, Row, SwitchRow, ValueRow } from "../../components";
 import { BILLING_LABELS, describeCharge, getContractBadge } from "../../domain/contracts/contractStatus";
 import { describeSchedule } from "../../domain/contracts/schedule";
 import { formatDate } from "../../utils/dates";
@@ -35,19 +35,16 @@ export function ContractSummary({ record: { contract, unbilledCharges }, actions
   const { amountCents, billing, lineItems, taxes, isActive } = contract;
   return (
     <>
-      <Card>
-        <Row justify="space-between">
-          <Text variant="caption">{`Price ${BILLING_LABELS[billing]}${taxes.length > 0 ? ", before tax" : ""}`}</Text>
-          <Badge {...getContractBadge(contract, currentDate)} />
-        </Row>
-        <Text variant="title" isTabular>
-          {formatMoney(amountCents)}
-        </Text>
+      <AmountCard
+        caption={`Price ${BILLING_LABELS[billing]}${taxes.length > 0 ? ", before tax" : ""}`}
+        amount={formatMoney(amountCents)}
+        badge={getContractBadge(contract, currentDate)}
+      >
         {lineItems.length > 1 &&
           lineItems.map((line, index) => (
             <ValueRow key={index} label={line.description} value={formatMoney(line.unitPriceCents)} />
           ))}
-      </Card>
+      </AmountCard>
       <CardList>
         <ListRow
           icon="calendar-outline"
@@ -58,6 +55,7 @@ export function ContractSummary({ record: { contract, unbilledCharges }, actions
           onPress={() => navigation.navigate("ContractForm", { contractId: contract.id })}
         />
         <SwitchRow
+          icon="repeat"
           title="Active"
           subtitle={isActive ? "Invoiced after each month ends" : "No new visits or invoices"}
           value={isActive}

@@ -28,7 +28,14 @@ export function ScheduleFields({ form, contract, currentDate }) {
       <FormSegmentedControl form={form} name="schedule.kind" label="Repeats" isLabelHidden options={KIND_OPTIONS} />
       {kind === "weekly" ? (
         <>
-          <FormChipGroup form={form} name="schedule.weekdays" label="Days" options={WEEKDAY_OPTIONS} isMultiple />
+          <FormChipGroup
+            form={form}
+            name="schedule.weekdays"
+            label="Days"
+            options={WEEKDAY_OPTIONS}
+            columnCount={7}
+            isMultiple
+          />
           <FormStepper
             form={form}
             name="schedule.intervalWeeks"

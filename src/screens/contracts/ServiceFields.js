@@ -66,7 +66,7 @@ export function ServiceFields({ form, isAutoFocused }) {
   return (
     <>
       {fields.map(renderService)}
-      <Button title="Add a service" icon="add" variant="tinted" onPress={() => append(BLANK_SERVICE)} />
+      <Button title="Add a service" icon="add" variant="tinted" size="small" onPress={() => append(BLANK_SERVICE)} />
     </>
   );
 }

@@ -48,6 +48,7 @@ export function VisitFormScreen({ navigation, route }) {
       </CardList>
       <ChipGroup
         label="Next seven days"
+        columnCount={2}
         options={listDayOptions(currentDate, currency)}
         value={date}
         onChange={setDate}

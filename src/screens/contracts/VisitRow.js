@@ -69,7 +69,7 @@ export const VisitRow = memo(function VisitRow({ visit, currentDate, isInContrac
     <CheckboxRow
       label={visitName}
       title={isInContractLog ? dateText : customerName}
-      subtitle={isInContractLog ? null : [visit.title, visit.siteAddress].filter(Boolean).join(" · ")}
+      subtitle={isInContractLog ? null : [visit.title, visit.siteAddress].filter(Boolean).join("\n")}
       titleAccessory={badge && <Badge {...badge} />}
       value={status === "done"}
       onChange={tickVisit}

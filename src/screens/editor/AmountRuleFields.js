@@ -36,7 +36,17 @@ const FIELDS_BY_MODE = {
  * the label of the field in each mode. `prepareMode(mode)` resolves with a second argument for `onSave`, or
  * with null to keep the current mode. `renderFooter` takes the selected mode.
  */
-export function AmountRuleFields({ title, rule, amountCents, labels, onSave, prepareMode = () => ({}), renderFooter }) {
+export function AmountRuleFields({
+  title,
+  icon,
+  iconColor,
+  rule,
+  amountCents,
+  labels,
+  onSave,
+  prepareMode = () => ({}),
+  renderFooter,
+}) {
   // A mode with a blank field is stored as "none", so the selection and each mode's last rule are kept here.
   const [selectedMode, setSelectedMode] = useState(rule.mode);
   const [rulesByMode, setRulesByMode] = useState({});
@@ -58,7 +68,12 @@ export function AmountRuleFields({ title, rule, amountCents, labels, onSave, pre
 
   return (
     <>
-      <SectionHeader title={title} value={rule.mode === "none" ? null : formatMoney(amountCents)} />
+      <SectionHeader
+        title={title}
+        icon={icon}
+        iconColor={iconColor}
+        value={rule.mode === "none" ? null : formatMoney(amountCents)}
+      />
       <SegmentedControl label={title} isLabelHidden options={MODE_OPTIONS} value={selectedMode} onChange={changeMode} />
       {field ? (
         <AutosaveField

@@ -1,30 +1,56 @@
-import { Card, CardList, ListRow, Notice, Screen, SectionHeader, Text, ValueRow } from "../../components";
+import {
+  AmountCard,
+  Card,
+  CardList,
+  ListRow,
+  Notice,
+  ProgressBar,
+  Screen,
+  SectionHeader,
+  SummaryCard,
+  Text,
+  ValueRow,
+} from "../../components";
 import { formatLineName, formatLineRate } from "../../domain/estimates/lineItems";
 import { calculateEstimateMargin } from "../../domain/lineItems/margin";
 import { listTotalRows } from "../../domain/pricing/listTotalRows";
 import { localizeWords } from "../../domain/regionalWords";
+import { colors } from "../../theme";
 import { formatMoney } from "../../utils/money";
 import { formatCount } from "../../utils/text";
 import { EstimateRecordScreen } from "./EstimateRecordScreen";
 import { UnpricedNotice } from "./lines/UnpricedNotice";
+import { ShareBar } from "./ShareBar";
 
 const MAX_UNCOSTED_ROW_COUNT = 20;
 
-function TotalsCard({ record: { estimate, totals } }) {
-  const rows = [
-    { key: "materials", label: "Materials", amountCents: totals.materialsCents },
-    { key: "labor", label: localizeWords("Labor", estimate.currency), amountCents: totals.laborCents },
-    ...(totals.extraFeesCents > 0 ? [{ key: "fees", label: "Fees", amountCents: totals.extraFeesCents }] : []),
-    ...listTotalRows(estimate, totals).filter(({ key }) => key !== "subtotal"),
+function TotalsCards({ record: { estimate, totals } }) {
+  const costRows = [
+    { key: "materials", label: "Materials", amountCents: totals.materialsCents, color: colors.amber },
+    {
+      key: "labor",
+      label: localizeWords("Labor", estimate.currency),
+      amountCents: totals.laborCents,
+      color: colors.blue,
+    },
+    ...(totals.extraFeesCents > 0
+      ? [{ key: "fees", label: "Fees", amountCents: totals.extraFeesCents, color: colors.indigo }]
+      : []),
   ];
+  const rows = [...costRows, ...listTotalRows(estimate, totals).filter(({ key }) => key !== "subtotal")];
   return (
-    <Card>
-      {rows.map(({ key, label, amountCents }) => (
-        <ValueRow key={key} label={label} value={formatMoney(amountCents)} />
-      ))}
-      <ValueRow label="Total" value={formatMoney(totals.totalCents)} isStrong />
-      {totals.depositCents > 0 ? <ValueRow label="Deposit" value={formatMoney(totals.depositCents)} /> : null}
-    </Card>
+    <>
+      <AmountCard caption="The customer pays" amount={formatMoney(totals.totalCents)}>
+        <ShareBar shares={costRows} />
+      </AmountCard>
+      <Card>
+        {rows.map(({ key, label, amountCents }) => (
+          <ValueRow key={key} label={label} value={formatMoney(amountCents)} />
+        ))}
+        <ValueRow label="Total" value={formatMoney(totals.totalCents)} isStrong />
+        {totals.depositCents > 0 ? <ValueRow label="Deposit" value={formatMoney(totals.depositCents)} /> : null}
+      </Card>
+    </>
   );
 }
 
@@ -34,16 +60,21 @@ function MarginCard({ margin }) {
     return <Notice icon="trending-up" message="Give a line your cost to see what you make on this job." />;
   }
   return (
-    <Card>
-      <Text variant="title" color={marginCents < 0 ? "red" : "green"}>
-        {formatMoney(marginCents)}
-      </Text>
+    <SummaryCard
+      caption={marginCents < 0 ? "You lose" : "You keep"}
+      figures={[formatMoney(Math.abs(marginCents))]}
+      icon={marginCents < 0 ? "trending-down" : "trending-up"}
+      color={marginCents < 0 ? "red" : "green"}
+    >
+      {marginPercent > 0 ? (
+        <ProgressBar label="Share of the price that you keep" fraction={marginPercent / 100} />
+      ) : null}
       {marginPercent === null ? null : <ValueRow label="Margin" value={`${marginPercent}%`} />}
       <ValueRow label="Your cost" value={formatMoney(costCents)} />
       <Text variant="caption">
         From {formatCount(costedLineCount, "line")} with a cost, after any discount. Fees, fuel and tax are left out.
       </Text>
-    </Card>
+    </SummaryCard>
   );
 }
 
@@ -76,7 +107,7 @@ function EstimateTotals({ record, navigation }) {
   return (
     <Screen title="Breakdown" subtitle={record.customer.name} header="close">
       <UnpricedNotice record={record} />
-      <TotalsCard record={record} />
+      <TotalsCards record={record} />
       <SectionHeader title="Your margin, never shown to customers" icon="eye-off-outline" iconColor="textSecondary" />
       <MarginCard margin={margin} />
       {margin.uncostedLines.length > 0 ? (

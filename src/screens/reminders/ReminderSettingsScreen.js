@@ -10,9 +10,27 @@ import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 
 const SWITCHES = [
-  { kind: "quiet", title: "Quiet quote", subtitle: `A sent estimate has had no activity for ${QUIET_DAY_COUNT} days` },
-  { kind: "expiring", title: "Expiring quote", subtitle: `${EXPIRING_DAY_COUNT} days before its valid-until date` },
-  { kind: "backup", title: "Weekly backup", subtitle: `There has been no backup for ${BACKUP_DAY_COUNT} days` },
+  {
+    kind: "quiet",
+    icon: "chatbubble-ellipses-outline",
+    iconColor: "blue",
+    title: "Quiet quote",
+    subtitle: `A sent estimate has had no activity for ${QUIET_DAY_COUNT} days`,
+  },
+  {
+    kind: "expiring",
+    icon: "hourglass-outline",
+    iconColor: "amber",
+    title: "Expiring quote",
+    subtitle: `${EXPIRING_DAY_COUNT} days before its valid-until date`,
+  },
+  {
+    kind: "backup",
+    icon: "archive-outline",
+    iconColor: "green",
+    title: "Weekly backup",
+    subtitle: `There has been no backup for ${BACKUP_DAY_COUNT} days`,
+  },
 ];
 
 function PermissionNotice() {
@@ -53,10 +71,10 @@ export function ReminderSettingsScreen() {
       <QueryView query={query}>
         {(switches) => (
           <CardList>
-            {SWITCHES.map(({ kind, ...texts }) => (
+            {SWITCHES.map(({ kind, ...rowProps }) => (
               <SwitchRow
                 key={kind}
-                {...texts}
+                {...rowProps}
                 value={switches[kind]}
                 onChange={(isEnabled) => runService(setReminderSwitch, { kind, isEnabled })}
               />

@@ -31,7 +31,7 @@ export function useDateRangeSelection(initialPreset) {
   return { preset, dateRange, label, selectPreset, setCustomRange };
 }
 
-export function DateRangePicker({ selection, isScrollable }) {
+export function DateRangePicker({ selection }) {
   const { preset, dateRange, selectPreset, setCustomRange } = selection;
   const { startDate, endDate } = dateRange;
   // Moving one end past the other takes the other with it, so the range is never inverted.
@@ -43,7 +43,7 @@ export function DateRangePicker({ selection, isScrollable }) {
       <ChipGroup
         label="Dates"
         isLabelHidden
-        isScrollable={isScrollable}
+        isScrollable
         options={PRESET_OPTIONS}
         value={preset}
         onChange={selectPreset}

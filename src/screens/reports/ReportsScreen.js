@@ -54,7 +54,7 @@ export function ReportsScreen({ navigation }) {
 
   return (
     <Screen title="Reports" subtitle={selection.label}>
-      <DateRangePicker selection={selection} isScrollable />
+      <DateRangePicker selection={selection} />
       <QueryView query={query}>{renderReports}</QueryView>
     </Screen>
   );

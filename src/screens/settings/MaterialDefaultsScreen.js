@@ -1,4 +1,4 @@
-import { FormNumberField } from "../../components";
+import { CardList, FieldRow, FormNumberField } from "../../components";
 import {
   getMaterialDefaults,
   listMaterialDefaultFields,
@@ -16,21 +16,26 @@ export function MaterialDefaultsScreen() {
     <SettingsForm
       title="Material sizes"
       note="Match these to your supplier. The calculator uses them to show bags, weight, rolls and pallets."
+      icon="cube-outline"
+      color="amber"
       schema={materialDefaultsSchema}
       defaultValues={getMaterialDefaults(materialDefaults, unitSystem)}
       service={updateMaterialDefaults}
     >
-      {(form) =>
-        fields.map((field, index) => (
-          <FormNumberField
-            key={field.name}
-            form={form}
-            nextName={fields[index + 1]?.name}
-            {...field}
-            label={localizeWords(field.label, currency)}
-          />
-        ))
-      }
+      {(form) => (
+        <CardList>
+          {fields.map(({ name, label, unit }, index) => (
+            <FieldRow key={name} title={localizeWords(label, currency)} subtitle={unit}>
+              <FormNumberField
+                form={form}
+                name={name}
+                nextName={fields[index + 1]?.name}
+                accessibleLabel={localizeWords(label, currency)}
+              />
+            </FieldRow>
+          ))}
+        </CardList>
+      )}
     </SettingsForm>
   );
 }

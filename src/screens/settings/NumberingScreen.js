@@ -14,6 +14,8 @@ export function NumberingScreen() {
         <SettingsForm
           title={TITLE}
           note="Carry on from your old books. A number is never used twice, so once you move it forward it can’t go back."
+          icon="list-outline"
+          color="indigo"
           schema={createNumberingSchema(nextNumbers)}
           defaultValues={{ quote: String(nextNumbers.quote), invoice: String(nextNumbers.invoice) }}
           service={advanceDocumentNumbers}

@@ -7,11 +7,13 @@ import { SettingsForm } from "./SettingsForm";
 
 export function ProfileSectionScreen({ route }) {
   const profile = useBusinessProfile();
-  const { title, note, Fields } = PROFILE_SECTIONS[route.params.section];
+  const { title, note, icon, color, Fields } = PROFILE_SECTIONS[route.params.section];
   return (
     <SettingsForm
       title={localizeWords(title, profile.currency)}
       note={note && localizeWords(note, profile.currency)}
+      icon={icon}
+      color={color}
       schema={profileSchema}
       defaultValues={toProfileFormValues(profile)}
       service={updateBusinessProfile}

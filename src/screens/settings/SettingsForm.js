@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
-import { Button, Notice, Screen, showToast, useDiscardGuard } from "../../components";
+import { StyleSheet } from "react-native";
+import { Button, Card, IconTile, Row, Screen, showToast, Text, useDiscardGuard } from "../../components";
 import { useServiceRunner } from "../../state/ServiceProvider";
 
 /** A page of Settings. `children(form)` returns its fields; Save passes `{ values }` to `service` and goes back. */
-export function SettingsForm({ title, note, schema, defaultValues, service, children }) {
+export function SettingsForm({ title, note, icon, color, schema, defaultValues, service, children }) {
   const navigation = useNavigation();
   const runService = useServiceRunner();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
@@ -20,8 +21,21 @@ export function SettingsForm({ title, note, schema, defaultValues, service, chil
 
   return (
     <Screen title={title} bottomBar={<Button title="Save" haptic="save" onPress={form.handleSubmit(saveValues)} />}>
+      {note ? (
+        <Card>
+          <Row>
+            <IconTile icon={icon} color={color} />
+            <Text variant="subhead" color="textSecondary" style={styles.note}>
+              {note}
+            </Text>
+          </Row>
+        </Card>
+      ) : null}
       {children(form)}
-      {note ? <Notice icon="information-circle" message={note} /> : null}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { flex: 1 },
+});

@@ -1,7 +1,8 @@
 import { useWatch } from "react-hook-form";
-import { FormNumberField, FormSegmentedControl, FormTextField, Row } from "../../components";
+import { FormNumberField, FormSegmentedControl, FormStepper, FormTextField, Row } from "../../components";
 import { CURRENCIES, getRegionalChanges } from "../../domain/business/profileForm";
 import { getTaxNumberLabel, localizeWords } from "../../domain/regionalWords";
+import { LetterheadPreview } from "./LetterheadPreview";
 import { LogoField } from "./LogoField";
 
 // The sections of the profile form, shared by Setup and Settings.
@@ -30,7 +31,8 @@ export function BusinessFields({ form, autoFocus }) {
       <LogoField form={form} />
       <FormTextField form={form} name="phone" nextName="email" label="Phone" kind="phone" />
       <FormTextField form={form} name="email" nextName="address" label="Email" kind="email" />
-      <FormTextField form={form} name="address" label="Address" kind="name" />
+      <FormTextField form={form} name="address" label="Address" kind="address" />
+      <LetterheadPreview form={form} />
     </>
   );
 }
@@ -77,6 +79,7 @@ export function CredentialFields({ form }) {
         kind="code"
         hint={TAX_NUMBER_HINTS[currency]}
       />
+      <LetterheadPreview form={form} />
     </>
   );
 }
@@ -110,16 +113,17 @@ export function EstimateTermsFields({ form }) {
 export function WasteFields({ form }) {
   const currency = useFormCurrency(form);
   return (
-    <Row align="flex-start" isEven>
-      <FormNumberField
+    <>
+      <FormStepper
         form={form}
         name="sodWastePercent"
         nextName="paverWastePercent"
-        label={localizeWords("Sod waste", currency)}
+        label="Sod waste"
         unit="%"
+        max={100}
       />
-      <FormNumberField form={form} name="paverWastePercent" label="Paver waste" unit="%" />
-    </Row>
+      <FormStepper form={form} name="paverWastePercent" label="Paver waste" unit="%" max={100} />
+    </>
   );
 }
 

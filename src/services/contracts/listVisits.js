@@ -1,15 +1,27 @@
 import {
+  countVisitsByDate,
   findContractVisitsAfter,
   findContractVisitsThrough,
   findPlannedVisitsBefore,
   findVisitsBetween,
 } from "../../database/repositories/visitRepository";
-import { getWeekRange } from "../../domain/contracts/schedule";
+import { getWeekRange, WEEKDAYS_FROM_MONDAY } from "../../domain/contracts/schedule";
+import { addDaysToDate } from "../../utils/dates";
 import { getCurrentDate } from "../clock";
 
 export function listWeekVisits(context, page) {
   const weekRange = getWeekRange(getCurrentDate(context));
   return context.database.runQuery((handle) => findVisitsBetween(handle, { ...page, ...weekRange }));
+}
+
+/** Returns `{ date, weekday, visitCount, doneCount }` for each day of the current week, Monday first. */
+export async function countWeekVisits(context) {
+  const weekRange = getWeekRange(getCurrentDate(context));
+  const counts = await context.database.runQuery((handle) => countVisitsByDate(handle, weekRange));
+  return WEEKDAYS_FROM_MONDAY.map((weekday, index) => {
+    const date = addDaysToDate(weekRange.firstDate, index);
+    return { date, weekday, visitCount: 0, doneCount: 0, ...counts.find((count) => count.date === date) };
+  });
 }
 
 /** Past visits, across all contracts, that were neither ticked nor skipped. */

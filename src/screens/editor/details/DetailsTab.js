@@ -29,12 +29,14 @@ export function DetailsTab({ record }) {
       <ScopeSection record={record} />
       <AmountRuleFields
         title="Deposit"
+        icon="wallet"
+        iconColor="green"
         labels={DEPOSIT_LABELS}
         rule={estimate.deposit}
         amountCents={totals.depositCents}
         onSave={(deposit) => updateDetails({ deposit })}
       />
-      <SectionHeader title="Terms" />
+      <SectionHeader title="Terms" icon="document-text" iconColor="indigo" />
       <DateField
         label="Valid until"
         value={estimate.validUntil}
@@ -44,7 +46,7 @@ export function DetailsTab({ record }) {
       />
       <AutosaveField label="Payment terms" isMultiline {...bindText("paymentTerms")} />
       <AutosaveField label="Plant warranty" isMultiline {...bindText("warranty")} />
-      <SectionHeader title="What the customer sees" />
+      <SectionHeader title="What the customer sees" icon="eye" iconColor="blue" />
       <SegmentedControl
         label="Price detail"
         options={PRICE_DETAIL_OPTIONS.map(({ value, label }) => ({

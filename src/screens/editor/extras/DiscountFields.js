@@ -44,6 +44,8 @@ export function DiscountFields({ record }) {
   return (
     <AmountRuleFields
       title="Discount"
+      icon="pricetag"
+      iconColor="green"
       labels={FIELD_LABELS}
       rule={estimate.discount}
       amountCents={-totals.discountCents}

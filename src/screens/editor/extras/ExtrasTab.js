@@ -46,6 +46,8 @@ export function ExtrasTab({ record }) {
   return (
     <ScreenScroll>
       <SectionHeader
+        icon="add-circle"
+        iconColor="blue"
         title={extraFees.length > 0 ? "Fees" : "Add a fee"}
         value={extraFees.length > 0 ? formatMoney(totals.extraFeesCents) : null}
       />
@@ -64,13 +66,20 @@ export function ExtrasTab({ record }) {
       <ExtraFeeList estimateId={estimateId} extraFees={extraFees} optionGroups={optionGroups} />
       <AmountRuleFields
         title="Fuel surcharge"
+        icon="speedometer"
+        iconColor="amber"
         labels={FUEL_LABELS}
         rule={estimate.fuel}
         amountCents={totals.fuelCents}
         onSave={(fuel) => updateDetails({ fuel })}
       />
       <DiscountFields record={record} />
-      <SectionHeader title="Tax" action={{ title: "Edit", label: "Edit tax", onPress: editTaxes }} />
+      <SectionHeader
+        title="Tax"
+        icon="calculator"
+        iconColor="indigo"
+        action={{ title: "Edit", label: "Edit tax", onPress: editTaxes }}
+      />
       <TaxList record={record} onEdit={editTaxes} />
     </ScreenScroll>
   );

@@ -1,0 +1,58 @@
+import { openBreakdown, openEditorTab } from "../steps/editor";
+import { clickButton, openEstimate, openStatusTab } from "../steps/estimates";
+import { openInvoice } from "../steps/invoices";
+import { openMoreEntry, openTab } from "../steps/settings";
+import { expect, test } from "../support/fixtures";
+
+test("estimates with long names and large amounts", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "extremes" });
+  await openStatusTab(page, "Accepted");
+  await captureScreen("extremes-estimates");
+  await clickButton(page, /^The Willowbrook/);
+  await captureScreen("extremes-estimate-detail");
+  await clickButton(page, "Back");
+  await openEstimate(page, "Q-0002");
+  await captureScreen("extremes-lines");
+  await openEditorTab(page, "Measure");
+  await captureScreen("extremes-measure");
+  await clickButton(page, /^Meadow/);
+  await captureScreen("extremes-area-form");
+  await clickButton(page, "Close");
+  await clickButton(page, "Calculator");
+  await captureScreen("extremes-calculator");
+  await clickButton(page, "Close");
+  await openBreakdown(page);
+  await captureScreen("extremes-breakdown");
+  await clickButton(page, "Close");
+  await clickButton(page, "Present");
+  await captureScreen("extremes-present");
+  await page.getByRole("checkbox", { name: /^Bluestone/ }).scrollIntoViewIfNeeded();
+  await captureScreen("extremes-present-option");
+  await clickButton(page, "Accept and sign");
+  await captureScreen("extremes-sign");
+});
+
+test("billing with long names and large amounts", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "extremes" });
+  await openTab(page, "Invoices");
+  await captureScreen("extremes-invoices");
+  await openInvoice(page, "Willowbrook");
+  await captureScreen("extremes-invoice-detail");
+  await clickButton(page, "Back");
+  await openTab(page, "Contracts");
+  await captureScreen("extremes-visits");
+  await openStatusTab(page, "All contracts");
+  await captureScreen("extremes-contracts");
+  await clickButton(page, /Willowbrook/);
+  await captureScreen("extremes-contract-detail");
+  await clickButton(page, "Back");
+  await openMoreEntry(page, "Reports");
+  await expect(page.getByRole("heading", { name: "Win rate" })).toBeVisible();
+  await page.getByRole("heading", { name: "Average accepted job" }).evaluate((heading) => heading.scrollIntoView());
+  await captureScreen("extremes-reports");
+  await clickButton(page, "Back");
+  await openMoreEntry(page, "Customers");
+  await captureScreen("extremes-customers");
+  await clickButton(page, /Willowbrook/);
+  await captureScreen("extremes-customer-detail");
+});
