@@ -118,7 +118,7 @@ export function WasteFields({ form }) {
         form={form}
         name="sodWastePercent"
         nextName="paverWastePercent"
-        label="Sod waste"
+        label={localizeWords("Sod waste", currency)}
         unit="%"
         max={100}
       />

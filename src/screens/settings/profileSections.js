@@ -31,7 +31,6 @@ export const PROFILE_SECTIONS = {
     icon: "shield-checkmark-outline",
     color: "green",
     Fields: CredentialFields,
-    note: "These print on page one of your estimates and invoices.",
     describe: (profile) => joinFacts([profile.licenseNumber, profile.insurer, profile.taxNumber], "Not entered"),
   },
   region: {
