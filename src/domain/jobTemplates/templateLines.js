@@ -43,12 +43,12 @@ function listUsedMeasurementIds(lines, lineItems) {
 export function listDefaultMeasurements({ name, lines }, { measurements, lineItems }) {
   const needsArea = hasLineWithBasis(lines, "area");
   const usedIds = listUsedMeasurementIds(lines, lineItems);
-  const outerMeasurements = measurements.filter((measurement) => !measurement.parentMeasurementId);
-  const candidates = outerMeasurements.filter((item) => hasArea(item) === needsArea && !usedIds.includes(item.id));
+  const suitableMeasurements = measurements.filter((item) => !item.parentMeasurementId && hasArea(item) === needsArea);
+  const candidates = suitableMeasurements.filter(({ id }) => !usedIds.includes(id));
   const nameWords = splitSingularWords(name).filter((word) => !GENERIC_WORDS.includes(word));
   const matches = candidates.filter(({ label }) => splitSingularWords(label).some((word) => nameWords.includes(word)));
   if (matches.length > 0) return matches;
-  return (candidates.length > 0 ? candidates : outerMeasurements).slice(-1);
+  return (candidates.length > 0 ? candidates : suitableMeasurements).slice(-1);
 }
 
 /** A chosen plain length replaces the perimeters, which would otherwise count the same edge twice. */

@@ -47,4 +47,8 @@ describe("listDefaultMeasurements", () => {
     const slope = buildMeasurement("Slope", { method: "length" });
     expect(listDefaults("Retaining wall", [slope, lawn])).toEqual([slope]);
   });
+
+  test("does not put a wall around an area", () => {
+    expect(listDefaults("Retaining wall", [patio])).toEqual([]);
+  });
 });

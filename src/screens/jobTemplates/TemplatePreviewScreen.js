@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { CardList, Notice, QueryScreen, Screen, SectionHeader, SwitchRow, useDiscardGuard } from "../../components";
+import { CardList, QueryScreen, Screen, SectionHeader, SwitchRow, useDiscardGuard } from "../../components";
 import { hasLineWithBasis } from "../../domain/jobTemplates/templateLines";
 import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
 import { applyJobTemplate } from "../../services/jobTemplates/applyJobTemplate";
@@ -8,7 +8,7 @@ import { getJobTemplate } from "../../services/jobTemplates/jobTemplates";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { AddLinesBar } from "../library/AddLinesBar";
-import { MeasurementChips } from "../measure/MeasurementChips";
+import { MeasurementChoice } from "./MeasurementChoice";
 import { MissingPriceFields, SiteSettingFields } from "./PreviewFields";
 import { PreviewLine } from "./PreviewLine";
 import { useTemplatePreview } from "./useTemplatePreview";
@@ -23,7 +23,6 @@ function TemplatePreview({ template, record, navigation }) {
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const estimateId = record.estimate.id;
   const hasLengthLines = hasLineWithBasis(template.lines, "length");
-  const needsMeasurements = hasLengthLines || hasLineWithBasis(template.lines, "area");
 
   const addLines = form.handleSubmit(async ({ lines }) => {
     const excludedIndexes = rows.flatMap((row, index) => (row.isIncluded ? [] : index));
@@ -39,21 +38,15 @@ function TemplatePreview({ template, record, navigation }) {
     navigation.popTo("EstimateEditor", { estimateId, initialTab: "lines" });
   });
 
-  const measurementChoice =
-    record.measurements.length > 0 ? (
-      <MeasurementChips measurements={record.measurements} selectedIds={measurementIds} onChange={setMeasurementIds} />
-    ) : (
-      <Notice
-        icon="resize"
-        message="This template works out its quantities from a measurement."
-        action={{ title: "Measure an area", onPress: () => navigation.navigate("MeasurementForm", { estimateId }) }}
-      />
-    );
-
   const lineItems = rows.filter((row) => row.isIncluded && row.lineItem).map((row) => row.lineItem);
   return (
     <Screen title={template.name} bottomBar={<AddLinesBar lineItems={lineItems} onAdd={addLines} />}>
-      {needsMeasurements ? measurementChoice : null}
+      <MeasurementChoice
+        lines={template.lines}
+        record={record}
+        selectedIds={measurementIds}
+        onChange={setMeasurementIds}
+      />
       <SiteSettingFields
         form={form}
         settings={choices.settings}

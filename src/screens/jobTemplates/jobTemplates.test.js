@@ -44,6 +44,16 @@ test("a line unticked in the preview is not added", async () => {
   expect(screen.queryByText("Steel edging")).toBeNull();
 });
 
+test("a wall template asks for a length and then uses it", async () => {
+  await renderMeasuredEstimate();
+  await pressControl("Use template");
+  await pressControl("Retaining wall");
+  await pressControl("Add a length");
+  await userEvent.paste(await screen.findByLabelText("Length"), "40");
+  await pressControl("Save length");
+  expect(await screen.findAllByText("40 ft measured")).toHaveLength(3);
+});
+
 test("the library picker adds a ticked item", async () => {
   await renderMeasuredEstimate();
   await pressControl("Add line");
