@@ -6,6 +6,7 @@ import { parseAmountCell, quoteCell, usesDecimalComma } from "./parseAmountCell"
 import { readCsvTable } from "./readCsvTable";
 
 const SECTION_CHOICES = Object.values(SECTION_LABELS).join(", ");
+const SPLIT_AMOUNT_PATTERN = /^\$?\d{1,3},\d{3}(\.\d\d)?$/;
 
 function parseKeywordCell(cell, find, noun, choices) {
   if (cell === null) return null;
@@ -29,8 +30,20 @@ function assertWellFormed({ cells, lineNumber, lastLineNumber, hasMalformedQuote
   }
 }
 
+/** An unquoted $1,250.00 splits into two cells. With a column after the price, it would otherwise read as $1. */
+function assertPriceNotSplit(cells, priceIndex, columnCount) {
+  const text = `${cells[priceIndex]},${cells[priceIndex + 1]}`.trim();
+  if (SPLIT_AMOUNT_PATTERN.test(text) && (text.startsWith("$") || cells.length > columnCount)) {
+    throw new CsvError(
+      `price ${text} spans two cells`,
+      `Put quotation marks around the price ${quoteCell(text)}, or remove its comma.`,
+    );
+  }
+}
+
 function parseRecord(record, { columnIndexes, columnCount }, hasDecimalComma) {
   assertWellFormed(record, columnCount);
+  assertPriceNotSplit(record.cells, columnIndexes.price, columnCount);
   const readCell = (column) => unescapeFormula(record.cells[columnIndexes[column]] ?? "").trim() || null;
 
   const name = readCell("name");

@@ -122,3 +122,14 @@ describe("faults of the whole file", () => {
     expectFileError(parseText(text), messagePattern);
   });
 });
+
+test.each([
+  ["notes", "$1,250.00"],
+  ["notes", "1,250.00,"],
+  ["cost", "$1,250"],
+])("an unquoted price with a thousands comma before a %s column is not misread: %s", (column, cells) => {
+  expect(parseLines(`${HEADER},${column}`, `Planting,Red maple,each,${cells}`)).toEqual({
+    rows: [],
+    errors: [{ lineNumber: 2, message: expect.stringContaining("quotation marks") }],
+  });
+});
