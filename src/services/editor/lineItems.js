@@ -1,7 +1,8 @@
 import { findLibraryItem, upsertLibraryItems } from "../../database/repositories/libraryRepository";
 import { lineItemsTable } from "../../database/tables/estimateTables";
 import { LINE_ITEM_DEFAULTS } from "../../domain/estimates/lineItems";
-import { isLineForItem } from "../../domain/library/libraryItem";
+import { inferMaterial } from "../../domain/library/inferMaterial";
+import { createLibraryItemFromLineItem, isLineForItem } from "../../domain/library/libraryItem";
 import { applyRuleSetting, listLinkedLineItems } from "../../domain/lineItems/ruleSetting";
 import { toBig } from "../../utils/decimal";
 import { insertLineItems, insertOptionGroup } from "../estimates/addLineItems";
@@ -11,13 +12,9 @@ import { saveMemberOption } from "./optionGroups";
 
 /** Returns the id of the new library item. */
 async function insertLibraryCopy(handle, context, lineItem) {
-  const { section, description, pricingMode, unit, potSize, unitPriceCents, unitCostCents, costClass } = lineItem;
-  const id = context.device.ids.createId();
-  const prices = { priceCents: unitPriceCents, costCents: unitCostCents };
-  await upsertLibraryItems(handle, [
-    { id, section, name: description, pricingMode, unit, potSize, costClass, ...prices, trade: null, material: null },
-  ]);
-  return id;
+  const item = { ...createLibraryItemFromLineItem(lineItem), id: context.device.ids.createId() };
+  await upsertLibraryItems(handle, [{ ...item, material: inferMaterial(item) }]);
+  return item.id;
 }
 
 /** Copies a line's price and cost to its library item where the item has none. */

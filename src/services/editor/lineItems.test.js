@@ -65,6 +65,12 @@ test("a custom line is saved to the library with its price and cost", async () =
   expect(await listLibrary(context)).toMatchObject([{ name: "Gate", priceCents: 100_00, costCents: 40_00 }]);
 });
 
+test("a material that is saved to the library is offered in the calculator", async () => {
+  const { context, runEdit, lineItemIds } = await createEstimateSubject([{ description: "Red mulch", unit: "cu yd" }]);
+  await runEdit(saveLineItemToLibrary, { lineItemId: lineItemIds[0] });
+  expect(await listLibrary(context)).toMatchObject([{ material: "mulch" }]);
+});
+
 describe("duplicateLineItem", () => {
   test("puts the copy right below the line", async () => {
     const { runEdit, getRecord, lineItemIds } = await createEstimateSubject(THREE_LINES);
