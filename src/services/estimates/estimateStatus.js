@@ -8,6 +8,7 @@ import { addDaysToDate } from "../../utils/dates";
 import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate, getTimestamp } from "../clock";
 import { voidJobInvoice } from "../invoices/voidInvoice";
+import { updateEstimateFromMeasurements } from "../measurements/applyMeasurementChanges";
 import { loadEstimate } from "./getEstimateRecord";
 
 /**
@@ -83,8 +84,10 @@ export function reopenEstimate(context, { estimateId }) {
   const currentDate = getCurrentDate(context);
   return changeStatus(context, { estimateId }, "reopen", async (handle, estimate) => {
     const { validDays } = await findBusinessProfile(handle);
+    const isDraft = estimate.sentAt === null;
+    if (isDraft) await updateEstimateFromMeasurements(handle, context, estimateId);
     return {
-      status: estimate.sentAt === null ? "draft" : "sent",
+      status: isDraft ? "draft" : "sent",
       declineReason: null,
       decidedDate: null,
       validUntil: isPastValidUntil(estimate, currentDate) ? addDaysToDate(currentDate, validDays) : estimate.validUntil,

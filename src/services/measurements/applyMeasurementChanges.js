@@ -13,11 +13,15 @@ async function updateOutdatedLineItems(handle, record) {
   return updates.length;
 }
 
+export async function updateEstimateFromMeasurements(handle, context, estimateId) {
+  const updatedCount = await updateOutdatedLineItems(handle, await loadEstimateRecord(handle, estimateId));
+  if (updatedCount > 0) await reconcileEstimate(handle, context, estimateId);
+}
+
 /** Brings every draft that shares the measurement set up to date with it. */
 export async function updateDraftsFromMeasurements(handle, context, measurementSetId) {
   for (const estimateId of await findDraftEstimateIds(handle, measurementSetId)) {
-    const updatedCount = await updateOutdatedLineItems(handle, await loadEstimateRecord(handle, estimateId));
-    if (updatedCount > 0) await reconcileEstimate(handle, context, estimateId);
+    await updateEstimateFromMeasurements(handle, context, estimateId);
   }
 }
 
