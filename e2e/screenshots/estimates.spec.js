@@ -50,6 +50,18 @@ test("a sent estimate with variants", async ({ page, app, captureScreen }) => {
   await captureScreen("estimate-create-variant");
 });
 
+test("a sent estimate whose total has changed", async ({ page, app, captureScreen }) => {
+  await app.open({ scenario: "sample" });
+  await openEstimate(page, "Maple Court");
+  await clickButton(page, "Edit");
+  await addCustomLine(page, { description: "Gate repair", price: "80" });
+  await page.getByRole("button", { name: "Preview and share" }).scrollIntoViewIfNeeded();
+  await captureScreen("editor-changed-since-sent");
+  await clickButton(page, "Preview and share");
+  await waitForText(page, "View PDF");
+  await captureScreen("estimate-detail-changed-since-sent");
+});
+
 test("a signed estimate and its order list", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openEstimate(page, "Tom and Priya Shah");
