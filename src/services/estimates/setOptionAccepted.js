@@ -6,8 +6,8 @@ import { getOptionName } from "../../domain/lineItems/options";
 import { assertUnlocked, storeTotals } from "./editEstimate";
 import { loadEstimate } from "./getEstimateRecord";
 
-async function listNamedOptions(handle, estimateId) {
-  const content = await findPricedContent(handle, estimateId);
+async function listNamedOptions(handle, estimate) {
+  const content = { estimate, ...(await findPricedContent(handle, estimate.id)) };
   return content.optionGroups.map((group) => ({ id: group.id, name: getOptionName(content, group) }));
 }
 
@@ -17,10 +17,10 @@ async function findMatchingOptions(handle, estimate, optionGroupId) {
   const otherVariants = variants.filter((variant) => variant.id !== estimate.id && isOpen(variant));
   if (otherVariants.length === 0) return [];
 
-  const { name } = (await listNamedOptions(handle, estimate.id)).find(({ id }) => id === optionGroupId);
+  const { name } = (await listNamedOptions(handle, estimate)).find(({ id }) => id === optionGroupId);
   const matches = [];
   for (const variant of otherVariants) {
-    const option = (await listNamedOptions(handle, variant.id)).find((candidate) => candidate.name === name);
+    const option = (await listNamedOptions(handle, variant)).find((candidate) => candidate.name === name);
     if (option) matches.push({ estimate: variant, optionGroupId: option.id });
   }
   return matches;
