@@ -1,9 +1,9 @@
-import { toLikePattern } from "../../utils/searchText";
+import { normalizeSearchText, toLikePattern } from "../../utils/searchText";
 import { estimatesTable } from "../tables/estimateTables";
 
 // The sent or expired variants of a job are one offer, so a list shows only the first of them.
 const GROUPED_STATUSES = ["sent", "expired"];
-const SIBLINGS = `FROM estimates AS sibling INDEXED BY estimatesByJob
+const SIBLINGS = `FROM estimates AS sibling INDEXED BY estimatesByStatusAndJob
   WHERE sibling.measurementSetId = estimate.measurementSetId AND sibling.status = estimate.status`;
 const IS_FIRST_VARIANT = `NOT EXISTS (SELECT 1 ${SIBLINGS} AND sibling.quoteNumber < estimate.quoteNumber)`;
 
@@ -18,12 +18,20 @@ const LIST_COLUMNS = `estimate.id, estimate.quoteNumber, estimate.title, estimat
   (SELECT status FROM invoices WHERE estimateId = estimate.id AND status <> 'void') AS invoiceStatus`;
 const LIST_SOURCE = "estimates AS estimate JOIN customers AS customer ON customer.id = estimate.customerId";
 
-const MATCHES_SEARCH = `(customer.searchText LIKE ? ESCAPE '\\' OR estimate.title LIKE ? ESCAPE '\\'
+const SEARCH_SOURCE = `estimates AS estimate INDEXED BY estimatesForSearch
+  JOIN customers AS customer INDEXED BY customersForSearch ON customer.id = estimate.customerId`;
+const MATCHES_SEARCH = `(instr(customer.searchText, ?) OR estimate.title LIKE ? ESCAPE '\\'
   OR estimate.quoteNumber = ?)`;
 
 function getSearchParams({ searchText, quoteNumber }) {
-  const pattern = toLikePattern(searchText);
-  return [pattern, pattern, quoteNumber];
+  return [normalizeSearchText(searchText), toLikePattern(searchText), quoteNumber];
+}
+
+/** The subquery pages over indexes alone; only the page's rows are read and joined. */
+function selectPage(source, condition) {
+  return `FROM ${LIST_SOURCE} WHERE estimate.quoteNumber IN (
+      SELECT quoteNumber FROM ${source} WHERE ${condition} ORDER BY quoteNumber DESC LIMIT ? OFFSET ?)
+    ORDER BY estimate.quoteNumber DESC`;
 }
 
 /** Returns a page of one status, newest first. `variantCount` is the number of estimates that a row represents. */
@@ -31,19 +39,18 @@ export function findEstimatePage(handle, { status, offset, limit }) {
   const isGrouped = GROUPED_STATUSES.includes(status);
   return handle.getAll(
     `SELECT ${LIST_COLUMNS}, ${isGrouped ? `(SELECT count(*) ${SIBLINGS})` : "1"} AS variantCount
-     FROM ${LIST_SOURCE} WHERE estimate.status = ? ${isGrouped ? `AND ${IS_FIRST_VARIANT}` : ""}
-     ORDER BY estimate.quoteNumber DESC LIMIT ? OFFSET ?`,
+     ${selectPage("estimates AS estimate", `estimate.status = ? ${isGrouped ? `AND ${IS_FIRST_VARIANT}` : ""}`)}`,
     [status, limit, offset],
   );
 }
 
 /** Returns a page of the estimates of every status that match `searchText` or `quoteNumber`, newest first. */
 export function searchEstimatePage(handle, { offset, limit, ...search }) {
-  return handle.getAll(
-    `SELECT ${LIST_COLUMNS}, 1 AS variantCount FROM ${LIST_SOURCE} WHERE ${MATCHES_SEARCH}
-     ORDER BY estimate.quoteNumber DESC LIMIT ? OFFSET ?`,
-    [...getSearchParams(search), limit, offset],
-  );
+  return handle.getAll(`SELECT ${LIST_COLUMNS}, 1 AS variantCount ${selectPage(SEARCH_SOURCE, MATCHES_SEARCH)}`, [
+    ...getSearchParams(search),
+    limit,
+    offset,
+  ]);
 }
 
 export function findJobListRows(handle, measurementSetId) {

@@ -1,8 +1,10 @@
+import { findTotalsContent } from "../../database/repositories/estimateContentRepository";
 import { estimatesTable } from "../../database/tables/estimateTables";
 import { generateScopeText } from "../../domain/scope/generateScopeText";
 import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate } from "../clock";
-import { editEstimate } from "../estimates/editEstimate";
+import { assertUnlocked, editEstimate, storeTotals } from "../estimates/editEstimate";
+import { loadEstimate } from "../estimates/getEstimateRecord";
 import { findEstimateRow } from "./findEstimateRow";
 
 const EDITABLE_COLUMNS = [
@@ -28,14 +30,18 @@ function assertEditableChanges(changes, currentDate) {
   }
 }
 
+/** It runs for each typed key and changes no line, so it skips the loading and the checks of `editEstimate`. */
 export function updateEstimateDetails(context, { estimateId, changes }) {
-  return editEstimate(context, estimateId, (handle, { estimate }) => {
+  return context.database.runTransaction(async (handle) => {
+    const estimate = await loadEstimate(handle, estimateId);
+    assertUnlocked(estimate);
     assertEditableChanges(changes, getCurrentDate(context));
     const isScopeChanged = changes.scopeText !== undefined && changes.scopeText !== estimate.scopeText;
     const isScopeEdited = isScopeChanged ? changes.scopeText !== "" : estimate.isScopeEdited;
     const isExtended = estimate.status === "expired" && changes.validUntil !== undefined;
     const statusChanges = isExtended ? { status: "sent", decidedDate: null } : {};
-    return estimatesTable.update(handle, estimateId, { ...changes, ...statusChanges, isScopeEdited });
+    const content = await findTotalsContent(handle, estimateId);
+    await storeTotals(handle, context, { estimate, content, changes: { ...changes, ...statusChanges, isScopeEdited } });
   });
 }
 

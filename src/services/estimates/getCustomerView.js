@@ -30,8 +30,10 @@ export function getCustomerView(context, { estimateId }) {
     const variants = await findJobEstimates(handle, record.estimate.measurementSetId);
     const offered = await loadOfferedPresentations(handle, context, variants, presentation);
     const acceptedVariant = variants.find((variant) => variant.id !== estimateId && isActionAllowed(variant, "cancel"));
+    // The required work is returned as `workRows`.
+    const { sections, fees, ...terms } = presentation;
     return {
-      ...presentation,
+      ...terms,
       business: { name, logoPath, isLicensed: licenseNumber !== "", isInsured: insurer !== "" },
       customerName: record.customer.name,
       revisionNote: acceptedVariant ? describeRevision(acceptedVariant, presentation.totalCents) : null,
