@@ -1,18 +1,30 @@
-import { useIsFocused } from "@react-navigation/native";
-import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useCallback, useId } from "react";
 
 import { RECORDS_KEY, useServiceContext } from "./ServiceProvider";
 
 const PAGE_SIZE = 30;
 
-// The key is private to one hook instance, so a new screen never starts from a covered screen's outdated result.
+const isOutdated = ({ state }) => state.isInvalidated || state.data === undefined;
+
 function useQueryOptions(params, isEnabled) {
+  // The key is private to one hook instance, so a new screen never starts from a covered screen's outdated result.
   const instanceId = useId();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+
+  // Focus is not held in state, so that covering or uncovering a screen renders it only if its data changed.
+  useFocusEffect(
+    useCallback(() => {
+      const filters = { queryKey: [RECORDS_KEY, instanceId], predicate: isOutdated };
+      queryClient.refetchQueries(filters, { cancelRefetch: false });
+    }, [queryClient, instanceId]),
+  );
+
   return {
     queryKey: [RECORDS_KEY, instanceId, params],
-    enabled: isEnabled && isFocused,
+    enabled: isEnabled && (() => navigation.isFocused()),
     placeholderData: keepPreviousData,
   };
 }
