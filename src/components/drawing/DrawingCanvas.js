@@ -2,12 +2,18 @@ import { useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Svg from "react-native-svg";
+import { useStore } from "zustand";
 
 import { createLabel, DRAWING_WIDTH, findElementNear } from "../../domain/drawing/drawingGeometry";
 import { exportDrawing } from "../../services/media/exportDrawing";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { DrawingElement } from "./DrawingElement";
 import { useDrawingGesture } from "./useDrawingGesture";
+
+function ActiveStroke({ strokeStore, color }) {
+  const { points } = useStore(strokeStore);
+  return points.length > 0 ? <DrawingElement element={{ type: "line", color, points }} /> : null;
+}
 
 /**
  * A finger drawing surface that fills its parent's width. It holds its own elements, so a stroke in progress renders
@@ -54,7 +60,7 @@ export function DrawingCanvas({
     }
   }
 
-  const { gesture, activePoints, handleLayout } = useDrawingGesture({ drawingHeight, onStrokeEnd: applyTool });
+  const { gesture, strokeStore, handleLayout } = useDrawingGesture({ drawingHeight, onStrokeEnd: applyTool });
 
   useImperativeHandle(ref, () => ({
     undo: () => history.length > 1 && changeHistory(history.slice(0, -1)),
@@ -78,9 +84,7 @@ export function DrawingCanvas({
             {elements.map((element, index) => (
               <DrawingElement key={index} element={element} />
             ))}
-            {isStrokeTool && activePoints.length > 0 && (
-              <DrawingElement element={{ type: "line", color, points: activePoints }} />
-            )}
+            {isStrokeTool ? <ActiveStroke strokeStore={strokeStore} color={color} /> : null}
           </Svg>
         </View>
       </View>

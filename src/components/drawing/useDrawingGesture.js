@@ -1,26 +1,26 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { usePanGesture } from "react-native-gesture-handler";
+import { createStore } from "zustand";
 
 import { appendPoint, clampValue, DRAWING_WIDTH } from "../../domain/drawing/drawingGeometry";
 
-/** Tracks one finger in drawing coordinates, and calls `onStrokeEnd(points)` when it lifts. */
+/**
+ * Tracks one finger in drawing coordinates, and calls `onStrokeEnd(points)` when it lifts. The stroke in progress is
+ * in `strokeStore`, so that a new point renders only what subscribes to it.
+ */
 export function useDrawingGesture({ drawingHeight, onStrokeEnd }) {
   const [layoutWidth, setLayoutWidth] = useState(DRAWING_WIDTH);
-  const [activePoints, setActivePoints] = useState([]);
-  // Several events can arrive between two renders, so the handlers read the ref.
-  const pointsRef = useRef([]);
+  const [strokeStore] = useState(() => createStore(() => ({ points: [] })));
 
   function addPoint({ x, y }) {
     const scale = DRAWING_WIDTH / layoutWidth;
     const point = [clampValue(x * scale, 0, DRAWING_WIDTH), clampValue(y * scale, 0, drawingHeight)];
-    pointsRef.current = appendPoint(pointsRef.current, point.map(Math.round));
-    setActivePoints(pointsRef.current);
+    strokeStore.setState(({ points }) => ({ points: appendPoint(points, point.map(Math.round)) }));
   }
 
   function finishStroke() {
-    const points = pointsRef.current;
-    pointsRef.current = [];
-    setActivePoints([]);
+    const { points } = strokeStore.getState();
+    strokeStore.setState({ points: [] });
     if (points.length > 0) onStrokeEnd(points);
   }
 
@@ -34,5 +34,5 @@ export function useDrawingGesture({ drawingHeight, onStrokeEnd }) {
     onFinalize: finishStroke,
   });
 
-  return { gesture, activePoints, handleLayout: (event) => setLayoutWidth(event.nativeEvent.layout.width) };
+  return { gesture, strokeStore, handleLayout: (event) => setLayoutWidth(event.nativeEvent.layout.width) };
 }

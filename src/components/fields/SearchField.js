@@ -1,17 +1,36 @@
+import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { colors, fonts, radii, spacing } from "../../theme";
 import { Icon } from "../basics/Icon";
 import { IconButton } from "../buttons/IconButton";
 
+const DEBOUNCE_MS = 200;
+
+/** Holds the typed text, and calls `onChange` when typing pauses, so that a key renders only this field. */
 export function SearchField({ value, onChange, placeholder, style, ...inputProps }) {
+  const [pendingText, setPendingText] = useState(null);
+  const text = pendingText ?? value;
+
+  function submitText(nextText) {
+    setPendingText(null);
+    onChange(nextText);
+  }
+
+  const submitPendingText = useEffectEvent(() => submitText(pendingText));
+  useEffect(() => {
+    if (pendingText === null) return undefined;
+    const timeoutId = setTimeout(() => submitPendingText(), DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [pendingText]);
+
   return (
     <View style={[styles.box, style]}>
       <Icon name="search" size={18} color="textSecondary" />
       <TextInput
         role="searchbox"
         aria-label={placeholder}
-        value={value}
-        onChangeText={onChange}
+        value={text}
+        onChangeText={setPendingText}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         enterKeyHint="search"
@@ -21,13 +40,13 @@ export function SearchField({ value, onChange, placeholder, style, ...inputProps
         style={styles.input}
         {...inputProps}
       />
-      {value ? (
+      {text ? (
         <IconButton
           icon="close-circle"
           label="Clear search"
           variant="plain"
           color="textSecondary"
-          onPress={() => onChange("")}
+          onPress={() => submitText("")}
         />
       ) : null}
     </View>

@@ -1,28 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import {
-  Button,
-  CardList,
-  FormTextField,
-  Screen,
-  SectionHeader,
-  Text,
-  useDiscardGuard,
-  useGuardedHandler,
-} from "../../components";
+import { Button, FormTextField, Screen, SectionHeader, useDiscardGuard, useGuardedHandler } from "../../components";
 import { customerSchema, toCustomerFormValues } from "../../domain/customers/customerForm";
 import { createCustomer } from "../../services/customers/createCustomer";
 import { updateCustomer } from "../../services/customers/editCustomer";
-import { suggestCustomers } from "../../services/customers/listCustomers";
 import { duplicateEstimate } from "../../services/estimates/copyEstimate";
 import { createEstimate } from "../../services/estimates/createEstimate";
 import { useServiceRunner } from "../../state/ServiceProvider";
-import { useServiceQuery } from "../../state/useServiceQuery";
 import { ContactFields } from "./ContactFields";
-import { CustomerRow } from "./CustomerRow";
-
-const SUGGESTION_LIMIT = 12;
+import { CustomerSuggestions } from "./CustomerSuggestions";
 
 const TITLES = { newEstimate: "New estimate", duplicateEstimate: "Duplicate estimate", newContract: "New contract" };
 
@@ -37,15 +24,12 @@ async function prepareNextRoute(runService, { purpose, estimateId, customerId })
 export function CustomerPickerScreen({ navigation, route }) {
   const runService = useServiceRunner();
   const form = useForm({ resolver: zodResolver(customerSchema), defaultValues: toCustomerFormValues() });
-  const { name, ...contactValues } = useWatch({ control: form.control });
-  const hasContactText = Object.values(contactValues).some(Boolean);
+  const hasContactText = useWatch({
+    control: form.control,
+    compute: ({ name, ...contactValues }) => Object.values(contactValues).some(Boolean),
+  });
   const allowLeaving = useDiscardGuard(hasContactText);
   const [savedCustomer, setSavedCustomer] = useState(null);
-  const query = useServiceQuery(suggestCustomers, { searchText: name, limit: SUGGESTION_LIMIT });
-
-  const suggestions = query.data ?? [];
-  const hasName = name.trim() !== "";
-  const isEnteringCustomer = hasName || hasContactText || (!query.isPending && suggestions.length === 0);
 
   async function continueWithCustomer(customerId) {
     const nextRoute = await prepareNextRoute(runService, { ...route.params, customerId });
@@ -81,27 +65,10 @@ export function CustomerPickerScreen({ navigation, route }) {
         kind="name"
         autoFocus
       />
-      {suggestions.length > 0 ? (
-        <>
-          <SectionHeader title={hasName ? "Already a customer?" : "Recent customers"} />
-          <CardList>
-            {suggestions.map((customer) => (
-              <CustomerRow key={customer.id} customer={customer} onPress={() => selectCustomer(customer.id)} />
-            ))}
-          </CardList>
-        </>
-      ) : null}
-      {suggestions.length === SUGGESTION_LIMIT ? (
-        <Text variant="caption" align="center">
-          Type more of the name to find the others.
-        </Text>
-      ) : null}
-      {isEnteringCustomer ? (
-        <>
-          <SectionHeader title="New customer details (optional)" />
-          <ContactFields form={form} />
-        </>
-      ) : null}
+      <CustomerSuggestions form={form} hasContactText={hasContactText} onSelect={selectCustomer}>
+        <SectionHeader title="New customer details (optional)" />
+        <ContactFields form={form} />
+      </CustomerSuggestions>
     </Screen>
   );
 }
