@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from "react";
+import { memo, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Button, IconButton, Screen, SegmentedControl } from "../../components";
@@ -9,6 +9,7 @@ import { useEstimateActions } from "../estimates/useEstimateActions";
 import { MeasureTab } from "../measure/MeasureTab";
 import { MediaTab } from "../media/MediaTab";
 import { DetailsTab } from "./details/DetailsTab";
+import { EditorPage } from "./EditorPage";
 import { EstimateRecordScreen } from "./EstimateRecordScreen";
 import { ExtrasTab } from "./extras/ExtrasTab";
 import { LinesTab } from "./lines/LinesTab";
@@ -49,8 +50,6 @@ function EstimateEditor({ record, navigation, route }) {
   const hasLines = record.lineItems.length > 0;
   const [tab, selectTab] = useSelectedTab(route.params, hasLines ? "lines" : "measure");
   const [isDraggingLine, setIsDraggingLine] = useState(false);
-  // Hidden tabs catch up in the background, so that an edit first renders only the tab in view and the totals.
-  const deferredRecord = useDeferredValue(record);
   const estimateId = record.estimate.id;
 
   function openMenu() {
@@ -77,7 +76,12 @@ function EstimateEditor({ record, navigation, route }) {
       >
         {TABS.map(({ value, Content }) => (
           <View key={value} collapsable={false} aria-hidden={value !== tab} style={styles.page}>
-            <Content record={value === tab ? record : deferredRecord} onDraggingChange={setIsDraggingLine} />
+            <EditorPage
+              Content={Content}
+              record={record}
+              isSelected={value === tab}
+              onDraggingChange={setIsDraggingLine}
+            />
           </View>
         ))}
       </Pager>

@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import { Notice, showToast } from "../../components";
 import { formatLineQuantity } from "../../domain/estimates/lineItems";
 import { listOutdatedLineItems } from "../../domain/materials/quantityRules";
@@ -17,7 +19,12 @@ function describeUpdates(updates) {
 /** Offers to update an estimate that was sent before its measurements changed. Drafts update by themselves. */
 export function MeasurementsChangedNotice({ record }) {
   const runService = useServiceRunner();
-  const updates = record.isLocked ? [] : listOutdatedLineItems(record);
+  const { isLocked, lineItems, measurements } = record;
+  const { unitSystem } = record.estimate;
+  const updates = useMemo(
+    () => (isLocked ? [] : listOutdatedLineItems({ estimate: { unitSystem }, lineItems, measurements })),
+    [isLocked, unitSystem, lineItems, measurements],
+  );
   if (updates.length === 0) return null;
 
   async function updateQuantities() {

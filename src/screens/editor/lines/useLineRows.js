@@ -7,7 +7,12 @@ import { useEstimateEditing } from "../useEstimateEditing";
 /** The list needs a dropped row in its new position at once, so a move shows until the record catches up with it. */
 export function useLineRows(record, optionGroupId) {
   const { runEdit } = useEstimateEditing(record.estimate.id);
-  const storedRows = useMemo(() => buildLineRows(record, optionGroupId), [record, optionGroupId]);
+  const { lineItems, optionGroups, extraFees, measurements } = record;
+  const { currency } = record.estimate;
+  const storedRows = useMemo(
+    () => buildLineRows({ estimate: { currency }, lineItems, optionGroups, extraFees, measurements }, optionGroupId),
+    [currency, lineItems, optionGroups, extraFees, measurements, optionGroupId],
+  );
   const [pendingMove, setPendingMove] = useState(null);
   const rows = pendingMove?.storedRows === storedRows ? pendingMove.rows : storedRows;
 
