@@ -3,9 +3,19 @@ import { sumCents } from "../../utils/money";
 
 export const NO_AMOUNT = { mode: "none" };
 
+// Each edit prices every line several times, for its limits, totals and rows, and nearly all of them are unchanged.
+const lineAmountCache = new Map();
+const MAX_CACHE_SIZE = 5000;
+
 /** Quantity × unit price, rounded half up. An unpriced line counts as zero. */
 export function calculateLineAmount({ quantity, unitPriceCents }) {
-  return unitPriceCents === null ? 0 : roundToCents(toBig(quantity).times(unitPriceCents));
+  if (unitPriceCents === null) return 0;
+  const key = `${quantity}*${unitPriceCents}`;
+  if (!lineAmountCache.has(key)) {
+    if (lineAmountCache.size >= MAX_CACHE_SIZE) lineAmountCache.clear();
+    lineAmountCache.set(key, roundToCents(toBig(quantity).times(unitPriceCents)));
+  }
+  return lineAmountCache.get(key);
 }
 
 export function calculateRuleAmount(amountRule, baseCents) {
