@@ -1,4 +1,4 @@
-import { toLikePattern } from "../../utils/searchText";
+import { normalizeSearchText } from "../../utils/searchText";
 import { customersTable } from "../tables/businessTables";
 import { contractsTable } from "../tables/contractTables";
 
@@ -6,8 +6,8 @@ import { contractsTable } from "../tables/contractTables";
 export function findCustomerPage(handle, { isArchived, searchText, offset, limit }) {
   return customersTable.findAll(
     handle,
-    "WHERE isArchived = ? AND searchText LIKE ? ESCAPE '\\' ORDER BY searchText, id LIMIT ? OFFSET ?",
-    [Number(isArchived), toLikePattern(searchText), limit, offset],
+    "WHERE isArchived = ? AND instr(searchText, ?) ORDER BY searchText, id LIMIT ? OFFSET ?",
+    [Number(isArchived), normalizeSearchText(searchText), limit, offset],
   );
 }
 

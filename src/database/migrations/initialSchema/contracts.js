@@ -22,6 +22,7 @@ CREATE TABLE contracts (
   createdAt TEXT NOT NULL
 ) STRICT;
 CREATE INDEX contractsByCustomer ON contracts (customerId);
+CREATE INDEX contractsInListOrder ON contracts (isActive, coalesce(endDate, '9999'));
 
 CREATE TABLE visits (
   id TEXT PRIMARY KEY,
