@@ -27,10 +27,10 @@ const THEME = {
 
 const FEATURE_SCREENS = FEATURE_ROUTES.flatMap((routes) => routes.screens);
 const LISTENERS = FEATURE_ROUTES.flatMap((routes) => routes.Listener ?? []);
-const MAIN_SCREENS = [{ name: "Tabs", component: TabNavigator }, ...FEATURE_SCREENS];
+const MAIN_SCREENS = [{ name: "Tabs", getComponent: () => TabNavigator }, ...FEATURE_SCREENS];
 const FIRST_RUN_SCREENS = [
-  { name: "Welcome", component: WelcomeScreen },
-  { name: "Setup", component: SetupScreen },
+  { name: "Welcome", getComponent: () => WelcomeScreen },
+  { name: "Setup", getComponent: () => SetupScreen },
   ...FEATURE_SCREENS.filter((screen) => screen.name === "Restore"),
 ];
 
@@ -48,8 +48,8 @@ export function RootNavigator() {
       {/* The key discards the first-run history, which can end on Restore, once a profile exists. */}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Group navigationKey={profile ? "main" : "firstRun"}>
-          {(profile ? MAIN_SCREENS : FIRST_RUN_SCREENS).map(({ name, component, options }) => (
-            <Stack.Screen key={name} name={name} component={component} options={options} />
+          {(profile ? MAIN_SCREENS : FIRST_RUN_SCREENS).map((screen) => (
+            <Stack.Screen key={screen.name} {...screen} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

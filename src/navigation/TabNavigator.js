@@ -42,8 +42,8 @@ export function TabNavigator() {
   };
   return (
     <Tab.Navigator screenOptions={screenOptions}>
-      {ORDERED_TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} options={getTabOptions(name)} />
+      {ORDERED_TABS.map((tab) => (
+        <Tab.Screen key={tab.name} {...tab} options={getTabOptions(tab.name)} />
       ))}
     </Tab.Navigator>
   );

@@ -14,7 +14,10 @@ import { reminderRoutes } from "./routes/reminderRoutes";
 import { reportRoutes } from "./routes/reportRoutes";
 import { templateRoutes } from "./routes/templateRoutes";
 
-/** Each entry is `{ screens, tab?, Listener? }`. A `Listener` renders nothing and is mounted once Setup is done. */
+/**
+ * Each entry is `{ screens, tab?, Listener? }`. A `Listener` renders nothing and is mounted once Setup is done.
+ * Screens are given by `getComponent`, so that with inline requires (metro.config.js) each loads when it first opens.
+ */
 export const FEATURE_ROUTES = [
   backupRoutes,
   contractRoutes,

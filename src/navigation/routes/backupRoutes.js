@@ -4,8 +4,8 @@ import { RestoreScreen } from "../../screens/backup/RestoreScreen";
 
 export const backupRoutes = {
   screens: [
-    { name: "Backup", component: BackupScreen },
-    { name: "Restore", component: RestoreScreen },
+    { name: "Backup", getComponent: () => BackupScreen },
+    { name: "Restore", getComponent: () => RestoreScreen },
   ],
   Listener: FileCleanup,
 };

@@ -6,9 +6,9 @@ import { FORM_OPTIONS } from "../screenOptions";
 
 export const customerRoutes = {
   screens: [
-    { name: "CustomerList", component: CustomerListScreen },
-    { name: "CustomerDetail", component: CustomerDetailScreen },
-    { name: "CustomerForm", component: CustomerFormScreen, options: FORM_OPTIONS },
-    { name: "CustomerPicker", component: CustomerPickerScreen, options: FORM_OPTIONS },
+    { name: "CustomerList", getComponent: () => CustomerListScreen },
+    { name: "CustomerDetail", getComponent: () => CustomerDetailScreen },
+    { name: "CustomerForm", getComponent: () => CustomerFormScreen, options: FORM_OPTIONS },
+    { name: "CustomerPicker", getComponent: () => CustomerPickerScreen, options: FORM_OPTIONS },
   ],
 };

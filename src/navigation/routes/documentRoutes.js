@@ -1,3 +1,3 @@
 import { DocumentPreviewScreen } from "../../screens/documents/DocumentPreviewScreen";
 
-export const documentRoutes = { screens: [{ name: "DocumentPreview", component: DocumentPreviewScreen }] };
+export const documentRoutes = { screens: [{ name: "DocumentPreview", getComponent: () => DocumentPreviewScreen }] };

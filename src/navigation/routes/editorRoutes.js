@@ -9,12 +9,12 @@ import { FORM_OPTIONS } from "../screenOptions";
 
 export const editorRoutes = {
   screens: [
-    { name: "EstimateEditor", component: EstimateEditorScreen },
-    { name: "EstimateTotals", component: EstimateTotalsScreen, options: FORM_OPTIONS },
-    { name: "EstimateTaxes", component: EstimateTaxesScreen, options: FORM_OPTIONS },
-    { name: "LineItemForm", component: LineItemFormScreen, options: FORM_OPTIONS },
-    { name: "ExtraFeeForm", component: ExtraFeeFormScreen, options: FORM_OPTIONS },
-    { name: "OptionGroup", component: OptionGroupScreen },
+    { name: "EstimateEditor", getComponent: () => EstimateEditorScreen },
+    { name: "EstimateTotals", getComponent: () => EstimateTotalsScreen, options: FORM_OPTIONS },
+    { name: "EstimateTaxes", getComponent: () => EstimateTaxesScreen, options: FORM_OPTIONS },
+    { name: "LineItemForm", getComponent: () => LineItemFormScreen, options: FORM_OPTIONS },
+    { name: "ExtraFeeForm", getComponent: () => ExtraFeeFormScreen, options: FORM_OPTIONS },
+    { name: "OptionGroup", getComponent: () => OptionGroupScreen },
   ],
   Listener: FormRecovery,
 };

@@ -3,9 +3,9 @@ import { EstimateListScreen } from "../../screens/estimates/EstimateListScreen";
 import { OrderListScreen } from "../../screens/estimates/OrderListScreen";
 
 export const estimateRoutes = {
-  tab: { name: "Estimates", component: EstimateListScreen },
+  tab: { name: "Estimates", getComponent: () => EstimateListScreen },
   screens: [
-    { name: "EstimateDetail", component: EstimateDetailScreen },
-    { name: "OrderList", component: OrderListScreen },
+    { name: "EstimateDetail", getComponent: () => EstimateDetailScreen },
+    { name: "OrderList", getComponent: () => OrderListScreen },
   ],
 };

@@ -5,8 +5,8 @@ import { FORM_OPTIONS, NO_SWIPE_BACK_OPTIONS } from "../screenOptions";
 
 export const measureRoutes = {
   screens: [
-    { name: "MeasurementForm", component: MeasurementFormScreen, options: FORM_OPTIONS },
-    { name: "Walk", component: WalkScreen, options: { ...FORM_OPTIONS, ...NO_SWIPE_BACK_OPTIONS } },
-    { name: "Calculator", component: CalculatorScreen, options: FORM_OPTIONS },
+    { name: "MeasurementForm", getComponent: () => MeasurementFormScreen, options: FORM_OPTIONS },
+    { name: "Walk", getComponent: () => WalkScreen, options: { ...FORM_OPTIONS, ...NO_SWIPE_BACK_OPTIONS } },
+    { name: "Calculator", getComponent: () => CalculatorScreen, options: FORM_OPTIONS },
   ],
 };

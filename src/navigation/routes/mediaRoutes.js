@@ -6,9 +6,9 @@ import { NO_SWIPE_BACK_OPTIONS } from "../screenOptions";
 
 export const mediaRoutes = {
   screens: [
-    { name: "PastWork", component: PastWorkScreen },
-    { name: "Photo", component: PhotoScreen },
-    { name: "Sketch", component: SketchScreen, options: NO_SWIPE_BACK_OPTIONS },
+    { name: "PastWork", getComponent: () => PastWorkScreen },
+    { name: "Photo", getComponent: () => PhotoScreen },
+    { name: "Sketch", getComponent: () => SketchScreen, options: NO_SWIPE_BACK_OPTIONS },
   ],
   Listener: PhotoRecovery,
 };

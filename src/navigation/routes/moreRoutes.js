@@ -6,12 +6,12 @@ import { ProfileSectionScreen } from "../../screens/settings/ProfileSectionScree
 import { SettingsScreen } from "../../screens/settings/SettingsScreen";
 
 export const moreRoutes = {
-  tab: { name: "More", component: MoreScreen },
+  tab: { name: "More", getComponent: () => MoreScreen },
   screens: [
-    { name: "Help", component: HelpScreen },
-    { name: "Settings", component: SettingsScreen },
-    { name: "ProfileSection", component: ProfileSectionScreen },
-    { name: "Numbering", component: NumberingScreen },
-    { name: "MaterialDefaults", component: MaterialDefaultsScreen },
+    { name: "Help", getComponent: () => HelpScreen },
+    { name: "Settings", getComponent: () => SettingsScreen },
+    { name: "ProfileSection", getComponent: () => ProfileSectionScreen },
+    { name: "Numbering", getComponent: () => NumberingScreen },
+    { name: "MaterialDefaults", getComponent: () => MaterialDefaultsScreen },
   ],
 };

@@ -4,7 +4,7 @@ import { FORM_OPTIONS, NO_SWIPE_BACK_OPTIONS } from "../screenOptions";
 
 export const presentRoutes = {
   screens: [
-    { name: "Present", component: PresentScreen, options: { ...FORM_OPTIONS, ...NO_SWIPE_BACK_OPTIONS } },
-    { name: "Sign", component: SignScreen, options: NO_SWIPE_BACK_OPTIONS },
+    { name: "Present", getComponent: () => PresentScreen, options: { ...FORM_OPTIONS, ...NO_SWIPE_BACK_OPTIONS } },
+    { name: "Sign", getComponent: () => SignScreen, options: NO_SWIPE_BACK_OPTIONS },
   ],
 };

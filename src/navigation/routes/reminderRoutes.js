@@ -2,6 +2,6 @@ import { ReminderSettingsScreen } from "../../screens/reminders/ReminderSettings
 import { ReminderSync } from "../../screens/reminders/ReminderSync";
 
 export const reminderRoutes = {
-  screens: [{ name: "ReminderSettings", component: ReminderSettingsScreen }],
+  screens: [{ name: "ReminderSettings", getComponent: () => ReminderSettingsScreen }],
   Listener: ReminderSync,
 };

@@ -1,3 +1,3 @@
 import { ReportsScreen } from "../../screens/reports/ReportsScreen";
 
-export const reportRoutes = { screens: [{ name: "Reports", component: ReportsScreen }] };
+export const reportRoutes = { screens: [{ name: "Reports", getComponent: () => ReportsScreen }] };
