@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 2,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
     marginTop: -spacing.xs,
     marginBottom: -10,
   },

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { colors, radii, shadows, sizes, spacing, tones, withOpacity } from "../../theme";
+import { useIsLargeText } from "../basics/fontScale";
 import { Icon } from "../basics/Icon";
 import { Text } from "../basics/Text";
 import { DelayedSpinner } from "./DelayedSpinner";
@@ -24,6 +25,7 @@ export function Button({
   ...props
 }) {
   const { color, surface } = VARIANTS[variant];
+  const isLargeText = useIsLargeText();
   const isSmall = size === "small";
   const leadingIcon = icon ? <Icon name={icon} size={isSmall ? 18 : 20} color={color} /> : null;
   const titleStyle = isSmall ? styles.smallTitle : variant === "primary" && styles.primaryTitle;
@@ -41,7 +43,7 @@ export function Button({
           <Text variant="row" weight="bold" align="center" color={color} style={[styles.title, titleStyle]}>
             {title}
           </Text>
-          {trailingIcon ? <Icon name={trailingIcon} color={color} /> : null}
+          {trailingIcon && !isLargeText ? <Icon name={trailingIcon} color={color} /> : null}
         </>
       )}
     </Touchable>

@@ -6,8 +6,8 @@ import { Row } from "../basics/Row";
 import { FieldFrame } from "../fields/FieldFrame";
 import { Chip } from "./Chip";
 
-// Seven columns of 44 pt touch targets fit a 360 pt screen only with this gap.
-const GRID_GAP = 3;
+// Seven columns of 44 pt touch targets fit a 360 pt screen only with a narrower gap.
+const getGridGap = (columnCount) => (columnCount < 7 ? spacing.sm : 3);
 // Leaves part of the previous chip in view, to show that the line scrolls.
 const SCROLL_MARGIN = 56;
 
@@ -28,6 +28,7 @@ export function ChipGroup({
 }) {
   const scrollerRef = useRef(null);
   const isGrid = !useIsLargeText() && columnCount !== undefined;
+  const gridInset = getGridGap(columnCount) / 2;
   const isSelected = (option) => (isMultiple ? value.includes(option.value) : value === option.value);
 
   function selectOption(option) {
@@ -44,7 +45,11 @@ export function ChipGroup({
       <View
         key={String(option.value)}
         onLayout={isScrollable ? (event) => scrollToInitialSelection(option, event.nativeEvent.layout) : undefined}
-        style={isGrid ? [styles.gridCell, { flexBasis: `${Math.floor(100 / columnCount)}%` }] : styles.cell}
+        style={
+          isGrid
+            ? [styles.gridCell, { padding: gridInset, flexBasis: `${Math.floor(100 / columnCount)}%` }]
+            : styles.cell
+        }
       >
         <Chip
           role={isMultiple ? "checkbox" : "radio"}
@@ -65,7 +70,7 @@ export function ChipGroup({
       aria-label={label}
       gap={isGrid ? 0 : spacing.sm}
       isWrapping={!isScrollable}
-      style={isGrid && styles.grid}
+      style={isGrid && { margin: -gridInset }}
     >
       {options.map(renderChip)}
     </Row>
@@ -93,8 +98,7 @@ export function ChipGroup({
 
 const styles = StyleSheet.create({
   cell: { maxWidth: "100%" },
-  grid: { margin: -GRID_GAP / 2 },
-  gridCell: { flexGrow: 1, padding: GRID_GAP / 2 },
+  gridCell: { flexGrow: 1 },
   scroller: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   scrollerContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

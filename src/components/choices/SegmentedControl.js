@@ -6,6 +6,8 @@ import { Touchable } from "../buttons/Touchable";
 import { FieldFrame } from "../fields/FieldFrame";
 
 const TRACK_INSET = 3;
+// Five tabs stay on one line of a 360 pt screen, since tabs are pinned over the content.
+const MAX_FONT_SCALES = { tab: 1.2, radio: 1.5 };
 
 function Segment({ option, role, isSelected, onPress }) {
   const color = isSelected ? colors.blue : colors.textSecondary;
@@ -21,7 +23,7 @@ function Segment({ option, role, isSelected, onPress }) {
     >
       <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
         {option.icon ? <Icon name={option.icon} size={22} color={color} /> : option.renderIcon?.(color)}
-        <Text variant="label" color={color} maxFontSizeMultiplier={1.5}>
+        <Text variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALES[role]}>
           {option.label}
         </Text>
       </View>
@@ -63,7 +65,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    paddingHorizontal: 5,
+    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
     borderRadius: radii.track - 2,
   },

@@ -7,6 +7,9 @@ import { IconTile } from "../basics/IconTile";
 import { Text } from "../basics/Text";
 import { Touchable } from "../buttons/Touchable";
 
+// "$999,999.99". A longer value would squeeze the title on a 360 pt screen.
+const MAX_INLINE_VALUE_LENGTH = 11;
+
 function renderText(content, textProps) {
   if (isValidElement(content)) return content;
   return content || content === 0 ? <Text {...textProps}>{content}</Text> : null;
@@ -34,10 +37,11 @@ export function ListRow({
   ...touchableProps
 }) {
   const isLargeText = useIsLargeText();
+  const isValueStacked = isLargeText || value?.length > MAX_INLINE_VALUE_LENGTH;
   const rowStyle = [styles.row, accessory && styles.besideAccessory, style];
   const values =
     value || value === 0 || valueCaption ? (
-      <View style={isLargeText ? styles.stackedValues : styles.values}>
+      <View style={isValueStacked ? styles.stackedValues : styles.values}>
         {renderText(value, { variant: "row", align: "right", isTabular: true })}
         {renderText(valueCaption, { variant: "caption", align: "right" })}
       </View>
@@ -58,9 +62,9 @@ export function ListRow({
           {titleAccessory}
         </View>
         {renderText(subtitle, { variant: "caption" })}
-        {isLargeText ? values : null}
+        {isValueStacked ? values : null}
       </View>
-      {isLargeText ? null : values}
+      {isValueStacked ? null : values}
       {right}
       {hasChevron ? <Icon name="chevron-forward" size={18} color="outline" style={styles.chevron} /> : null}
     </>

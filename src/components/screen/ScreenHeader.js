@@ -1,19 +1,21 @@
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "../../theme";
+import { useIsLargeText } from "../basics/fontScale";
 import { Text } from "../basics/Text";
 
 export function ScreenHeader({ title, subtitle, isLarge, left, right }) {
+  const titleLineCount = useIsLargeText() && !subtitle ? 2 : 1;
   return (
     <View style={styles.header}>
       {left}
       <View style={styles.titles}>
         {title ? (
-          <Text role="heading" variant={isLarge ? "title" : "heading"} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant={isLarge ? "title" : "heading"} numberOfLines={titleLineCount}>
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" numberOfLines={1}>
             {subtitle}
           </Text>
         ) : null}

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../theme";
+import { sizes, spacing } from "../../theme";
 import { Text } from "../basics/Text";
 import { Button } from "../buttons/Button";
 import { Illustration } from "../illustrations/Illustration";
 
-export function EmptyState({ illustration, title, message, action, secondaryAction, isCompact, style }) {
+export function EmptyState({ illustration, title, message, action, secondaryAction, isCompact, style, children }) {
   return (
     <View style={[styles.container, isCompact && styles.compact, style]}>
       <Illustration name={illustration} width={isCompact ? 144 : 208} />
@@ -16,6 +16,7 @@ export function EmptyState({ illustration, title, message, action, secondaryActi
           {message}
         </Text>
       ) : null}
+      {children ? <View style={styles.details}>{children}</View> : null}
       {action || secondaryAction ? (
         <View style={styles.actions}>
           {action ? <Button {...action} /> : null}
@@ -38,5 +39,6 @@ const styles = StyleSheet.create({
   compact: { flexGrow: 0, paddingVertical: spacing.md },
   title: { marginTop: spacing.xs, fontSize: 21, lineHeight: 27 },
   message: { maxWidth: 310 },
+  details: { width: "100%", maxWidth: sizes.maxDialogWidth, marginTop: spacing.md },
   actions: { minWidth: 220, maxWidth: "100%", gap: spacing.xs, marginTop: spacing.md },
 });

@@ -25,11 +25,12 @@ function RestoreIntroduction({ onChoose }) {
         illustration="backup"
         title="Bring your business back"
         message="Choose the zip file that Spadework made. Its name starts with “Spadework backup”."
-      />
-      <Notice
-        icon="shield-checkmark"
-        message="You’ll see what the backup holds before anything on this phone changes."
-      />
+      >
+        <Notice
+          icon="shield-checkmark"
+          message="You’ll see what the backup holds before anything on this phone changes."
+        />
+      </EmptyState>
     </Screen>
   );
 }

@@ -5,8 +5,9 @@ const DEFAULT_MESSAGE = "A file couldn’t be read or written. Check that there 
 export function TransferFailure({ screenTitle, title, error, retryTitle, onRetry }) {
   return (
     <Screen title={screenTitle} bottomBar={<Button title={retryTitle} icon="refresh" onPress={onRetry} />}>
-      <EmptyState illustration="error" title={title} message={error.userMessage ?? DEFAULT_MESSAGE} />
-      <Notice tone="green" icon="shield-checkmark" message="Nothing on this phone was changed." />
+      <EmptyState illustration="error" title={title} message={error.userMessage ?? DEFAULT_MESSAGE}>
+        <Notice tone="green" icon="shield-checkmark" message="Nothing on this phone was changed." />
+      </EmptyState>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { cardSurface, Icon, LoadingState, Notice, Row, Text, Touchable } from "../../components";
+import { BusyState, cardSurface, Icon, Notice, Row, Text, Touchable } from "../../components";
 import { useDevice } from "../../state/DeviceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { colors, radii, spacing } from "../../theme";
@@ -24,7 +24,11 @@ export function DocumentPreview({ kind, params }) {
       style={[cardSurface, styles.card]}
     >
       <View aria-hidden style={styles.frame}>
-        {data ? <HtmlPreview html={data.html} accessibilityLabel="Page one" style={styles.page} /> : <LoadingState />}
+        {data ? (
+          <HtmlPreview html={data.html} accessibilityLabel="Page one" style={styles.page} />
+        ) : (
+          <BusyState message="Preparing the preview…" />
+        )}
       </View>
       <Row justify="center" gap={spacing.sm} style={styles.footer}>
         <Icon name="expand-outline" size={17} color="blueText" />

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 
-import { Button, Icon, Row, Text, Touchable } from "../../components";
+import { Icon, Row, SummaryBar, Text, Touchable } from "../../components";
 import { spacing } from "../../theme";
 import { formatMoney } from "../../utils/money";
 import { formatCount } from "../../utils/text";
@@ -19,27 +18,19 @@ export function TotalsBar({ record, onPresent }) {
   const total = formatMoney(totals.totalCents);
 
   return (
-    <Row gap={spacing.sm} isWrapping>
+    <SummaryBar title="Present" trailingIcon="arrow-forward" onPress={onPresent}>
       <Touchable
         label={`${caption}, ${total}. Show breakdown`}
         onPress={() => navigation.navigate("EstimateTotals", { estimateId: estimate.id })}
-        style={styles.total}
       >
         <Row gap={spacing.xs}>
-          <Text variant="caption" color={captionColor} maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" color={captionColor}>
             {caption}
           </Text>
           <Icon name="chevron-up" size={14} color={captionColor} />
         </Row>
-        <Text variant="amount" maxFontSizeMultiplier={1.4}>
-          {total}
-        </Text>
+        <Text variant="amount">{total}</Text>
       </Touchable>
-      <Button title="Present" trailingIcon="arrow-forward" onPress={onPresent} />
-    </Row>
+    </SummaryBar>
   );
 }
-
-const styles = StyleSheet.create({
-  total: { flexGrow: 1, justifyContent: "center", paddingLeft: spacing.sm },
-});

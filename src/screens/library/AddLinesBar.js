@@ -1,8 +1,5 @@
-import { StyleSheet } from "react-native";
-
-import { Button, Row, Stack, Text } from "../../components";
+import { SummaryBar, Text } from "../../components";
 import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
-import { spacing } from "../../theme";
 import { formatMoney, sumCents } from "../../utils/money";
 import { formatCount } from "../../utils/text";
 
@@ -10,21 +7,16 @@ import { formatCount } from "../../utils/text";
 export function AddLinesBar({ lineItems, onAdd }) {
   const unpricedCount = lineItems.filter((lineItem) => lineItem.unitPriceCents === null).length;
   return (
-    <Row isWrapping>
-      <Stack gap={0} style={styles.summary}>
-        <Text variant="caption">{unpricedCount > 0 ? `${unpricedCount} with no price` : "Before tax"}</Text>
-        <Text variant="amount" isTabular>
-          {formatMoney(sumCents(lineItems, calculateLineAmount))}
-        </Text>
-      </Stack>
-      <Button
-        title={lineItems.length === 0 ? "Add lines" : `Add ${formatCount(lineItems.length, "line")}`}
-        haptic="save"
-        isDisabled={lineItems.length === 0}
-        onPress={onAdd}
-      />
-    </Row>
+    <SummaryBar
+      title={lineItems.length === 0 ? "Add lines" : `Add ${formatCount(lineItems.length, "line")}`}
+      haptic="save"
+      isDisabled={lineItems.length === 0}
+      onPress={onAdd}
+    >
+      <Text variant="caption">{unpricedCount > 0 ? `${unpricedCount} with no price` : "Before tax"}</Text>
+      <Text variant="amount" isTabular>
+        {formatMoney(sumCents(lineItems, calculateLineAmount))}
+      </Text>
+    </SummaryBar>
   );
 }
-
-const styles = StyleSheet.create({ summary: { flexGrow: 1, paddingLeft: spacing.sm } });

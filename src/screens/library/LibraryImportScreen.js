@@ -1,16 +1,16 @@
 import { useState } from "react";
 
 import {
+  BusyState,
   Button,
   EmptyState,
-  LoadingState,
+  getErrorMessage,
   Notice,
   PagedList,
   Screen,
   SegmentedControl,
   showToast,
   Text,
-  getErrorMessage,
 } from "../../components";
 import { applyLibraryImport, previewLibraryImport } from "../../services/library/libraryCsv";
 import { useServiceRunner } from "../../state/ServiceProvider";
@@ -109,7 +109,7 @@ export function LibraryImportScreen({ navigation, route }) {
           action={{ title: "Back to the library", onPress: close }}
         />
       ) : (
-        <LoadingState message="Reading the file…" />
+        <BusyState message="Reading the file…" />
       )}
     </Screen>
   );

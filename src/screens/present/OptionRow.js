@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
-import { Card, Checkbox, Row, Stack, Text } from "../../components";
+import { Card, Checkbox, Row, SplitRow, Stack, Text } from "../../components";
 import { setOptionAccepted } from "../../services/estimates/setOptionAccepted";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { colors, spacing } from "../../theme";
@@ -22,6 +22,11 @@ export const OptionRow = memo(function OptionRow({ estimateId, option, isItemize
   const { id, name, isAccepted, amountCents, discountCents } = option;
   const amount = formatMoney(amountCents);
   const contents = describeContents(option, isItemized);
+  const amountText = (
+    <Text variant="large" weight="semibold" color={isAccepted ? "text" : "textSecondary"} isTabular>
+      {amount}
+    </Text>
+  );
   return (
     <Card
       role="checkbox"
@@ -38,18 +43,17 @@ export const OptionRow = memo(function OptionRow({ estimateId, option, isItemize
       }
       style={[styles.card, isAccepted && styles.accepted]}
     >
-      <Row>
-        <Checkbox isChecked={isAccepted} size={32} />
-        <Stack gap={0} style={styles.texts}>
-          <Text variant="large" weight="semibold">
-            {name}
-          </Text>
-          <Text color={isAccepted ? "green" : "textSecondary"}>{isAccepted ? "Included" : "Not included"}</Text>
-        </Stack>
-        <Text variant="large" weight="semibold" color={isAccepted ? "text" : "textSecondary"} isTabular>
-          {amount}
-        </Text>
-      </Row>
+      <SplitRow align="center" trailing={amountText}>
+        <Row>
+          <Checkbox isChecked={isAccepted} size={32} />
+          <Stack gap={0} style={styles.texts}>
+            <Text variant="large" weight="semibold">
+              {name}
+            </Text>
+            <Text color={isAccepted ? "green" : "textSecondary"}>{isAccepted ? "Included" : "Not included"}</Text>
+          </Stack>
+        </Row>
+      </SplitRow>
       {contents ? <Text color="textSecondary">{contents}</Text> : null}
       {discountCents > 0 ? <Text color="green">Takes {formatMoney(discountCents)} off the job</Text> : null}
     </Card>

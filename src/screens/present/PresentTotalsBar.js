@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { Button, Row, Stack, Text } from "../../components";
+import { Button, FittedText, Row, Stack, Text } from "../../components";
 import { spacing } from "../../theme";
 import { formatMoney } from "../../utils/money";
 
@@ -25,9 +25,7 @@ export function PresentTotalsBar({ totalCents, taxCents, deposit, onAccept }) {
           <Text variant="large" weight="bold">
             Total
           </Text>
-          <Text variant="title" isTabular>
-            {total}
-          </Text>
+          <FittedText variant="title" text={total} isTabular />
         </Row>
         {taxCents > 0 || deposit ? (
           <Row justify="space-between" isWrapping gap={0}>

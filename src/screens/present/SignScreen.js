@@ -3,7 +3,19 @@ import { useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
-import { Button, Card, FormTextField, playHaptic, QueryScreen, Row, Screen, showToast, Text } from "../../components";
+import {
+  Button,
+  Card,
+  FittedText,
+  FormTextField,
+  Icon,
+  playHaptic,
+  QueryScreen,
+  Row,
+  Screen,
+  showToast,
+  Text,
+} from "../../components";
 import { signerSchema } from "../../domain/estimates/acceptanceFields";
 import { acceptEstimate } from "../../services/estimates/acceptEstimate";
 import { getCustomerView } from "../../services/estimates/getCustomerView";
@@ -21,18 +33,23 @@ const TITLE = "Sign to accept";
 function AgreementCard({ view }) {
   const optionNames = view.options.filter((option) => option.isAccepted).map((option) => option.name);
   const details = [
-    optionNames.length > 0 && `With ${joinWithAnd(optionNames)}`,
-    view.deposit && formatDeposit(view.deposit),
-    view.revisionNote,
+    optionNames.length > 0 && { icon: "checkmark-circle", text: `With ${joinWithAnd(optionNames)}` },
+    view.deposit && { icon: "wallet", text: formatDeposit(view.deposit) },
+    view.revisionNote && { icon: "swap-horizontal", text: view.revisionNote },
   ];
   return (
     <Card style={styles.agreement}>
-      <Text color="textSecondary">{[view.title || "Total", view.variantLabel].filter(Boolean).join(" · ")}</Text>
-      <Text variant="title">{formatMoney(view.totalCents)}</Text>
-      {details.filter(Boolean).map((detail) => (
-        <Text key={detail} color="textSecondary">
-          {detail}
-        </Text>
+      <Text variant="row" numberOfLines={2}>
+        {[view.title || "Total", view.variantLabel].filter(Boolean).join(" · ")}
+      </Text>
+      <FittedText variant="hero" text={formatMoney(view.totalCents)} />
+      {details.filter(Boolean).map(({ icon, text }) => (
+        <Row key={icon} gap={spacing.sm}>
+          <Icon name={icon} size={18} color="green" />
+          <Text color="textSecondary" style={styles.detail}>
+            {text}
+          </Text>
+        </Row>
       ))}
     </Card>
   );
@@ -44,6 +61,7 @@ function SignForm({ view, navigation }) {
   const [hasSignature, setHasSignature] = useState(false);
   const form = useForm({ resolver: zodResolver(signerSchema), defaultValues: { signerName: view.customerName } });
   const { estimateId } = view;
+  const signatureError = form.formState.errors.root?.signature?.message;
 
   async function accept({ signerName }) {
     if (!hasSignature) {
@@ -70,9 +88,15 @@ function SignForm({ view, navigation }) {
       subtitle={`${view.quoteNumber} · ${view.business.name}`}
       bottomBar={
         <>
-          <Text variant="caption" align="center">
-            Signing accepts this price and its terms.
-          </Text>
+          {signatureError ? (
+            <Text role="alert" variant="label" color="red" align="center">
+              {signatureError}
+            </Text>
+          ) : (
+            <Text variant="caption" align="center">
+              Signing accepts this price and its terms.
+            </Text>
+          )}
           <Row gap={spacing.sm}>
             <Button
               title="Clear"
@@ -92,11 +116,7 @@ function SignForm({ view, navigation }) {
     >
       <AgreementCard view={view} />
       <FormTextField form={form} name="signerName" label="Your name" kind="name" />
-      <SignaturePad
-        canvasRef={canvasRef}
-        error={form.formState.errors.root?.signature?.message}
-        onChange={handleDrawingChange}
-      />
+      <SignaturePad canvasRef={canvasRef} isInvalid={Boolean(signatureError)} onChange={handleDrawingChange} />
     </Screen>
   );
 }
@@ -111,7 +131,8 @@ export function SignScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  agreement: { gap: 0 },
+  agreement: { gap: 2, paddingVertical: spacing.md },
+  detail: { flex: 1 },
   clearButton: { flexGrow: 1 },
   acceptButton: { flexGrow: 4 },
 });

@@ -6,10 +6,9 @@ import { colors, spacing } from "../../theme";
 
 const ASPECT_RATIO = 1.7;
 
-/** `error` replaces the hint inside the pad, where the bottom bar of a small phone cannot cover it. */
-export function SignaturePad({ canvasRef, error, onChange }) {
+export function SignaturePad({ canvasRef, isInvalid, onChange }) {
   return (
-    <Card style={[styles.card, error && styles.invalid]}>
+    <Card style={[styles.card, isInvalid && styles.invalid]}>
       <DrawingCanvas
         ref={canvasRef}
         aspectRatio={ASPECT_RATIO}
@@ -17,14 +16,8 @@ export function SignaturePad({ canvasRef, error, onChange }) {
         onChange={onChange}
       />
       <View style={styles.baseline}>
-        <Text
-          role={error ? "alert" : undefined}
-          variant="subhead"
-          color={error ? "red" : "textSecondary"}
-          align="center"
-          maxFontSizeMultiplier={1.3}
-        >
-          {error ?? "Sign above with your finger"}
+        <Text variant="subhead" color={isInvalid ? "red" : "textSecondary"} align="center" maxFontSizeMultiplier={1.3}>
+          Sign above with your finger
         </Text>
       </View>
     </Card>

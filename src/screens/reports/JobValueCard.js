@@ -1,4 +1,4 @@
-import { Stack, Text } from "../../components";
+import { FittedText, Stack, Text } from "../../components";
 import { colors } from "../../theme";
 import { formatMoney } from "../../utils/money";
 import { formatCount } from "../../utils/text";
@@ -17,9 +17,7 @@ export function JobValueCard({ jobValues: { jobCount, totalCents, averageCents, 
       emptyMessage={jobCount === 0 && "No job was won in these dates."}
     >
       <Stack gap={0}>
-        <Text variant="title" isTabular>
-          {formatMoney(averageCents ?? 0)}
-        </Text>
+        <FittedText variant="title" text={formatMoney(averageCents ?? 0)} />
         <Text variant="caption">{`${formatCount(jobCount, "job")} worth ${formatMoney(totalCents)}`}</Text>
       </Stack>
       <BarList bars={bars} color={colors.indigo} />

@@ -9,7 +9,7 @@ import { formatMonth } from "../../utils/dates";
 const HEIGHT = 176;
 const PLOT_TOP = 8;
 const PLOT_BOTTOM = 152;
-const AXIS_WIDTH = 42;
+const AXIS_WIDTH = 48;
 const MAX_BAR_WIDTH = 22;
 const MIN_ABBREVIATION_WIDTH = 30;
 const LABEL_PROPS = { fontSize: 12, fontFamily: fonts.medium, fill: colors.textSecondary };

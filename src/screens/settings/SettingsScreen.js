@@ -1,4 +1,4 @@
-import { CardList, ListRow, Screen, SectionHeader } from "../../components";
+import { CardList, ListRow, Screen, SectionHeader, Text } from "../../components";
 import { formatInvoiceNumber, formatQuoteNumber } from "../../domain/documentNumbers";
 import { getTradeLabel } from "../../domain/library/trades";
 import { localizeWords } from "../../domain/regionalWords";
@@ -36,7 +36,11 @@ export function SettingsScreen({ navigation }) {
         <LinkRow
           routeName="AddTrade"
           title="Trades"
-          subtitle={profile.trades.map(getTradeLabel).join(", ")}
+          subtitle={
+            <Text variant="caption" numberOfLines={1}>
+              {profile.trades.map(getTradeLabel).join(", ")}
+            </Text>
+          }
           icon="leaf-outline"
         />
       </CardList>

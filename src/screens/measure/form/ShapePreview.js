@@ -15,6 +15,7 @@ import { createPreviewLayout, PREVIEW_HEIGHT, SAMPLE_DIMENSIONS } from "./previe
 
 const ANCHOR_SIZE = { width: 260, height: 80 };
 const MAX_LARGE_READOUT_LENGTH = 11;
+const MAX_MEDIUM_READOUT_LENGTH = 13;
 const MAX_FONT_SCALE = 1.15;
 
 /** Centers its children on a point of the preview. */
@@ -41,14 +42,16 @@ function DimensionPill({ method, name, text, unitSystem, color }) {
   );
 }
 
+function getReadoutVariant({ length }) {
+  if (length <= MAX_LARGE_READOUT_LENGTH) return "amount";
+  return length <= MAX_MEDIUM_READOUT_LENGTH ? "heading" : "small";
+}
+
 function Readout({ measurement: { area, perimeter }, unitSystem }) {
   const text = area ? formatArea(area, unitSystem) : formatDimensions([perimeter], unitSystem);
   return (
     <>
-      <Text
-        variant={text.length > MAX_LARGE_READOUT_LENGTH ? "heading" : "amount"}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <Text variant={getReadoutVariant(text)} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {text}
       </Text>
       {area && perimeter ? (
