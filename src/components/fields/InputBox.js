@@ -1,5 +1,5 @@
-import { useId, useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { useId, useImperativeHandle, useRef, useState } from "react";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { recordFieldFocus } from "../../state/fieldFocusStore";
 import { colors, fonts, spacing, textVariants } from "../../theme";
 import { Icon } from "../basics/Icon";
@@ -37,6 +37,7 @@ function CenteredAffixes({ text, prefix, unit }) {
 
 /** The bordered text input inside every typed field. The return key calls `onNext`, or else `onSubmit`. */
 export function InputBox({
+  ref,
   fieldId,
   label,
   value,
@@ -56,6 +57,17 @@ export function InputBox({
 }) {
   const defaultFieldId = useId();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current);
+
+  function handleFocus() {
+    // iOS applies selectTextOnFocus only in its focus command, which autoFocus does not use.
+    if (Platform.OS === "ios" && inputProps.selectTextOnFocus && value) inputRef.current.setSelection(0, value.length);
+    setIsFocused(true);
+    recordFieldFocus(fieldId ?? defaultFieldId);
+    onFocus?.();
+  }
+
   const returnKeyProps = {
     enterKeyHint: onNext ? "next" : "done",
     submitBehavior: onNext ? "submit" : "blurAndSubmit",
@@ -68,15 +80,12 @@ export function InputBox({
       {icon ? <Icon name={icon} size={19} color="textSecondary" style={styles.icon} /> : null}
       {prefix && !isLarge ? <Affix style={styles.prefix}>{prefix}</Affix> : null}
       <TextInput
+        ref={inputRef}
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={value ?? ""}
         onChangeText={onChange}
-        onFocus={() => {
-          setIsFocused(true);
-          recordFieldFocus(fieldId ?? defaultFieldId);
-          onFocus?.();
-        }}
+        onFocus={handleFocus}
         onBlur={() => {
           setIsFocused(false);
           onBlur?.();
