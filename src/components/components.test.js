@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import { useState } from "react";
+import { Platform, StyleSheet, TextInput } from "react-native";
 import { moneyField } from "../domain/fields";
 import { RuleError } from "../utils/RuleError";
 import {
@@ -12,6 +13,7 @@ import {
   showConfirm,
   showPrompt,
   Stepper,
+  Text,
 } from ".";
 
 const renderWithDialogs = (element) => render(<DialogHost>{element}</DialogHost>);
@@ -163,4 +165,16 @@ describe("number inputs", () => {
 test("an avatar keeps a whole emoji as an initial", async () => {
   await render(<Avatar name="🌿 & Stone" />);
   expect(screen.getByText("🌿S", { includeHiddenElements: true })).toBeTruthy();
+});
+
+test("a number field selects its text on focus, which iOS omits for autoFocus", async () => {
+  const setSelection = TextInput.prototype.setSelection.mockClear();
+  await render(<NumberField label="Amount" value="500.00" autoFocus />);
+  await fireEvent(screen.getByLabelText("Amount"), "focus");
+  expect(setSelection.mock.calls).toEqual(Platform.select({ ios: [[0, 6]], android: [] }));
+});
+
+test("nested text sets no line height", async () => {
+  await render(<Text isNested>cu yd</Text>);
+  expect(StyleSheet.flatten(screen.getByText("cu yd").props.style).lineHeight).toBeUndefined();
 });

@@ -16,7 +16,10 @@ function Order({ quantityRule, material, record: { business, estimate, measureme
   return (
     <>
       <Text variant="hero">
-        {formatOrderQuantity(quantity, unit)} <Text variant="heading">{getOrderUnitLabel(material, unit)}</Text>
+        {formatOrderQuantity(quantity, unit)}{" "}
+        <Text variant="heading" isNested>
+          {getOrderUnitLabel(material, unit)}
+        </Text>
       </Text>
       {alternatives.length > 0 ? (
         <Text variant="subhead" color="textSecondary">

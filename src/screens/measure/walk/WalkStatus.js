@@ -22,7 +22,10 @@ function WalkFigures({ walk, unitSystem }) {
     <Row justify="space-between" isWrapping style={styles.figures}>
       <View>
         <Text variant="title" isTabular>
-          {formatMeasure(walk.errorCode ? 0 : area, unitSystem)} <Text variant="row">{UNITS[unitSystem].area}</Text>
+          {formatMeasure(walk.errorCode ? 0 : area, unitSystem)}{" "}
+          <Text variant="row" isNested>
+            {UNITS[unitSystem].area}
+          </Text>
         </Text>
         <Text variant="subhead" color="textSecondary" isTabular>
           {walk.errorCode ? "No area yet" : `± ${formatArea(plusMinusArea, unitSystem)}`}
