@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { NavigationContext } from "@react-navigation/native";
 import { isValidElement, useContext, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, shadows, sizes, spacing } from "../../theme";
@@ -10,6 +10,9 @@ import { IconButton } from "../buttons/IconButton";
 import { ScreenHeader } from "./ScreenHeader";
 import { BottomBarHeightContext, ScreenScroll } from "./ScreenScroll";
 import { Toast } from "./Toast";
+
+// The bottom inset has space above the home indicator on iOS, and ends at the edge of the navigation bar on Android.
+const SYSTEM_BAR_GAP = Platform.OS === "android" ? spacing.sm : 0;
 
 const HEADER_BUTTONS = {
   back: { icon: "chevron-back", label: "Back" },
@@ -49,7 +52,7 @@ export function Screen({
 
   const barHeight = bottomBar ? measuredBarHeight : 0;
   const bottomInset = tabBarHeight > 0 ? 0 : insets.bottom;
-  const bottomMargin = Math.max(bottomInset, spacing.md);
+  const bottomMargin = Math.max(bottomInset + SYSTEM_BAR_GAP, spacing.md);
   const keyboardOffset = { opened: tabBarHeight + bottomMargin - spacing.sm };
   const safeAreaPadding = { paddingTop: insets.top + spacing.xs, paddingLeft: insets.left, paddingRight: insets.right };
   // Scrolling content passes under the rounded top of the bar.
