@@ -1,14 +1,16 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
+import { useIsLargeText } from "../basics/fontScale";
 import { Icon } from "../basics/Icon";
 import { Text } from "../basics/Text";
 import { Button } from "../buttons/Button";
 
 export function SectionHeader({ title, icon, iconColor, value, action, style }) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.header, style]}>
       {icon ? <Icon name={icon} size={18} color={iconColor} /> : null}
-      <Text role="heading" variant="subhead" weight="bold" style={styles.title}>
+      <Text role="heading" variant="subhead" weight="bold" style={[styles.title, isLargeText && styles.wideTitle]}>
         {title}
       </Text>
       {value ? (
@@ -31,5 +33,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
   },
   title: { flexGrow: 1, flexBasis: "45%" },
+  wideTitle: { flexBasis: "60%" },
   action: { marginVertical: -11, marginRight: -spacing.md },
 });
