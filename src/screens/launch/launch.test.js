@@ -1,6 +1,7 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
 import { App } from "../../../App";
 import { createTestContext } from "../../../dev/testing/createTestContext";
+import { renderApp } from "../../../dev/testing/renderApp";
 import { Text } from "../../components";
 import { ErrorBoundary } from "./ErrorBoundary";
 
@@ -16,15 +17,14 @@ test("a database that fails to open keeps its data for a retry", async () => {
 });
 
 test("a second mount does not open the database again", async () => {
-  const { device } = await createTestContext();
-  const openDatabase = jest.spyOn(device.database, "open");
-  const firstMount = await render(<App device={device} />);
+  const { device } = await renderApp();
   await screen.findByLabelText("More");
-  await firstMount.unmount();
+  await screen.unmount();
 
+  const openDatabase = jest.spyOn(device.database, "open");
   await render(<App device={device} />);
   await screen.findByLabelText("More");
-  expect(openDatabase).toHaveBeenCalledTimes(1);
+  expect(openDatabase).not.toHaveBeenCalled();
 });
 
 test("the error boundary renders its children again on request", async () => {
