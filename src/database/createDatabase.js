@@ -33,7 +33,8 @@ export function createDatabase(connection) {
     listeners.forEach((listener) => listener());
   }
 
-  async function runTransaction(callback) {
+  /** `isSilent` skips the listeners, for a frequent write that no query reads. */
+  async function runTransaction(callback, { isSilent = false } = {}) {
     let changeCount = 0;
     async function runStatement(sql, params) {
       const statementResult = await handle.run(sql, params);
@@ -41,7 +42,7 @@ export function createDatabase(connection) {
       return statementResult;
     }
     const result = await enqueueTask(() => runInTransaction(handle, () => callback({ ...handle, run: runStatement })));
-    if (changeCount > 0) notifyListeners();
+    if (changeCount > 0 && !isSilent) notifyListeners();
     return result;
   }
 

@@ -52,6 +52,13 @@ test("only a transaction that changes a row notifies listeners", async () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+test("a silent transaction does not notify listeners", async () => {
+  const listener = jest.fn();
+  database.subscribe(listener);
+  await database.runTransaction((handle) => putSetting(handle, "key", 1), { isSilent: true });
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test("a snapshot cannot be updated", async () => {
   await database.runTransaction((handle) => snapshotsTable.insert(handle, { id: "a", content: {}, createdAt: "" }));
   const updateSnapshot = (handle) => snapshotsTable.update(handle, "a", { content: { totalCents: 1 } });

@@ -14,7 +14,7 @@ export function takeFormDraft({ database }) {
   });
 }
 
-/** A null `draft` removes the stored one. */
+/** A null `draft` removes the stored one. It runs for each typed key, so it refetches no query. */
 export function saveFormDraft({ database }, { draft }) {
-  return database.runTransaction((handle) => putSetting(handle, FORM_DRAFT_KEY, draft));
+  return database.runTransaction((handle) => putSetting(handle, FORM_DRAFT_KEY, draft), { isSilent: true });
 }
