@@ -72,9 +72,16 @@ export function evaluateQuantityRule(rule, measurements, unitSystem) {
 
 /** The lines whose rule no longer gives their quantity or working, as [{ lineItem, quantity, formulaNote }]. */
 export function listOutdatedLineItems({ estimate, lineItems, measurements }) {
+  // A material and its labor usually have the same rule.
+  const resultsByRule = new Map();
+  function evaluateOnce(rule) {
+    const key = JSON.stringify(rule);
+    if (!resultsByRule.has(key)) resultsByRule.set(key, evaluateQuantityRule(rule, measurements, estimate.unitSystem));
+    return resultsByRule.get(key);
+  }
+
   return lineItems.flatMap((lineItem) => {
-    const result =
-      lineItem.quantityRule && evaluateQuantityRule(lineItem.quantityRule, measurements, estimate.unitSystem);
+    const result = lineItem.quantityRule && evaluateOnce(lineItem.quantityRule);
     // Zero means that the edge is no longer known, as when a rectangle becomes a triangle. The line keeps its quantity.
     if (!result || toBig(result.quantity).eq(0)) return [];
     const { quantity, formulaNote } = result;

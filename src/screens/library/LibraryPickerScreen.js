@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { Button, Screen, useDiscardGuard } from "../../components";
 import { createLineItemFromLibraryItem } from "../../domain/library/libraryItem";
@@ -9,31 +9,24 @@ import { AddLinesBar } from "./AddLinesBar";
 import { LibraryFilters, NO_FILTER } from "./LibraryFilters";
 import { LibraryList } from "./LibraryList";
 import { PickerRow } from "./PickerRow";
-import { usePricePrompt } from "./usePricePrompt";
 
 /** With the `optionGroupId` param, the lines join that option. */
 export function LibraryPickerScreen({ navigation, route }) {
   const { estimateId, optionGroupId = null } = route.params;
   const runService = useServiceRunner();
-  const promptForPrice = usePricePrompt();
   const [filter, setFilter] = useState(NO_FILTER);
   const [lineItemsByItemId, setLineItemsByItemId] = useState(new Map());
   const lineItems = [...lineItemsByItemId.values()];
   const allowLeaving = useDiscardGuard(lineItems.length > 0);
 
-  function changeQuantity(item, quantity) {
+  const changeQuantity = useCallback((item, quantity) => {
     setLineItemsByItemId((previousLineItems) => {
       const nextLineItems = new Map(previousLineItems);
       if (quantity === null) nextLineItems.delete(item.id);
       else nextLineItems.set(item.id, createLineItemFromLibraryItem(item, quantity));
       return nextLineItems;
     });
-  }
-
-  async function setPrice(item) {
-    const savedItem = await promptForPrice(item);
-    if (savedItem) changeQuantity(savedItem, lineItemsByItemId.get(item.id).quantity);
-  }
+  }, []);
 
   async function saveChosenLines() {
     // The items are read again, because a price that was just set may not have reached `lineItems` yet.
@@ -83,8 +76,7 @@ export function LibraryPickerScreen({ navigation, route }) {
           <PickerRow
             item={item}
             quantity={lineItemsByItemId.get(item.id)?.quantity ?? null}
-            onChange={(quantity) => changeQuantity(item, quantity)}
-            onSetPrice={() => setPrice(item)}
+            onChangeQuantity={changeQuantity}
           />
         )}
       />

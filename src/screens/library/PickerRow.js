@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button, CheckboxRow, IconButton, Row, showPrompt, Text } from "../../components";
@@ -8,6 +9,7 @@ import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
 import { spacing } from "../../theme";
 import { toBig } from "../../utils/decimal";
 import { formatMoney } from "../../utils/money";
+import { usePricePrompt } from "./usePricePrompt";
 
 function QuantityControls({ item, quantity, onChange, onSetPrice }) {
   const title = getLibraryItemTitle(item);
@@ -62,7 +64,15 @@ function QuantityControls({ item, quantity, onChange, onSetPrice }) {
 }
 
 /** `quantity` is null while the item is not chosen. */
-export function PickerRow({ item, quantity, onChange, onSetPrice }) {
+export const PickerRow = memo(function PickerRow({ item, quantity, onChangeQuantity }) {
+  const promptForPrice = usePricePrompt();
+  const onChange = (nextQuantity) => onChangeQuantity(item, nextQuantity);
+
+  async function setPrice() {
+    const savedItem = await promptForPrice(item);
+    if (savedItem) onChangeQuantity(savedItem, quantity);
+  }
+
   return (
     <>
       <CheckboxRow
@@ -72,11 +82,11 @@ export function PickerRow({ item, quantity, onChange, onSetPrice }) {
         onChange={(isChosen) => onChange(isChosen ? "1" : null)}
       />
       {quantity === null ? null : (
-        <QuantityControls item={item} quantity={quantity} onChange={onChange} onSetPrice={onSetPrice} />
+        <QuantityControls item={item} quantity={quantity} onChange={onChange} onSetPrice={setPrice} />
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { paddingLeft: 44, paddingRight: spacing.lg, paddingBottom: spacing.md },
