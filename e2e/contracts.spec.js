@@ -10,7 +10,7 @@ test("returning to the foreground bills the ticked visits and shows a banner", a
   await page.getByRole("checkbox", { name: "Wed, May 12" }).click();
   await page.getByRole("button", { name: "Back" }).click();
   await app.resumeOn("2027-06-01");
-  await page.getByRole("button", { name: "See new invoices" }).click();
+  await page.getByRole("button", { name: "Send invoices" }).click();
   await expect(page.getByRole("button", { name: /Dana Whitfield.*\$50\.00/ })).toBeVisible();
 });
 

@@ -1,8 +1,9 @@
 import { billContracts } from "../../src/services/contracts/billContracts";
-import { getUnseenBilling, markBillingSeen } from "../../src/services/contracts/billingBanner";
 import { setVisitStatus } from "../../src/services/contracts/editVisit";
 import { listUndecidedVisits } from "../../src/services/contracts/listVisits";
 import { createContract } from "../../src/services/contracts/saveContract";
+import { markInvoiceSent } from "../../src/services/invoices/invoiceSending";
+import { listInvoices } from "../../src/services/invoices/listInvoices";
 import { addMonthsToMonth, toDateString, toMonth } from "../../src/utils/dates";
 
 const UNDECIDED_VISIT_COUNT = 1;
@@ -75,5 +76,7 @@ export async function addSampleContracts(context, sample) {
     await setVisitStatus(context, { visitId: visit.id, status: "done" });
   }
   await billContracts(context);
-  await markBillingSeen(context, await getUnseenBilling(context));
+  for (const { id } of await listInvoices(context, { filter: "unsent", offset: 0, limit: 100 })) {
+    await markInvoiceSent(context, { invoiceId: id });
+  }
 }

@@ -1,6 +1,7 @@
 import { getCurrentDate } from "../../src/services/clock";
 import { getEstimateRecord } from "../../src/services/estimates/getEstimateRecord";
 import { convertEstimateToInvoice } from "../../src/services/invoices/convertEstimateToInvoice";
+import { markInvoiceSent } from "../../src/services/invoices/invoiceSending";
 import { voidInvoice } from "../../src/services/invoices/voidInvoice";
 import { getAccount } from "../../src/services/payments/account";
 import { recordPayment } from "../../src/services/payments/savePayment";
@@ -28,7 +29,10 @@ const BILLING_EVENTS = [
 
 async function applyBillingEvent(context, { estimateId, event, method }) {
   const { invoice, balanceCents } = await getAccount(context, { estimateId });
-  if (event === "invoice") return convertEstimateToInvoice(context, { estimateId });
+  if (event === "invoice") {
+    const { id } = await convertEstimateToInvoice(context, { estimateId });
+    return markInvoiceSent(context, { invoiceId: id });
+  }
   if (event === "void") return voidInvoice(context, { invoiceId: invoice.id });
 
   const { totals } = await getEstimateRecord(context, { estimateId });

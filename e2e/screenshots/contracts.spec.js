@@ -38,8 +38,8 @@ test("contracts: a season @tablet", async ({ page, app, captureScreen }) => {
   await page.getByRole("button", { name: "Back" }).click();
   await page.getByRole("tab", { name: "This week" }).click();
   await app.resumeOn("2027-06-01");
-  await page.getByRole("button", { name: "See new invoices" }).waitFor();
+  await page.getByRole("button", { name: "Send invoices" }).waitFor();
   await captureScreen("contracts-billing-banner");
-  await page.getByRole("button", { name: "See new invoices" }).click();
-  await captureScreen("contracts-raised-invoices");
+  await page.getByRole("button", { name: "Send invoices" }).click();
+  await captureScreen("invoices-to-send");
 });

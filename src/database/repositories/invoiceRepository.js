@@ -3,6 +3,7 @@ import { invoicesTable } from "../tables/invoiceTables";
 const FILTER_CONDITIONS = {
   open: "invoices.status = 'open'",
   overdue: "invoices.status = 'open'",
+  unsent: "invoices.status = 'open' AND invoices.sentDate IS NULL",
   paid: "invoices.status = 'paid'",
   void: "invoices.status = 'void'",
 };
@@ -32,7 +33,7 @@ export async function findJobInvoice(handle, measurementSetId) {
 }
 
 export function findInvoicePage(handle, { offset, limit, ...params }) {
-  const { filter, currentDate, searchText, contractId, customerId, automaticAfterNumber } = params;
+  const { filter, currentDate, searchText, contractId, customerId } = params;
   const criteria = [
     filter && [FILTER_CONDITIONS[filter]],
     filter === "overdue" && ["invoices.dueDate < ?", currentDate],
@@ -40,10 +41,6 @@ export function findInvoicePage(handle, { offset, limit, ...params }) {
     searchText && ["instr(invoices.searchText, ?)", searchText],
     contractId && ["invoices.contractId = ?", contractId],
     customerId && ["invoices.customerId = ?", customerId],
-    automaticAfterNumber !== undefined && [
-      "invoices.isAutomatic AND invoices.status <> 'void' AND invoices.invoiceNumber > ?",
-      automaticAfterNumber,
-    ],
   ].filter(Boolean);
   const condition = criteria.map(([sql]) => sql).join(" AND ") || "1";
   const indexHint = searchText ? "INDEXED BY invoicesBySearchText" : "";
@@ -68,6 +65,11 @@ export function findInvoicesIssuedBetween(handle, { startDate, endDate }) {
 export async function countInvoicesIssuedBetween(handle, { startDate, endDate }) {
   const sql = "SELECT count(*) AS invoiceCount FROM invoices WHERE issueDate BETWEEN ? AND ?";
   return (await handle.getFirst(sql, [startDate, endDate])).invoiceCount;
+}
+
+export async function countUnsentInvoices(handle) {
+  const sql = `SELECT count(*) AS invoiceCount FROM invoices WHERE ${FILTER_CONDITIONS.unsent}`;
+  return (await handle.getFirst(sql)).invoiceCount;
 }
 
 export async function hasAnyInvoice(handle) {

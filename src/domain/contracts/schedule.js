@@ -55,6 +55,11 @@ export function listVisitDates({ schedule, startDate, endDate }, firstDate, last
   );
 }
 
+/** Returns the day after `previousDate` for a moved visit, but never a past date. A new visit has no `previousDate`. */
+export function suggestVisitDate(previousDate, currentDate) {
+  return previousDate && previousDate >= currentDate ? addDaysToDate(previousDate, 1) : currentDate;
+}
+
 export function describeSchedule(schedule) {
   if (schedule.kind === "monthly") return `Monthly on day ${schedule.dayOfMonth}`;
   const weekdays = WEEKDAYS_FROM_MONDAY.filter((weekday) => schedule.weekdays.includes(weekday));

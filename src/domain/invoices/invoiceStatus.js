@@ -8,6 +8,10 @@ export function getSettlementStatus(totalCents, receivedCents) {
   return receivedCents >= totalCents ? "paid" : "open";
 }
 
+export function isInvoiceUnsent({ status, sentDate }) {
+  return status === "open" && sentDate === null;
+}
+
 export function getChargedCents(invoice) {
   return invoice.status === "void" ? 0 : invoice.totalCents;
 }

@@ -1,7 +1,6 @@
 import { ContractDetailScreen } from "../../screens/contracts/ContractDetailScreen";
 import { ContractFormScreen } from "../../screens/contracts/ContractFormScreen";
 import { ContractListScreen } from "../../screens/contracts/ContractListScreen";
-import { RaisedInvoicesScreen } from "../../screens/contracts/RaisedInvoicesScreen";
 import { UndecidedVisitsScreen } from "../../screens/contracts/UndecidedVisitsScreen";
 import { VisitFormScreen } from "../../screens/contracts/VisitFormScreen";
 import { FORM_OPTIONS } from "../screenOptions";
@@ -13,6 +12,5 @@ export const contractRoutes = {
     { name: "ContractForm", component: ContractFormScreen, options: FORM_OPTIONS },
     { name: "VisitForm", component: VisitFormScreen, options: FORM_OPTIONS },
     { name: "UndecidedVisits", component: UndecidedVisitsScreen },
-    { name: "RaisedInvoices", component: RaisedInvoicesScreen },
   ],
 };

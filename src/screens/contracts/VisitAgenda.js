@@ -1,8 +1,7 @@
-import { PagedList, SectionHeader } from "../../components";
-import { useBusinessProfile } from "../../state/useBusinessProfile";
+import { PagedList } from "../../components";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { usePagedServiceQuery } from "../../state/useServiceQuery";
-import { formatDate } from "../../utils/dates";
+import { VisitDayHeader } from "./VisitDayHeader";
 import { VisitRow } from "./VisitRow";
 
 function insertDayHeaders(visits) {
@@ -12,15 +11,14 @@ function insertDayHeaders(visits) {
 }
 
 /** The visits of all contracts that the paged service `listVisits` returns, grouped by day. */
-export function VisitAgenda({ listVisits, header, empty, hasTickUndo }) {
+export function VisitAgenda({ listVisits, params, header, empty, hasTickUndo }) {
   const currentDate = useCurrentDate();
-  const { currency } = useBusinessProfile();
-  const query = usePagedServiceQuery(listVisits);
+  const query = usePagedServiceQuery(listVisits, params);
 
   function renderRow(item) {
     if (!item.isHeader) return <VisitRow visit={item} currentDate={currentDate} hasTickUndo={hasTickUndo} />;
-    const dateText = formatDate(item.date, currency, "weekday");
-    return <SectionHeader title={item.date === currentDate ? `Today · ${dateText}` : dateText} />;
+    const plannedVisits = query.items.filter(({ date, status }) => date === item.date && status === "planned");
+    return <VisitDayHeader date={item.date} plannedVisitCount={plannedVisits.length} currentDate={currentDate} />;
   }
 
   return (

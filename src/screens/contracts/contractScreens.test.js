@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildContractLines, createTestContract } from "../../../dev/testing/contractFixtures";
 import { createTestCustomer } from "../../../dev/testing/fixtures";
@@ -42,6 +42,21 @@ test("a past visit can be moved from the list of undecided visits", async () => 
 test("the billing banner leads to the raised invoices", async () => {
   const terms = { billing: "monthly", lineItems: buildContractLines(300_00), startDate: "2027-04-01" };
   await openContractsTab((context) => createTestContract(context, { ...terms, firstBillingMonth: "2027-04" }));
-  await pressControl("button", "See new invoices");
+  await pressControl("button", "Send invoices");
   expect(await screen.findByText("$300.00")).toBeOnTheScreen();
+});
+
+test("next week lists the visits of the following Monday to Sunday", async () => {
+  await openContractsTab(createTestContract);
+  await pressControl("tab", "Next week");
+  expect(await screen.findByRole("checkbox", { name: "Lakeside Dental, Tue, May 18" })).toBeOnTheScreen();
+});
+
+test("Undo puts back the visits of a skipped day", async () => {
+  await openContractsTab(async (context) => [await createTestContract(context), await createTestContract(context)]);
+  await pressControl("button", "All visits on Tue, May 11");
+  await pressControl("button", /Skip all/);
+  await screen.findAllByText("Skipped");
+  await pressControl("button", "Undo");
+  await waitFor(() => expect(screen.getAllByText("Not ticked")).toHaveLength(2));
 });

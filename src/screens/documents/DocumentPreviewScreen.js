@@ -5,6 +5,7 @@ import { useDocumentActions } from "../../components/documents/useDocumentAction
 import { useDevice } from "../../state/DeviceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { useAfterShare } from "../estimates/useAfterShare";
+import { useAfterInvoiceShare } from "../invoices/useAfterInvoiceShare";
 import { DOCUMENT_BUILDERS } from "./documentBuilders";
 
 /** Shows the HTML that is printed, because Android's WebView cannot show a PDF. */
@@ -13,7 +14,8 @@ export function DocumentPreviewScreen({ route }) {
   const { HtmlPreview } = useDevice().views;
   const query = useServiceQuery(DOCUMENT_BUILDERS[kind], params);
   const handleEstimateShared = useAfterShare();
-  const onShared = kind === "estimate" ? () => handleEstimateShared(params) : undefined;
+  const handleInvoiceShared = useAfterInvoiceShare();
+  const onShared = () => (kind === "estimate" ? handleEstimateShared(params) : handleInvoiceShared(params));
   const { openPdf, sharePdf, emailPdf } = useDocumentActions(DOCUMENT_BUILDERS[kind], params, onShared);
 
   return (

@@ -12,7 +12,7 @@ import {
 import { ESTIMATE_STATUS_LABELS } from "../../domain/estimates/estimateStatus";
 import { getEstimateSummary, listEstimates } from "../../services/estimates/listEstimates";
 import { usePagedServiceQuery, useServiceQuery } from "../../state/useServiceQuery";
-import { BillingBanner } from "../contracts/BillingBanner";
+import { UnsentInvoicesBanner } from "../invoices/UnsentInvoicesBanner";
 import { ReminderBanner } from "../reminders/ReminderBanner";
 import { useReminderBanners } from "../reminders/useReminderBanners";
 import { EstimateListEmptyState } from "./EstimateListEmptyState";
@@ -38,7 +38,7 @@ export function EstimateListScreen({ navigation }) {
   function renderList(summary) {
     const header = (
       <>
-        <BillingBanner />
+        <UnsentInvoicesBanner />
         {reminders.length > 0 ? <ReminderBanner reminders={reminders} /> : null}
         {summary.totals.length > 0 ? <EstimateSummaryCard {...summary} /> : null}
       </>

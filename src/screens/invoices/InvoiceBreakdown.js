@@ -18,6 +18,10 @@ export function InvoiceBreakdown({ record: { invoice, work } }) {
       <CardList>
         <Stack gap={spacing.sm} style={styles.group}>
           <ValueRow label="Issued" value={formatDate(invoice.issueDate, invoice.currency)} />
+          <ValueRow
+            label="Sent"
+            value={invoice.sentDate ? formatDate(invoice.sentDate, invoice.currency) : "Not sent"}
+          />
           <ValueRow label="Due" value={formatDate(invoice.dueDate, invoice.currency)} />
         </Stack>
         <Stack gap={spacing.sm} style={styles.group}>

@@ -10,6 +10,7 @@ import { BalanceCard } from "./BalanceCard";
 import { InvoiceBreakdown } from "./InvoiceBreakdown";
 import { InvoiceNotice } from "./InvoiceNotice";
 import { PaymentList } from "./PaymentList";
+import { useAfterInvoiceShare } from "./useAfterInvoiceShare";
 import { useInvoiceMenu } from "./useInvoiceMenu";
 
 function describeOrigin({ quoteNumber, periodMonth }) {
@@ -21,6 +22,8 @@ function InvoiceDetail({ record }) {
   const { invoice, payments, balanceCents, excessCents } = record;
   const navigation = useNavigation();
   const openMenu = useInvoiceMenu(invoice);
+  const handleShared = useAfterInvoiceShare();
+  const documentParams = { invoiceId: invoice.id };
   const openPaymentForm = (kind) => navigation.navigate("PaymentForm", { invoiceId: invoice.id, kind });
 
   function renderMainAction() {
@@ -37,7 +40,7 @@ function InvoiceDetail({ record }) {
       bottomBar={renderMainAction()}
     >
       <BalanceCard record={record} />
-      <DocumentActions kind="invoice" params={{ invoiceId: invoice.id }} />
+      <DocumentActions kind="invoice" params={documentParams} onShared={() => handleShared(documentParams)} />
       {(payments.length > 0 || balanceCents > 0) && <SectionHeader title="Payments" />}
       {payments.length > 0 && <PaymentList payments={payments} />}
       {payments.length === 0 && balanceCents > 0 && (

@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import { showActionMenu, showConfirm, showToast } from "../../components";
 import { formatInvoiceNumber, formatQuoteNumber } from "../../domain/documentNumbers";
+import { isInvoiceUnsent } from "../../domain/invoices/invoiceStatus";
+import { markInvoiceSent } from "../../services/invoices/invoiceSending";
 import { voidInvoice } from "../../services/invoices/voidInvoice";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { formatMoney } from "../../utils/money";
@@ -40,6 +42,12 @@ export function useInvoiceMenu(invoice) {
     showActionMenu({
       title: invoiceNumber,
       actions: [
+        isInvoiceUnsent(invoice) && {
+          title: "Mark sent",
+          subtitle: "If you handed it over another way",
+          icon: "paper-plane-outline",
+          onPress: () => runService(markInvoiceSent, { invoiceId }),
+        },
         estimateId && {
           title: `Open ${formatQuoteNumber(invoice.quoteNumber)}`,
           icon: "document-text-outline",

@@ -1,4 +1,4 @@
-import { findVisit } from "../../database/repositories/visitRepository";
+import { findPlannedVisitsOn, findUnbilledVisits, findVisit } from "../../database/repositories/visitRepository";
 import { visitsTable } from "../../database/tables/contractTables";
 import { formatInvoiceNumber } from "../../domain/documentNumbers";
 import { RuleError } from "../../utils/RuleError";
@@ -18,14 +18,46 @@ async function loadUnbilledVisit(handle, visitId) {
   return visit;
 }
 
-/** `status` is "planned", "done" or "skipped". A done visit of a per-visit contract keeps the current prices. */
+/** A done visit of a per-visit contract keeps the current prices. */
+async function updateVisitStatus(handle, visit, status) {
+  const contract = await loadContract(handle, visit.contractId);
+  const lineItems = status === "done" && contract.billing === "perVisit" ? contract.lineItems : null;
+  await visitsTable.update(handle, visit.id, { status, lineItems, invoiceId: null });
+}
+
+/** `status` is "planned", "done" or "skipped". */
 export function setVisitStatus({ database }, { visitId, status }) {
   return database.runTransaction(async (handle) => {
     const visit = await loadUnbilledVisit(handle, visitId);
-    if (visit.status === status) return;
-    const contract = await loadContract(handle, visit.contractId);
-    const lineItems = status === "done" && contract.billing === "perVisit" ? contract.lineItems : null;
-    await visitsTable.update(handle, visitId, { status, lineItems, invoiceId: null });
+    if (visit.status !== status) await updateVisitStatus(handle, visit, status);
+  });
+}
+
+/** Ticks or skips the planned visits of `date`, across all contracts, and returns their ids. */
+export function setDayVisitsStatus({ database }, { date, status }) {
+  return database.runTransaction(async (handle) => {
+    const visits = await findPlannedVisitsOn(handle, date);
+    for (const visit of visits) await updateVisitStatus(handle, visit, status);
+    return visits.map((visit) => visit.id);
+  });
+}
+
+/** Moves the planned visits of `fromDate`, across all contracts, and returns their ids. */
+export function moveDayVisits({ database }, { fromDate, date }) {
+  return database.runTransaction(async (handle) => {
+    const visits = await findPlannedVisitsOn(handle, fromDate);
+    for (const visit of visits) await visitsTable.update(handle, visit.id, { date });
+    return visits.map((visit) => visit.id);
+  });
+}
+
+/** Gives the contract's current prices to its done visits that are not billed. */
+export function repriceUnbilledVisits({ database }, { contractId }) {
+  return database.runTransaction(async (handle) => {
+    const { lineItems } = await loadContract(handle, contractId);
+    for (const visit of await findUnbilledVisits(handle, contractId)) {
+      await visitsTable.update(handle, visit.id, { lineItems });
+    }
   });
 }
 

@@ -30,6 +30,7 @@ export async function listUnbilledCharges(handle, context, contract) {
 /** Moves the payments of the void invoices that `invoice` replaces: those of its month, or any for visits. */
 async function transferVoidPayments(handle, invoice) {
   for (const voidInvoice of await findVoidInvoicesWithPayments(handle, invoice.contractId)) {
+    if (invoice.currency !== voidInvoice.currency) continue;
     if (invoice.periodMonth !== null && invoice.periodMonth !== voidInvoice.periodMonth) continue;
     await moveInvoicePayments(handle, { fromInvoiceId: voidInvoice.id, toInvoiceId: invoice.id });
     await updateInvoiceBalance(handle, { invoiceId: voidInvoice.id });

@@ -6,7 +6,7 @@ import {
 import { normalizeSearchText } from "../../utils/searchText";
 import { getCurrentDate } from "../clock";
 
-/** Lists invoices, newest first. `filter` is open, overdue, paid or void; open includes overdue. */
+/** Lists invoices, newest first. `filter` is open, overdue, unsent, paid or void; open includes the next two. */
 export function listInvoices(context, { search = "", ...criteria }) {
   const searchText = normalizeSearchText(search);
   const currentDate = getCurrentDate(context);

@@ -3,6 +3,7 @@ import { createTestCustomer } from "../../../dev/testing/fixtures";
 import { createContractInvoice, createJobInvoice, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
 import { advanceCounter } from "../../database/repositories/counterRepository";
 import { customersTable } from "../../database/tables/businessTables";
+import { getUnsentInvoiceCount, markInvoiceSent } from "./invoiceSending";
 import { getInvoiceSummary, listInvoices } from "./listInvoices";
 import { voidInvoice } from "./voidInvoice";
 
@@ -58,8 +59,13 @@ test("filters by contract", async () => {
   expect(await listNumbers({ contractId: contractInvoice.contractId })).toEqual([4]);
 });
 
-test("filters by automatic invoices after a number", async () => {
-  expect(await listNumbers({ automaticAfterNumber: 0 })).toEqual([4]);
+test("lists only the open invoices that were not sent as unsent", async () => {
+  await markInvoiceSent(context, { invoiceId: contractInvoice.id });
+  expect(await listNumbers({ filter: "unsent" })).toEqual([1]);
+});
+
+test("counts the unsent invoices", async () => {
+  expect(await getUnsentInvoiceCount(context)).toBe(2);
 });
 
 test("pages", async () => {

@@ -18,6 +18,7 @@ CREATE TABLE invoices (
   receivedCents INTEGER NOT NULL DEFAULT 0 CHECK (receivedCents >= 0),
   issueDate TEXT NOT NULL,
   dueDate TEXT NOT NULL,
+  sentDate TEXT,
   snapshotId TEXT NOT NULL REFERENCES snapshots (id),
   -- The invoice number, quote number and title, then the customer's searchText.
   searchText TEXT NOT NULL,
@@ -31,7 +32,7 @@ CREATE UNIQUE INDEX automaticInvoiceByMonth ON invoices (contractId, periodMonth
   WHERE isAutomatic AND status <> 'void';
 CREATE INDEX invoicesByStatus ON invoices (status, invoiceNumber);
 CREATE INDEX invoicesBySearchText ON invoices (invoiceNumber, searchText);
-CREATE INDEX automaticInvoicesByNumber ON invoices (invoiceNumber) WHERE isAutomatic AND status <> 'void';
+CREATE INDEX unsentInvoicesByNumber ON invoices (status, sentDate, invoiceNumber) WHERE sentDate IS NULL;
 CREATE INDEX invoicesByCustomer ON invoices (customerId, invoiceNumber);
 CREATE INDEX invoicesByContract ON invoices (contractId, invoiceNumber);
 CREATE INDEX invoicesByEstimate ON invoices (estimateId);
