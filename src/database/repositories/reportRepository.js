@@ -60,6 +60,15 @@ export function sumInvoicedByMonth(handle, scope) {
   return sumByMonth(handle, dailySumSql, scope);
 }
 
+export function sumInvoicedTaxByName(handle, { currency, startDate, endDate }) {
+  return handle.getAll(
+    `SELECT tax.value ->> 'name' AS name, sum(tax.value ->> 'amountCents') AS amountCents
+     FROM invoices, json_each(invoices.taxAmounts) AS tax
+     WHERE currency = ? AND issueDate BETWEEN ? AND ? AND status <> 'void' GROUP BY 1 ORDER BY 1`,
+    [currency, startDate, endDate],
+  );
+}
+
 export function sumCollectedByMonth(handle, scope) {
   const dailySumSql = `
     SELECT date, sum(iif(kind = 'refund', -amountCents, amountCents)) AS amountCents FROM payments

@@ -82,6 +82,7 @@ export function renderCoverPage({ business, logoDataUri, customer, presentation,
   });
   const terms = [
     renderTextBlock({ label: "Payment terms", text: presentation.paymentTerms }),
+    presentation.deposit && renderTextBlock({ label: "How to pay the deposit", text: business.paymentInstructions }),
     renderTextBlock({ label: "Plant warranty", text: presentation.warranty }),
   ];
   const blocks = [

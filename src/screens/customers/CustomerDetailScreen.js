@@ -57,7 +57,7 @@ function ContactCard({ customer }) {
 
 function HistoryRow({ item }) {
   const navigation = useNavigation();
-  if (item.heading) return <SectionHeader title={item.heading} />;
+  if (item.heading) return <SectionHeader title={item.heading} value={item.summary} />;
   return (
     <ListRow
       title={item.title}

@@ -1,8 +1,10 @@
 import { getContractBadge } from "../../domain/contracts/contractStatus";
 import { formatInvoiceNumber, formatQuoteNumber } from "../../domain/documentNumbers";
 import { getEstimateBadge } from "../../domain/estimates/estimateBadge";
-import { getInvoiceBadge } from "../../domain/invoices/invoiceStatus";
+import { calculateInvoiceBalance, getInvoiceBadge } from "../../domain/invoices/invoiceStatus";
 import { formatDate } from "../../utils/dates";
+import { formatMoney, sumCents } from "../../utils/money";
+import { joinWithAnd } from "../../utils/text";
 import { getEstimateRouteName } from "../estimates/estimateNavigation";
 
 function toEstimateItem(estimate, currentDate) {
@@ -41,12 +43,26 @@ function toContractItem(contract, currentDate) {
   };
 }
 
-/** Flattens a customer record into list items, with a `{ heading }` item before each kind that has rows. */
+/** "$437.19 owed", or "" if nothing is. Different currencies are named, and not added. */
+function describeAmountOwed(invoices) {
+  const openInvoices = invoices.filter((invoice) => invoice.status === "open");
+  const currencies = [...new Set(openInvoices.map((invoice) => invoice.currency))];
+  const amounts = currencies.map((currency) => {
+    const currencyInvoices = openInvoices.filter((invoice) => invoice.currency === currency);
+    const amount = formatMoney(sumCents(currencyInvoices, (invoice) => calculateInvoiceBalance(invoice).balanceCents));
+    return currencies.length > 1 ? `${amount} ${currency}` : amount;
+  });
+  return amounts.length > 0 ? `${joinWithAnd(amounts)} owed` : "";
+}
+
+/** Flattens a customer record into list items, with a `{ heading, summary }` item before each kind that has rows. */
 export function listHistoryItems({ contracts, estimates, invoices }, currentDate) {
   const groups = [
     ["Contracts", contracts.map((contract) => toContractItem(contract, currentDate))],
     ["Estimates", estimates.map((estimate) => toEstimateItem(estimate, currentDate))],
-    ["Invoices", invoices.map((invoice) => toInvoiceItem(invoice, currentDate))],
+    ["Invoices", invoices.map((invoice) => toInvoiceItem(invoice, currentDate)), describeAmountOwed(invoices)],
   ];
-  return groups.flatMap(([heading, items]) => (items.length > 0 ? [{ id: heading, heading }, ...items] : []));
+  return groups.flatMap(([heading, items, summary]) =>
+    items.length > 0 ? [{ id: heading, heading, summary }, ...items] : [],
+  );
 }

@@ -7,7 +7,8 @@ import { InvoiceRow } from "./InvoiceRow";
 import { PaymentList } from "./PaymentList";
 import { useJobBilling } from "./useJobBilling";
 
-function UninvoicedBalance({ record: { estimate, totals }, account }) {
+/** `action` replaces the button that records money, while that is the screen's main action. */
+function UninvoicedBalance({ record: { estimate, totals }, account, action }) {
   const navigation = useNavigation();
   const { receivedCents, balanceCents, excessCents } = account;
   const depositDueCents = Math.max(totals.depositCents - receivedCents, 0);
@@ -30,7 +31,8 @@ function UninvoicedBalance({ record: { estimate, totals }, account }) {
         value={formatMoney(excessCents || balanceCents)}
         isStrong
       />
-      {(excessCents > 0 || balanceCents > 0) && (
+      {action && <Button title={action.label} icon={action.icon} variant="tinted" onPress={action.onPress} />}
+      {!action && (excessCents > 0 || balanceCents > 0) && (
         <Button
           title={`Record ${kind}`}
           icon={kind === "refund" ? "arrow-undo" : "add"}
@@ -60,7 +62,7 @@ function ReplacementLink({ estimate }) {
 
 /** The money side of an estimate that is or was accepted. The screen shows `useJobBilling`'s main action itself. */
 export function JobBillingCard({ record }) {
-  const { account } = useJobBilling(record);
+  const { account, isAwaitingDeposit, conversionAction } = useJobBilling(record);
   if (!record.isLocked || !account) return null;
   const { acceptedEstimate, invoice, payments } = account;
   if (!acceptedEstimate && payments.length === 0) return null;
@@ -72,7 +74,7 @@ export function JobBillingCard({ record }) {
     if (!invoice) {
       return (
         <>
-          <UninvoicedBalance record={record} account={account} />
+          <UninvoicedBalance record={record} account={account} action={isAwaitingDeposit && conversionAction} />
           {payments.length > 0 && <PaymentList payments={payments} />}
         </>
       );

@@ -32,7 +32,7 @@ function NewPaymentForm({ account, params: { estimateId, invoiceId, kind, sugges
 
   return (
     <PaymentForm
-      title={`Record ${kind}`}
+      title={kind === "payment" ? "Add payment" : `Record ${kind}`}
       subtitle={describeAccount(account)}
       saveTitle={`Save ${kind}`}
       kind={kind}

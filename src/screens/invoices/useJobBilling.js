@@ -40,30 +40,36 @@ export function useJobBilling({ estimate, totals, isLocked }) {
   const runService = useServiceRunner();
   const estimateId = estimate.id;
   const { data: account } = useServiceQuery(getAccount, { estimateId }, { isEnabled: isLocked });
+  const isAwaitingDeposit = totals.depositCents > 0 && account?.receivedCents === 0;
+  const depositParams = { estimateId, kind: "deposit", suggestedAmountCents: totals.depositCents };
   const openInvoice = (invoice) => navigation.navigate("InvoiceDetail", { invoiceId: invoice.id });
 
   async function convertEstimate() {
     const isReissue = account.invoice !== null;
     if (isReissue && !(await confirmReissue(estimate, account))) return;
 
-    const isDepositInQuestion = totals.depositCents > 0 && account.receivedCents === 0;
-    const depositAnswer = isDepositInQuestion ? await askAboutDeposit(totals.depositCents) : "notReceived";
+    const depositAnswer = isAwaitingDeposit ? await askAboutDeposit(totals.depositCents) : "notReceived";
     if (depositAnswer === "received") {
-      const depositParams = { kind: "deposit", suggestedAmountCents: totals.depositCents };
-      navigation.navigate("PaymentForm", { estimateId, isConversion: true, isReissue, ...depositParams });
+      navigation.navigate("PaymentForm", { ...depositParams, isConversion: true, isReissue });
     } else if (depositAnswer === "notReceived") {
       openInvoice(await runService(convertEstimateToInvoice, { estimateId, isReissue }));
     }
   }
 
+  const conversionAction = { label: "Convert to invoice", icon: "receipt-outline", onPress: convertEstimate };
+
   function getMainAction() {
     if (account?.acceptedEstimate?.id !== estimateId) return null;
-    if (!account.invoice) return { label: "Convert to invoice", icon: "receipt-outline", onPress: convertEstimate };
+    if (!account.invoice && !isAwaitingDeposit) return conversionAction;
+    if (!account.invoice) {
+      const onPress = () => navigation.navigate("PaymentForm", depositParams);
+      return { label: "Record deposit", icon: "wallet-outline", onPress };
+    }
     if (account.invoice.estimateId !== estimateId) {
       return { label: "Void and reissue", icon: "swap-horizontal", onPress: convertEstimate };
     }
     return { label: "Open invoice", icon: "receipt-outline", onPress: () => openInvoice(account.invoice) };
   }
 
-  return { account, mainAction: getMainAction() };
+  return { account, isAwaitingDeposit, conversionAction, mainAction: getMainAction() };
 }

@@ -174,3 +174,10 @@ describe("a comparison", () => {
     expect((await buildHtml({ estimateId, includesVariants: true })).match(/<img/g)).toHaveLength(1);
   });
 });
+
+test("an estimate with a deposit says how to pay it", async () => {
+  await context.device.controls.dispose();
+  context = await createTestContext({ profile: { depositPercent: "20", paymentInstructions: "BSB 062-000" } });
+  const estimateId = await createDetailedEstimate("itemized");
+  expect(await buildText({ estimateId })).toContain("How to pay the deposit BSB 062-000");
+});

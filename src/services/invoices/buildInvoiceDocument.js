@@ -12,7 +12,14 @@ function describeStanding({ invoice, business, balanceCents, excessCents }, curr
   if (excessCents > 0) return `It is paid in full, and we owe you a refund of ${formatMoney(excessCents)}.`;
   if (invoice.status === "paid") return "It is paid in full.";
   const dueText = `${invoice.dueDate < currentDate ? "was" : "is"} due on ${formatDate(invoice.dueDate, invoice.currency, "long")}`;
-  return `The balance of ${formatMoney(balanceCents)} ${dueText}.\n\n${business.paymentInstructions}`.trim();
+  const instructions = business.paymentInstructions && `\n\nHow to pay: ${business.paymentInstructions}`;
+  return `The balance of ${formatMoney(balanceCents)} ${dueText}.${instructions}`;
+}
+
+function getSubjectPrefix({ status, sentDate, dueDate }, currentDate) {
+  if (status === "paid") return "Paid: ";
+  if (status === "void") return "Void: ";
+  return sentDate && dueDate < currentDate ? "Reminder: " : "";
 }
 
 export async function buildInvoiceDocument(context, { invoiceId }) {
@@ -20,6 +27,8 @@ export async function buildInvoiceDocument(context, { invoiceId }) {
   const { invoice, business, customer } = record;
   const invoiceNumber = formatInvoiceNumber(invoice.invoiceNumber);
   const fileName = `${invoiceNumber} ${customer.name}`;
+  const currentDate = getCurrentDate(context);
+  const job = invoice.title ? ` for “${invoice.title}”` : "";
   const logoDataUri = await readImageDataUri(context, business.logoPath);
 
   return {
@@ -29,8 +38,8 @@ export async function buildInvoiceDocument(context, { invoiceId }) {
     email: composeDocumentEmail({
       business,
       customer: { name: invoice.customerName, email: invoice.customerEmail },
-      subject: `${business.invoiceTitle} ${invoiceNumber} from ${business.name}`,
-      message: `Invoice ${invoiceNumber} is attached. ${describeStanding(record, getCurrentDate(context))}`,
+      subject: `${getSubjectPrefix(invoice, currentDate)}${business.invoiceTitle} ${invoiceNumber} from ${business.name}`,
+      message: `Invoice ${invoiceNumber}${job} is attached. ${describeStanding(record, currentDate)}`,
     }),
   };
 }

@@ -1,6 +1,6 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { buildLineItem, buildTax, createTestEstimate } from "../../../dev/testing/fixtures";
-import { acceptTestEstimate, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
+import { acceptTestEstimate, createJobInvoice, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
 import { BUSINESS_PROFILE_ID } from "../../database/repositories/businessProfileRepository";
 import { businessProfileTable, customersTable } from "../../database/tables/businessTables";
 import { updateEstimateDetails } from "../editor/estimateDetails";
@@ -9,6 +9,7 @@ import { getEstimateRecord } from "../estimates/getEstimateRecord";
 import { setOptionAccepted } from "../estimates/setOptionAccepted";
 import { buildInvoiceDocument } from "./buildInvoiceDocument";
 import { convertEstimateToInvoice } from "./convertEstimateToInvoice";
+import { markInvoiceSent } from "./invoiceSending";
 import { voidInvoice } from "./voidInvoice";
 
 const PROFILE = {
@@ -106,4 +107,11 @@ test("says in the email that an overdue balance was due", async () => {
   const invoice = await createInvoice();
   context.device.controls.setDate("2027-05-27");
   expect((await buildDocument(invoice)).email.body).toContain("The balance of $1,100.00 was due on May 26, 2027.");
+});
+
+test("emailing a sent invoice after its due date is a reminder", async () => {
+  const invoice = await createJobInvoice(context, 100_00);
+  await markInvoiceSent(context, { invoiceId: invoice.id });
+  context.device.controls.setDate("2027-07-01");
+  expect((await buildDocument(invoice)).email.subject).toMatch(/^Reminder: /);
 });
