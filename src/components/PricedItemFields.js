@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
+import { COST_CLASS_LABELS } from "../domain/library/libraryItem";
 import { resolveUnit } from "../domain/lineItems/pricedItemSchema";
 import { SECTION_LABELS, SECTIONS } from "../domain/sections";
 import { UNITS } from "../domain/units";
+import { useWordLocalizer } from "../state/useWordLocalizer";
 import { sectionStyles } from "../theme";
 import { Row } from "./basics/Row";
 import { ChipGroup } from "./choices/ChipGroup";
@@ -19,10 +21,6 @@ const PRICING_MODE_OPTIONS = [
   { value: "unit", label: "By unit" },
   { value: "hour", label: "By hour" },
   { value: "potSize", label: "By pot size" },
-];
-const COST_CLASS_OPTIONS = [
-  { value: "materials", label: "Materials" },
-  { value: "labor", label: "Labor" },
 ];
 const POT_SIZE_HINTS = { imperial: "Like #3, 5 gal or 4 in", metric: "Like 200 mm or 45 L" };
 
@@ -71,6 +69,11 @@ export function PricedItemFields({
   autoFocus = false,
   children,
 }) {
+  const localize = useWordLocalizer();
+  const costClassOptions = Object.entries(COST_CLASS_LABELS).map(([value, label]) => ({
+    value,
+    label: localize(label),
+  }));
   const [pricingMode, typedUnit] = useWatch({ control: form.control, name: ["pricingMode", "unit"] });
   const unit = resolveUnit({ pricingMode, unit: typedUnit });
   const unitSuffix = unit === "each" || unit === "" ? undefined : unit;
@@ -114,7 +117,7 @@ export function PricedItemFields({
           autoCapitalize="none"
         />
       ) : null}
-      <FormSegmentedControl form={form} name="costClass" label="Counts as" options={COST_CLASS_OPTIONS} />
+      <FormSegmentedControl form={form} name="costClass" label="Counts as" options={costClassOptions} />
       {hasSection ? (
         <FormChipGroup form={form} name="section" label="Section" options={SECTION_OPTIONS} isScrollable />
       ) : null}

@@ -40,13 +40,8 @@ export function findContractInvoicePeriods(handle, contractId) {
   return handle.getAll("SELECT periodMonth, status FROM invoices WHERE contractId = ?", [contractId]);
 }
 
-/** Counts the invoices of automatic billing that are numbered above `invoiceNumber`. */
-export function summarizeAutomaticInvoices(handle, invoiceNumber) {
-  return handle.getFirst(
-    `SELECT count(*) AS invoiceCount, max(invoiceNumber) AS lastInvoiceNumber
-     FROM invoices WHERE invoiceNumber > ? AND isAutomatic AND status <> 'void'`,
-    [invoiceNumber],
-  );
+export function findUnendedContracts(handle, currentDate) {
+  return contractsTable.findAll(handle, "WHERE endDate IS NULL OR endDate >= ?", [currentDate]);
 }
 
 /** Returns `{ id, periodMonth }` for each void invoice of a contract that still holds money. */

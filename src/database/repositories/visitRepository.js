@@ -1,8 +1,8 @@
 import { visitsTable } from "../tables/contractTables";
 
 const SELECT_VISITS = `
-  SELECT visits.*, contracts.title, contracts.currency, customers.name AS customerName, customers.siteAddress,
-    invoices.invoiceNumber, coalesce(invoices.status <> 'void', 0) AS isBilled
+  SELECT visits.*, contracts.title, contracts.currency, contracts.customerId, customers.name AS customerName,
+    customers.siteAddress, invoices.invoiceNumber, coalesce(invoices.status <> 'void', 0) AS isBilled
   FROM visits
   JOIN contracts ON contracts.id = visits.contractId
   JOIN customers ON customers.id = contracts.customerId
@@ -31,6 +31,10 @@ export function countVisitsByDate(handle, { firstDate, lastDate }) {
 export function findPlannedVisitsBefore(handle, { date, offset, limit }) {
   const clauses = "WHERE visits.status = 'planned' AND date < ? ORDER BY date, visits.rowid LIMIT ? OFFSET ?";
   return selectVisits(handle, clauses, [date, limit, offset]);
+}
+
+export function findPlannedVisitsOn(handle, date) {
+  return selectVisits(handle, "WHERE visits.status = 'planned' AND date = ?", [date]);
 }
 
 export async function countPlannedVisitsBefore(handle, date) {

@@ -4,6 +4,7 @@ import { CardList, FormSwitchRow, ListRow, showActionMenu } from "../../componen
 import { formatLineQuantity } from "../../domain/estimates/lineItems";
 import { describeLibraryPrice, getLibraryItemTitle } from "../../domain/library/libraryItem";
 import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
+import { useWordLocalizer } from "../../state/useWordLocalizer";
 import { formatMoney } from "../../utils/money";
 import { usePricePrompt } from "../library/usePricePrompt";
 
@@ -13,6 +14,7 @@ function formatAmount(lineItem) {
 
 /** Chooses the library item that prices the material, and whether its labor is added. The lines may be undefined. */
 export function PricingCard({ form, items: { materialItems, laborItem }, materialItem, materialLine, laborLine }) {
+  const localize = useWordLocalizer();
   const promptForPrice = usePricePrompt();
   const includesLabor = useWatch({ control: form.control, name: "includesLabor" });
   const needsLaborPrice = includesLabor && Boolean(laborItem?.id) && laborItem.priceCents === null;
@@ -55,7 +57,7 @@ export function PricingCard({ form, items: { materialItems, laborItem }, materia
         <FormSwitchRow
           form={form}
           name="includesLabor"
-          title="Add labor too"
+          title={localize("Add labor too")}
           subtitle={[laborItem.name, laborLine && formatLineQuantity(laborLine), formatAmount(laborLine)]
             .filter(Boolean)
             .join(" · ")}

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 
 import {
   Button,
@@ -10,14 +10,19 @@ import {
   QueryScreen,
   Screen,
   SectionHeader,
+  showConfirm,
   useDiscardGuard,
 } from "../../components";
 import { contractSchema, toContractFormValues } from "../../domain/contracts/contractForm";
+import { sumContractLines } from "../../domain/contracts/contractLines";
+import { describeCharge } from "../../domain/contracts/contractStatus";
+import { repriceUnbilledVisits } from "../../services/contracts/editVisit";
 import { getContractDraft, getContractRecord } from "../../services/contracts/readContracts";
 import { createContract, updateContract } from "../../services/contracts/saveContract";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { useServiceQuery } from "../../state/useServiceQuery";
+import { formatMoney } from "../../utils/money";
 import { TaxFields } from "../settings/TaxFields";
 import { ScheduleFields } from "./ScheduleFields";
 import { ServiceFields } from "./ServiceFields";
@@ -27,12 +32,17 @@ const BILLING_OPTIONS = [
   { value: "monthly", label: "Per month" },
 ];
 
+const BILLING_HINTS = {
+  perVisit: "Each month’s invoice charges the visits you ticked.",
+  monthly: "The same each month, also for a part month.",
+};
+
 const PRICE_CHANGE_MESSAGES = {
   perVisit: "Priced per visit. A new price applies to visits you tick from now on.",
   monthly: "Priced per month. A new price applies from this month on.",
 };
 
-function ContractForm({ contract, customer, hasBillingHistory }) {
+function ContractForm({ contract, customer, hasBillingHistory, unbilledCharges }) {
   const navigation = useNavigation();
   const runService = useServiceRunner();
   const currentDate = useCurrentDate();
@@ -40,6 +50,7 @@ function ContractForm({ contract, customer, hasBillingHistory }) {
     resolver: zodResolver(contractSchema),
     defaultValues: toContractFormValues(contract, currentDate),
   });
+  const billing = useWatch({ control: form.control, name: "billing" });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   async function saveNewContract(values) {
@@ -52,8 +63,22 @@ function ContractForm({ contract, customer, hasBillingHistory }) {
     navigation.replace("ContractDetail", { contractId });
   }
 
+  async function offerRepricing(amountCents) {
+    const charge = unbilledCharges.find(({ visits }) => visits !== null);
+    if (!charge || amountCents === contract.amountCents) return;
+    const isConfirmed = await showConfirm({
+      icon: "pricetag",
+      title: "Use it for visits already done?",
+      message: `Not billed yet: ${describeCharge(charge)}, for ${formatMoney(charge.amountCents)}. The new price is ${formatMoney(amountCents)} a visit.`,
+      confirmTitle: "Use the new price",
+      cancelTitle: "Keep the old price",
+    });
+    if (isConfirmed) await runService(repriceUnbilledVisits, { contractId: contract.id });
+  }
+
   async function saveChanges(values) {
     await runService(updateContract, { ...values, contractId: contract.id });
+    await offerRepricing(sumContractLines(values.terms.lineItems));
     allowLeaving();
     navigation.goBack();
   }
@@ -75,7 +100,13 @@ function ContractForm({ contract, customer, hasBillingHistory }) {
       {hasBillingHistory ? (
         <Notice icon="information-circle" message={PRICE_CHANGE_MESSAGES[contract.billing]} />
       ) : (
-        <FormSegmentedControl form={form} name="billing" label="Price is" options={BILLING_OPTIONS} />
+        <FormSegmentedControl
+          form={form}
+          name="billing"
+          label="Price is"
+          options={BILLING_OPTIONS}
+          hint={BILLING_HINTS[billing]}
+        />
       )}
       <ServiceFields form={form} isAutoFocused={!contract.lineItems} />
       <FormTextField form={form} name="title" label="Contract name" placeholder="Same as the first service" />

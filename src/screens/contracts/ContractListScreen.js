@@ -15,13 +15,14 @@ import { getContractOverview, listContracts } from "../../services/contracts/rea
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { usePagedServiceQuery, useServiceQuery } from "../../state/useServiceQuery";
 import { formatCount } from "../../utils/text";
-import { BillingBanner } from "./BillingBanner";
+import { UnsentInvoicesBanner } from "../invoices/UnsentInvoicesBanner";
 import { ContractRow } from "./ContractRow";
 import { VisitAgenda } from "./VisitAgenda";
 import { WeekSummaryCard } from "./WeekSummaryCard";
 
 const VIEW_OPTIONS = [
-  { value: "week", label: "This week" },
+  { value: "thisWeek", label: "This week" },
+  { value: "nextWeek", label: "Next week" },
   { value: "contracts", label: "All contracts" },
 ];
 
@@ -39,14 +40,15 @@ function ContractList() {
   );
 }
 
-function WeekAgenda({ undecidedVisitCount, onOpenUndecided }) {
+function WeekAgenda({ isNextWeek, undecidedVisitCount, onOpenUndecided }) {
   return (
     <VisitAgenda
       listVisits={listWeekVisits}
+      params={{ weekOffset: isNextWeek ? 1 : 0 }}
       header={
         <>
           <WeekSummaryCard />
-          <BillingBanner />
+          <UnsentInvoicesBanner />
           {undecidedVisitCount > 0 && (
             <Notice
               tone="amber"
@@ -60,7 +62,7 @@ function WeekAgenda({ undecidedVisitCount, onOpenUndecided }) {
       empty={
         <EmptyState
           illustration="contracts"
-          title="No visits this week"
+          title={isNextWeek ? "No visits next week" : "No visits this week"}
           message="Visits from your contracts show here, Monday to Sunday."
           isCompact
         />
@@ -70,7 +72,7 @@ function WeekAgenda({ undecidedVisitCount, onOpenUndecided }) {
 }
 
 export function ContractListScreen({ navigation }) {
-  const [view, setView] = useState("week");
+  const [view, setView] = useState("thisWeek");
   const overviewQuery = useServiceQuery(getContractOverview);
   const newContractAction = {
     title: "New contract",
@@ -99,13 +101,14 @@ export function ContractListScreen({ navigation }) {
         toolbar={<SegmentedControl role="tab" label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />}
         floatingAction={<FloatingActionButton {...newContractAction} />}
       >
-        {view === "week" ? (
+        {view === "contracts" ? (
+          <ContractList />
+        ) : (
           <WeekAgenda
+            isNextWeek={view === "nextWeek"}
             undecidedVisitCount={undecidedVisitCount}
             onOpenUndecided={() => navigation.navigate("UndecidedVisits")}
           />
-        ) : (
-          <ContractList />
         )}
       </Screen>
     );

@@ -1,11 +1,13 @@
 import { useState } from "react";
 
 import { Button, CardList, ChipGroup, DateField, ListRow, Screen, showToast } from "../../components";
-import { addVisit, moveVisit } from "../../services/contracts/editVisit";
+import { suggestVisitDate } from "../../domain/contracts/schedule";
+import { addVisit, moveDayVisits, moveVisit } from "../../services/contracts/editVisit";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { addDaysToDate, formatDate } from "../../utils/dates";
+import { formatCount } from "../../utils/text";
 
 const RELATIVE_DAY_LABELS = ["Today", "Tomorrow"];
 
@@ -16,13 +18,21 @@ function listDayOptions(currentDate, currency) {
   });
 }
 
-/** Moves `visitId`, or adds a visit to `contractId`. */
+function describePurpose({ fromDate, visitId, customerName }, currency) {
+  const note = "The rest of the schedule stays as it is.";
+  if (fromDate) return { title: "Move visits", subtitle: `From ${formatDate(fromDate, currency, "weekday")}`, note };
+  if (visitId) return { title: "Move visit", subtitle: customerName, note };
+  return { title: "Add visit", subtitle: customerName, note: "An extra visit, outside the schedule." };
+}
+
+/** Moves `visitId` or the planned visits of `fromDate`, or adds a visit to `contractId`. */
 export function VisitFormScreen({ navigation, route }) {
-  const { contractId, visitId, customerName } = route.params;
+  const { contractId, visitId, fromDate } = route.params;
   const runService = useServiceRunner();
   const currentDate = useCurrentDate();
   const { currency } = useBusinessProfile();
-  const [date, setDate] = useState(route.params.date ?? currentDate);
+  const [date, setDate] = useState(() => suggestVisitDate(fromDate ?? route.params.date, currentDate));
+  const { title, subtitle, note } = describePurpose(route.params, currency);
   const dateText = formatDate(date, currency, "weekday");
 
   async function saveVisit() {
@@ -31,20 +41,34 @@ export function VisitFormScreen({ navigation, route }) {
     showToast({ message: `Visit set for ${dateText}` });
   }
 
+  async function returnVisits(visitIds) {
+    for (const id of visitIds) await runService(moveVisit, { visitId: id, date: fromDate });
+  }
+
+  async function saveDayVisits() {
+    const visitIds = await runService(moveDayVisits, { fromDate, date });
+    navigation.goBack();
+    showToast({
+      message: `${formatCount(visitIds.length, "visit")} set for ${dateText}`,
+      onUndo: () => returnVisits(visitIds),
+    });
+  }
+
   return (
     <Screen
-      title={visitId ? "Move visit" : "Add visit"}
-      subtitle={customerName}
+      title={title}
+      subtitle={subtitle}
       header="close"
-      bottomBar={<Button title="Save visit" haptic="save" onPress={saveVisit} />}
+      bottomBar={
+        <Button
+          title={fromDate ? "Save visits" : "Save visit"}
+          haptic="save"
+          onPress={fromDate ? saveDayVisits : saveVisit}
+        />
+      }
     >
       <CardList>
-        <ListRow
-          icon="calendar-outline"
-          iconColor="blue"
-          title={dateText}
-          subtitle={visitId ? "The rest of the schedule stays as it is." : "An extra visit, outside the schedule."}
-        />
+        <ListRow icon="calendar-outline" iconColor="blue" title={dateText} subtitle={note} />
       </CardList>
       <ChipGroup
         label="Next seven days"

@@ -61,6 +61,12 @@ export const VisitRow = memo(function VisitRow({ visit, currentDate, isInContrac
           icon: "repeat-outline",
           onPress: () => navigation.navigate("ContractDetail", { contractId }),
         },
+        !isInContractLog && {
+          title: "Open customer",
+          subtitle: "Call, text or read your notes",
+          icon: "person-outline",
+          onPress: () => navigation.navigate("CustomerDetail", { customerId: visit.customerId }),
+        },
       ],
     });
   }

@@ -3,9 +3,9 @@ import { useState } from "react";
 import { EmptyState, IconButton, PagedList, Screen, SearchField, SegmentedControl } from "../../components";
 import { getInvoiceSummary, listInvoices } from "../../services/invoices/listInvoices";
 import { usePagedServiceQuery, useServiceQuery } from "../../state/useServiceQuery";
-import { BillingBanner } from "../contracts/BillingBanner";
 import { InvoiceRow } from "./InvoiceRow";
 import { ReceivablesCard } from "./ReceivablesCard";
+import { UnsentInvoicesBanner } from "./UnsentInvoicesBanner";
 
 const FILTER_OPTIONS = [
   { value: "open", label: "Open" },
@@ -74,7 +74,7 @@ export function InvoiceListScreen({ navigation }) {
   );
   const listHeader = (
     <>
-      <BillingBanner />
+      <UnsentInvoicesBanner />
       {receivables.map((entry) => (
         <ReceivablesCard key={entry.currency} receivables={entry} />
       ))}

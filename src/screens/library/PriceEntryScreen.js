@@ -16,6 +16,7 @@ import { COST_CLASS_LABELS, describePricingUnit, getLibraryItemTitle } from "../
 import { listLibraryItemsByIds, saveLibraryItem } from "../../services/library/libraryItems";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
+import { useWordLocalizer } from "../../state/useWordLocalizer";
 import { formatMoneyInput } from "../../utils/money";
 
 // Fields are paged rather than virtualized, because the Next key can only focus a mounted field.
@@ -24,6 +25,7 @@ const PRICE_FIELD = moneyField({ isOptional: true });
 
 function PriceFields({ items, onFinish }) {
   const runService = useServiceRunner();
+  const localize = useWordLocalizer();
   const inputsRef = useRef([]);
   return (
     <CardList>
@@ -31,7 +33,7 @@ function PriceFields({ items, onFinish }) {
         <FieldRow
           key={item.id}
           title={getLibraryItemTitle(item)}
-          subtitle={`${COST_CLASS_LABELS[item.costClass]} · ${describePricingUnit(item.unit)}`}
+          subtitle={`${localize(COST_CLASS_LABELS[item.costClass])} · ${describePricingUnit(item.unit)}`}
         >
           <AutosaveField
             as={NumberField}

@@ -1,16 +1,12 @@
 import { useState } from "react";
 
 import { ChipGroup, DateField, Stack } from "../../components";
-import { DATE_RANGE_PRESETS, getPresetDateRange, isAllTime } from "../../domain/reports/dateRange";
+import { getPresetDateRange, isAllTime, listDateRangePresets } from "../../domain/reports/dateRange";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { formatDate } from "../../utils/dates";
 
 const CUSTOM_PRESET = "custom";
-const PRESET_OPTIONS = [
-  ...Object.entries(DATE_RANGE_PRESETS).map(([value, label]) => ({ value, label })),
-  { value: CUSTOM_PRESET, label: "Custom" },
-];
 
 /** Holds the state of a DateRangePicker. `dateRange` is `{ startDate, endDate }`, and `label` describes it. */
 export function useDateRangeSelection(initialPreset) {
@@ -34,6 +30,7 @@ export function useDateRangeSelection(initialPreset) {
 export function DateRangePicker({ selection }) {
   const { preset, dateRange, selectPreset, setCustomRange } = selection;
   const { startDate, endDate } = dateRange;
+  const { currency } = useBusinessProfile();
   // Moving one end past the other takes the other with it, so the range is never inverted.
   const changeStartDate = (date) => setCustomRange({ startDate: date, endDate: date > endDate ? date : endDate });
   const changeEndDate = (date) => setCustomRange({ startDate: date < startDate ? date : startDate, endDate: date });
@@ -44,7 +41,7 @@ export function DateRangePicker({ selection }) {
         label="Dates"
         isLabelHidden
         isScrollable
-        options={PRESET_OPTIONS}
+        options={[...listDateRangePresets(currency), { value: CUSTOM_PRESET, label: "Custom" }]}
         value={preset}
         onChange={selectPreset}
       />

@@ -7,6 +7,7 @@ import { DateRangePicker, useDateRangeSelection } from "./DateRangePicker";
 import { DeclinedOptionsCard } from "./DeclinedOptionsCard";
 import { IncomeCard } from "./IncomeCard";
 import { JobValueCard } from "./JobValueCard";
+import { TaxCard } from "./TaxCard";
 import { WinRateCard } from "./WinRateCard";
 
 export function ReportsScreen({ navigation }) {
@@ -47,6 +48,7 @@ export function ReportsScreen({ navigation }) {
         <WinRateCard outcomes={outcomes} />
         <JobValueCard jobValues={jobValues} />
         <IncomeCard income={income} />
+        <TaxCard dateRange={selection.dateRange} currency={reports.currency} />
         <DeclinedOptionsCard declinedOptions={declinedOptions} />
       </>
     );

@@ -1,7 +1,12 @@
+import { useState } from "react";
+import { showConfirm } from "../../components";
 import { profileSchema, toProfileFormValues } from "../../domain/business/profileForm";
 import { localizeWords } from "../../domain/regionalWords";
 import { updateBusinessProfile } from "../../services/business/updateBusinessProfile";
+import { countOutdatedContracts, updateOutdatedContracts } from "../../services/contracts/profileChanges";
+import { useServiceRunner } from "../../state/ServiceProvider";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
+import { formatCount } from "../../utils/text";
 import { PROFILE_SECTIONS } from "./profileSections";
 import { SettingsForm } from "./SettingsForm";
 
@@ -17,6 +22,7 @@ export function ProfileSectionScreen({ route }) {
       schema={profileSchema}
       defaultValues={toProfileFormValues(profile)}
       service={updateBusinessProfile}
+      onSaved={contractField && offerContractUpdate}
     >
       {(form) => <Fields form={form} />}
     </SettingsForm>

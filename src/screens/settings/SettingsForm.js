@@ -6,7 +6,7 @@ import { Button, Card, IconTile, Row, Screen, showToast, Text, useDiscardGuard }
 import { useServiceRunner } from "../../state/ServiceProvider";
 
 /** A page of Settings. `children(form)` returns its fields; Save passes `{ values }` to `service` and goes back. */
-export function SettingsForm({ title, note, icon, color, schema, defaultValues, service, children }) {
+export function SettingsForm({ title, note, icon, color, schema, defaultValues, service, onSaved, children }) {
   const navigation = useNavigation();
   const runService = useServiceRunner();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
@@ -14,6 +14,7 @@ export function SettingsForm({ title, note, icon, color, schema, defaultValues, 
 
   async function saveValues(values) {
     await runService(service, { values });
+    await onSaved?.();
     allowLeaving();
     navigation.goBack();
     showToast({ message: `${title} saved` });

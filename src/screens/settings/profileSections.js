@@ -17,7 +17,10 @@ function joinFacts(facts, fallback) {
   return facts.filter(Boolean).join(" · ") || fallback;
 }
 
-/** The pages of Settings that edit the profile. `describe(profile)` summarizes the current values. */
+/**
+ * The pages of Settings that edit the profile. `describe(profile)` summarizes the current values, and `contractField`
+ * names a value of which contracts keep a copy.
+ */
 export const PROFILE_SECTIONS = {
   business: {
     title: "Business details",
@@ -38,6 +41,7 @@ export const PROFILE_SECTIONS = {
     icon: "globe-outline",
     color: "blue",
     Fields: RegionFields,
+    contractField: "currency",
     note: "Changes apply to new estimates. Your library prices are never converted: new units add items for you to price.",
     describe: (profile) => joinFacts([profile.unitSystem === "metric" ? "Metres" : "Feet and yards", profile.currency]),
   },
@@ -46,6 +50,7 @@ export const PROFILE_SECTIONS = {
     icon: "calculator-outline",
     color: "blue",
     Fields: TaxFields,
+    contractField: "taxes",
     note: NEW_ESTIMATES_NOTE,
     describe: (profile) => describeTaxes(profile.taxes),
   },

@@ -9,8 +9,9 @@ import { getWeekRange, WEEKDAYS_FROM_MONDAY } from "../../domain/contracts/sched
 import { addDaysToDate } from "../../utils/dates";
 import { getCurrentDate } from "../clock";
 
-export function listWeekVisits(context, page) {
-  const weekRange = getWeekRange(getCurrentDate(context));
+/** `weekOffset` is 0 for the current week and 1 for the next. */
+export function listWeekVisits(context, { weekOffset = 0, ...page }) {
+  const weekRange = getWeekRange(addDaysToDate(getCurrentDate(context), weekOffset * 7));
   return context.database.runQuery((handle) => findVisitsBetween(handle, { ...page, ...weekRange }));
 }
 

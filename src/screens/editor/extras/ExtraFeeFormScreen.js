@@ -4,6 +4,7 @@ import { useState } from "react";
 import { Button, FormNumberField, FormSegmentedControl, FormTextField, IconButton, Screen } from "../../../components";
 import { extraFeeSchema, toExtraFeeFormValues } from "../../../domain/lineItems/extraFeeSchema";
 import { splitOptionValues } from "../../../domain/lineItems/options";
+import { localizeWords } from "../../../domain/regionalWords";
 import { saveExtraFee } from "../../../services/editor/extraFees";
 import { EstimateRecordScreen } from "../EstimateRecordScreen";
 import { OptionFields } from "../options/OptionFields";
@@ -11,7 +12,13 @@ import { useEstimateEditing } from "../useEstimateEditing";
 import { useRecoverableForm } from "../useRecoverableForm";
 import { FEE_APPEARANCE } from "./feeAppearance";
 
-const KIND_OPTIONS = Object.entries(FEE_APPEARANCE).map(([value, { label, icon }]) => ({ value, label, icon }));
+function listKindOptions(currency) {
+  return Object.entries(FEE_APPEARANCE).map(([value, { label, icon }]) => ({
+    value,
+    label: localizeWords(label, currency),
+    icon,
+  }));
+}
 
 function ExtraFeeForm({ record, navigation, route }) {
   const { extraFeeId, kind = "dump", optionGroupId } = route.params;
@@ -44,7 +51,13 @@ function ExtraFeeForm({ record, navigation, route }) {
       }
       bottomBar={<Button title="Save fee" haptic="save" onPress={form.handleSubmit(saveFee)} />}
     >
-      <FormSegmentedControl form={form} name="kind" label="Kind of fee" isLabelHidden options={KIND_OPTIONS} />
+      <FormSegmentedControl
+        form={form}
+        name="kind"
+        label="Kind of fee"
+        isLabelHidden
+        options={listKindOptions(record.estimate.currency)}
+      />
       <FormNumberField
         form={form}
         name="amountCents"

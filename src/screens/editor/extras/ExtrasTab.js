@@ -3,14 +3,13 @@ import { useNavigation } from "@react-navigation/native";
 import { ActionTile, ActionTileRow, CardList, ListRow, ScreenScroll, SectionHeader } from "../../../components";
 import { EXTRA_FEE_LABELS } from "../../../domain/estimates/extraFees";
 import { formatTaxLabel } from "../../../domain/pricing/listTotalRows";
+import { useWordLocalizer } from "../../../state/useWordLocalizer";
 import { formatMoney } from "../../../utils/money";
 import { AmountRuleFields } from "../AmountRuleFields";
 import { useEstimateEditing } from "../useEstimateEditing";
 import { DiscountFields } from "./DiscountFields";
 import { ExtraFeeList } from "./ExtraFeeList";
 import { FEE_APPEARANCE } from "./feeAppearance";
-
-const FUEL_LABELS = { fixed: "Amount", percent: "Percent of materials and labor" };
 
 function TaxList({ record: { estimate, totals }, onEdit }) {
   if (estimate.taxes.length === 0) {
@@ -25,7 +24,7 @@ function TaxList({ record: { estimate, totals }, onEdit }) {
       {estimate.taxes.map((tax, index) => (
         <ListRow
           key={index}
-          title={formatTaxLabel(tax)}
+          title={formatTaxLabel(tax, estimate.currency)}
           subtitle={tax.includesFees ? "Also on fees and fuel" : "Not on fees or fuel"}
           value={formatMoney(totals.taxes[index].amountCents)}
           hasChevron
@@ -41,6 +40,7 @@ export function ExtrasTab({ record }) {
   const { estimate, extraFees, optionGroups, totals } = record;
   const estimateId = estimate.id;
   const { updateDetails } = useEstimateEditing(estimateId);
+  const localize = useWordLocalizer(estimate.currency);
   const editTaxes = () => navigation.navigate("EstimateTaxes", { estimateId });
 
   return (
@@ -55,8 +55,8 @@ export function ExtrasTab({ record }) {
         {Object.entries(FEE_APPEARANCE).map(([kind, { label, icon, color }]) => (
           <ActionTile
             key={kind}
-            title={label}
-            label={`Add ${EXTRA_FEE_LABELS[kind].toLowerCase()}`}
+            title={localize(label)}
+            label={`Add ${localize(EXTRA_FEE_LABELS[kind]).toLowerCase()}`}
             icon={icon}
             color={color}
             onPress={() => navigation.navigate("ExtraFeeForm", { estimateId, kind })}
@@ -68,7 +68,7 @@ export function ExtrasTab({ record }) {
         title="Fuel surcharge"
         icon="speedometer"
         iconColor="amber"
-        labels={FUEL_LABELS}
+        labels={{ fixed: "Amount", percent: localize("Percent of materials and labor") }}
         rule={estimate.fuel}
         amountCents={totals.fuelCents}
         onSave={(fuel) => updateDetails({ fuel })}

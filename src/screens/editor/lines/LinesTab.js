@@ -24,7 +24,7 @@ export function LinesTab({ record, onDraggingChange }) {
         <EmptyState
           illustration="lines"
           title="No lines yet"
-          message="Add materials and labor from your price library, or price a whole job from a template."
+          message="Add materials and services from your price library, or price a whole job from a template."
           action={{ ...addLineAction, variant: "tinted" }}
           secondaryAction={templateAction}
         />
