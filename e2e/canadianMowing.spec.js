@@ -83,7 +83,7 @@ test("correcting the currency in Settings reaches a running contract's invoice",
   await openSettingsPage(page, "Units and currency");
   await page.getByRole("radio", { name: "CAD" }).click();
   await clickButton(page, "Save");
-  await clickDialogButton(page, "Change contracts");
+  await clickDialogButton(page, "Yes, change");
   await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
 
   await app.controls.setDate("2027-06-01");

@@ -40,12 +40,18 @@ export function findContractInvoicePeriods(handle, contractId) {
   return handle.getAll("SELECT periodMonth, status FROM invoices WHERE contractId = ?", [contractId]);
 }
 
+export async function findJobContractId(handle, { customerId, measurementSetId }) {
+  const sql = "SELECT id FROM contracts WHERE customerId = ? AND measurementSetId = ?";
+  return (await handle.getFirst(sql, [customerId, measurementSetId]))?.id ?? null;
+}
+
 export function findUnendedContracts(handle, currentDate) {
   return contractsTable.findAll(handle, "WHERE endDate IS NULL OR endDate >= ?", [currentDate]);
 }
 
 /** Returns `{ id, periodMonth }` for each void invoice of a contract that still holds money. */
 export function findVoidInvoicesWithPayments(handle, contractId) {
-  const sql = "SELECT id, periodMonth FROM invoices WHERE contractId = ? AND +status = 'void' AND receivedCents > 0";
+  const sql =
+    "SELECT id, periodMonth, currency FROM invoices WHERE contractId = ? AND +status = 'void' AND receivedCents > 0";
   return handle.getAll(sql, [contractId]);
 }

@@ -38,7 +38,7 @@ const BILLING_HINTS = {
 };
 
 const PRICE_CHANGE_MESSAGES = {
-  perVisit: "Priced per visit. A new price applies to visits you tick from now on.",
+  perVisit: "Priced per visit. Visits already billed keep their price.",
   monthly: "Priced per month. A new price applies from this month on.",
 };
 
@@ -57,6 +57,7 @@ function ContractForm({ contract, customer, hasBillingHistory, unbilledCharges }
     const contractId = await runService(createContract, {
       ...values,
       customerId: customer.id,
+      measurementSetId: contract.measurementSetId,
       currency: contract.currency,
     });
     allowLeaving();

@@ -47,7 +47,7 @@ function WeekAgenda({ isNextWeek, undecidedVisitCount, onOpenUndecided }) {
       params={{ weekOffset: isNextWeek ? 1 : 0 }}
       header={
         <>
-          <WeekSummaryCard />
+          {!isNextWeek && <WeekSummaryCard />}
           <UnsentInvoicesBanner />
           {undecidedVisitCount > 0 && (
             <Notice

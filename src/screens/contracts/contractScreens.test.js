@@ -1,7 +1,8 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildContractLines, createTestContract } from "../../../dev/testing/contractFixtures";
-import { createTestCustomer } from "../../../dev/testing/fixtures";
+import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
+import { acceptTestEstimate } from "../../../dev/testing/invoiceFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
 
 async function pressControl(role, name) {
@@ -59,4 +60,19 @@ test("Undo puts back the visits of a skipped day", async () => {
   await screen.findAllByText("Skipped");
   await pressControl("button", "Undo");
   await waitFor(() => expect(screen.getAllByText("Not ticked")).toHaveLength(2));
+});
+
+test("an estimate from which a contract was started links to that contract", async () => {
+  async function createAcceptedMowing(context) {
+    const lineItems = [{ section: "maintenance", unitPriceCents: 50_00 }];
+    await acceptTestEstimate(context, await createTestEstimate(context, { lineItems }));
+  }
+  await renderApp({ prepare: createAcceptedMowing });
+  await pressControl("tab", "Accepted");
+  await pressControl("button", /Lakeside Dental/);
+  await pressControl("button", "Start a contract");
+  await pressControl("button", "Save contract");
+  await screen.findByText("Every Wed");
+  await pressControl("button", "Back");
+  expect(await screen.findByRole("button", { name: "Open contract" })).toBeOnTheScreen();
 });

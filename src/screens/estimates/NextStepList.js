@@ -3,9 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import { CardList, ListRow, SectionHeader } from "../../components";
 import { isActionAllowed } from "../../domain/estimates/estimateStatus";
 import { listIncludedLineItems } from "../../domain/estimates/listIncludedLineItems";
+import { getJobContractId } from "../../services/contracts/readContracts";
+import { useServiceQuery } from "../../state/useServiceQuery";
 import { listStatusMenuItems } from "./listStatusMenuItems";
 
-function listAcceptedJobItems(record, navigation) {
+function listAcceptedJobItems(record, contractId, navigation) {
   const params = { estimateId: record.estimate.id };
   const hasMaintenance = listIncludedLineItems(record).some((line) => line.section === "maintenance");
   return [
@@ -15,13 +17,21 @@ function listAcceptedJobItems(record, navigation) {
       icon: "cart-outline",
       onPress: () => navigation.navigate("OrderList", params),
     },
-    hasMaintenance && {
-      title: "Start a contract",
-      subtitle: "From the maintenance lines",
+    contractId && {
+      title: "Open contract",
+      subtitle: "It invoices the maintenance each month",
       icon: "calendar-outline",
       color: "indigo",
-      onPress: () => navigation.navigate("ContractForm", params),
+      onPress: () => navigation.navigate("ContractDetail", { contractId }),
     },
+    hasMaintenance &&
+      contractId === null && {
+        title: "Start a contract",
+        subtitle: "From the maintenance lines",
+        icon: "calendar-outline",
+        color: "indigo",
+        onPress: () => navigation.navigate("ContractForm", params),
+      },
   ].filter(Boolean);
 }
 
@@ -29,8 +39,14 @@ function listAcceptedJobItems(record, navigation) {
 export function NextStepList({ record, actions, mainActionTitle }) {
   const navigation = useNavigation();
   const isAcceptedJob = isActionAllowed(record.estimate, "cancel");
+  const { customerId, measurementSetId } = record.estimate;
+  const { data: contractId } = useServiceQuery(
+    getJobContractId,
+    { customerId, measurementSetId },
+    { isEnabled: isAcceptedJob },
+  );
   const items = isAcceptedJob
-    ? listAcceptedJobItems(record, navigation)
+    ? listAcceptedJobItems(record, contractId, navigation)
     : listStatusMenuItems(record.estimate, actions).filter(({ title }) => title !== mainActionTitle);
   if (items.length === 0) return null;
   return (

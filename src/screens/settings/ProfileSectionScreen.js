@@ -1,18 +1,15 @@
-import { useState } from "react";
-import { showConfirm } from "../../components";
 import { profileSchema, toProfileFormValues } from "../../domain/business/profileForm";
 import { localizeWords } from "../../domain/regionalWords";
 import { updateBusinessProfile } from "../../services/business/updateBusinessProfile";
-import { countOutdatedContracts, updateOutdatedContracts } from "../../services/contracts/profileChanges";
-import { useServiceRunner } from "../../state/ServiceProvider";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
-import { formatCount } from "../../utils/text";
 import { PROFILE_SECTIONS } from "./profileSections";
 import { SettingsForm } from "./SettingsForm";
+import { useWorkUpdateOffer } from "./useWorkUpdateOffer";
 
 export function ProfileSectionScreen({ route }) {
   const profile = useBusinessProfile();
-  const { title, note, icon, color, Fields } = PROFILE_SECTIONS[route.params.section];
+  const { title, note, icon, color, Fields, contractField } = PROFILE_SECTIONS[route.params.section];
+  const offerWorkUpdate = useWorkUpdateOffer(contractField);
   return (
     <SettingsForm
       title={localizeWords(title, profile.currency)}
@@ -22,7 +19,7 @@ export function ProfileSectionScreen({ route }) {
       schema={profileSchema}
       defaultValues={toProfileFormValues(profile)}
       service={updateBusinessProfile}
-      onSaved={contractField && offerContractUpdate}
+      onSaved={contractField && offerWorkUpdate}
     >
       {(form) => <Fields form={form} />}
     </SettingsForm>

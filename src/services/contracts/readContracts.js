@@ -1,5 +1,5 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
-import { countContracts, findContractPage } from "../../database/repositories/contractRepository";
+import { countContracts, findContractPage, findJobContractId } from "../../database/repositories/contractRepository";
 import { countPlannedVisitsBefore } from "../../database/repositories/visitRepository";
 import { customersTable } from "../../database/tables/businessTables";
 import { listContractLinesOfEstimate } from "../../domain/contracts/contractLines";
@@ -22,6 +22,11 @@ export function getContractOverview(context) {
   }));
 }
 
+/** Returns the id of the contract that was started from a job, or null. */
+export function getJobContractId({ database }, job) {
+  return database.runQuery((handle) => findJobContractId(handle, job));
+}
+
 export function getContractRecord(context, { contractId }) {
   return context.database.runQuery(async (handle) => {
     const contract = await loadContract(handle, contractId);
@@ -42,9 +47,9 @@ export function getContractDraft({ database }, { customerId, estimateId }) {
       return { contract: { currency, taxes }, customer: await customersTable.findById(handle, customerId) };
     }
     const record = await loadEstimateRecord(handle, estimateId);
-    const { title, currency, taxes } = record.estimate;
+    const { title, currency, taxes, measurementSetId } = record.estimate;
     return {
-      contract: { title, currency, taxes, lineItems: listContractLinesOfEstimate(record) },
+      contract: { title, currency, taxes, measurementSetId, lineItems: listContractLinesOfEstimate(record) },
       customer: await customersTable.findById(handle, record.estimate.customerId),
     };
   });

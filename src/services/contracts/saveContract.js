@@ -16,13 +16,15 @@ import { insertScheduledVisits, rescheduleVisits } from "./scheduleVisits";
 // firstBillingMonth: an ended month from which the owner chose to bill, or null.
 
 /** Returns the id of the new contract. `currency` defaults to the profile's. */
-export function createContract(context, { customerId, terms, currency, firstBillingMonth = null }) {
+export function createContract(context, params) {
+  const { customerId, measurementSetId = null, terms, currency, firstBillingMonth = null } = params;
   return context.database.runTransaction(async (handle) => {
     const currentDate = getCurrentDate(context);
     const contract = {
       ...terms,
       id: context.device.ids.createId(),
       customerId,
+      measurementSetId,
       currency: currency ?? (await findBusinessProfile(handle)).currency,
       amountCents: sumContractLines(terms.lineItems),
       isActive: true,

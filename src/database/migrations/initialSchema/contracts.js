@@ -2,6 +2,8 @@ export const CONTRACTS_SCHEMA = `
 CREATE TABLE contracts (
   id TEXT PRIMARY KEY,
   customerId TEXT NOT NULL REFERENCES customers (id),
+  -- The job from whose accepted estimate the contract was started, if any.
+  measurementSetId TEXT REFERENCES measurementSets (id),
   title TEXT NOT NULL CHECK (title <> ''),
   billing TEXT NOT NULL CHECK (billing IN ('perVisit', 'monthly')),
   lineItems TEXT NOT NULL,
