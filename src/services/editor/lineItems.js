@@ -1,5 +1,6 @@
 import { findLibraryItem, upsertLibraryItems } from "../../database/repositories/libraryRepository";
 import { lineItemsTable } from "../../database/tables/estimateTables";
+import { libraryItemsTable } from "../../database/tables/libraryTables";
 import { LINE_ITEM_DEFAULTS } from "../../domain/estimates/lineItems";
 import { inferMaterial } from "../../domain/library/inferMaterial";
 import { createLibraryItemFromLineItem, isLineForItem } from "../../domain/library/libraryItem";
@@ -24,7 +25,8 @@ async function fillMissingLibraryPrices(handle, lineItem) {
   const priceCents = item.priceCents ?? lineItem.unitPriceCents;
   const costCents = item.costCents ?? lineItem.unitCostCents;
   const isChanged = priceCents !== item.priceCents || costCents !== item.costCents;
-  if (isChanged) await upsertLibraryItems(handle, [{ ...item, priceCents, costCents }]);
+  // Not an upsert, which would take the item out of a price adjustment's Undo.
+  if (isChanged) await libraryItemsTable.update(handle, item.id, { priceCents, costCents });
 }
 
 /** Stores `settingValue` on the lines linked to `lineItem`, and returns `lineItem` recalculated with it. */

@@ -1,6 +1,7 @@
 import { createEstimateSubject } from "../../../dev/testing/createEstimateSubject";
 import { buildLineItem } from "../../../dev/testing/fixtures";
-import { listLibraryItems } from "../library/libraryItems";
+import { listLibraryItems, saveLibraryItem } from "../library/libraryItems";
+import { adjustLibraryPrices, undoPriceAdjustment } from "../library/priceAdjustment";
 import { duplicateLineItem, reorderLineItems, saveLineItem, saveLineItemToLibrary } from "./lineItems";
 
 const NEW_OPTION = { id: null, name: "", isAccepted: true };
@@ -69,6 +70,18 @@ test("a material that is saved to the library is offered in the calculator", asy
   const { context, runEdit, lineItemIds } = await createEstimateSubject([{ description: "Red mulch", unit: "cu yd" }]);
   await runEdit(saveLineItemToLibrary, { lineItemId: lineItemIds[0] });
   expect(await listLibrary(context)).toMatchObject([{ material: "mulch" }]);
+});
+
+test("a cost that a line gives its library item leaves the item's price adjustment undoable", async () => {
+  const { context, runEdit, lineItemIds } = await createEstimateSubject([
+    { description: "Gate", libraryItemId: "gate" },
+  ]);
+  const item = { id: "gate", section: "bedPreparation", name: "Gate", pricingMode: "unit", unit: "each" };
+  await saveLibraryItem(context, { ...item, costClass: "materials", priceCents: 100_00 });
+  await adjustLibraryPrices(context, { percent: "10" });
+  await runEdit(saveLineItem, { lineItemId: lineItemIds[0], fields: { unitCostCents: 40_00 } });
+  await undoPriceAdjustment(context);
+  expect(await listLibrary(context)).toMatchObject([{ priceCents: 100_00, costCents: 40_00 }]);
 });
 
 describe("duplicateLineItem", () => {
