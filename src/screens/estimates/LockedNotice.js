@@ -1,9 +1,9 @@
 import { Notice } from "../../components";
-import { formatDate, toDateString } from "../../utils/dates";
+import { formatDate } from "../../utils/dates";
 import { useEstimateActions } from "./useEstimateActions";
 
-function describeAcceptance({ acceptedAt, currency, signerName, acceptanceNote }) {
-  const date = formatDate(toDateString(new Date(acceptedAt)), currency, "monthDay");
+function describeAcceptance({ acceptedDate, estimate: { currency, signerName, acceptanceNote } }) {
+  const date = formatDate(acceptedDate, currency, "monthDay");
   return signerName ? `Signed ${date} by ${signerName}.` : `Accepted ${date}: “${acceptanceNote}”.`;
 }
 
@@ -13,7 +13,7 @@ export function LockedNotice({ record }) {
     <Notice
       tone="amber"
       icon="lock-closed"
-      message={`${describeAcceptance(record.estimate)} To change the work, create a variant.`}
+      message={`${describeAcceptance(record)} To change the work, create a variant.`}
       action={{ title: "Create variant", onPress: startVariant }}
     />
   );

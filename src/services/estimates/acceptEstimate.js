@@ -16,8 +16,10 @@ function assertAcceptanceEvidence({ signatureUri, signerName, acceptanceNote }) 
   });
 }
 
+/** `acceptedDate` is stored as a local date, so that it prints the same after the phone changes time zone. */
 function insertRecordSnapshot(handle, context, record) {
-  const { isLocked, signatureFile, ...content } = record;
+  const { isLocked, signatureFile, ...recordContent } = record;
+  const content = { ...recordContent, acceptedDate: getCurrentDate(context) };
   const photoFileIds = record.photos.flatMap((photo) => [photo.fileId, photo.thumbnailFileId]);
   return insertSnapshot(handle, context, { content, fileIds: [record.business.logoFileId, ...photoFileIds] });
 }

@@ -26,6 +26,12 @@ test("a signature accepts and locks the estimate", async () => {
   });
 });
 
+test("the snapshot holds the local date of an acceptance just before midnight", async () => {
+  context.device.controls.setDate(new Date(2027, 4, 21, 23, 59));
+  await signTestEstimate(context, estimateId);
+  expect((await getEstimateRecord(context, { estimateId })).acceptedDate).toBe("2027-05-21");
+});
+
 test("the signature is stored in the document directory", async () => {
   await signTestEstimate(context, estimateId);
   const { signatureFile } = await getEstimateRecord(context, { estimateId });
