@@ -19,5 +19,7 @@ function composeMessage(variants) {
 export function composeEstimateEmail({ business, customer, variants }) {
   const quoteNumbers = joinWithAnd(variants.map(({ presentation }) => presentation.quoteNumber));
   const subject = `${variants.length > 1 ? "Estimates" : "Estimate"} ${quoteNumbers} from ${business.name}`;
-  return composeDocumentEmail({ business, customer, subject, message: composeMessage(variants) });
+  const revisionNote = variants.length === 1 && variants[0].presentation.revisionNote;
+  const message = [composeMessage(variants), revisionNote].filter(Boolean).join(" ");
+  return composeDocumentEmail({ business, customer, subject, message });
 }

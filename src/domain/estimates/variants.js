@@ -1,5 +1,6 @@
 import { formatMoney } from "../../utils/money";
 import { formatQuoteNumber } from "../documentNumbers";
+import { isActionAllowed, isOpen } from "./estimateStatus";
 
 const TIER_LABELS = ["Good", "Better", "Best"];
 
@@ -26,9 +27,18 @@ export function formatEstimateSubtitle({ quoteNumber, variantLabel, title }) {
   return [formatQuoteNumber(quoteNumber), variantLabel, title].filter(Boolean).join(" · ");
 }
 
-/** Tells a customer how a revision of `totalCents` compares with the estimate that they already accepted. */
-export function describeRevision(acceptedEstimate, totalCents) {
-  const differenceCents = totalCents - acceptedEstimate.totalCents;
+/** The accepted variant that `estimate` replaced, or would replace if it were accepted. */
+function findReplacedVariant(estimate, variants) {
+  return variants.find((variant) =>
+    isOpen(estimate) ? isActionAllowed(variant, "cancel") : variant.replacedByEstimateId === estimate.id,
+  );
+}
+
+/** Tells a customer how `estimate` compares with the one that they accepted before. Null if it is no revision. */
+export function describeRevision(estimate, variants) {
+  const acceptedEstimate = findReplacedVariant(estimate, variants);
+  if (!acceptedEstimate) return null;
+  const differenceCents = estimate.totalCents - acceptedEstimate.totalCents;
   const comparison =
     differenceCents === 0
       ? "The price is the same"

@@ -13,7 +13,8 @@ test.each([
   [900_00, "It is $100.00 less."],
   [1000_00, "The price is the same."],
 ])("a revision of $1,000.00 to %i cents ends with %s", (totalCents, expectedText) => {
-  expect(describeRevision({ quoteNumber: 7, totalCents: 1000_00 }, totalCents)).toBe(
+  const accepted = { quoteNumber: 7, totalCents: 1000_00, status: "accepted", replacedByEstimateId: null };
+  expect(describeRevision({ status: "draft", totalCents }, [accepted])).toBe(
     `This replaces Q-0007, accepted at $1,000.00. ${expectedText}`,
   );
 });

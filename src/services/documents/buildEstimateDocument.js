@@ -5,6 +5,7 @@ import { renderEstimateHtml } from "../../documents/estimate/renderEstimateHtml"
 import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
 import { isOpen, isPastValidUntil } from "../../domain/estimates/estimateStatus";
 import { findReadinessProblem } from "../../domain/estimates/readiness";
+import { describeRevision } from "../../domain/estimates/variants";
 import { toDateString } from "../../utils/dates";
 import { getCurrentDate } from "../clock";
 import { loadEstimateRecord } from "../estimates/getEstimateRecord";
@@ -30,7 +31,9 @@ async function buildVariant(context, record) {
     isSigned: signatureFile !== null,
     signatureDataUri: await readImageDataUri(context, signatureFile?.relativePath),
   };
-  return { presentation: buildEstimatePresentation(record), acceptance: acceptance || null };
+  const variants = await context.database.runQuery((handle) => findJobEstimates(handle, estimate.measurementSetId));
+  const presentation = { ...buildEstimatePresentation(record), revisionNote: describeRevision(estimate, variants) };
+  return { presentation, acceptance: acceptance || null };
 }
 
 /** Variants start as copies, so an image that several of them show is embedded once. */

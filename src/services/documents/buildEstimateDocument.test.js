@@ -181,3 +181,24 @@ test("an estimate with a deposit says how to pay it", async () => {
   const estimateId = await createDetailedEstimate("itemized");
   expect(await buildText({ estimateId })).toContain("How to pay the deposit BSB 062-000");
 });
+
+describe("a revision", () => {
+  const REVISION_NOTE = "This replaces Q-0001, accepted at $108.00. The price is the same.";
+
+  async function createRevision() {
+    const estimateId = await createTestEstimate(context);
+    await acceptEstimate(context, { estimateId, acceptanceNote: "Said yes by phone" });
+    return createVariant(context, { estimateId });
+  }
+
+  test("names what it replaces in its email", async () => {
+    const { email } = await buildEstimateDocument(context, { estimateId: await createRevision() });
+    expect(email.body).toContain(REVISION_NOTE);
+  });
+
+  test("still prints what it replaced once it is accepted", async () => {
+    const estimateId = await createRevision();
+    await acceptEstimate(context, { estimateId, acceptanceNote: "Said yes by phone" });
+    expect(await buildText({ estimateId })).toContain(REVISION_NOTE);
+  });
+});

@@ -1,7 +1,7 @@
 import { findJobEstimates } from "../../database/repositories/estimateRepository";
 import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
 import { listDifferenceRows, listOptionDifferenceRows } from "../../domain/estimates/compareVariants";
-import { isActionAllowed, isOpen, isPastValidUntil } from "../../domain/estimates/estimateStatus";
+import { isOpen, isPastValidUntil } from "../../domain/estimates/estimateStatus";
 import { listWorkRows } from "../../domain/estimates/listWorkRows";
 import { describeRevision, formatVariantName } from "../../domain/estimates/variants";
 import { getCurrentDate } from "../clock";
@@ -29,14 +29,13 @@ export function getCustomerView(context, { estimateId }) {
     const presentation = buildEstimatePresentation(record);
     const variants = await findJobEstimates(handle, record.estimate.measurementSetId);
     const offered = await loadOfferedPresentations(handle, context, variants, presentation);
-    const acceptedVariant = variants.find((variant) => variant.id !== estimateId && isActionAllowed(variant, "cancel"));
     // The required work is returned as `workRows`.
     const { sections, fees, ...terms } = presentation;
     return {
       ...terms,
       business: { name, logoPath, isLicensed: licenseNumber !== "", isInsured: insurer !== "" },
       customerName: record.customer.name,
-      revisionNote: acceptedVariant ? describeRevision(acceptedVariant, presentation.totalCents) : null,
+      revisionNote: describeRevision(record.estimate, variants),
       workRows: listWorkRows(presentation),
       photos: record.photos,
       variants: offered.map((variant, index) => ({
