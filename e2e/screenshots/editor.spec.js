@@ -55,7 +55,7 @@ test("a priced estimate @tablet", async ({ page, app, captureScreen }) => {
 
   await openEditorTab(page, "Details");
   await captureScreen("editor-details");
-  await getField(page, "Variant label").scrollIntoViewIfNeeded();
+  await getField(page, "Variant name").scrollIntoViewIfNeeded();
   await captureScreen("editor-details-end");
   await clickButton(page, "More actions");
   await captureScreen("editor-menu");

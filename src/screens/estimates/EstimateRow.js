@@ -5,7 +5,7 @@ import { useCurrentDate } from "../../state/useCurrentDate";
 import { formatMoney } from "../../utils/money";
 
 function describeEstimate({ quoteNumber, variantCount, variantLabel, title }) {
-  const description = variantCount > 1 ? `${variantCount} options` : variantLabel || title;
+  const description = variantCount > 1 ? `${variantCount} variants` : variantLabel || title;
   return [formatQuoteNumber(quoteNumber), description].filter(Boolean).join(" · ");
 }
 

@@ -1,14 +1,13 @@
 import { StyleSheet } from "react-native";
 
-import { Badge, Button, CheckboxRow, ListRow, Row, showActionMenu, showToast, Text } from "../../components";
+import { Badge, Button, CheckboxRow, ListRow, Row, Text } from "../../components";
 import { formatLineQuantity, formatLineRate } from "../../domain/estimates/lineItems";
 import { getLineBasis } from "../../domain/jobTemplates/templateLines";
-import { describeLibraryPrice, getLibraryItemTitle } from "../../domain/library/libraryItem";
+import { getLibraryItemTitle } from "../../domain/library/libraryItem";
 import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
-import { listLibraryItemsForMaterial } from "../../services/library/libraryItems";
-import { useServiceRunner } from "../../state/ServiceProvider";
 import { spacing, tones } from "../../theme";
 import { formatMoney } from "../../utils/money";
+import { useSwapMenu } from "../library/useSwapMenu";
 
 const MISSING_BASIS_MESSAGES = { area: "Needs an area", length: "Needs a length, or an area with its edge measured" };
 
@@ -24,30 +23,15 @@ function LineAmount({ lineItem }) {
 }
 
 function SwapButton({ libraryItem, onSwap }) {
-  const runService = useServiceRunner();
-  const title = getLibraryItemTitle(libraryItem);
-
-  async function chooseAlternative() {
-    const items = await runService(listLibraryItemsForMaterial, libraryItem);
-    const actions = items
-      .filter((item) => item.id !== libraryItem.id)
-      .map((item) => ({
-        title: getLibraryItemTitle(item),
-        subtitle: describeLibraryPrice(item),
-        onPress: () => onSwap(item),
-      }));
-    if (actions.length === 0) showToast({ message: "Your library has nothing else of this kind" });
-    else await showActionMenu({ title: `Instead of ${title}`, actions });
-  }
-
+  const showSwapMenu = useSwapMenu();
   return (
     <Button
       title="Swap"
-      label={`Swap ${title}`}
+      label={`Swap ${getLibraryItemTitle(libraryItem)}`}
       variant="plain"
       size="small"
       style={styles.swap}
-      onPress={chooseAlternative}
+      onPress={() => showSwapMenu(libraryItem, onSwap)}
     />
   );
 }

@@ -49,7 +49,9 @@ test("a wall template asks for a length and then uses it", async () => {
   await pressControl("Use template");
   await pressControl("Retaining wall");
   await pressControl("Add a length");
-  await userEvent.paste(await screen.findByLabelText("Length"), "40");
+  // The first match is the Length segment of the method selector.
+  const [, lengthField] = await screen.findAllByLabelText("Length");
+  await userEvent.paste(lengthField, "40");
   await pressControl("Save length");
   expect(await screen.findAllByText("40 ft measured")).toHaveLength(3);
 });

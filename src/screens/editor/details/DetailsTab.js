@@ -58,9 +58,9 @@ export function DetailsTab({ record }) {
         onChange={(priceDetail) => updateDetails({ priceDetail })}
       />
       <AutosaveField
-        label="Variant label"
+        label="Variant name"
         placeholder="Good, Better or Best"
-        hint="Tells this version apart when a job has several."
+        hint="The customer sees it when a job has several variants."
         {...bindText("variantLabel")}
       />
     </ScreenScroll>
