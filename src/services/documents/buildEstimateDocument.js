@@ -6,7 +6,6 @@ import { buildEstimatePresentation } from "../../domain/estimates/buildEstimateP
 import { isOpen, isPastValidUntil } from "../../domain/estimates/estimateStatus";
 import { findReadinessProblem } from "../../domain/estimates/readiness";
 import { describeRevision } from "../../domain/estimates/variants";
-import { toDateString } from "../../utils/dates";
 import { getCurrentDate } from "../clock";
 import { loadEstimateRecord } from "../estimates/getEstimateRecord";
 import { readImageDataUri } from "./readImageDataUri";
@@ -27,7 +26,7 @@ async function buildVariant(context, record) {
   const { estimate, signatureFile, isLocked } = record;
   const acceptance = isLocked && {
     signerName: estimate.signerName,
-    date: toDateString(new Date(estimate.acceptedAt)),
+    date: record.acceptedDate,
     isSigned: signatureFile !== null,
     signatureDataUri: await readImageDataUri(context, signatureFile?.relativePath),
   };
