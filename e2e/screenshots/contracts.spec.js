@@ -1,4 +1,6 @@
+import { createContract } from "../steps/contracts";
 import { saveNewCustomer } from "../steps/customers";
+import { clickButton } from "../steps/estimates";
 import { openTab } from "../steps/settings";
 import { test } from "../support/fixtures";
 
@@ -42,4 +44,26 @@ test("contracts: a season @tablet", async ({ page, app, captureScreen }) => {
   await captureScreen("contracts-billing-banner");
   await page.getByRole("button", { name: "Send invoices" }).click();
   await captureScreen("invoices-to-send");
+});
+
+test("contracts: a rained-out day and a corrected price", async ({ page, app, captureScreen }) => {
+  await app.open({ date: "2027-05-12" });
+  for (const customerName of ["Dana Whitfield", "Marcus Okafor"]) {
+    await createContract(page, { customerName, price: "450" });
+    await clickButton(page, "Back");
+  }
+  await clickButton(page, /^All visits on/);
+  await captureScreen("contracts-day-menu");
+  await clickButton(page, /^Move all/);
+  await captureScreen("contracts-move-day");
+  await clickButton(page, "Close");
+  await page.getByRole("checkbox", { name: /^Dana Whitfield/ }).click();
+  await openTab(page, "Next week");
+  await captureScreen("contracts-next-week");
+  await openTab(page, "All contracts");
+  await clickButton(page, /Dana Whitfield/);
+  await clickButton(page, /^Every Wed/);
+  await page.getByRole("textbox", { name: "Service price" }).fill("45");
+  await clickButton(page, "Save contract");
+  await captureScreen("contracts-reprice-visits");
 });

@@ -6,11 +6,11 @@ import { VisitFormScreen } from "../../screens/contracts/VisitFormScreen";
 import { FORM_OPTIONS } from "../screenOptions";
 
 export const contractRoutes = {
-  tab: { name: "Contracts", component: ContractListScreen },
+  tab: { name: "Contracts", getComponent: () => ContractListScreen },
   screens: [
-    { name: "ContractDetail", component: ContractDetailScreen },
-    { name: "ContractForm", component: ContractFormScreen, options: FORM_OPTIONS },
-    { name: "VisitForm", component: VisitFormScreen, options: FORM_OPTIONS },
-    { name: "UndecidedVisits", component: UndecidedVisitsScreen },
+    { name: "ContractDetail", getComponent: () => ContractDetailScreen },
+    { name: "ContractForm", getComponent: () => ContractFormScreen, options: FORM_OPTIONS },
+    { name: "VisitForm", getComponent: () => VisitFormScreen, options: FORM_OPTIONS },
+    { name: "UndecidedVisits", getComponent: () => UndecidedVisitsScreen },
   ],
 };

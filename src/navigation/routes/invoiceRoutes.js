@@ -6,11 +6,11 @@ import { UnsentInvoicesScreen } from "../../screens/invoices/UnsentInvoicesScree
 import { FORM_OPTIONS } from "../screenOptions";
 
 export const invoiceRoutes = {
-  tab: { name: "Invoices", component: InvoiceListScreen },
+  tab: { name: "Invoices", getComponent: () => InvoiceListScreen },
   screens: [
-    { name: "InvoiceDetail", component: InvoiceDetailScreen },
-    { name: "PaymentForm", component: PaymentFormScreen, options: FORM_OPTIONS },
-    { name: "UnsentInvoices", component: UnsentInvoicesScreen },
-    { name: "InvoiceExport", component: InvoiceExportScreen },
+    { name: "InvoiceDetail", getComponent: () => InvoiceDetailScreen },
+    { name: "PaymentForm", getComponent: () => PaymentFormScreen, options: FORM_OPTIONS },
+    { name: "UnsentInvoices", getComponent: () => UnsentInvoicesScreen },
+    { name: "InvoiceExport", getComponent: () => InvoiceExportScreen },
   ],
 };

@@ -97,9 +97,9 @@ const BILL_TOPICS = [
     title: "Invoice a job and record payments",
     icon: "receipt-outline",
     steps: [
-      "Open the accepted estimate and tap *Convert to invoice*.",
-      "If there was a deposit, say whether you received it.",
-      "Send the invoice with *Share* or *Email*.",
+      "When a deposit comes in, open the accepted estimate and tap *Record deposit*.",
+      "When the work is done, tap *Convert to invoice* there.",
+      "Send the invoice with *Share* or *Email*, then tap *Mark sent*.",
       "When money comes in, open it on *Invoices* and tap *Add payment*.",
     ],
   },
@@ -111,6 +111,34 @@ const BILL_TOPICS = [
       "Set the price and the visits, then tap *Save contract*.",
       "Tick off each visit under *This week*.",
       "Open Spadework on or after the 1st, and last month’s invoice is raised for you.",
+      "Tap *Send invoices* and send each in turn.",
+    ],
+  },
+  {
+    title: "Handle a rained-out day",
+    icon: "rainy-outline",
+    steps: [
+      "On *Contracts*, tap *Whole day* beside the date. For one visit, tap its *•••*.",
+      "Move the visits to another day, or skip them.",
+      "A skipped visit is not charged. A monthly price stays the same.",
+    ],
+  },
+  {
+    title: "Correct an invoice",
+    icon: "swap-horizontal-outline",
+    steps: [
+      "Open the invoice, tap *•••* and then *Void invoice*.",
+      "Put the mistake right in Settings, on the customer or contract, or in a variant of the estimate.",
+      "Tap *Convert to invoice* on the estimate, or *Bill now* on the contract. Payments move to the new invoice.",
+    ],
+  },
+  {
+    title: "Give your bookkeeper the figures",
+    icon: "download-outline",
+    steps: [
+      "On *Invoices*, tap the export button at the top right.",
+      "Choose the dates, then tap *Export invoices* and *Export payments*.",
+      "For the total of each tax, open *Reports* and look under *Tax invoiced*.",
     ],
   },
 ];
@@ -132,6 +160,7 @@ const BUSINESS_TOPICS = [
       "On *More*, tap *Settings*.",
       "Open the page, make the change and tap *Save*.",
       "New taxes and terms apply to new estimates. Signed ones never change.",
+      "After a change of tax or currency, say whether your running contracts take it too.",
     ],
   },
   {
