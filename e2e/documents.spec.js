@@ -20,7 +20,7 @@ test("a failed PDF is emailed after Retry", async ({ page, app }) => {
   await app.controls.failNext("printing.printToFile");
   await clickButton(page, "Email");
 
-  await clickDialogButton(page, "Retry");
+  await clickDialogButton(page, "Try again");
 
   expect((await app.waitForCall("mail.compose")).recipients).toEqual(["birchlane@mail.example"]);
 });

@@ -97,7 +97,8 @@ test.describe("measurements", () => {
     await walkEdge(page, "good");
     await clickButton(page, "Stop");
     await saveWalk(page, "Back lawn");
-    await expect(getMeasurementRow(page, "Back lawn")).toContainText(/Walked · ± [\d,]+ sq ft\s+Estimate-grade/);
+    await expect(getMeasurementRow(page, "Back lawn")).toContainText(/Walked · ± [\d,]+ sq ft/);
+    await expect(page.getByText("Estimate-grade measurement, not a survey").filter({ visible: true })).toBeVisible();
   });
 
   test("a walk is kept when leaving is cancelled", async ({ page }) => {

@@ -3,20 +3,14 @@ import { useWatch } from "react-hook-form";
 
 import { COST_CLASS_LABELS } from "../domain/library/libraryItem";
 import { resolveUnit } from "../domain/lineItems/pricedItemSchema";
-import { SECTION_LABELS, SECTIONS } from "../domain/sections";
 import { UNITS } from "../domain/units";
 import { useWordLocalizer } from "../state/useWordLocalizer";
-import { sectionStyles } from "../theme";
 import { Row } from "./basics/Row";
 import { ChipGroup } from "./choices/ChipGroup";
 import { FormChipGroup, FormNumberField, FormSegmentedControl, FormTextField } from "./fields/formBindings";
+import { SECTION_OPTIONS } from "./sectionOptions";
 
 const OTHER_UNIT = "";
-const SECTION_OPTIONS = SECTIONS.map((section) => ({
-  value: section,
-  label: SECTION_LABELS[section],
-  ...sectionStyles[section],
-}));
 const PRICING_MODE_OPTIONS = [
   { value: "unit", label: "By unit" },
   { value: "hour", label: "By hour" },

@@ -60,7 +60,7 @@ export const sectionStyles = {
   lawn: { icon: "sunny", color: "#4D7C0F" },
   irrigation: { icon: "water", color: "#0E7490" },
   maintenance: { icon: "cut", color: colors.blueText },
-  cleanup: { icon: "trash", color: "#C2410C" },
+  cleanup: { icon: "basket", color: "#C2410C" },
 };
 
 export const tradeStyles = {

@@ -17,7 +17,13 @@ function EvenRow({ children, ...props }) {
 export function Row({ isEven, ...rowProps }) {
   if (isEven) return <EvenRow {...rowProps} />;
   const { gap = spacing.md, align = "center", justify, isWrapping, style, ...props } = rowProps;
-  const layout = { gap, alignItems: align, justifyContent: justify, flexWrap: isWrapping ? "wrap" : "nowrap" };
+  const layout = {
+    columnGap: gap,
+    rowGap: gap,
+    alignItems: align,
+    justifyContent: justify,
+    flexWrap: isWrapping ? "wrap" : "nowrap",
+  };
   return <View style={[styles.row, layout, style]} {...props} />;
 }
 

@@ -1,7 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
-import { useIsLargeText } from "./fontScale";
+import { MaxFontScaleContext, useIsLargeText } from "./fontScale";
 import { Row } from "./Row";
+
+// Keeps "$99,999,999.99" on one line of a 360 pt screen.
+const MAX_TRAILING_FONT_SCALE = 1.75;
 
 /** `children` on the left and `trailing` on the right, or below them when it would leave less than half the width. */
 export function SplitRow({ trailing, children, style, ...props }) {
@@ -9,7 +12,9 @@ export function SplitRow({ trailing, children, style, ...props }) {
   return (
     <Row align="flex-start" isWrapping style={[styles.row, style]} {...props}>
       <View style={[styles.leading, isLargeText && styles.fullWidth]}>{children}</View>
-      <View style={styles.trailing}>{trailing}</View>
+      <View style={styles.trailing}>
+        <MaxFontScaleContext value={MAX_TRAILING_FONT_SCALE}>{trailing}</MaxFontScaleContext>
+      </View>
     </Row>
   );
 }

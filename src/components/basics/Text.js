@@ -1,5 +1,5 @@
 import { useContext } from "react";
-import { Text as NativeText } from "react-native";
+import { StyleSheet, Text as NativeText } from "react-native";
 import { colors, fonts, textVariants } from "../../theme";
 import { MAX_COMPACT_FONT_SCALE, MaxFontScaleContext } from "./fontScale";
 
@@ -18,6 +18,7 @@ export function Text({ variant = "body", color, weight, align, isTabular, isNest
     <NativeText
       maxFontSizeMultiplier={isNested ? undefined : maxFontScale}
       style={[
+        styles.text,
         textVariants[variant],
         { color: colors[color] ?? color ?? defaultColor },
         weight && { fontFamily: fonts[weight] },
@@ -30,3 +31,8 @@ export function Text({ variant = "body", color, weight, align, isTabular, isNest
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets a word that is wider than its row, such as an email address, break instead of overflowing.
+  text: { minWidth: 0 },
+});

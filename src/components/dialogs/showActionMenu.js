@@ -1,13 +1,18 @@
 import { Keyboard, StyleSheet, View } from "react-native";
 import { openDialog } from "../../state/dialogStore";
-import { colors, radii, spacing } from "../../theme";
+import { colors, radii, sizes, spacing } from "../../theme";
 import { useIsLargeText } from "../basics/fontScale";
 import { Button } from "../buttons/Button";
 import { ListRow } from "../lists/ListRow";
 import { DialogHeading } from "./DialogHeading";
 
+// A longer menu needs compact rows to show its Cancel button on a 640 pt screen.
+const MAX_REGULAR_ROW_COUNT = 6;
+const COMPACT_ICON_SIZE = 32;
+
 function ActionMenu({ title, message, actions, onClose }) {
   const isLargeText = useIsLargeText();
+  const isCompact = actions.length > MAX_REGULAR_ROW_COUNT;
   return (
     <>
       <DialogHeading title={title} message={message} />
@@ -20,9 +25,10 @@ function ActionMenu({ title, message, actions, onClose }) {
             label={action.subtitle ? undefined : action.title}
             icon={action.icon}
             iconColor={action.color ?? "blue"}
+            iconSize={isCompact ? COMPACT_ICON_SIZE : undefined}
             isDestructive={action.isDestructive}
             onPress={() => onClose(action)}
-            style={[styles.row, (!action.icon || isLargeText) && styles.withoutIcon]}
+            style={[styles.row, isCompact && styles.compactRow, (!action.icon || isLargeText) && styles.withoutIcon]}
           />
         ))}
       </View>
@@ -47,6 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card - 2,
     backgroundColor: colors.page,
   },
+  compactRow: { minHeight: sizes.touchTarget, paddingVertical: 2, borderRadius: radii.input },
   withoutIcon: { paddingLeft: spacing.lg },
   cancel: { marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -11,7 +11,7 @@ function confirmRetry(error) {
     tone: "red",
     title: "The PDF could not be made",
     message: error.userMessage ?? "Nothing has been lost or sent. If it happens again, check the phone’s free storage.",
-    confirmTitle: "Retry",
+    confirmTitle: "Try again",
   });
 }
 

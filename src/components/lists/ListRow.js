@@ -25,8 +25,10 @@ export function ListRow({
   left,
   icon,
   iconColor,
+  iconSize = 44,
   titleAccessory,
   value,
+  valueColor,
   valueCaption,
   right,
   accessory,
@@ -42,13 +44,13 @@ export function ListRow({
   const values =
     value || value === 0 || valueCaption ? (
       <View style={isValueStacked ? styles.stackedValues : styles.values}>
-        {renderText(value, { variant: "row", align: "right", isTabular: true })}
+        {renderText(value, { variant: "row", color: valueColor, align: "right", isTabular: true })}
         {renderText(valueCaption, { variant: "caption", align: "right" })}
       </View>
     ) : null;
   const content = (
     <>
-      {icon && !isLargeText ? <IconTile icon={icon} color={isDestructive ? "red" : iconColor} size={44} /> : left}
+      {icon && !isLargeText ? <IconTile icon={icon} color={isDestructive ? "red" : iconColor} size={iconSize} /> : left}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   line: { columnGap: spacing.sm },
-  name: { flexGrow: 1, flexBasis: "50%", minWidth: 0 },
-  description: { flexGrow: 1, flexBasis: MIN_DESCRIPTION_WIDTH, minWidth: 0 },
+  name: { flexGrow: 1, flexBasis: "50%" },
+  description: { flexGrow: 1, flexBasis: MIN_DESCRIPTION_WIDTH },
   fullWidth: { flexBasis: "100%" },
 });

@@ -1,26 +1,27 @@
 import { StyleSheet, View } from "react-native";
 
-import { CardList, Icon, Row, Text } from "../../components";
+import { CardList, IconTile, Row, Text, useIsLargeText } from "../../components";
 import { spacing } from "../../theme";
 import { formatDecimal } from "../../utils/decimal";
 
 const RECORD_KINDS = [
-  { key: "customers", label: "Customers", icon: "people" },
-  { key: "estimates", label: "Estimates", icon: "document-text" },
-  { key: "invoices", label: "Invoices", icon: "receipt" },
-  { key: "payments", label: "Payments", icon: "wallet" },
-  { key: "contracts", label: "Contracts", icon: "calendar" },
-  { key: "libraryItems", label: "Library items", icon: "pricetags" },
-  { key: "photos", label: "Photos", icon: "images" },
+  { key: "customers", label: "Customers", icon: "people", color: "blue" },
+  { key: "estimates", label: "Estimates", icon: "document-text", color: "indigo" },
+  { key: "invoices", label: "Invoices", icon: "receipt", color: "green" },
+  { key: "payments", label: "Payments", icon: "wallet", color: "green" },
+  { key: "contracts", label: "Contracts", icon: "calendar", color: "blue" },
+  { key: "libraryItems", label: "Library items", icon: "pricetags", color: "amber" },
+  { key: "photos", label: "Photos", icon: "images", color: "indigo" },
 ];
 
 function CountRow({ kind, columns }) {
+  const isLargeText = useIsLargeText();
   const values = columns.map(({ counts }) => formatDecimal(counts[kind.key]));
   const spokenValues = columns.map(({ title }, index) => (title ? `${title} ${values[index]}` : values[index]));
   return (
     <View accessible role="group" aria-label={`${kind.label}: ${spokenValues.join(", ")}`}>
       <Row gap={spacing.sm} style={styles.row}>
-        <Icon name={kind.icon} size={18} color="textSecondary" />
+        {isLargeText ? null : <IconTile icon={kind.icon} color={kind.color} size={30} />}
         <Text variant="subhead" style={styles.label}>
           {kind.label}
         </Text>
@@ -55,7 +56,7 @@ export function RecordCountTable({ columns }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: 7 },
   label: { flex: 1 },
-  value: { width: "26%" },
+  value: { width: "24%" },
 });

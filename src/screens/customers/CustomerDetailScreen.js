@@ -26,6 +26,7 @@ import { ContactActions } from "./ContactActions";
 import { listHistoryItems } from "./historyItems";
 import { useCustomerActions } from "./useCustomerActions";
 
+const MAX_LARGE_NAME_LENGTH = 28;
 const DETAIL_ICONS = {
   siteAddress: "location-outline",
   phone: "call-outline",
@@ -39,7 +40,7 @@ function ContactCard({ customer }) {
     <Card style={styles.card}>
       <Row>
         <Avatar name={customer.name} size={56} />
-        <Text variant="amount" style={styles.flexible}>
+        <Text variant={customer.name.length > MAX_LARGE_NAME_LENGTH ? "heading" : "amount"} style={styles.flexible}>
           {customer.name}
         </Text>
       </Row>

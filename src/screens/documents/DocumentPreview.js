@@ -14,7 +14,9 @@ export function DocumentPreview({ kind, params }) {
   const { data, error, refetch } = useServiceQuery(DOCUMENT_BUILDERS[kind], { ...params, includesPhotos: false });
 
   if (error) {
-    return <Notice tone="red" message="The preview could not be made." action={{ title: "Retry", onPress: refetch }} />;
+    return (
+      <Notice tone="red" message="The preview could not be made." action={{ title: "Try again", onPress: refetch }} />
+    );
   }
 
   return (

@@ -40,7 +40,7 @@ test("a failed PDF is shared after Retry", async () => {
   controls.failNext("printing.printToFile");
 
   await pressControl("button", "Share");
-  await pressControl("button", "Retry");
+  await pressControl("button", "Try again");
   await waitForShare(controls);
 
   expect(controls.getCalls("printing.printToFile")).toHaveLength(2);

@@ -47,7 +47,7 @@ export function InvoiceListScreen({ navigation }) {
           illustration="search"
           title="No invoices match"
           message="Try a customer’s name, the job, or an invoice or quote number."
-          secondaryAction={{ title: "Clear search", onPress: () => setSearch("") }}
+          secondaryAction={{ title: "Show all invoices", onPress: () => setSearch("") }}
         />
       );
     }

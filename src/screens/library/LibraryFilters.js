@@ -1,11 +1,10 @@
 import { ChipGroup, SearchField } from "../../components";
-import { SECTION_LABELS, SECTIONS } from "../../domain/sections";
+import { SECTION_OPTIONS } from "../../components/sectionOptions";
 
 export const NO_FILTER = { searchText: "", section: null, isUnpricedOnly: false };
 
 const UNPRICED = "unpriced";
 const UNPRICED_OPTION = { value: UNPRICED, label: "Unpriced" };
-const SECTION_OPTIONS = SECTIONS.map((section) => ({ value: section, label: SECTION_LABELS[section] }));
 
 export function isFiltering({ searchText, section, isUnpricedOnly }) {
   return searchText.trim() !== "" || section !== null || isUnpricedOnly;

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { ActionTile, ActionTileRow, Button, CardList, EmptyState, Row, ScreenScroll } from "../../components";
+import { ActionTile, ActionTileRow, Button, CardList, EmptyState, Notice, Row, ScreenScroll } from "../../components";
+import { WALK_DISCLAIMER } from "../../domain/measurement/describeMeasurement";
 import { MeasurementRow } from "./MeasurementRow";
 import { MeasurementsChangedNotice } from "./MeasurementsChangedNotice";
 
@@ -48,6 +49,9 @@ export function MeasureTab({ record }) {
           ))}
         </CardList>
       )}
+      {measurements.some(({ method }) => method === "walk") ? (
+        <Notice icon="walk" title="Walked areas" message={WALK_DISCLAIMER} />
+      ) : null}
       <Row gap={10} align="stretch" isEven>
         <Button
           title="Use template"

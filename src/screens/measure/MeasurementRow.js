@@ -22,12 +22,12 @@ function NumberedOutline({ measurement, index }) {
 }
 
 export function MeasurementRow({ measurement, measurements, index, onPress }) {
-  const { value, unit, detail, netNote, disclaimer } = describeMeasurement(measurement, measurements);
+  const { value, unit, detail, netNote } = describeMeasurement(measurement, measurements);
   return (
     <ListRow
       left={<NumberedOutline measurement={measurement} index={index} />}
       title={measurement.label}
-      subtitle={[detail, netNote, disclaimer].filter(Boolean).join("\n")}
+      subtitle={[detail, netNote].filter(Boolean).join("\n")}
       value={
         <Text variant="heading" isTabular>
           {value}

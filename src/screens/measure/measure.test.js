@@ -77,7 +77,8 @@ test("a walk is saved as an estimate-grade area", async () => {
   await walkAndStop("good");
   await press("Save area");
   await press("Save");
-  expect(await screen.findByText(/^Walked · ±.*not a survey$/s)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Walked · ±/)).toBeOnTheScreen();
+  expect(screen.getByText("Estimate-grade measurement, not a survey")).toBeOnTheScreen();
 });
 
 test("a crossed walk cannot be saved", async () => {

@@ -1,14 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import { cardSurface } from "../../components";
+import { cardSurface, IconTile, Text } from "../../components";
 import { DrawingCanvas } from "../../components/drawing/DrawingCanvas";
 import { SKETCH_ASPECT_RATIO } from "../../domain/drawing/drawingGeometry";
+import { spacing } from "../../theme";
 import { DotGrid } from "../measure/DotGrid";
 import { useLayoutSize } from "../measure/useLayoutSize";
 
-/** The largest dotted sheet that fits the free space. Props go to its `DrawingCanvas`. */
-export function SketchPaper(canvasProps) {
+/** The largest dotted sheet that fits the free space. Other props go to its `DrawingCanvas`. */
+export function SketchPaper({ isBlank, ...canvasProps }) {
   const [space, handleLayout] = useLayoutSize();
   const width = Math.floor(Math.min(space.width, space.height * SKETCH_ASPECT_RATIO));
   const height = width / SKETCH_ASPECT_RATIO;
@@ -21,6 +22,14 @@ export function SketchPaper(canvasProps) {
             <DotGrid width={width} height={height} />
           </Svg>
         </DrawingCanvas>
+        {isBlank ? (
+          <View style={styles.hint}>
+            <IconTile icon="brush-outline" color="indigo" />
+            <Text variant="subhead" color="textSecondary" align="center">
+              Draw the yard with your finger
+            </Text>
+          </View>
+        ) : null}
       </View>
     </View>
   );
@@ -28,5 +37,13 @@ export function SketchPaper(canvasProps) {
 
 const styles = StyleSheet.create({
   space: { flex: 1, alignItems: "center", justifyContent: "center" },
+  hint: {
+    position: "absolute",
+    inset: spacing.lg,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    pointerEvents: "none",
+  },
   sheet: { overflow: "hidden" },
 });

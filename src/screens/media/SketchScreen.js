@@ -87,6 +87,7 @@ function SketchEditor({ navigation, estimateId, photoId, initialElements }) {
     >
       <SketchPaper
         ref={canvasRef}
+        isBlank={elements.length === 0}
         initialElements={initialElements}
         tool={tool}
         color={color}

@@ -32,8 +32,8 @@ export function MoreScreen({ navigation }) {
         />
         <ActionTile
           title="Past work"
-          icon="images-outline"
-          color="green"
+          icon="ribbon-outline"
+          color="amber"
           onPress={() => navigation.navigate("PastWork")}
         />
       </ActionTileRow>

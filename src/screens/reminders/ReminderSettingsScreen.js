@@ -41,7 +41,7 @@ function PermissionNotice() {
 
   const action = permission.canAskAgain
     ? { title: "Allow notifications", onPress: () => runService(requestNotificationPermission) }
-    : { title: "Open phone settings", onPress: () => links.openSettings() };
+    : { title: "Open Settings", onPress: () => links.openSettings() };
   if (permission.status === "undetermined") {
     return (
       <Notice

@@ -2,12 +2,17 @@ import { Row, Stack, Text } from "../../components";
 import { formatMonth } from "../../utils/dates";
 import { formatMoney } from "../../utils/money";
 
+// Three columns of amounts fit a 360 pt screen up to this font scale.
+const CELL_PROPS = { maxFontSizeMultiplier: 1.2, style: { flex: 1 } };
+
 function TableRow({ label, cells, color }) {
   return (
-    <Row gap={4} isEven accessible>
-      <Text variant="caption">{label}</Text>
+    <Row gap={4} accessible>
+      <Text variant="caption" {...CELL_PROPS}>
+        {label}
+      </Text>
       {cells.map((cell, index) => (
-        <Text key={index} variant="label" color={color} align="right" isTabular>
+        <Text key={index} variant="label" color={color} align="right" isTabular {...CELL_PROPS}>
           {cell}
         </Text>
       ))}

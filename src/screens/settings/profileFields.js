@@ -66,15 +66,31 @@ export function CredentialFields({ form }) {
       <FormTextField
         form={form}
         name="licenseNumber"
+        icon="ribbon-outline"
         nextName="insurer"
         label={localizeWords("License number", currency)}
         kind="code"
       />
-      <FormTextField form={form} name="insurer" nextName="policyNumber" label="Insurer" kind="name" />
-      <FormTextField form={form} name="policyNumber" nextName="taxNumber" label="Policy number" kind="code" />
+      <FormTextField
+        form={form}
+        name="insurer"
+        icon="shield-checkmark-outline"
+        nextName="policyNumber"
+        label="Insurer"
+        kind="name"
+      />
+      <FormTextField
+        form={form}
+        name="policyNumber"
+        icon="document-text-outline"
+        nextName="taxNumber"
+        label="Policy number"
+        kind="code"
+      />
       <FormTextField
         form={form}
         name="taxNumber"
+        icon="business-outline"
         label={getTaxNumberLabel(currency)}
         kind="code"
         hint={TAX_NUMBER_HINTS[currency]}

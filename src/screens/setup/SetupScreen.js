@@ -3,7 +3,7 @@ import { usePreventRemove } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { Button, ProgressBar, QueryScreen, Screen, ScreenScroll, Stack, Text } from "../../components";
+import { Button, IconTile, ProgressBar, QueryScreen, Row, Screen, ScreenScroll, Stack, Text } from "../../components";
 import { setupSchema } from "../../domain/business/profileForm";
 import { localizeWords } from "../../domain/regionalWords";
 import { completeSetup, getSetupDraft, saveSetupDraft } from "../../services/business/setup";
@@ -51,7 +51,7 @@ function SetupWizard({ draft }) {
   const runService = useServiceRunner();
   const form = useForm({ resolver: zodResolver(setupSchema), defaultValues: draft.values });
   const [stepIndex, goToStep] = useStoredStep(form, draft.stepIndex);
-  const { title, message, Fields, fieldNames, isSkippable } = SETUP_STEPS[stepIndex];
+  const { title, message, icon, color, Fields, fieldNames, isSkippable } = SETUP_STEPS[stepIndex];
   const currency = useWatch({ control: form.control, name: "currency" });
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;
 
@@ -87,14 +87,17 @@ function SetupWizard({ draft }) {
       }
     >
       <ScreenScroll key={stepIndex}>
-        <Stack gap={spacing.xs} style={styles.heading}>
-          <Text role="heading" variant="amount">
-            {localizeWords(title, currency)}
-          </Text>
-          <Text variant="subhead" color="textSecondary">
-            {message}
-          </Text>
-        </Stack>
+        <Row align="flex-start" style={styles.heading}>
+          <Stack gap={spacing.xs} style={styles.headingTexts}>
+            <Text role="heading" variant="amount">
+              {localizeWords(title, currency)}
+            </Text>
+            <Text variant="subhead" color="textSecondary">
+              {message}
+            </Text>
+          </Stack>
+          <IconTile icon={icon} color={color} />
+        </Row>
         <Fields form={form} />
       </ScreenScroll>
     </Screen>
@@ -108,5 +111,6 @@ export function SetupScreen() {
 
 const styles = StyleSheet.create({
   progress: { height: 6 },
+  headingTexts: { flex: 1 },
   heading: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
 });

@@ -40,18 +40,24 @@ export const SETUP_STEPS = [
   {
     title: "Your business",
     message: "Only the name is needed. You can add the rest later in Settings.",
+    icon: "storefront",
+    color: "green",
     Fields: BusinessStep,
     fieldNames: ["name", "logo", "phone", "email", "address"],
   },
   {
     title: "What do you do?",
     message: "Each trade fills your library with items, ready for your own prices.",
+    icon: "leaf",
+    color: "green",
     Fields: TradeFields,
     fieldNames: ["trades"],
   },
   {
     title: "Units and tax",
     message: "Enter the tax rate you charge. If you charge none, leave it blank.",
+    icon: "calculator",
+    color: "blue",
     Fields: PricingStep,
     fieldNames: ["unitSystem", "currency", "taxes", "sodWastePercent", "paverWastePercent"],
     isSkippable: true,
@@ -59,6 +65,8 @@ export const SETUP_STEPS = [
   {
     title: "License and insurance",
     message: "Customers look for these. They print on page one.",
+    icon: "shield-checkmark",
+    color: "green",
     Fields: CredentialFields,
     fieldNames: ["licenseNumber", "insurer", "policyNumber", "taxNumber"],
     isSkippable: true,
@@ -66,6 +74,8 @@ export const SETUP_STEPS = [
   {
     title: "Your terms",
     message: "Every estimate starts with these. You can change them job by job.",
+    icon: "document-text",
+    color: "indigo",
     Fields: TermsStep,
     fieldNames: [
       "depositPercent",

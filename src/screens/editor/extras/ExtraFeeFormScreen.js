@@ -63,6 +63,7 @@ function ExtraFeeForm({ record, navigation, route }) {
         name="amountCents"
         label="Amount"
         prefix="$"
+        isLarge
         nextName="description"
         autoFocus={isNew}
       />

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
 
-import { Badge, GroupedRow, Icon, ListRow, playHaptic, Text, Touchable, useGuardedHandler } from "../../../components";
+import { Badge, GroupedRow, Icon, ListRow, playHaptic, Touchable, useGuardedHandler } from "../../../components";
 import { spacing } from "../../../theme";
 import { OptionBadge } from "../options/OptionBadge";
 
@@ -13,15 +13,6 @@ const ACCESSIBILITY_ACTIONS = [
   { name: "moveDown", label: "Move down" },
   { name: "delete", label: "Delete" },
 ];
-
-function renderAmount(amount, isAccepted) {
-  if (amount === null) return <Badge label="No price" tone="amber" />;
-  return (
-    <Text variant="row" color={isAccepted ? "text" : "textSecondary"} isTabular>
-      {amount}
-    </Text>
-  );
-}
 
 /** `amount` is null while a price is missing. Holding the row or its handle drags it; tapping the handle opens a menu. */
 export const LineRow = memo(function LineRow(props) {
@@ -43,7 +34,8 @@ export const LineRow = memo(function LineRow(props) {
         title={title}
         titleAccessory={isOptional ? <OptionBadge isAccepted={isAccepted} /> : null}
         subtitle={subtitle}
-        value={renderAmount(amount, isAccepted)}
+        value={amount ?? <Badge label="No price" tone="amber" />}
+        valueColor={isAccepted ? "text" : "textSecondary"}
         onPress={() => onAction("open", rowKey)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => runAccessibilityAction(nativeEvent.actionName)}

@@ -30,7 +30,7 @@ export function QuantityWorking({ form, lineItem }) {
   const { quantity } = useTypedAmounts(form);
   if (!lineItem.formulaNote) return null;
   if (quantity !== null && toBig(quantity).eq(lineItem.quantity)) {
-    return <Notice tone="green" icon="calculator-outline" message={lineItem.formulaNote} />;
+    return <Notice tone="green" icon="calculator-outline" message={lineItem.formulaNote.replaceAll(". ", ".\n")} />;
   }
   return <Notice tone="blue" icon="create-outline" message="A typed quantity no longer follows the measurements." />;
 }
