@@ -95,7 +95,6 @@ function listRouteCases(records) {
     Present: ["Accept and sign", { estimateId }],
     PriceEntry: [/^(Materials|Labor) · /, { libraryItemIds: [libraryItemId] }],
     ProfileSection: ["Business name", { section: "business" }],
-    RaisedInvoices: ["All voided", { afterInvoiceNumber: 0 }],
     ReminderSettings: ["Weekly backup"],
     Reports: ["Win rate"],
     Restore: ["Choose a backup"],
@@ -110,6 +109,7 @@ function listRouteCases(records) {
     TemplatePicker: ["Mulch bed", { estimateId }],
     TemplatePreview: ["Offer as an option", { estimateId, jobTemplateId }],
     UndecidedVisits: ["Past visits"],
+    UnsentInvoices: ["Share INV-0001"],
     VisitForm: ["Save visit", { contractId, customerName: "Lakeside Dental" }],
     Walk: ["Start", { estimateId }],
   };
