@@ -1,5 +1,7 @@
 import { createTaskQueue } from "../utils/createTaskQueue";
 
+const TYPING_PAUSE_MS = 400;
+
 export function createHandle(connection) {
   return {
     getAll: (sql, params = []) => connection.getAllAsync(sql, params),
@@ -28,13 +30,24 @@ export function createDatabase(connection) {
   const enqueueTask = createTaskQueue();
   const handle = createHandle(connection);
   const listeners = new Set();
+  let pauseTimeoutId = null;
 
   function notifyListeners() {
     listeners.forEach((listener) => listener());
   }
 
-  /** `isSilent` skips the listeners, for a frequent write that no query reads. */
-  async function runTransaction(callback, { isSilent = false } = {}) {
+  /** Notifies for the first of a series of calls, and again when the series pauses. */
+  function notifyListenersDebounced() {
+    if (pauseTimeoutId === null) notifyListeners();
+    clearTimeout(pauseTimeoutId);
+    pauseTimeoutId = setTimeout(() => {
+      pauseTimeoutId = null;
+      notifyListeners();
+    }, TYPING_PAUSE_MS);
+  }
+
+  /** `notification` is "immediate", "debounced" for a write at each typed key, or "none" for one that no query reads. */
+  async function runTransaction(callback, { notification = "immediate" } = {}) {
     let changeCount = 0;
     async function runStatement(sql, params) {
       const statementResult = await handle.run(sql, params);
@@ -42,7 +55,8 @@ export function createDatabase(connection) {
       return statementResult;
     }
     const result = await enqueueTask(() => runInTransaction(handle, () => callback({ ...handle, run: runStatement })));
-    if (changeCount > 0 && !isSilent) notifyListeners();
+    if (changeCount > 0 && notification === "immediate") notifyListeners();
+    if (changeCount > 0 && notification === "debounced") notifyListenersDebounced();
     return result;
   }
 

@@ -52,11 +52,24 @@ test("only a transaction that changes a row notifies listeners", async () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test("a silent transaction does not notify listeners", async () => {
+test("a transaction can skip the listeners", async () => {
   const listener = jest.fn();
   database.subscribe(listener);
-  await database.runTransaction((handle) => putSetting(handle, "key", 1), { isSilent: true });
+  await database.runTransaction((handle) => putSetting(handle, "key", 1), { notification: "none" });
   expect(listener).not.toHaveBeenCalled();
+});
+
+test("a series of debounced transactions notifies at its start and after it pauses", async () => {
+  jest.useFakeTimers();
+  const listener = jest.fn();
+  database.subscribe(listener);
+  for (const text of ["m", "mu", "mul"]) {
+    await database.runTransaction((handle) => putSetting(handle, "key", text), { notification: "debounced" });
+  }
+  expect(listener).toHaveBeenCalledTimes(1);
+  jest.runAllTimers();
+  jest.useRealTimers();
+  expect(listener).toHaveBeenCalledTimes(2);
 });
 
 test("a snapshot cannot be updated", async () => {

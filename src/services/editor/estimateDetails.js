@@ -7,18 +7,8 @@ import { assertUnlocked, editEstimate, storeTotals } from "../estimates/editEsti
 import { loadEstimate } from "../estimates/getEstimateRecord";
 import { findEstimateRow } from "./findEstimateRow";
 
-const EDITABLE_COLUMNS = [
-  "title",
-  "variantLabel",
-  "scopeText",
-  "deposit",
-  "paymentTerms",
-  "warranty",
-  "validUntil",
-  "priceDetail",
-  "fuel",
-  "taxes",
-];
+const TEXT_COLUMNS = ["title", "variantLabel", "scopeText", "paymentTerms", "warranty"];
+const EDITABLE_COLUMNS = [...TEXT_COLUMNS, "deposit", "validUntil", "priceDetail", "fuel", "taxes"];
 
 function assertEditableChanges(changes, currentDate) {
   const otherColumn = Object.keys(changes).find((column) => !EDITABLE_COLUMNS.includes(column));
@@ -32,7 +22,7 @@ function assertEditableChanges(changes, currentDate) {
 
 /** It runs for each typed key and changes no line, so it skips the loading and the checks of `editEstimate`. */
 export function updateEstimateDetails(context, { estimateId, changes }) {
-  return context.database.runTransaction(async (handle) => {
+  async function applyChanges(handle) {
     const estimate = await loadEstimate(handle, estimateId);
     assertUnlocked(estimate);
     assertEditableChanges(changes, getCurrentDate(context));
@@ -42,7 +32,10 @@ export function updateEstimateDetails(context, { estimateId, changes }) {
     const statusChanges = isExtended ? { status: "sent", decidedDate: null } : {};
     const content = await findTotalsContent(handle, estimateId);
     await storeTotals(handle, context, { estimate, content, changes: { ...changes, ...statusChanges, isScopeEdited } });
-  });
+  }
+  // Text is saved at each key, but it changes no total, so the screen reloads only when typing pauses.
+  const isText = Object.keys(changes).every((column) => TEXT_COLUMNS.includes(column));
+  return context.database.runTransaction(applyChanges, { notification: isText ? "debounced" : "immediate" });
 }
 
 /** A fixed discount with an `optionGroupId` applies only while that option is ticked. */

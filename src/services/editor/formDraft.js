@@ -16,5 +16,5 @@ export function takeFormDraft({ database }) {
 
 /** A null `draft` removes the stored one. It runs for each typed key, so it refetches no query. */
 export function saveFormDraft({ database }, { draft }) {
-  return database.runTransaction((handle) => putSetting(handle, FORM_DRAFT_KEY, draft), { isSilent: true });
+  return database.runTransaction((handle) => putSetting(handle, FORM_DRAFT_KEY, draft), { notification: "none" });
 }
