@@ -126,7 +126,7 @@ test("10. a monthly contract raises one invoice on the 1st, and reopening adds n
   for (let launchCount = 0; launchCount < 2; launchCount += 1) {
     await app.relaunch();
     await openTab(page, "Invoices");
-    await expect(page.getByRole("button", { name: /Oakridge HOA/ })).toHaveText([/May 2027.*\$300\.00/]);
+    await expect(page.getByRole("button", { name: /Oakridge HOA/ })).toHaveText([/\$300\.00.*May 2027/]);
   }
 });
 
