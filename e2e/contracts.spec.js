@@ -34,3 +34,23 @@ test("a price that is unclear stays in its field with a message", async ({ page 
   await expect(page.getByText("Enter dollars and cents, like 1,250.50")).toBeVisible();
   await expect(page.getByRole("textbox", { name: "Service price" })).toHaveValue("5o");
 });
+
+test("an edit that was being typed when the app closed opens again", async ({ page, app }) => {
+  await page.getByRole("button", { name: /Every Wed/ }).click();
+  await page.getByRole("textbox", { name: "Service price" }).fill("55");
+  await page.getByRole("radio", { name: "Per month" }).click();
+  await expect(page.getByText(/^The same each month/)).toBeVisible();
+  await app.relaunch();
+  await page.getByRole("button", { name: "Save contract" }).click();
+  await page.getByRole("tab", { name: "All contracts" }).click();
+  await expect(page.getByRole("button", { name: /Dana Whitfield.*\$55\.00/ })).toBeVisible();
+});
+
+test("invoices raised while another tab was open are announced on Estimates", async ({ page, app }) => {
+  await page.getByRole("checkbox", { name: "Wed, May 12" }).click();
+  await page.getByRole("button", { name: "Back" }).click();
+  await app.resumeOn("2027-06-01");
+  await page.getByRole("tab", { name: "Estimates" }).click();
+  await expect(page.getByRole("heading", { name: "No estimates yet" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Send invoices" })).toBeVisible();
+});

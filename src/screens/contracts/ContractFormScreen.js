@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 
 import {
   Button,
@@ -11,7 +11,6 @@ import {
   Screen,
   SectionHeader,
   showConfirm,
-  useDiscardGuard,
 } from "../../components";
 import { contractSchema, toContractFormValues } from "../../domain/contracts/contractForm";
 import { sumContractLines } from "../../domain/contracts/contractLines";
@@ -23,6 +22,7 @@ import { useServiceRunner } from "../../state/ServiceProvider";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { formatMoney } from "../../utils/money";
+import { useRecoverableForm } from "../editor/useRecoverableForm";
 import { TaxFields } from "../settings/TaxFields";
 import { ScheduleFields } from "./ScheduleFields";
 import { ServiceFields } from "./ServiceFields";
@@ -46,12 +46,11 @@ function ContractForm({ contract, customer, hasBillingHistory, unbilledCharges }
   const navigation = useNavigation();
   const runService = useServiceRunner();
   const currentDate = useCurrentDate();
-  const form = useForm({
+  const { form, allowLeaving } = useRecoverableForm({
     resolver: zodResolver(contractSchema),
     defaultValues: toContractFormValues(contract, currentDate),
   });
   const billing = useWatch({ control: form.control, name: "billing" });
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   async function saveNewContract(values) {
     const contractId = await runService(createContract, {
@@ -120,7 +119,12 @@ function ContractForm({ contract, customer, hasBillingHistory, unbilledCharges }
 
 /** Edits `contractId`, or starts a contract for `customerId` or from the maintenance lines of `estimateId`. */
 export function ContractFormScreen({ route }) {
-  const query = useServiceQuery(route.params.contractId ? getContractRecord : getContractDraft, route.params);
+  const { contractId, customerId, estimateId } = route.params;
+  const query = useServiceQuery(contractId ? getContractRecord : getContractDraft, {
+    contractId,
+    customerId,
+    estimateId,
+  });
   return (
     <QueryScreen query={query} title="Contract" header="close">
       {(record) => <ContractForm {...record} />}

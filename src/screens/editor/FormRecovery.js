@@ -13,7 +13,8 @@ export function FormRecovery() {
   useEffect(() => {
     function openDraft(draft) {
       if (!draft) return;
-      navigation.navigate("EstimateEditor", { estimateId: draft.params.estimateId });
+      if (draft.routeName === "ContractForm") navigation.navigate("Tabs", { screen: "Contracts" });
+      else navigation.navigate("EstimateEditor", { estimateId: draft.params.estimateId });
       navigation.navigate(draft.routeName, { ...draft.params, recoveredValues: draft.values });
       showToast({ message: "Here is what you were typing" });
     }

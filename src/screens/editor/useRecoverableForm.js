@@ -7,8 +7,8 @@ import { saveFormDraft } from "../../services/editor/formDraft";
 import { useServiceRunner } from "../../state/ServiceProvider";
 
 /**
- * `useForm` with a discard guard, for a form of an estimate. Its text is stored as it is typed, so that `FormRecovery`
- * can open it again if the app closes before Save. Returns `{ form, allowLeaving }`.
+ * `useForm` with a discard guard, for a form of an estimate or a contract. Its text is stored as it is typed, so that
+ * `FormRecovery` can open it again if the app closes before Save. Returns `{ form, allowLeaving }`.
  */
 export function useRecoverableForm({ defaultValues, resolver }) {
   const { name: routeName, params } = useRoute();

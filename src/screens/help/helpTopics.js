@@ -55,7 +55,7 @@ const MEASURE_TOPICS = [
       "On the *Lines* tab, tap *Add line*. Pick from your library or tap *Custom line*.",
       "For an item with no price, tap *Set price*. Your library keeps it.",
       "To let the customer choose, open a line and switch on *Optional*.",
-      "Dump fees, delivery, fuel and discounts are on the *Extras* tab.",
+      "Fees, fuel and discounts are on the *Extras* tab.",
     ],
   },
 ];
