@@ -46,3 +46,8 @@ export function describeRevision(estimate, variants) {
   const quoteNumber = formatQuoteNumber(acceptedEstimate.quoteNumber);
   return `This replaces ${quoteNumber}, accepted at ${formatMoney(acceptedEstimate.totalCents)}. ${comparison}.`;
 }
+
+/** A tier label means nothing once an estimate has no variants left. */
+export function removeTierLabel(variantLabel) {
+  return TIER_LABELS.includes(variantLabel) ? "" : variantLabel;
+}

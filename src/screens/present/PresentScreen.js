@@ -83,14 +83,7 @@ export function PresentScreen({ navigation, route }) {
         <Screen
           layout="list"
           header={<PresentHeader business={view.business} navigation={navigation} />}
-          bottomBar={
-            <PresentTotalsBar
-              totalCents={view.totalCents}
-              taxCents={view.taxCents}
-              deposit={view.deposit}
-              onAccept={() => navigation.navigate("Sign", { estimateId })}
-            />
-          }
+          bottomBar={<PresentTotalsBar view={view} onAccept={() => navigation.navigate("Sign", { estimateId })} />}
         >
           <PagedList
             query={{ items: view.workRows }}

@@ -8,7 +8,8 @@ export function formatDeposit({ percent, amountCents }) {
   return `${percent === null ? "Deposit" : `${percent}% deposit`} ${formatMoney(amountCents)}`;
 }
 
-export function PresentTotalsBar({ totalCents, taxCents, deposit, onAccept }) {
+export function PresentTotalsBar({ view, onAccept }) {
+  const { totalCents, taxName, taxCents, deposit, hasIncludedLines } = view;
   const total = formatMoney(totalCents);
   return (
     <>
@@ -30,7 +31,7 @@ export function PresentTotalsBar({ totalCents, taxCents, deposit, onAccept }) {
         {taxCents > 0 || deposit ? (
           <Row justify="space-between" isWrapping gap={0}>
             <Text variant="subhead" color="textSecondary">
-              {taxCents > 0 ? `Tax ${formatMoney(taxCents)}` : ""}
+              {taxCents > 0 ? `${taxName} ${formatMoney(taxCents)}` : ""}
             </Text>
             <Text variant="subhead" color="textSecondary">
               {deposit ? formatDeposit(deposit) : ""}
@@ -38,7 +39,13 @@ export function PresentTotalsBar({ totalCents, taxCents, deposit, onAccept }) {
           </Row>
         ) : null}
       </Stack>
-      <Button title="Accept and sign" icon="create-outline" haptic="confirm" onPress={onAccept} />
+      <Button
+        title={hasIncludedLines ? "Accept and sign" : "Tick an option first"}
+        icon="create-outline"
+        isDisabled={!hasIncludedLines}
+        haptic="confirm"
+        onPress={onAccept}
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { findJobEstimates } from "../../database/repositories/estimateRepository
 import { estimatesTable } from "../../database/tables/estimateTables";
 import { filesTable } from "../../database/tables/fileTables";
 import { assertActionAllowed, isActionAllowed } from "../../domain/estimates/estimateStatus";
+import { listIncludedLineItems } from "../../domain/estimates/listIncludedLineItems";
 import { assertEstimateReady } from "../../domain/estimates/readiness";
 import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate, getTimestamp } from "../clock";
@@ -13,6 +14,13 @@ function assertAcceptanceEvidence({ signatureUri, signerName, acceptanceNote }) 
   if (signatureUri ? signerName?.trim() : acceptanceNote?.trim()) return;
   throw new RuleError("acceptance needs signatureUri with signerName, or acceptanceNote; received neither", {
     userMessage: signatureUri ? "Enter the name of the person signing." : "Enter a note on how the customer accepted.",
+  });
+}
+
+function assertHasIncludedLines(record) {
+  if (listIncludedLineItems(record).length > 0) return;
+  throw new RuleError(`every line of estimate ${record.estimate.id} is in a declined option`, {
+    userMessage: "Every option is unticked, so there is no work to accept. Tick one first.",
   });
 }
 
@@ -52,6 +60,7 @@ export async function acceptEstimate(context, { estimateId, signatureUri, signer
     const record = await loadEstimateRecord(handle, estimateId);
     assertActionAllowed(record.estimate, "accept");
     assertEstimateReady(record);
+    assertHasIncludedLines(record);
 
     const timestamp = getTimestamp(context);
     const decidedDate = getCurrentDate(context);

@@ -9,6 +9,7 @@ import { acceptEstimate } from "./acceptEstimate";
 import { addLineItems } from "./addLineItems";
 import { createVariant } from "./copyEstimate";
 import { getEstimateRecord } from "./getEstimateRecord";
+import { setOptionAccepted } from "./setOptionAccepted";
 
 let context;
 let estimateId;
@@ -123,4 +124,12 @@ test("accepting a variant of an accepted estimate replaces it", async () => {
     status: "accepted",
     replacedByEstimateId: variantId,
   });
+});
+
+test("an estimate whose every line is unticked cannot be accepted", async () => {
+  const params = { estimateId: await createTestEstimate(context, { lineItems: [] }) };
+  await addLineItems(context, { ...params, lineItems: [buildLineItem()], optionGroupName: "Patio" });
+  const [{ id: optionGroupId }] = (await getEstimateRecord(context, params)).optionGroups;
+  await setOptionAccepted(context, { ...params, optionGroupId, isAccepted: false });
+  await expect(signTestEstimate(context, params.estimateId)).rejects.toThrow("declined option");
 });

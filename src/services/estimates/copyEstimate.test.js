@@ -115,3 +115,10 @@ describe("deleteDraftEstimate", () => {
     await expect(deletion).rejects.toMatchObject({ code: "invalidStatus" });
   });
 });
+
+test("deleting the only variant takes the Good label off the original", async () => {
+  const originalId = await createTestEstimate(context);
+  const variantId = await createVariant(context, { estimateId: originalId, variantLabel: "Better" });
+  await deleteDraftEstimate(context, { estimateId: variantId });
+  expect((await getEstimateRecord(context, { estimateId: originalId })).estimate.variantLabel).toBe("");
+});

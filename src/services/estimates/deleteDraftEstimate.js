@@ -2,6 +2,7 @@ import { findJobEstimates } from "../../database/repositories/estimateRepository
 import { estimatesTable } from "../../database/tables/estimateTables";
 import { measurementSetsTable } from "../../database/tables/measurementTables";
 import { assertActionAllowed } from "../../domain/estimates/estimateStatus";
+import { removeTierLabel } from "../../domain/estimates/variants";
 import { loadEstimate } from "./getEstimateRecord";
 
 /** Deletes a draft, and its measurements unless a variant shares them. Its quote number is not reused. */
@@ -12,5 +13,8 @@ export function deleteDraftEstimate({ database }, { estimateId }) {
     await estimatesTable.remove(handle, estimateId);
     const variants = await findJobEstimates(handle, estimate.measurementSetId);
     if (variants.length === 0) await measurementSetsTable.remove(handle, estimate.measurementSetId);
+    if (variants.length === 1 && variants[0].status === "draft") {
+      await estimatesTable.update(handle, variants[0].id, { variantLabel: removeTierLabel(variants[0].variantLabel) });
+    }
   });
 }

@@ -2,6 +2,7 @@ import { findJobEstimates } from "../../database/repositories/estimateRepository
 import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
 import { listDifferenceRows, listOptionDifferenceRows } from "../../domain/estimates/compareVariants";
 import { isOpen, isPastValidUntil } from "../../domain/estimates/estimateStatus";
+import { listIncludedLineItems } from "../../domain/estimates/listIncludedLineItems";
 import { listWorkRows } from "../../domain/estimates/listWorkRows";
 import { describeRevision, formatVariantName } from "../../domain/estimates/variants";
 import { getCurrentDate } from "../clock";
@@ -36,6 +37,8 @@ export function getCustomerView(context, { estimateId }) {
       business: { name, logoPath, isLicensed: licenseNumber !== "", isInsured: insurer !== "" },
       customerName: record.customer.name,
       revisionNote: describeRevision(record.estimate, variants),
+      hasIncludedLines: listIncludedLineItems(record).length > 0,
+      taxName: record.estimate.taxes.length === 1 ? record.estimate.taxes[0].name : "Tax",
       workRows: listWorkRows(presentation),
       photos: record.photos,
       variants: offered.map((variant, index) => ({
