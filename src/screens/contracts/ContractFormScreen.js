@@ -10,18 +10,13 @@ import {
   QueryScreen,
   Screen,
   SectionHeader,
-  showConfirm,
 } from "../../components";
 import { contractSchema, toContractFormValues } from "../../domain/contracts/contractForm";
-import { sumContractLines } from "../../domain/contracts/contractLines";
-import { describeCharge } from "../../domain/contracts/contractStatus";
-import { repriceUnbilledVisits } from "../../services/contracts/editVisit";
 import { getContractDraft, getContractRecord } from "../../services/contracts/readContracts";
 import { createContract, updateContract } from "../../services/contracts/saveContract";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { useServiceQuery } from "../../state/useServiceQuery";
-import { formatMoney } from "../../utils/money";
 import { useRecoverableForm } from "../editor/useRecoverableForm";
 import { TaxFields } from "../settings/TaxFields";
 import { ScheduleFields } from "./ScheduleFields";
@@ -38,11 +33,11 @@ const BILLING_HINTS = {
 };
 
 const PRICE_CHANGE_MESSAGES = {
-  perVisit: "Priced per visit. Visits already billed keep their price.",
+  perVisit: "Priced per visit. A ticked visit keeps its price until you untick it.",
   monthly: "Priced per month. A new price applies from this month on.",
 };
 
-function ContractForm({ contract, customer, hasBillingHistory, unbilledCharges }) {
+function ContractForm({ contract, customer, hasBillingHistory }) {
   const navigation = useNavigation();
   const runService = useServiceRunner();
   const currentDate = useCurrentDate();
@@ -63,22 +58,8 @@ function ContractForm({ contract, customer, hasBillingHistory, unbilledCharges }
     navigation.replace("ContractDetail", { contractId });
   }
 
-  async function offerRepricing(amountCents) {
-    const charge = unbilledCharges.find(({ visits }) => visits !== null);
-    if (!charge || amountCents === contract.amountCents) return;
-    const isConfirmed = await showConfirm({
-      icon: "pricetag",
-      title: "Use it for visits already done?",
-      message: `Not billed yet: ${describeCharge(charge)}, for ${formatMoney(charge.amountCents)}. The new price is ${formatMoney(amountCents)} a visit.`,
-      confirmTitle: "Use the new price",
-      cancelTitle: "Keep the old price",
-    });
-    if (isConfirmed) await runService(repriceUnbilledVisits, { contractId: contract.id });
-  }
-
   async function saveChanges(values) {
     await runService(updateContract, { ...values, contractId: contract.id });
-    await offerRepricing(sumContractLines(values.terms.lineItems));
     allowLeaving();
     navigation.goBack();
   }

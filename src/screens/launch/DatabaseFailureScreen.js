@@ -1,7 +1,7 @@
 import { FailureScreen } from "./FailureScreen";
 
 const DEFAULT_MESSAGE =
-  "Nothing has been erased. Free up some storage or restart the phone, then try again. Don’t delete the app: your estimates are stored inside it.";
+  "Nothing has been erased. Free up some storage or restart the phone, then try again. Your estimates are stored inside the app, so reinstall it only if you have a recent backup to restore.";
 
 /** Offers only a retry. The database file is never replaced or reset from here. */
 export function DatabaseFailureScreen({ error, onRetry }) {

@@ -4,12 +4,12 @@ import { updateBusinessProfile } from "../../services/business/updateBusinessPro
 import { useBusinessProfile } from "../../state/useBusinessProfile";
 import { PROFILE_SECTIONS } from "./profileSections";
 import { SettingsForm } from "./SettingsForm";
-import { useWorkUpdateOffer } from "./useWorkUpdateOffer";
+import { useContractUpdateOffer } from "./useContractUpdateOffer";
 
 export function ProfileSectionScreen({ route }) {
   const profile = useBusinessProfile();
   const { title, note, icon, color, Fields, contractField } = PROFILE_SECTIONS[route.params.section];
-  const offerWorkUpdate = useWorkUpdateOffer(contractField);
+  const offerContractUpdate = useContractUpdateOffer(contractField);
   return (
     <SettingsForm
       title={localizeWords(title, profile.currency)}
@@ -19,7 +19,7 @@ export function ProfileSectionScreen({ route }) {
       schema={profileSchema}
       defaultValues={toProfileFormValues(profile)}
       service={updateBusinessProfile}
-      onSaved={contractField && offerWorkUpdate}
+      onSaved={contractField && offerContractUpdate}
     >
       {(form) => <Fields form={form} />}
     </SettingsForm>

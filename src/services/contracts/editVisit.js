@@ -1,4 +1,4 @@
-import { findPlannedVisitsOn, findUnbilledVisits, findVisit } from "../../database/repositories/visitRepository";
+import { findPlannedVisitsOn, findVisit } from "../../database/repositories/visitRepository";
 import { visitsTable } from "../../database/tables/contractTables";
 import { formatInvoiceNumber } from "../../domain/documentNumbers";
 import { RuleError } from "../../utils/RuleError";
@@ -48,16 +48,6 @@ export function moveDayVisits({ database }, { fromDate, date }) {
     const visits = await findPlannedVisitsOn(handle, fromDate);
     for (const visit of visits) await visitsTable.update(handle, visit.id, { date });
     return visits.map((visit) => visit.id);
-  });
-}
-
-/** Gives the contract's current prices to its done visits that are not billed. */
-export function repriceUnbilledVisits({ database }, { contractId }) {
-  return database.runTransaction(async (handle) => {
-    const { lineItems } = await loadContract(handle, contractId);
-    for (const visit of await findUnbilledVisits(handle, contractId)) {
-      await visitsTable.update(handle, visit.id, { lineItems });
-    }
   });
 }
 

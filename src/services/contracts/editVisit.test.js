@@ -1,7 +1,7 @@
 import { buildContractLines, buildContractTerms, createTestContract } from "../../../dev/testing/contractFixtures";
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { voidInvoice } from "../invoices/voidInvoice";
-import { moveDayVisits, repriceUnbilledVisits, setDayVisitsStatus, setVisitStatus } from "./editVisit";
+import { moveDayVisits, setDayVisitsStatus, setVisitStatus } from "./editVisit";
 import { listWeekVisits } from "./listVisits";
 import { billNow } from "./manualBilling";
 import { updateContract } from "./saveContract";
@@ -33,10 +33,11 @@ test("ticking a day leaves its skipped visits skipped", async () => {
   expect((await listVisits()).map((visit) => visit.status)).toEqual(["skipped", "done"]);
 });
 
-test("a visit released by a void is billed at the corrected price after repricing", async () => {
-  await setDayVisitsStatus(context, { date: DATE, status: "done" });
+test("a released visit that is ticked again takes the current price", async () => {
+  const [visitId] = await setDayVisitsStatus(context, { date: DATE, status: "done" });
   await voidInvoice(context, { invoiceId: (await billNow(context, { contractId })).id });
   await updateContract(context, { contractId, terms: buildContractTerms({ lineItems: buildContractLines(45_00) }) });
-  await repriceUnbilledVisits(context, { contractId });
+  await setVisitStatus(context, { visitId, status: "planned" });
+  await setVisitStatus(context, { visitId, status: "done" });
   expect((await billNow(context, { contractId })).totalCents).toBe(45_00);
 });
