@@ -16,9 +16,12 @@ export async function deleteUnreferencedFileRows(handle) {
      FROM sqlite_schema AS tables, pragma_foreign_key_list(tables.name) AS keys
      WHERE tables.type = 'table' AND keys."table" = 'files'`,
   );
-  const conditions = references.map(
-    ({ tableName, columnName }) => `id NOT IN (SELECT ${columnName} FROM ${tableName} WHERE ${columnName} IS NOT NULL)`,
+  const exceptions = references.map(
+    ({ tableName, columnName }) => `EXCEPT SELECT ${columnName} FROM ${tableName} WHERE ${columnName} IS NOT NULL`,
   );
-  const rows = await handle.getAll(`DELETE FROM files WHERE ${conditions.join(" AND ")} RETURNING relativePath`);
+  // With ORDER BY, SQLite merges the sorted indexes, and does not look up each file in each of them.
+  const rows = await handle.getAll(
+    `DELETE FROM files WHERE id IN (SELECT id FROM files ${exceptions.join(" ")} ORDER BY id) RETURNING relativePath`,
+  );
   return rows.map((row) => row.relativePath);
 }
