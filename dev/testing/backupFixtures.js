@@ -2,8 +2,7 @@ import { readFileSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
-import { filesTable } from "../../src/database/tables/fileTables";
-import { photosTable } from "../../src/database/tables/mediaTables";
+import { filesTable, photosTable } from "../../src/database/tables";
 import { commitRestore } from "../../src/services/backup/commitRestore";
 import { createBackup } from "../../src/services/backup/createBackup";
 import { stageRestore } from "../../src/services/backup/stageRestore";

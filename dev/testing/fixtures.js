@@ -1,5 +1,5 @@
 import { BUSINESS_PROFILE_ID } from "../../src/database/repositories/businessProfileRepository";
-import { businessProfileTable } from "../../src/database/tables/businessTables";
+import { businessProfileTable } from "../../src/database/tables";
 import { createCustomer } from "../../src/services/customers/createCustomer";
 import { addLineItems } from "../../src/services/estimates/addLineItems";
 import { createEstimate } from "../../src/services/estimates/createEstimate";

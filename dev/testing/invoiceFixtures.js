@@ -1,5 +1,4 @@
-import { contractsTable } from "../../src/database/tables/contractTables";
-import { lineItemsTable } from "../../src/database/tables/estimateTables";
+import { contractsTable, lineItemsTable } from "../../src/database/tables";
 import { getCurrentDate } from "../../src/services/clock";
 import { acceptEstimate } from "../../src/services/estimates/acceptEstimate";
 import { createVariant } from "../../src/services/estimates/copyEstimate";

@@ -1,6 +1,5 @@
 import { BUSINESS_PROFILE_ID } from "../../src/database/repositories/businessProfileRepository";
-import { businessProfileTable } from "../../src/database/tables/businessTables";
-import { filesTable } from "../../src/database/tables/fileTables";
+import { businessProfileTable, filesTable } from "../../src/database/tables";
 import { getEstimateRecord } from "../../src/services/estimates/getEstimateRecord";
 import { addPhotos } from "../../src/services/media/addPhotos";
 import { importImage } from "../../src/services/media/importImage";

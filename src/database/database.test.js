@@ -4,7 +4,7 @@ import { MIGRATIONS } from "./migrations";
 import { openDatabase } from "./openDatabase";
 import { allocateNumber } from "./repositories/counterRepository";
 import { getSetting, putSetting } from "./repositories/settingRepository";
-import { snapshotsTable } from "./tables/fileTables";
+import { snapshotsTable } from "./tables";
 
 let device;
 let database;

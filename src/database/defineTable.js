@@ -1,8 +1,10 @@
+import { splitIntoChunks } from "../utils/splitIntoChunks";
+
 // SQLite accepts 32,766 parameters in a statement.
 const MAX_PARAMETER_COUNT = 30_000;
 
 /** Returns a comma-separated list of `count` SQL placeholders. */
-export function createPlaceholders(count) {
+function createPlaceholders(count) {
   return Array(count).fill("?").join(", ");
 }
 
@@ -30,8 +32,7 @@ export function defineTable(tableName, { booleanColumns = [], jsonColumns = [] }
     const columns = Object.keys(rows[0]);
     const rowPlaceholders = `(${createPlaceholders(columns.length)})`;
     const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
-    for (let start = 0; start < rows.length; start += batchSize) {
-      const batch = rows.slice(start, start + batchSize);
+    for (const batch of splitIntoChunks(rows, batchSize)) {
       await handle.run(
         `INSERT INTO ${tableName} (${columns.join(", ")}) VALUES ${batch.map(() => rowPlaceholders).join(", ")}`,
         batch.flatMap((row) => columns.map((column) => serializeValue(column, row[column]))),

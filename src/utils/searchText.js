@@ -7,8 +7,3 @@ export function normalizeSearchText(text) {
     .toLowerCase()
     .trim();
 }
-
-/** Returns a substring pattern for `LIKE ? ESCAPE '\'`, in which the wildcards of `text` match literally. */
-export function toLikePattern(text) {
-  return `%${normalizeSearchText(text).replace(/[\\%_]/g, "\\$&")}%`;
-}

@@ -1,4 +1,4 @@
-import { businessProfileTable } from "../tables/businessTables";
+import { businessProfileTable } from "../tables";
 
 export const BUSINESS_PROFILE_ID = 1;
 

@@ -1,14 +1,15 @@
-import { contractsTable } from "../tables/contractTables";
+import { normalizeSearchText } from "../../utils/searchText";
+import { contractsTable } from "../tables";
 
-export async function findContractPage(handle, { searchPattern, offset, limit }) {
+export async function findContractPage(handle, { searchText = "", offset, limit }) {
   const rows = await handle.getAll(
     `SELECT contracts.id, title, billing, amountCents, currency, schedule, startDate, endDate, isActive,
        customers.name AS customerName
      FROM contracts JOIN customers ON customers.id = customerId
-     WHERE customers.searchText LIKE ? ESCAPE '\\'
+     WHERE instr(customers.searchText, ?)
      ORDER BY isActive DESC, coalesce(endDate, '9999') DESC, customers.searchText, contracts.id
      LIMIT ? OFFSET ?`,
-    [searchPattern, limit, offset],
+    [normalizeSearchText(searchText), limit, offset],
   );
   return rows.map(contractsTable.parseRow);
 }
@@ -35,11 +36,6 @@ export function findContractsDueForScheduling(handle, horizonDate) {
   );
 }
 
-/** Returns `{ periodMonth, status }` for each invoice of a contract. */
-export function findContractInvoicePeriods(handle, contractId) {
-  return handle.getAll("SELECT periodMonth, status FROM invoices WHERE contractId = ?", [contractId]);
-}
-
 export async function findJobContractId(handle, { customerId, measurementSetId }) {
   const sql = "SELECT id FROM contracts WHERE customerId = ? AND measurementSetId = ?";
   return (await handle.getFirst(sql, [customerId, measurementSetId]))?.id ?? null;
@@ -47,11 +43,4 @@ export async function findJobContractId(handle, { customerId, measurementSetId }
 
 export function findUnendedContracts(handle, currentDate) {
   return contractsTable.findAll(handle, "WHERE endDate IS NULL OR endDate >= ?", [currentDate]);
-}
-
-/** Returns `{ id, periodMonth }` for each void invoice of a contract that still holds money. */
-export function findVoidInvoicesWithPayments(handle, contractId) {
-  const sql =
-    "SELECT id, periodMonth, currency FROM invoices WHERE contractId = ? AND +status = 'void' AND receivedCents > 0";
-  return handle.getAll(sql, [contractId]);
 }

@@ -1,6 +1,5 @@
 import { normalizeSearchText } from "../../utils/searchText";
-import { customersTable } from "../tables/businessTables";
-import { contractsTable } from "../tables/contractTables";
+import { contractsTable, customersTable } from "../tables";
 
 /** `searchText` begins with the folded name, so its order is alphabetical. */
 export function findCustomerPage(handle, { isArchived, searchText, offset, limit }) {

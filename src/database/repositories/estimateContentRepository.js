@@ -1,5 +1,4 @@
-import { extraFeesTable, lineItemsTable, optionGroupsTable } from "../tables/estimateTables";
-import { measurementsTable } from "../tables/measurementTables";
+import { extraFeesTable, lineItemsTable, optionGroupsTable } from "../tables";
 
 const BY_ESTIMATE = "WHERE estimateId = ? ORDER BY sortIndex, rowid";
 
@@ -20,23 +19,6 @@ export function findPricedContent(handle, estimateId) {
 /** Like `findPricedContent`, with only the columns of a line that its estimate's totals depend on. */
 export function findTotalsContent(handle, estimateId) {
   return findContent(handle, estimateId, "quantity, unitPriceCents, costClass, isTaxExempt, optionGroupId");
-}
-
-export function findMeasurements(handle, measurementSetId) {
-  return measurementsTable.findAll(handle, "WHERE measurementSetId = ? ORDER BY sortIndex", [measurementSetId]);
-}
-
-/** Returns an estimate's photos with their paths, without the strokes of a sketch. */
-export function findEstimatePhotos(handle, estimateId) {
-  return handle.getAll(
-    `SELECT photos.id, kind, caption, fileId, thumbnailFileId,
-       file.relativePath, thumbnail.relativePath AS thumbnailPath
-     FROM photos
-     JOIN files AS file ON file.id = fileId
-     JOIN files AS thumbnail ON thumbnail.id = thumbnailFileId
-     WHERE estimateId = ? ORDER BY photos.createdAt, photos.rowid`,
-    [estimateId],
-  );
 }
 
 export async function deleteEmptyOptionGroups(handle, estimateId) {

@@ -1,4 +1,6 @@
-import { invoicesTable } from "../tables/invoiceTables";
+import { normalizeSearchText } from "../../utils/searchText";
+import { joinConditions } from "../joinConditions";
+import { invoicesTable } from "../tables";
 
 const FILTER_CONDITIONS = {
   open: "invoices.status = 'open'",
@@ -32,17 +34,17 @@ export async function findJobInvoice(handle, measurementSetId) {
   return invoice ?? null;
 }
 
-export function findInvoicePage(handle, { offset, limit, ...params }) {
-  const { filter, currentDate, searchText, contractId, customerId } = params;
-  const criteria = [
+export function findInvoicePage(handle, { offset, limit, ...criteria }) {
+  const { filter, currentDate, contractId, customerId } = criteria;
+  const searchText = normalizeSearchText(criteria.searchText ?? "");
+  const { condition, params } = joinConditions([
     filter && [FILTER_CONDITIONS[filter]],
     filter === "overdue" && ["invoices.dueDate < ?", currentDate],
-    // instr scans about four times as fast as LIKE, and both sides are already normalized.
+
     searchText && ["instr(invoices.searchText, ?)", searchText],
     contractId && ["invoices.contractId = ?", contractId],
     customerId && ["invoices.customerId = ?", customerId],
-  ].filter(Boolean);
-  const condition = criteria.map(([sql]) => sql).join(" AND ") || "1";
+  ]);
   const indexHint = searchText ? "INDEXED BY invoicesBySearchText" : "";
 
   // The subquery pages over an index alone; only the page's rows are read and joined.
@@ -51,7 +53,7 @@ export function findInvoicePage(handle, { offset, limit, ...params }) {
     `WHERE invoices.invoiceNumber IN (
        SELECT invoiceNumber FROM invoices ${indexHint} WHERE ${condition} ORDER BY invoiceNumber DESC LIMIT ? OFFSET ?)
      ORDER BY invoices.invoiceNumber DESC`,
-    [...criteria.flatMap(([, ...values]) => values), limit, offset],
+    [...params, limit, offset],
   );
 }
 
@@ -73,7 +75,7 @@ export async function countUnsentInvoices(handle) {
 }
 
 export async function hasAnyInvoice(handle) {
-  return (await handle.getFirst("SELECT 1 FROM invoices LIMIT 1", [])) !== null;
+  return (await handle.getFirst("SELECT 1 FROM invoices LIMIT 1")) !== null;
 }
 
 export function sumOpenInvoicesByCurrency(handle, currentDate) {
@@ -86,4 +88,16 @@ export function sumOpenInvoicesByCurrency(handle, currentDate) {
      FROM invoices WHERE status = 'open' GROUP BY currency ORDER BY openCount DESC`,
     [currentDate, currentDate],
   );
+}
+
+/** Returns `{ periodMonth, status }` for each invoice of a contract. */
+export function findContractInvoicePeriods(handle, contractId) {
+  return handle.getAll("SELECT periodMonth, status FROM invoices WHERE contractId = ?", [contractId]);
+}
+
+/** Returns `{ id, periodMonth, currency }` for each void invoice of a contract that still holds money. */
+export function findVoidInvoicesWithPayments(handle, contractId) {
+  const sql =
+    "SELECT id, periodMonth, currency FROM invoices WHERE contractId = ? AND +status = 'void' AND receivedCents > 0";
+  return handle.getAll(sql, [contractId]);
 }

@@ -1,5 +1,6 @@
 import { getLibrarySearchText, getLibrarySortKey } from "../../domain/library/libraryOrder";
-import { toLikePattern } from "../../utils/searchText";
+import { normalizeSearchText } from "../../utils/searchText";
+import { joinConditions } from "../joinConditions";
 
 const ITEM_COLUMNS = [
   "id",
@@ -15,6 +16,9 @@ const ITEM_COLUMNS = [
   "material",
 ];
 const WRITTEN_COLUMNS = [...ITEM_COLUMNS, "searchText", "sortKey"];
+const UPSERT_ASSIGNMENTS = WRITTEN_COLUMNS.filter((column) => column !== "id").map(
+  (column) => `${column} = excluded.${column}`,
+);
 const SELECT_ITEMS = `SELECT ${ITEM_COLUMNS.join(", ")} FROM libraryItems`;
 const HAS_LISTED_ID = "id IN (SELECT value FROM json_each(?))";
 
@@ -32,14 +36,13 @@ export async function upsertLibraryItems(handle, items) {
   await handle.run(
     `INSERT INTO libraryItems (${WRITTEN_COLUMNS.join(", ")})
      SELECT ${WRITTEN_COLUMNS.map((column, index) => `value ->> ${index}`).join(", ")} FROM json_each(?) WHERE true
-     ON CONFLICT (id) DO UPDATE SET previousPriceCents = NULL,
-       ${WRITTEN_COLUMNS.slice(1).map((column) => `${column} = excluded.${column}`)}`,
+     ON CONFLICT (id) DO UPDATE SET previousPriceCents = NULL, ${UPSERT_ASSIGNMENTS.join(", ")}`,
     [JSON.stringify(rows)],
   );
 }
 
 export function findAllLibraryItems(handle) {
-  return handle.getAll(`${SELECT_ITEMS} ORDER BY sortKey`, []);
+  return handle.getAll(`${SELECT_ITEMS} ORDER BY sortKey`);
 }
 
 export function findLibraryItem(handle, id) {
@@ -63,23 +66,26 @@ export function findLibraryItemsForMaterial(handle, { material, unit }) {
 }
 
 function buildFilter({ searchText = "", section = null, isUnpricedOnly = false }) {
-  const patterns = searchText.split(/\s+/).filter(Boolean).map(toLikePattern);
-  const conditions = [
-    ...patterns.map(() => "searchText LIKE ? ESCAPE '\\'"),
-    section === null ? "true" : "section = ?",
-    isUnpricedOnly ? "priceCents IS NULL" : "true",
-  ];
-  return { clause: `WHERE ${conditions.join(" AND ")}`, params: section === null ? patterns : [...patterns, section] };
+  const words = normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
+  return joinConditions([
+    ...words.map((word) => ["instr(searchText, ?)", word]),
+    section && ["section = ?", section],
+    isUnpricedOnly && ["priceCents IS NULL"],
+  ]);
 }
 
 export function findLibraryItemPage(handle, { offset, limit, ...filter }) {
-  const { clause, params } = buildFilter(filter);
-  return handle.getAll(`${SELECT_ITEMS} ${clause} ORDER BY sortKey LIMIT ? OFFSET ?`, [...params, limit, offset]);
+  const { condition, params } = buildFilter(filter);
+  return handle.getAll(`${SELECT_ITEMS} WHERE ${condition} ORDER BY sortKey LIMIT ? OFFSET ?`, [
+    ...params,
+    limit,
+    offset,
+  ]);
 }
 
 export async function findLibraryItemIds(handle, filter) {
-  const { clause, params } = buildFilter(filter);
-  const rows = await handle.getAll(`SELECT id FROM libraryItems ${clause} ORDER BY sortKey`, params);
+  const { condition, params } = buildFilter(filter);
+  const rows = await handle.getAll(`SELECT id FROM libraryItems WHERE ${condition} ORDER BY sortKey`, params);
   return rows.map((row) => row.id);
 }
 
@@ -87,11 +93,10 @@ export function countLibraryItems(handle) {
   return handle.getFirst(
     `SELECT COUNT(priceCents) AS pricedCount, COUNT(previousPriceCents) AS undoableCount
      FROM libraryItems`,
-    [],
   );
 }
 
-export async function removeUnpricedLibraryItems(handle, ids) {
+export async function deleteUnpricedLibraryItems(handle, ids) {
   await handle.run(`DELETE FROM libraryItems WHERE ${HAS_LISTED_ID} AND priceCents IS NULL AND costCents IS NULL`, [
     JSON.stringify(ids),
   ]);
@@ -102,16 +107,15 @@ export function findPricedItemPerSection(handle) {
   return handle.getAll(
     `${SELECT_ITEMS} WHERE rowid IN (SELECT MIN(rowid) FROM libraryItems WHERE priceCents > 0 GROUP BY section)
      ORDER BY sortKey`,
-    [],
   );
 }
 
 export function findLibraryPrices(handle) {
-  return handle.getAll("SELECT id, priceCents FROM libraryItems WHERE priceCents IS NOT NULL", []);
+  return handle.getAll("SELECT id, priceCents FROM libraryItems WHERE priceCents IS NOT NULL");
 }
 
 export async function clearPriceUndoPoint(handle) {
-  await handle.run("UPDATE libraryItems SET previousPriceCents = NULL WHERE previousPriceCents IS NOT NULL", []);
+  await handle.run("UPDATE libraryItems SET previousPriceCents = NULL WHERE previousPriceCents IS NOT NULL");
 }
 
 /** Sets each `{ id, priceCents }`, and keeps the price that it replaces as the undo point. */
@@ -127,6 +131,5 @@ export async function restorePreviousPrices(handle) {
   await handle.run(
     `UPDATE libraryItems SET priceCents = previousPriceCents, previousPriceCents = NULL
      WHERE previousPriceCents IS NOT NULL`,
-    [],
   );
 }

@@ -1,4 +1,4 @@
-import { paymentsTable } from "../tables/invoiceTables";
+import { paymentsTable } from "../tables";
 
 /** Exactly one of `measurementSetId` and `invoiceId` is null. */
 export function findOwnerPayments(handle, { measurementSetId, invoiceId }) {
@@ -10,15 +10,6 @@ export function findOwnerPayments(handle, { measurementSetId, invoiceId }) {
 
 export async function moveInvoicePayments(handle, { fromInvoiceId, toInvoiceId }) {
   await handle.run("UPDATE payments SET invoiceId = ? WHERE invoiceId = ?", [toInvoiceId, fromInvoiceId]);
-}
-
-/** The job's accepted estimate that no variant has replaced, or null. */
-export function findAcceptedEstimate(handle, measurementSetId) {
-  return handle.getFirst(
-    `SELECT id, quoteNumber, currency, totalCents FROM estimates
-     WHERE measurementSetId = ? AND status = 'accepted' AND replacedByEstimateId IS NULL`,
-    [measurementSetId],
-  );
 }
 
 /** Each payment with its customer, the invoice that it counts toward, and the job's most recently accepted quote. */

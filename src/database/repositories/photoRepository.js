@@ -1,9 +1,10 @@
-import { photosTable } from "../tables/mediaTables";
+import { photosTable } from "../tables";
 
-const SELECT_PHOTOS = `SELECT photos.*, file.relativePath, thumbnail.relativePath AS thumbnailPath
-  FROM photos
+const PATH_COLUMNS = "file.relativePath, thumbnail.relativePath AS thumbnailPath";
+const FROM_PHOTOS = `FROM photos
   JOIN files AS file ON file.id = fileId
   JOIN files AS thumbnail ON thumbnail.id = thumbnailFileId`;
+const SELECT_PHOTOS = `SELECT photos.*, ${PATH_COLUMNS} ${FROM_PHOTOS}`;
 
 export async function findPhoto(handle, photoId) {
   const row = await handle.getFirst(`${SELECT_PHOTOS} WHERE photos.id = ?`, [photoId]);
@@ -27,4 +28,18 @@ export async function updatePastWorkCaption(handle, { fileId, caption }) {
        AND NOT EXISTS (SELECT 1 FROM estimates WHERE id = photos.estimateId AND snapshotId IS NOT NULL)`,
     [caption, fileId],
   );
+}
+
+/** Returns an estimate's photos with their paths, without the strokes of a sketch. */
+export function findEstimatePhotos(handle, estimateId) {
+  return handle.getAll(
+    `SELECT photos.id, kind, caption, fileId, thumbnailFileId, ${PATH_COLUMNS} ${FROM_PHOTOS}
+     WHERE estimateId = ? ORDER BY photos.createdAt, photos.rowid`,
+    [estimateId],
+  );
+}
+
+/** Returns an estimate's complete photo rows, including the strokes of a sketch. */
+export function findPhotoRows(handle, estimateId) {
+  return photosTable.findAll(handle, "WHERE estimateId = ? ORDER BY createdAt, rowid", [estimateId]);
 }

@@ -1,4 +1,4 @@
-import { visitsTable } from "../tables/contractTables";
+import { visitsTable } from "../tables";
 
 const SELECT_VISITS = `
   SELECT visits.*, contracts.title, contracts.currency, contracts.customerId, customers.name AS customerName,

@@ -25,9 +25,9 @@ const renderInvoice = (invoice) => <InvoiceRow invoice={invoice} />;
 
 export function InvoiceListScreen({ navigation }) {
   const [filter, setFilter] = useState("open");
-  const [search, setSearch] = useState("");
-  const isSearching = search.trim() !== "";
-  const query = usePagedServiceQuery(listInvoices, isSearching ? { search } : { filter });
+  const [searchText, setSearchText] = useState("");
+  const isSearching = searchText.trim() !== "";
+  const query = usePagedServiceQuery(listInvoices, isSearching ? { searchText } : { filter });
   const { hasInvoices = true, receivables = [] } = useServiceQuery(getInvoiceSummary).data ?? {};
 
   function renderEmptyState() {
@@ -44,10 +44,10 @@ export function InvoiceListScreen({ navigation }) {
     if (isSearching) {
       return (
         <EmptyState
-          illustration="search"
+          illustration="searchText"
           title="No invoices match"
           message="Try a customer’s name, the job, or an invoice or quote number."
-          secondaryAction={{ title: "Show all invoices", onPress: () => setSearch("") }}
+          secondaryAction={{ title: "Show all invoices", onPress: () => setSearchText("") }}
         />
       );
     }
@@ -66,7 +66,7 @@ export function InvoiceListScreen({ navigation }) {
   );
   const toolbar = (
     <>
-      <SearchField placeholder="Search all invoices" value={search} onChange={setSearch} />
+      <SearchField placeholder="Search all invoices" value={searchText} onChange={setSearchText} />
       {!isSearching && (
         <SegmentedControl role="tab" label="Status" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
       )}

@@ -6,6 +6,7 @@ import { countRecords, getStorageUsage } from "../../database/repositories/backu
 import { listFileChecksums } from "../../database/repositories/fileRepository";
 import { assertEnoughStorage } from "../../domain/backup/backupErrors";
 import { DATABASE_ENTRY_NAME, MANIFEST_ENTRY_NAME, buildManifest } from "../../domain/backup/manifest";
+import { splitIntoChunks } from "../../utils/splitIntoChunks";
 import { createZipWriter } from "../../utils/zip/zipWriter";
 import { removeFilesWithoutRows } from "../files/removeUnusedFiles";
 import { createProgressTracker, discardTemporary, withOpenFile } from "./transfer";
@@ -58,8 +59,7 @@ async function readVerifiedFile(files, { relativePath, sha256 }) {
 async function appendStoredFiles({ files, zip, advance }, fileRows) {
   const entries = [];
   const missingFiles = [];
-  for (let start = 0; start < fileRows.length; start += READ_BATCH_SIZE) {
-    const batch = fileRows.slice(start, start + READ_BATCH_SIZE);
+  for (const batch of splitIntoChunks(fileRows, READ_BATCH_SIZE)) {
     const contents = await Promise.all(batch.map((row) => readVerifiedFile(files, row)));
     for (const [index, { relativePath: name, byteCount, crc32, sha256 }] of batch.entries()) {
       if (contents[index]) {

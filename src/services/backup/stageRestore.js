@@ -2,6 +2,7 @@ import CRC32 from "crc-32";
 import { strFromU8 } from "fflate";
 
 import { SCHEMA_VERSION, getSchemaVersion, migrateDatabase } from "../../database/migrateDatabase";
+import { enableForeignKeys } from "../../database/openDatabase";
 import { findIntegrityFault } from "../../database/repositories/backupRepository";
 import { listFileChecksums } from "../../database/repositories/fileRepository";
 import { assertEnoughStorage, createBackupError } from "../../domain/backup/backupErrors";
@@ -78,7 +79,7 @@ async function prepareDatabase(handle, manifest) {
   const fault = await findIntegrityFault(handle);
   if (fault) throw createBackupError("damaged", fault);
 
-  await handle.exec("PRAGMA foreign_keys = ON");
+  await enableForeignKeys(handle);
   await migrateDatabase(handle);
   assertFileRowsCovered(manifest, await listFileChecksums(handle));
   const summary = await loadDataSummary(handle);

@@ -1,4 +1,4 @@
-import { filesTable } from "../../database/tables/fileTables";
+import { filesTable } from "../../database/tables";
 import { importImage } from "../media/importImage";
 
 /** Stores a picked image and returns `{ fileId, relativePath }` for the profile form, or null when cancelled. */

@@ -1,6 +1,6 @@
 import { BUSINESS_PROFILE_ID } from "../../database/repositories/businessProfileRepository";
 import { getSetting, putSetting } from "../../database/repositories/settingRepository";
-import { businessProfileTable } from "../../database/tables/businessTables";
+import { businessProfileTable } from "../../database/tables";
 import { INITIAL_SETUP_VALUES, toProfileColumns } from "../../domain/business/profileForm";
 import { seedLibrary } from "../library/seedLibrary";
 

@@ -1,5 +1,5 @@
 import { BUSINESS_PROFILE_ID, findBusinessProfile } from "../../database/repositories/businessProfileRepository";
-import { businessProfileTable } from "../../database/tables/businessTables";
+import { businessProfileTable } from "../../database/tables";
 import { toProfileColumns } from "../../domain/business/profileForm";
 import { seedLibrary } from "../library/seedLibrary";
 

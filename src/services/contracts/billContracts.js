@@ -1,5 +1,5 @@
 import { findContractsDueForBilling } from "../../database/repositories/contractRepository";
-import { contractsTable } from "../../database/tables/contractTables";
+import { contractsTable } from "../../database/tables";
 import { getLastEndedMonth, listUnbilledMonths } from "../../domain/contracts/billingMonths";
 import { getCurrentDate } from "../clock";
 import { invoiceEndedMonths } from "./contractInvoices";

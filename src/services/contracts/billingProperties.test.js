@@ -2,8 +2,7 @@ import * as fc from "fast-check";
 
 import { buildContractLines, buildContractTerms, createTestContract } from "../../../dev/testing/contractFixtures";
 import { createTestContext } from "../../../dev/testing/createTestContext";
-import { visitsTable } from "../../database/tables/contractTables";
-import { invoicesTable } from "../../database/tables/invoiceTables";
+import { invoicesTable, visitsTable } from "../../database/tables";
 import { addDaysToDate, listMonths, toMonth } from "../../utils/dates";
 import { sumCents } from "../../utils/money";
 import { voidInvoice } from "../invoices/voidInvoice";

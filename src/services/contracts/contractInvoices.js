@@ -1,6 +1,6 @@
-import { findContractInvoicePeriods } from "../../database/repositories/contractRepository";
+import { findContractInvoicePeriods } from "../../database/repositories/invoiceRepository";
 import { findUnbilledVisits } from "../../database/repositories/visitRepository";
-import { visitsTable } from "../../database/tables/contractTables";
+import { visitsTable } from "../../database/tables";
 import { buildMonthInvoiceLines, buildVisitInvoiceLines, sumContractLines } from "../../domain/contracts/contractLines";
 import { formatMonth, toMonth } from "../../utils/dates";
 import { issueInvoice } from "../invoices/issueInvoice";

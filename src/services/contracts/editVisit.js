@@ -1,5 +1,5 @@
 import { findPlannedVisitsOn, findVisit } from "../../database/repositories/visitRepository";
-import { visitsTable } from "../../database/tables/contractTables";
+import { visitsTable } from "../../database/tables";
 import { formatInvoiceNumber } from "../../domain/documentNumbers";
 import { RuleError } from "../../utils/RuleError";
 import { loadContract } from "./loadContract";

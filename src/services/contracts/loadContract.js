@@ -1,4 +1,4 @@
-import { contractsTable } from "../../database/tables/contractTables";
+import { contractsTable } from "../../database/tables";
 import { RuleError } from "../../utils/RuleError";
 
 export async function loadContract(handle, contractId) {

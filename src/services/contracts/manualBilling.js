@@ -1,11 +1,11 @@
 import {
   findContractInvoicePeriods,
+  findInvoice,
   findVoidInvoicesWithPayments,
-} from "../../database/repositories/contractRepository";
-import { findInvoice } from "../../database/repositories/invoiceRepository";
+} from "../../database/repositories/invoiceRepository";
 import { moveInvoicePayments } from "../../database/repositories/paymentRepository";
 import { findUnbilledVisits } from "../../database/repositories/visitRepository";
-import { contractsTable } from "../../database/tables/contractTables";
+import { contractsTable } from "../../database/tables";
 import { listManuallyBillableMonths } from "../../domain/contracts/billingMonths";
 import { sumContractLines } from "../../domain/contracts/contractLines";
 import { sumCents } from "../../utils/money";

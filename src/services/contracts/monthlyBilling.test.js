@@ -2,7 +2,7 @@ import { buildContractLines, buildContractTerms, createTestContract } from "../.
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { buildTax } from "../../../dev/testing/fixtures";
 import { getNextNumbers } from "../../database/repositories/counterRepository";
-import { invoicesTable } from "../../database/tables/invoiceTables";
+import { invoicesTable } from "../../database/tables";
 import { voidInvoice } from "../invoices/voidInvoice";
 import { billContracts } from "./billContracts";
 import { billNow, setMonthWaived } from "./manualBilling";

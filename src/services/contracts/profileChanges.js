@@ -1,6 +1,6 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import { findUnendedContracts } from "../../database/repositories/contractRepository";
-import { contractsTable } from "../../database/tables/contractTables";
+import { contractsTable } from "../../database/tables";
 import { formatTaxLabel } from "../../domain/pricing/listTotalRows";
 import { getCurrentDate } from "../clock";
 import { billEndedMonths } from "./billContracts";

@@ -1,7 +1,7 @@
 import { createTestContract } from "../../../dev/testing/contractFixtures";
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { BUSINESS_PROFILE_ID } from "../../database/repositories/businessProfileRepository";
-import { businessProfileTable } from "../../database/tables/businessTables";
+import { businessProfileTable } from "../../database/tables";
 import { getBusinessProfile } from "../business/getBusinessProfile";
 import { countOutdatedContracts, updateOutdatedContracts } from "./profileChanges";
 import { getContractRecord } from "./readContracts";

@@ -1,18 +1,17 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import { countContracts, findContractPage, findJobContractId } from "../../database/repositories/contractRepository";
 import { countPlannedVisitsBefore } from "../../database/repositories/visitRepository";
-import { customersTable } from "../../database/tables/businessTables";
+import { customersTable } from "../../database/tables";
 import { listContractLinesOfEstimate } from "../../domain/contracts/contractLines";
-import { toLikePattern } from "../../utils/searchText";
 import { getCurrentDate } from "../clock";
 import { loadEstimateRecord } from "../estimates/getEstimateRecord";
 import { loadContract } from "./loadContract";
 import { listUnbilledCharges } from "./manualBilling";
 import { hasBillingHistory } from "./saveContract";
 
-export function listContracts({ database }, { searchText = "", offset, limit }) {
-  const searchPattern = toLikePattern(searchText);
-  return database.runQuery((handle) => findContractPage(handle, { searchPattern, offset, limit }));
+/** `params` is `{ searchText, offset, limit }`. */
+export function listContracts({ database }, params) {
+  return database.runQuery((handle) => findContractPage(handle, params));
 }
 
 export function getContractOverview(context) {

@@ -1,7 +1,7 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
-import { findContractInvoicePeriods } from "../../database/repositories/contractRepository";
+import { findContractInvoicePeriods } from "../../database/repositories/invoiceRepository";
 import { countDoneVisits } from "../../database/repositories/visitRepository";
-import { contractsTable } from "../../database/tables/contractTables";
+import { contractsTable } from "../../database/tables";
 import { getInitialLastBilledMonth, listAddedPastMonths } from "../../domain/contracts/billingMonths";
 import { sumContractLines } from "../../domain/contracts/contractLines";
 import { addMonthsToMonth, getLastDateOfMonth, toMonth } from "../../utils/dates";

@@ -1,6 +1,6 @@
 import { findContractsDueForScheduling } from "../../database/repositories/contractRepository";
 import { deleteGeneratedVisits, findScheduledDates } from "../../database/repositories/visitRepository";
-import { contractsTable, visitsTable } from "../../database/tables/contractTables";
+import { contractsTable, visitsTable } from "../../database/tables";
 import { listVisitDates } from "../../domain/contracts/schedule";
 import { addDaysToDate, addMonthsToMonth, getLastDateOfMonth, toMonth } from "../../utils/dates";
 import { getCurrentDate } from "../clock";

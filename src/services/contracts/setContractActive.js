@@ -1,4 +1,4 @@
-import { contractsTable } from "../../database/tables/contractTables";
+import { contractsTable } from "../../database/tables";
 import { getInitialLastBilledMonth, includesMonth } from "../../domain/contracts/billingMonths";
 import { toMonth } from "../../utils/dates";
 import { getCurrentDate } from "../clock";

@@ -1,7 +1,6 @@
 import { buildContractLines, buildContractTerms, createTestContract } from "../../../dev/testing/contractFixtures";
 import { createTestContext } from "../../../dev/testing/createTestContext";
-import { visitsTable } from "../../database/tables/contractTables";
-import { invoicesTable } from "../../database/tables/invoiceTables";
+import { invoicesTable, visitsTable } from "../../database/tables";
 import { voidInvoice } from "../invoices/voidInvoice";
 import { billContracts } from "./billContracts";
 import { addVisit, moveVisit, setVisitStatus } from "./editVisit";

@@ -1,4 +1,4 @@
-import { customersTable } from "../../database/tables/businessTables";
+import { customersTable } from "../../database/tables";
 import { normalizeSearchText } from "../../utils/searchText";
 import { getTimestamp } from "../clock";
 

@@ -1,4 +1,4 @@
-import { customersTable } from "../../database/tables/businessTables";
+import { customersTable } from "../../database/tables";
 import { RuleError } from "../../utils/RuleError";
 import { buildCustomerSearchText } from "./createCustomer";
 import { loadCustomerRecord } from "./getCustomerRecord";

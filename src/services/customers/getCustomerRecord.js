@@ -1,5 +1,5 @@
 import { findCustomerHistory } from "../../database/repositories/customerRepository";
-import { customersTable } from "../../database/tables/businessTables";
+import { customersTable } from "../../database/tables";
 
 /** Returns `{ customer, estimates, invoices, contracts, hasHistory }`, or null for an unknown `customerId`. */
 export async function loadCustomerRecord(handle, customerId) {

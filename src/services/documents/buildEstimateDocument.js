@@ -1,5 +1,5 @@
 import { findJobEstimates } from "../../database/repositories/estimateRepository";
-import { customersTable } from "../../database/tables/businessTables";
+import { customersTable } from "../../database/tables";
 import { composeEstimateEmail } from "../../documents/estimate/estimateEmail";
 import { renderEstimateHtml } from "../../documents/estimate/renderEstimateHtml";
 import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";

@@ -5,7 +5,7 @@ import { buildLineItem, buildTax, createTestCustomer, createTestEstimate } from 
 import { buildRectangleValues } from "../../../dev/testing/measurementFixtures";
 import { addTestPhoto, createPickedImage, setTestLogo } from "../../../dev/testing/mediaFixtures";
 import { BUSINESS_PROFILE_ID } from "../../database/repositories/businessProfileRepository";
-import { businessProfileTable, customersTable } from "../../database/tables/businessTables";
+import { businessProfileTable, customersTable } from "../../database/tables";
 import { measureWalk } from "../../domain/measurement/measureWalk";
 import { createWalkMeasurement } from "../../domain/measurement/walkMeasurement";
 import { updateEstimateDetails } from "../editor/estimateDetails";

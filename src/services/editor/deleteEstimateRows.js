@@ -1,9 +1,4 @@
-import {
-  estimatesTable,
-  extraFeesTable,
-  lineItemsTable,
-  optionGroupsTable,
-} from "../../database/tables/estimateTables";
+import { estimatesTable, extraFeesTable, lineItemsTable, optionGroupsTable } from "../../database/tables";
 import { editEstimate } from "../estimates/editEstimate";
 
 /** Deletes lines and fees. Returns the `deletion` that `restoreEstimateRows` takes. */

@@ -1,5 +1,5 @@
 import { findTotalsContent } from "../../database/repositories/estimateContentRepository";
-import { estimatesTable } from "../../database/tables/estimateTables";
+import { estimatesTable } from "../../database/tables";
 import { generateScopeText } from "../../domain/scope/generateScopeText";
 import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate } from "../clock";

@@ -1,4 +1,4 @@
-import { extraFeesTable } from "../../database/tables/estimateTables";
+import { extraFeesTable } from "../../database/tables";
 import { getNextSortIndex } from "../estimates/addLineItems";
 import { editEstimate } from "../estimates/editEstimate";
 import { findEstimateRow } from "./findEstimateRow";

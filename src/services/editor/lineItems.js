@@ -1,6 +1,5 @@
 import { findLibraryItem, upsertLibraryItems } from "../../database/repositories/libraryRepository";
-import { lineItemsTable } from "../../database/tables/estimateTables";
-import { libraryItemsTable } from "../../database/tables/libraryTables";
+import { libraryItemsTable, lineItemsTable } from "../../database/tables";
 import { LINE_ITEM_DEFAULTS } from "../../domain/estimates/lineItems";
 import { inferMaterial } from "../../domain/library/inferMaterial";
 import { createLibraryItemFromLineItem, isLineForItem } from "../../domain/library/libraryItem";

@@ -1,4 +1,4 @@
-import { estimatesTable, optionGroupsTable } from "../../database/tables/estimateTables";
+import { estimatesTable, optionGroupsTable } from "../../database/tables";
 import { getOptionName, listOptionMembers } from "../../domain/lineItems/options";
 import { insertOptionGroup } from "../estimates/addLineItems";
 import { editEstimate } from "../estimates/editEstimate";

@@ -1,6 +1,5 @@
 import { findJobEstimates } from "../../database/repositories/estimateRepository";
-import { estimatesTable } from "../../database/tables/estimateTables";
-import { filesTable } from "../../database/tables/fileTables";
+import { estimatesTable, filesTable } from "../../database/tables";
 import { assertActionAllowed, isActionAllowed } from "../../domain/estimates/estimateStatus";
 import { listIncludedLineItems } from "../../domain/estimates/listIncludedLineItems";
 import { assertEstimateReady } from "../../domain/estimates/readiness";

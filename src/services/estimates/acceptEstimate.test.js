@@ -1,9 +1,7 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createSentEstimate, getTestEstimate, signTestEstimate } from "../../../dev/testing/estimateFixtures";
 import { buildLineItem, createTestEstimate } from "../../../dev/testing/fixtures";
-import { businessProfileTable, customersTable } from "../../database/tables/businessTables";
-import { estimatesTable } from "../../database/tables/estimateTables";
-import { snapshotsTable } from "../../database/tables/fileTables";
+import { businessProfileTable, customersTable, estimatesTable, snapshotsTable } from "../../database/tables";
 import { saveMeasurement } from "../measurements/saveMeasurement";
 import { acceptEstimate } from "./acceptEstimate";
 import { addLineItems } from "./addLineItems";

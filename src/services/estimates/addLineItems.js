@@ -1,4 +1,4 @@
-import { lineItemsTable, optionGroupsTable } from "../../database/tables/estimateTables";
+import { lineItemsTable, optionGroupsTable } from "../../database/tables";
 import { LINE_ITEM_DEFAULTS } from "../../domain/estimates/lineItems";
 import { editEstimate } from "./editEstimate";
 

@@ -1,14 +1,14 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
-import { findMeasurements } from "../../database/repositories/estimateContentRepository";
-import { findPhotoRows } from "../../database/repositories/photoCopyRepository";
+import { findMeasurements } from "../../database/repositories/measurementRepository";
+import { findPhotoRows } from "../../database/repositories/photoRepository";
 import {
   estimatesTable,
   extraFeesTable,
   lineItemsTable,
+  measurementsTable,
   optionGroupsTable,
-} from "../../database/tables/estimateTables";
-import { measurementsTable } from "../../database/tables/measurementTables";
-import { photosTable } from "../../database/tables/mediaTables";
+  photosTable,
+} from "../../database/tables";
 import { getOriginalLabel } from "../../domain/estimates/variants";
 import { listOutdatedLineItems } from "../../domain/materials/quantityRules";
 import { insertDraftEstimate, insertMeasurementSet } from "./createEstimate";

@@ -2,7 +2,7 @@ import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createSentEstimate, getTestEstimate, signTestEstimate } from "../../../dev/testing/estimateFixtures";
 import { buildLineItem, buildTax, createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
 import { BUSINESS_PROFILE_ID } from "../../database/repositories/businessProfileRepository";
-import { businessProfileTable } from "../../database/tables/businessTables";
+import { businessProfileTable } from "../../database/tables";
 import { setDiscount } from "../editor/estimateDetails";
 import { saveMeasurement } from "../measurements/saveMeasurement";
 import { addLineItems } from "./addLineItems";

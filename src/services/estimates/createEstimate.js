@@ -1,7 +1,6 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import { allocateNumber } from "../../database/repositories/counterRepository";
-import { estimatesTable } from "../../database/tables/estimateTables";
-import { measurementSetsTable } from "../../database/tables/measurementTables";
+import { estimatesTable, measurementSetsTable } from "../../database/tables";
 import { NO_AMOUNT } from "../../domain/pricing/calculateTotals";
 import { addDaysToDate } from "../../utils/dates";
 import { getCurrentDate, getTimestamp } from "../clock";

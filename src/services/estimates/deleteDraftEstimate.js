@@ -1,6 +1,5 @@
 import { findJobEstimates } from "../../database/repositories/estimateRepository";
-import { estimatesTable } from "../../database/tables/estimateTables";
-import { measurementSetsTable } from "../../database/tables/measurementTables";
+import { estimatesTable, measurementSetsTable } from "../../database/tables";
 import { assertActionAllowed } from "../../domain/estimates/estimateStatus";
 import { removeTierLabel } from "../../domain/estimates/variants";
 import { loadEstimate } from "./getEstimateRecord";

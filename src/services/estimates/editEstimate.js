@@ -1,14 +1,12 @@
-import {
-  deleteEmptyOptionGroups,
-  findMeasurements,
-  findPricedContent,
-} from "../../database/repositories/estimateContentRepository";
-import { estimatesTable } from "../../database/tables/estimateTables";
+import { deleteEmptyOptionGroups, findPricedContent } from "../../database/repositories/estimateContentRepository";
+import { findMeasurements } from "../../database/repositories/measurementRepository";
+import { estimatesTable } from "../../database/tables";
 import { calculateEstimateTotals } from "../../domain/estimates/calculateEstimateTotals";
 import { assertLineItemLimits } from "../../domain/estimates/lineItems";
 import { NO_AMOUNT } from "../../domain/pricing/calculateTotals";
 import { generateScopeText } from "../../domain/scope/generateScopeText";
 import { RuleError } from "../../utils/RuleError";
+import { normalizeSearchText } from "../../utils/searchText";
 import { getTimestamp } from "../clock";
 import { loadEstimate, loadEstimateRecord } from "./getEstimateRecord";
 
@@ -25,11 +23,13 @@ async function getScopeChanges(handle, estimate, content) {
   return { scopeText: generateScopeText({ ...content, estimate, measurements }) };
 }
 
-/** Stores `changes` and the totals that follow from them and from `content`, and records activity. */
+/** Stores `changes` with the totals and search text that follow from them and from `content`, and records activity. */
 export function storeTotals(handle, context, { estimate, content, changes = {} }) {
-  const totals = calculateEstimateTotals({ ...content, estimate: { ...estimate, ...changes } });
+  const changedEstimate = { ...estimate, ...changes };
+  const totals = calculateEstimateTotals({ ...content, estimate: changedEstimate });
   return estimatesTable.update(handle, estimate.id, {
     ...changes,
+    searchText: normalizeSearchText(changedEstimate.title),
     subtotalCents: totals.subtotalCents,
     taxCents: totals.taxCents,
     totalCents: totals.totalCents,

@@ -1,7 +1,6 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { buildLineItem, buildTax, createTestEstimate } from "../../../dev/testing/fixtures";
-import { businessProfileTable } from "../../database/tables/businessTables";
-import { estimatesTable, lineItemsTable } from "../../database/tables/estimateTables";
+import { businessProfileTable, estimatesTable, lineItemsTable } from "../../database/tables";
 import { addLineItems } from "./addLineItems";
 import { editEstimate } from "./editEstimate";
 import { getEstimateRecord } from "./getEstimateRecord";

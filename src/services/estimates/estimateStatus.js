@@ -1,7 +1,7 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import { findPricedContent } from "../../database/repositories/estimateContentRepository";
 import { findJobEstimates } from "../../database/repositories/estimateRepository";
-import { estimatesTable } from "../../database/tables/estimateTables";
+import { estimatesTable } from "../../database/tables";
 import { assertActionAllowed, isActionAllowed, isPastValidUntil } from "../../domain/estimates/estimateStatus";
 import { assertEstimateReady, findReadinessProblem } from "../../domain/estimates/readiness";
 import { addDaysToDate } from "../../utils/dates";

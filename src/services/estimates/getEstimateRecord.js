@@ -1,12 +1,8 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
-import {
-  findEstimatePhotos,
-  findMeasurements,
-  findPricedContent,
-} from "../../database/repositories/estimateContentRepository";
-import { customersTable } from "../../database/tables/businessTables";
-import { estimatesTable } from "../../database/tables/estimateTables";
-import { filesTable, snapshotsTable } from "../../database/tables/fileTables";
+import { findPricedContent } from "../../database/repositories/estimateContentRepository";
+import { findMeasurements } from "../../database/repositories/measurementRepository";
+import { findEstimatePhotos } from "../../database/repositories/photoRepository";
+import { customersTable, estimatesTable, filesTable, snapshotsTable } from "../../database/tables";
 import { calculateEstimateTotals } from "../../domain/estimates/calculateEstimateTotals";
 import { RuleError } from "../../utils/RuleError";
 

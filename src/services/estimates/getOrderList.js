@@ -1,6 +1,6 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import { findLibraryItemsByIds } from "../../database/repositories/libraryRepository";
-import { customersTable } from "../../database/tables/businessTables";
+import { customersTable } from "../../database/tables";
 import { buildOrderList } from "../../domain/orderList/buildOrderList";
 import { loadEstimateRecord } from "./getEstimateRecord";
 

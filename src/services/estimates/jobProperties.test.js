@@ -5,7 +5,7 @@ import { buildLineItem, buildTax, createTestEstimate } from "../../../dev/testin
 import { acceptTestEstimate, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
 import { buildRectangleValues } from "../../../dev/testing/measurementFixtures";
 import { addTestPhoto } from "../../../dev/testing/mediaFixtures";
-import { estimatesTable } from "../../database/tables/estimateTables";
+import { estimatesTable } from "../../database/tables";
 import { listOutdatedLineItems } from "../../domain/materials/quantityRules";
 import { getPresetDateRange } from "../../domain/reports/dateRange";
 import { addDaysToDate } from "../../utils/dates";

@@ -4,7 +4,7 @@ import {
   hasAnyEstimate,
   searchEstimatePage,
   sumJobsByCurrency,
-} from "../../database/repositories/estimateRepository";
+} from "../../database/repositories/estimateListRepository";
 
 /** Reads "Q-0042", "q42" and "42" as 42. Returns null for any other text. */
 function parseQuoteNumber(text) {

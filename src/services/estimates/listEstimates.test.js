@@ -2,8 +2,9 @@ import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createSentEstimate, signTestEstimate } from "../../../dev/testing/estimateFixtures";
 import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
 import { advanceCounter } from "../../database/repositories/counterRepository";
-import { businessProfileTable } from "../../database/tables/businessTables";
+import { businessProfileTable } from "../../database/tables";
 import { formatQuoteNumber } from "../../domain/documentNumbers";
+import { updateEstimateDetails } from "../editor/estimateDetails";
 import { convertEstimateToInvoice } from "../invoices/convertEstimateToInvoice";
 import { createVariant } from "./copyEstimate";
 import { declineEstimate, markEstimateSent } from "./estimateStatus";
@@ -59,6 +60,16 @@ test.each([
   await createTestEstimate(context);
   await createSentEstimate(context, { customerId: await createTestCustomer(context, { name: "Jardín Núñez" }) });
   expect(await listNumbers({ searchText })).toEqual(expectedNumbers);
+});
+
+test.each([
+  ["Café terrace", "Café"],
+  ["Café terrace", "cafe"],
+  ["Dana’s patio", "Dana’s"],
+])("the title %s is found by a search for %s", async (title, searchText) => {
+  await updateEstimateDetails(context, { estimateId: await createTestEstimate(context), changes: { title } });
+
+  expect(await listNumbers({ searchText })).toEqual(["Q-0001"]);
 });
 
 describe("getEstimateSummary", () => {

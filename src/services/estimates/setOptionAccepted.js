@@ -1,6 +1,6 @@
 import { findPricedContent, findTotalsContent } from "../../database/repositories/estimateContentRepository";
 import { findJobEstimates } from "../../database/repositories/estimateRepository";
-import { optionGroupsTable } from "../../database/tables/estimateTables";
+import { optionGroupsTable } from "../../database/tables";
 import { isOpen } from "../../domain/estimates/estimateStatus";
 import { getOptionName } from "../../domain/lineItems/options";
 import { assertUnlocked, storeTotals } from "./editEstimate";

@@ -1,4 +1,4 @@
-import { snapshotFilesTable, snapshotsTable } from "../../database/tables/fileTables";
+import { snapshotFilesTable, snapshotsTable } from "../../database/tables";
 import { getTimestamp } from "../clock";
 
 /** Stores an immutable copy of `content`, retains the files in `fileIds` (nulls are skipped), and returns its id. */

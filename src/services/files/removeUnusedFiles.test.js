@@ -3,7 +3,7 @@ import { strToU8 } from "fflate";
 
 import { addTestPhoto } from "../../../dev/testing/backupFixtures";
 import { createTestContext } from "../../../dev/testing/createTestContext";
-import { photosTable } from "../../database/tables/mediaTables";
+import { photosTable } from "../../database/tables";
 import { createBackup } from "../backup/createBackup";
 import { getStagedUri } from "../backup/stagingArea";
 import { insertSnapshot } from "./insertSnapshot";

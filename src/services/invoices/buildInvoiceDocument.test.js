@@ -2,7 +2,7 @@ import { createTestContext } from "../../../dev/testing/createTestContext";
 import { buildLineItem, buildTax, createTestEstimate } from "../../../dev/testing/fixtures";
 import { acceptTestEstimate, createJobInvoice, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
 import { BUSINESS_PROFILE_ID } from "../../database/repositories/businessProfileRepository";
-import { businessProfileTable, customersTable } from "../../database/tables/businessTables";
+import { businessProfileTable, customersTable } from "../../database/tables";
 import { updateEstimateDetails } from "../editor/estimateDetails";
 import { addLineItems } from "../estimates/addLineItems";
 import { getEstimateRecord } from "../estimates/getEstimateRecord";

@@ -1,5 +1,5 @@
 import { findInvoice } from "../../database/repositories/invoiceRepository";
-import { snapshotsTable } from "../../database/tables/fileTables";
+import { snapshotsTable } from "../../database/tables";
 import { calculateInvoiceBalance } from "../../domain/invoices/invoiceStatus";
 import { loadAccount } from "../payments/account";
 

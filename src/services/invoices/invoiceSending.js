@@ -1,5 +1,5 @@
 import { countUnsentInvoices } from "../../database/repositories/invoiceRepository";
-import { invoicesTable } from "../../database/tables/invoiceTables";
+import { invoicesTable } from "../../database/tables";
 import { getCurrentDate } from "../clock";
 
 export function getUnsentInvoiceCount({ database }) {

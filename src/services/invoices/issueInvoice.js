@@ -1,8 +1,7 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import { allocateNumber } from "../../database/repositories/counterRepository";
 import { findInvoice } from "../../database/repositories/invoiceRepository";
-import { customersTable } from "../../database/tables/businessTables";
-import { invoicesTable } from "../../database/tables/invoiceTables";
+import { customersTable, invoicesTable } from "../../database/tables";
 import { formatInvoiceNumber, formatQuoteNumber } from "../../domain/documentNumbers";
 import { getSettlementStatus } from "../../domain/invoices/invoiceStatus";
 import { buildContractWork } from "../../domain/invoices/invoiceWork";

@@ -1,7 +1,7 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { buildTax } from "../../../dev/testing/fixtures";
 import { createContractInvoice, createJobInvoice, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
-import { invoicesTable, paymentsTable } from "../../database/tables/invoiceTables";
+import { invoicesTable, paymentsTable } from "../../database/tables";
 import { voidInvoice } from "./voidInvoice";
 
 let context;

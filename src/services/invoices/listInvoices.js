@@ -3,14 +3,12 @@ import {
   hasAnyInvoice,
   sumOpenInvoicesByCurrency,
 } from "../../database/repositories/invoiceRepository";
-import { normalizeSearchText } from "../../utils/searchText";
 import { getCurrentDate } from "../clock";
 
 /** Lists invoices, newest first. `filter` is open, overdue, unsent, paid or void; open includes the next two. */
-export function listInvoices(context, { search = "", ...criteria }) {
-  const searchText = normalizeSearchText(search);
+export function listInvoices(context, criteria) {
   const currentDate = getCurrentDate(context);
-  return context.database.runQuery((handle) => findInvoicePage(handle, { ...criteria, searchText, currentDate }));
+  return context.database.runQuery((handle) => findInvoicePage(handle, { ...criteria, currentDate }));
 }
 
 /** `receivables` has one entry for each currency in which something is owed. */

@@ -2,7 +2,7 @@ import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createTestCustomer } from "../../../dev/testing/fixtures";
 import { createContractInvoice, createJobInvoice, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
 import { advanceCounter } from "../../database/repositories/counterRepository";
-import { customersTable } from "../../database/tables/businessTables";
+import { customersTable } from "../../database/tables";
 import { getUnsentInvoiceCount, markInvoiceSent } from "./invoiceSending";
 import { getInvoiceSummary, listInvoices } from "./listInvoices";
 import { voidInvoice } from "./voidInvoice";
@@ -42,13 +42,13 @@ test.each([
   ["q-0002", [2]],
   ["hedge", [4]],
   ["%", []],
-])("searches for %j", async (search, expectedNumbers) => {
-  expect(await listNumbers({ search })).toEqual(expectedNumbers);
+])("searches for %j", async (searchText, expectedNumbers) => {
+  expect(await listNumbers({ searchText })).toEqual(expectedNumbers);
 });
 
 test("finds a renamed customer's invoice by its number and the new name", async () => {
   await context.database.runTransaction((handle) => customersTable.update(handle, customerId, { searchText: "rosa" }));
-  expect(await listNumbers({ search: "Q-0001 Rosa" })).toEqual([1]);
+  expect(await listNumbers({ searchText: "Q-0001 Rosa" })).toEqual([1]);
 });
 
 test("filters by customer", async () => {
@@ -68,7 +68,7 @@ test("counts the unsent invoices", async () => {
   expect(await getUnsentInvoiceCount(context)).toBe(2);
 });
 
-test("pages", async () => {
+test("a page starts at its offset", async () => {
   expect(await listNumbers({ offset: 1, limit: 2 })).toEqual([3, 2]);
 });
 

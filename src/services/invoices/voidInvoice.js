@@ -1,5 +1,5 @@
 import { findJobInvoice } from "../../database/repositories/invoiceRepository";
-import { invoicesTable } from "../../database/tables/invoiceTables";
+import { invoicesTable } from "../../database/tables";
 
 /** A job's payments stay with the job for its next invoice. A contract invoice keeps its own until rebilled. */
 function markInvoiceVoid(handle, invoice) {

@@ -1,6 +1,6 @@
 import { findJobTemplates } from "../../database/repositories/jobTemplateRepository";
 import { upsertLibraryItems } from "../../database/repositories/libraryRepository";
-import { estimatesTable } from "../../database/tables/estimateTables";
+import { estimatesTable } from "../../database/tables";
 import { buildTemplateLineItem } from "../../domain/jobTemplates/templateLines";
 import { RuleError } from "../../utils/RuleError";
 import { insertLineItems } from "../estimates/addLineItems";

@@ -1,6 +1,6 @@
 import { findJobTemplates } from "../../database/repositories/jobTemplateRepository";
 import { findEquivalentLibraryItem, findLibraryItem } from "../../database/repositories/libraryRepository";
-import { jobTemplatesTable } from "../../database/tables/libraryTables";
+import { jobTemplatesTable } from "../../database/tables";
 import { createLineForItem } from "../../domain/jobTemplates/quantityMethods";
 import { removePrices } from "../../domain/jobTemplates/templateLines";
 import { loadEstimate } from "../estimates/getEstimateRecord";

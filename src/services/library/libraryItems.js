@@ -6,7 +6,7 @@ import {
   findLibraryItemsForMaterial,
   upsertLibraryItems,
 } from "../../database/repositories/libraryRepository";
-import { libraryItemsTable } from "../../database/tables/libraryTables";
+import { libraryItemsTable } from "../../database/tables";
 
 const OPTIONAL_FIELDS = { trade: null, potSize: null, priceCents: null, costCents: null, material: null };
 

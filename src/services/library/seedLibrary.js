@@ -1,11 +1,10 @@
 import { BUSINESS_PROFILE_ID, findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import {
   findLibraryItemsByIds,
-  removeUnpricedLibraryItems,
+  deleteUnpricedLibraryItems,
   upsertLibraryItems,
 } from "../../database/repositories/libraryRepository";
-import { businessProfileTable } from "../../database/tables/businessTables";
-import { jobTemplatesTable, seededTradesTable } from "../../database/tables/libraryTables";
+import { businessProfileTable, jobTemplatesTable, seededTradesTable } from "../../database/tables";
 import { listSeedTemplates } from "../../domain/jobTemplates/seedTemplates";
 import { listSeedItems } from "../../domain/library/seeds/seedItems";
 
@@ -14,7 +13,7 @@ async function removeUnusedSeedItems(handle, trade, previousUnitSystem, keptIds)
   const namesById = new Map(listSeedItems(trade, previousUnitSystem).map((item) => [item.id, item.name]));
   const storedItems = await findLibraryItemsByIds(handle, [...namesById.keys()]);
   const unusedItems = storedItems.filter((item) => !keptIds.includes(item.id) && item.name === namesById.get(item.id));
-  await removeUnpricedLibraryItems(
+  await deleteUnpricedLibraryItems(
     handle,
     unusedItems.map((item) => item.id),
   );

@@ -1,5 +1,5 @@
-import { findDraftEstimateIds } from "../../database/repositories/measurementRepository";
-import { lineItemsTable } from "../../database/tables/estimateTables";
+import { findDraftEstimateIds } from "../../database/repositories/estimateRepository";
+import { lineItemsTable } from "../../database/tables";
 import { listOutdatedLineItems } from "../../domain/materials/quantityRules";
 import { editEstimate, reconcileEstimate } from "../estimates/editEstimate";
 import { loadEstimateRecord } from "../estimates/getEstimateRecord";

@@ -1,4 +1,4 @@
-import { measurementsTable } from "../../database/tables/measurementTables";
+import { measurementsTable } from "../../database/tables";
 import { listCutOuts } from "../../domain/measurement/measurementTotals";
 import { editEstimate } from "../estimates/editEstimate";
 import { updateDraftsFromMeasurements } from "./applyMeasurementChanges";

@@ -1,7 +1,7 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { buildRectangleValues } from "../../../dev/testing/measurementFixtures";
-import { estimatesTable } from "../../database/tables/estimateTables";
+import { estimatesTable } from "../../database/tables";
 import { evaluateQuantityRule, listOutdatedLineItems } from "../../domain/materials/quantityRules";
 import { addLineItems } from "../estimates/addLineItems";
 import { insertDraftEstimate } from "../estimates/createEstimate";

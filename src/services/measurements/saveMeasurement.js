@@ -1,4 +1,4 @@
-import { measurementsTable } from "../../database/tables/measurementTables";
+import { measurementsTable } from "../../database/tables";
 import {
   buildMeasurementColumns,
   createDefaultLabel,

@@ -1,4 +1,4 @@
-import { filesTable } from "../../database/tables/fileTables";
+import { filesTable } from "../../database/tables";
 import { importImage } from "./importImage";
 import { editPhotos, insertPhoto } from "./photoRows";
 

@@ -1,5 +1,5 @@
 import { findPastWorkPhotos } from "../../database/repositories/photoRepository";
-import { photosTable } from "../../database/tables/mediaTables";
+import { photosTable } from "../../database/tables";
 import { editEstimate } from "../estimates/editEstimate";
 import { insertPhoto, loadPhoto } from "./photoRows";
 

@@ -1,5 +1,5 @@
 import { findPhoto } from "../../database/repositories/photoRepository";
-import { photosTable } from "../../database/tables/mediaTables";
+import { photosTable } from "../../database/tables";
 import { RuleError } from "../../utils/RuleError";
 import { getTimestamp } from "../clock";
 import { editEstimate } from "../estimates/editEstimate";

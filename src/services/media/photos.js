@@ -1,5 +1,5 @@
 import { findPhoto, updatePastWorkCaption } from "../../database/repositories/photoRepository";
-import { photosTable } from "../../database/tables/mediaTables";
+import { photosTable } from "../../database/tables";
 import { editPhotos, loadPhoto } from "./photoRows";
 
 /** Resolves to null when the photo has been deleted. */

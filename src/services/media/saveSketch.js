@@ -1,5 +1,4 @@
-import { filesTable } from "../../database/tables/fileTables";
-import { photosTable } from "../../database/tables/mediaTables";
+import { filesTable, photosTable } from "../../database/tables";
 import { editEstimate } from "../estimates/editEstimate";
 import { importImage } from "./importImage";
 import { insertPhoto } from "./photoRows";

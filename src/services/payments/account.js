@@ -1,6 +1,7 @@
+import { findAcceptedEstimate } from "../../database/repositories/estimateRepository";
 import { findInvoice, findJobInvoice } from "../../database/repositories/invoiceRepository";
-import { findAcceptedEstimate, findOwnerPayments } from "../../database/repositories/paymentRepository";
-import { invoicesTable } from "../../database/tables/invoiceTables";
+import { findOwnerPayments } from "../../database/repositories/paymentRepository";
+import { invoicesTable } from "../../database/tables";
 import { calculateBalance, sumReceivedCents } from "../../domain/invoices/account";
 import { getChargedCents, getSettlementStatus } from "../../domain/invoices/invoiceStatus";
 import { loadEstimate } from "../estimates/getEstimateRecord";

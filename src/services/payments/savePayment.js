@@ -1,4 +1,4 @@
-import { paymentsTable } from "../../database/tables/invoiceTables";
+import { paymentsTable } from "../../database/tables";
 import { assertAmountWithinLimit, assertRefundsCovered } from "../../domain/invoices/account";
 import { RuleError } from "../../utils/RuleError";
 import { loadAccount, updateInvoiceBalance } from "./account";

@@ -7,6 +7,8 @@ CREATE TABLE estimates (
   parentEstimateId TEXT REFERENCES estimates (id) ON DELETE SET NULL,
   variantLabel TEXT NOT NULL DEFAULT '',
   title TEXT NOT NULL DEFAULT '',
+  -- The normalized title.
+  searchText TEXT NOT NULL DEFAULT '',
   status TEXT NOT NULL CHECK (status IN ('draft', 'sent', 'accepted', 'declined', 'expired')),
   declineReason TEXT CHECK (declineReason IN ('customer', 'otherVariant', 'cancelled')),
   replacedByEstimateId TEXT REFERENCES estimates (id),
@@ -42,7 +44,9 @@ CREATE TABLE estimates (
 CREATE INDEX estimatesByStatus ON estimates (status, quoteNumber, measurementSetId);
 CREATE INDEX estimatesByStatusAndJob
   ON estimates (status, measurementSetId, quoteNumber, replacedByEstimateId, declineReason, currency, totalCents);
-CREATE INDEX estimatesForSearch ON estimates (quoteNumber, customerId, title);
+CREATE INDEX estimatesForSearch ON estimates (quoteNumber, customerId, searchText);
+CREATE INDEX estimatesForReports
+  ON estimates (measurementSetId, status, replacedByEstimateId, decidedDate, currency, totalCents, id);
 CREATE INDEX estimatesByCustomer ON estimates (customerId, quoteNumber);
 CREATE INDEX estimatesByJob ON estimates (measurementSetId, quoteNumber);
 CREATE INDEX estimatesByParent ON estimates (parentEstimateId) WHERE parentEstimateId IS NOT NULL;

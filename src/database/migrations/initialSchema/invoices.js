@@ -37,8 +37,6 @@ CREATE INDEX invoicesByCustomer ON invoices (customerId, invoiceNumber);
 CREATE INDEX invoicesByContract ON invoices (contractId, invoiceNumber);
 CREATE INDEX invoicesByEstimate ON invoices (estimateId);
 CREATE INDEX invoicesByIssueDate ON invoices (currency, issueDate, status, totalCents);
-CREATE INDEX estimatesForReports
-  ON estimates (measurementSetId, status, replacedByEstimateId, decidedDate, currency, totalCents, id);
 
 CREATE TRIGGER updateInvoiceSearchText AFTER UPDATE OF searchText ON customers
 BEGIN

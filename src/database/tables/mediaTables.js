@@ -1,3 +1,0 @@
-import { defineTable } from "../defineTable";
-
-export const photosTable = defineTable("photos", { jsonColumns: ["drawing"] });

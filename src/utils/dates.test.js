@@ -1,0 +1,16 @@
+import { addDaysToDate, formatDate, listMonths } from "./dates";
+
+test("addDaysToDate crosses a year boundary", () => {
+  expect(addDaysToDate("2027-12-20", 30)).toBe("2028-01-19");
+});
+
+test("listMonths includes both ends", () => {
+  expect(listMonths("2026-11", "2027-01")).toEqual(["2026-11", "2026-12", "2027-01"]);
+});
+
+test.each([
+  ["USD", "June 20, 2027"],
+  ["AUD", "20 June 2027"],
+])("formatDate uses the regional order of %s", (currency, expected) => {
+  expect(formatDate("2027-06-20", currency, "long")).toBe(expected);
+});
