@@ -6,7 +6,12 @@ import { addDaysToDate, addMonthsToMonth, toDateString, toMonth } from "../../sr
 import { writeDevSettings } from "../devSettings";
 import { WALK_SCRIPTS } from "../fakeLocation";
 
-const SCENARIO_LABELS = { firstRun: "First run", business: "Empty business", sample: "Sample season" };
+const SCENARIO_LABELS = {
+  firstRun: "First run",
+  business: "Empty business",
+  sample: "Sample season",
+  extremes: "Long names",
+};
 const DATE_STEPS = {
   "1 day back": (date) => addDaysToDate(date, -1),
   "1 day on": (date) => addDaysToDate(date, 1),

@@ -62,7 +62,7 @@ test("a sent estimate whose total has changed", async ({ page, app, captureScree
   await captureScreen("estimate-detail-changed-since-sent");
 });
 
-test("a signed estimate and its order list", async ({ page, app, captureScreen }) => {
+test("a signed estimate and its order list @tablet", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openEstimate(page, "Tom and Priya Shah");
   await waitForText(page, "To change the work");

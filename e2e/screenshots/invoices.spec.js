@@ -26,7 +26,7 @@ test("no invoices", async ({ page, app, captureScreen }) => {
   await captureScreen("invoices-empty");
 });
 
-test("invoice detail, payment and void", async ({ page, app, captureScreen }) => {
+test("invoice detail, payment and void @tablet", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openInvoice(page, "Courtyard patio");
   await captureScreen("invoice-detail");

@@ -25,7 +25,7 @@ async function startEstimate(page) {
   await saveNewCustomer(page);
 }
 
-test("priced library", async ({ page, app, captureScreen }) => {
+test("priced library @tablet", async ({ page, app, captureScreen }) => {
   await app.open();
   await openLibrary(page);
   await captureScreen("library-list");

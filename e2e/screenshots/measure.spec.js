@@ -85,7 +85,7 @@ test("list and calculator", { tag: "@tablet" }, async ({ page, app, captureScree
   await captureScreen("measure-form-walked");
 });
 
-test("walk", async ({ page, app, captureScreen }) => {
+test("walk @tablet", async ({ page, app, captureScreen }) => {
   await openNewEstimate(page, app);
   await clickButton(page, "Walk");
   await captureScreen("walk-ready");

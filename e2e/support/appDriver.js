@@ -35,7 +35,7 @@ export function createAppDriver(page, testInfo) {
   }
 
   return {
-    /** `scenario` is "firstRun", "business" or "sample". `controls` are [name, ...args], applied before the app starts. */
+    /** `scenario` is a key of SCENARIOS. `controls` are [name, ...args], applied before the app starts. */
     async open({ scenario: scenarioName = "business", date, controls = [] } = {}) {
       scenario = scenarioName;
       launchControls.push(...(date ? [["setDate", date]] : []), ...controls);

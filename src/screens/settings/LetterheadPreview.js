@@ -20,7 +20,9 @@ export function LetterheadPreview({ form }) {
             <Text variant="heading" color={business.name ? "text" : "textSecondary"}>
               {business.name || "Your business"}
             </Text>
-            <Text variant="caption">{listBusinessLines(business).filter(Boolean).join("\n")}</Text>
+            <Text variant="caption">
+              {listBusinessLines(business).filter(Boolean).join("\n").replaceAll(" · ", "\n")}
+            </Text>
           </Stack>
         </Row>
         {BODY_LINE_WIDTHS.map((width) => (

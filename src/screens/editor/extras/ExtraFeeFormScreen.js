@@ -63,6 +63,7 @@ function ExtraFeeForm({ record, navigation, route }) {
         name="amountCents"
         label="Amount"
         prefix="$"
+        placeholder="0.00"
         isLarge
         nextName="description"
         autoFocus={isNew}
