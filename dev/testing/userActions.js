@@ -1,9 +1,19 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 
 /** Waits for the control with this accessible name and role, and presses it. */
 export async function pressControl(name, role = "button") {
   await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Waits for the field with this label, and replaces its text. */
+export async function fillField(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Waits for the tab bar, and presses the tab with this name. */
+export async function openMainTab(name) {
+  await userEvent.press(await screen.findByLabelText(name));
 }
 
 /** Waits for the drawing canvas with this label, and draws one line on it. */

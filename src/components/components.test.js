@@ -1,6 +1,7 @@
-import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { Platform, StyleSheet, TextInput } from "react-native";
+import { fillField, pressControl } from "../../dev/testing/userActions";
 import { moneyField } from "../domain/fields";
 import { RuleError } from "../utils/RuleError";
 import {
@@ -17,7 +18,6 @@ import {
 } from ".";
 
 const renderWithDialogs = (element) => render(<DialogHost>{element}</DialogHost>);
-const pressButton = (name) => userEvent.press(screen.getByRole("button", { name }));
 
 function createDeferred() {
   let resolve;
@@ -34,21 +34,21 @@ describe("Button", () => {
   test("ignores a second press while the first is pending", async () => {
     const onPress = jest.fn(() => createDeferred().promise);
     await renderWithDialogs(<Button title="Save" onPress={onPress} />);
-    await pressButton("Save");
-    await pressButton("Save");
+    await pressControl("Save");
+    await pressControl("Save");
     expect(onPress).toHaveBeenCalledTimes(1);
   });
 
   test("shows the userMessage of a refusal", async () => {
     const error = new RuleError("amountCents 5 exceeds balanceCents 4", { userMessage: "That is more than is owed." });
     await renderWithDialogs(<Button title="Save" onPress={() => Promise.reject(error)} />);
-    await pressButton("Save");
+    await pressControl("Save");
     expect(screen.getByText("That is more than is owed.")).toBeOnTheScreen();
   });
 
   test("hides the technical message of a failure", async () => {
     await renderWithDialogs(<Button title="Save" onPress={() => Promise.reject(new Error("SQLITE_FULL"))} />);
-    await pressButton("Save");
+    await pressControl("Save");
     expect(screen.getByText(/Everything you saved before is safe/)).toBeOnTheScreen();
     expect(screen.queryByText(/SQLITE_FULL/)).toBeNull();
   });
@@ -58,7 +58,7 @@ describe("dialogs", () => {
   async function openDialog(showAnyDialog) {
     const onResult = jest.fn();
     await renderWithDialogs(<Button title="Open" onPress={() => showAnyDialog().then(onResult)} />);
-    await pressButton("Open");
+    await pressControl("Open");
     return onResult;
   }
 
@@ -67,7 +67,7 @@ describe("dialogs", () => {
     ["Cancel", false],
   ])("pressing %s resolves a confirmation with %p", async (buttonName, expectedResult) => {
     const onResult = await openDialog(() => showConfirm({ title: "Delete it?", confirmTitle: "Delete" }));
-    await pressButton(buttonName);
+    await pressControl(buttonName);
     expect(onResult).toHaveBeenCalledWith(expectedResult);
   });
 
@@ -78,29 +78,29 @@ describe("dialogs", () => {
 
   test("a prompt stays open, with a message, for invalid text", async () => {
     await openDialog(() => showPrompt({ title: "Set a price", label: "Price", schema: moneyField() }));
-    await fireEvent.changeText(screen.getByLabelText("Price"), "12..5");
-    await pressButton("Save");
+    await fillField("Price", "12..5");
+    await pressControl("Save");
     expect(screen.getByText("Enter dollars and cents, like 1,250.50")).toBeOnTheScreen();
   });
 
   test("a prompt resolves with the parsed value", async () => {
     const onResult = await openDialog(() => showPrompt({ title: "Set a price", label: "Price", schema: moneyField() }));
-    await fireEvent.changeText(screen.getByLabelText("Price"), "12.5");
-    await pressButton("Save");
+    await fillField("Price", "12.5");
+    await pressControl("Save");
     expect(onResult).toHaveBeenCalledWith(1250);
   });
 
   test("a menu resolves with the result of the chosen action", async () => {
     const actions = [false, { title: "Rename", onPress: () => "renamed" }];
     const onResult = await openDialog(() => showActionMenu({ title: "Front bed", actions }));
-    await pressButton("Rename");
+    await pressControl("Rename");
     expect(onResult).toHaveBeenCalledWith("renamed");
   });
 });
 
 describe("AutosaveField", () => {
   const createField = (props) => <AutosaveField label="Price" value="1.00" schema={moneyField()} {...props} />;
-  const typePrice = (text) => fireEvent.changeText(screen.getByLabelText("Price"), text);
+  const typePrice = (text) => fillField("Price", text);
 
   test("keeps invalid text and does not save it", async () => {
     const onSave = jest.fn();
@@ -144,20 +144,20 @@ describe("AutosaveField", () => {
 describe("number inputs", () => {
   test("a stepper adds without floating-point error", async () => {
     await render(<ControlledField as={Stepper} label="Depth" initialValue="0.2" step={0.1} />);
-    await pressButton("Increase Depth");
+    await pressControl("Increase Depth");
     expect(screen.getByLabelText("Depth")).toHaveDisplayValue("0.3");
   });
 
   test("a stepper stops at its minimum", async () => {
     await render(<ControlledField as={Stepper} label="Depth" initialValue="1" min={0.5} />);
-    await pressButton("Decrease Depth");
+    await pressControl("Decrease Depth");
     expect(screen.getByLabelText("Depth")).toHaveDisplayValue("0.5");
   });
 
   test("the feet key appends its mark", async () => {
     await render(<ControlledField as={NumberField} label="Length" initialValue="12" hasFeetAndInchKeys />);
     await fireEvent(screen.getByLabelText("Length"), "focus");
-    await pressButton("Feet mark");
+    await pressControl("Feet mark");
     expect(screen.getByLabelText("Length").props.value).toBe("12' ");
   });
 });

@@ -1,22 +1,18 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "../../dev/testing/renderApp";
-import { drawStroke, pressControl } from "../../dev/testing/userActions";
-
-async function typeInField(label, text) {
-  await userEvent.type(await screen.findByLabelText(label), text);
-}
+import { drawStroke, fillField, pressControl } from "../../dev/testing/userActions";
 
 test("a measured mulch job for a new customer is signed, shared and invoiced", async () => {
   const { device } = await renderApp();
 
   await pressControl("New estimate");
-  await typeInField("Customer name", "Dana Whitfield");
+  await fillField("Customer name", "Dana Whitfield");
   await pressControl("Save customer");
 
   await pressControl("Shape");
-  await typeInField("Length", "20");
-  await typeInField("Width", "10");
+  await fillField("Length", "20");
+  await fillField("Width", "10");
   await pressControl("Save area");
 
   await pressControl("Use template");

@@ -2,11 +2,11 @@ import { screen, userEvent } from "@testing-library/react-native";
 
 import { createArchiveBytes, createFilledContext } from "../../../dev/testing/backupFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
-import { pressControl } from "../../../dev/testing/userActions";
+import { openMainTab, pressControl } from "../../../dev/testing/userActions";
 import { getBusinessProfile } from "../../services/business/getBusinessProfile";
 
 async function openFromMore(rowName) {
-  await userEvent.press(await screen.findByLabelText("More"));
+  await openMainTab("More");
   await userEvent.press(await screen.findByText(rowName));
 }
 

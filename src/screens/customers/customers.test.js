@@ -1,11 +1,9 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createTestContract } from "../../../dev/testing/contractFixtures";
 import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { fillField, openMainTab, pressControl } from "../../../dev/testing/userActions";
 import { getCustomerCounts } from "../../services/customers/listCustomers";
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
-const typeInto = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function createCustomerWithEstimate(context) {
   const customerId = await createTestCustomer(context, { phone: "(608) 555-0142" });
@@ -14,9 +12,9 @@ async function createCustomerWithEstimate(context) {
 
 async function openCustomerPage(prepare = createCustomerWithEstimate) {
   const app = await renderApp({ prepare });
-  await userEvent.press(await screen.findByLabelText("More"));
-  await pressButton("Customers");
-  await pressButton(/Lakeside Dental/);
+  await openMainTab("More");
+  await pressControl("Customers");
+  await pressControl(/Lakeside Dental/);
   return app;
 }
 
@@ -27,43 +25,43 @@ test("the customer page lists their estimates", async () => {
 
 test("Call dials the customer", async () => {
   const { device } = await openCustomerPage();
-  await pressButton("Call");
+  await pressControl("Call");
   expect(device.controls.getCalls("links.openUrl")).toEqual([["tel:6085550142"]]);
 });
 
 test("Email without an address leads to the form", async () => {
   await openCustomerPage();
-  await pressButton("Email");
-  await pressButton("Edit customer");
-  await typeInto("Email", "desk@lakeside.example");
-  await pressButton("Save customer");
+  await pressControl("Email");
+  await pressControl("Edit customer");
+  await fillField("Email", "desk@lakeside.example");
+  await pressControl("Save customer");
   expect(await screen.findByText("desk@lakeside.example")).toBeOnTheScreen();
 });
 
 test("deleting a customer with an estimate offers to archive", async () => {
   await openCustomerPage();
-  await pressButton("More actions");
-  await pressButton("Delete customer");
-  await pressButton("Archive");
+  await pressControl("More actions");
+  await pressControl("Delete customer");
+  await pressControl("Archive");
   expect(await screen.findByRole("button", { name: "Unarchive" })).toBeOnTheScreen();
 });
 
 test("archiving a customer with a running contract leads to that contract", async () => {
   await openCustomerPage(createTestContract);
-  await pressButton("More actions");
-  await pressButton("Archive");
-  await pressButton("Open contract");
+  await pressControl("More actions");
+  await pressControl("Archive");
+  await pressControl("Open contract");
   expect(await screen.findByRole("switch", { name: /Active/ })).toBeOnTheScreen();
 });
 
 test("retrying after the estimate failed to save does not duplicate the customer", async () => {
   const { context, device } = await renderApp();
-  await pressButton("New estimate");
-  await typeInto("Customer name", "Birch Lane");
+  await pressControl("New estimate");
+  await fillField("Customer name", "Birch Lane");
   device.controls.failNext("database.runAsync", { skipCount: 1 });
-  await pressButton("Save customer");
-  await pressButton("OK");
-  await pressButton("Save customer");
+  await pressControl("Save customer");
+  await pressControl("OK");
+  await pressControl("Save customer");
   await screen.findByRole("heading", { name: "Birch Lane" });
   expect((await getCustomerCounts(context)).activeCount).toBe(1);
 });

@@ -1,14 +1,13 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/userActions";
 import * as listRowModule from "../../components/lists/ListRow";
 import { addLineItems } from "../../services/estimates/addLineItems";
 
 const TWO_LINES = [{ description: "Mulch", unitCostCents: 60_00 }, { description: "Edging" }];
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
-const openTab = (name) => userEvent.press(screen.getByRole("tab", { name }));
 const findTotal = (amount) => screen.findByRole("button", { name: `Total, ${amount}. Show breakdown` });
 const listHandleLabels = () =>
   screen.getAllByRole("button", { name: /^Move or change/ }).map((handle) => handle.props.accessibilityLabel);
@@ -20,21 +19,17 @@ async function openEditor(lineItems = TWO_LINES, optionLines = null) {
       if (optionLines) await addLineItems(context, { estimateId, lineItems: optionLines, optionGroupName: "Patio" });
     },
   });
-  await pressButton(/Lakeside Dental/);
+  await pressControl(/Lakeside Dental/);
   await screen.findByRole("tab", { name: "Lines" });
-}
-
-async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 test("a changed quantity changes the total", async () => {
   await openEditor();
-  await pressButton(/^Mulch/);
+  await pressControl(/^Mulch/);
   await fillField("Quantity", "2.5");
-  await pressButton("Save line");
+  await pressControl("Save line");
   expect(await findTotal("$350.00")).toBeOnTheScreen();
 });
 
@@ -56,10 +51,10 @@ describe("with 200 lines", () => {
   test("a change renders only its own row again", async () => {
     const listRowSpy = jest.spyOn(listRowModule, "ListRow");
     await openEditor(lineItems);
-    await pressButton(/^Line 3 /);
+    await pressControl(/^Line 3 /);
     await fillField("Price", "150");
     listRowSpy.mockClear();
-    await pressButton("Save line");
+    await pressControl("Save line");
     await findTotal("$20,050.00");
     const lineTitles = listRowSpy.mock.calls.map(([{ title }]) => title).filter((title) => title.startsWith("Line "));
     expect(lineTitles).toEqual(["Line 3"]);
@@ -68,40 +63,40 @@ describe("with 200 lines", () => {
 
 test("an option is unticked on its own screen", async () => {
   await openEditor(TWO_LINES, [{ section: "hardscape", description: "Pavers", unitPriceCents: 5000_00 }]);
-  await pressButton(/^Patio/);
-  await userEvent.press(await screen.findByRole("switch", { name: /Starts ticked/ }));
-  await pressButton("Back");
+  await pressControl(/^Patio/);
+  await pressControl(/Starts ticked/, "switch");
+  await pressControl("Back");
   expect(await findTotal("$200.00")).toBeOnTheScreen();
 });
 
 test("a fee is added to the total", async () => {
   await openEditor();
-  await openTab("Extras");
-  await pressButton("Add delivery");
+  await pressControl("Extras", "tab");
+  await pressControl("Add delivery");
   await fillField("Amount", "75");
-  await pressButton("Save fee");
+  await pressControl("Save fee");
   expect(await findTotal("$275.00")).toBeOnTheScreen();
 });
 
 test("a tax is set for this estimate", async () => {
   await openEditor();
-  await openTab("Extras");
-  await pressButton("Edit tax");
+  await pressControl("Extras", "tab");
+  await pressControl("Edit tax");
   await fillField("Tax rate", "8");
-  await pressButton("Save tax");
+  await pressControl("Save tax");
   expect(await screen.findByRole("button", { name: /^Total with tax, \$216\.00/ })).toBeOnTheScreen();
 });
 
 test("one tap writes the scope of work", async () => {
   await openEditor([{ description: "Remove old fence" }]);
-  await openTab("Details");
-  await pressButton("Write scope from lines");
+  await pressControl("Details", "tab");
+  await pressControl("Write scope from lines");
   expect(await screen.findByDisplayValue("We will remove the old fence.")).toBeOnTheScreen();
 });
 
 test("the breakdown lists the lines that have no cost", async () => {
   await openEditor();
-  await pressButton(/Show breakdown/);
+  await pressControl(/Show breakdown/);
   await screen.findByText("No cost yet");
   expect(screen.getByRole("button", { name: /^Edging/ })).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 
 import { App } from "../../../App";
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
-import { pressControl } from "../../../dev/testing/userActions";
+import { fillField, pressControl } from "../../../dev/testing/userActions";
 import { takeFormDraft } from "../../services/editor/formDraft";
 
 let app;
@@ -19,7 +19,7 @@ beforeEach(async () => {
   app = await renderApp({ prepare: createTestEstimate });
   await pressControl(/Lakeside Dental/);
   await pressControl(/^Hardwood mulch/);
-  await fireEvent.changeText(await screen.findByLabelText("Quantity"), "2.5");
+  await fillField("Quantity", "2.5");
 });
 
 test("a line that was being edited when the app closed opens again, and can be saved", async () => {
@@ -51,7 +51,7 @@ test("a recovered form that is discarded is not opened again", async () => {
 });
 
 test("a form whose text was typed back to the saved value is not opened again", async () => {
-  await fireEvent.changeText(screen.getByLabelText("Quantity"), "1");
+  await fillField("Quantity", "1");
   await pressControl("Close");
   await findTotal("$100.00");
   expect(await takeFormDraft(app.context)).toBeNull();

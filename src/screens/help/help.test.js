@@ -1,17 +1,16 @@
-import { render, screen, userEvent } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
+import { pressControl } from "../../../dev/testing/userActions";
 import { HelpScreen } from "./HelpScreen";
-
-const pressTopic = (name) => userEvent.press(screen.getByRole("button", { name }));
 
 test("a topic opens to its steps", async () => {
   await render(<HelpScreen />);
-  await pressTopic("Back up");
+  await pressControl("Back up");
   expect(screen.getByText("On More, tap Backup and then Back up now.")).toBeOnTheScreen();
 });
 
 test("opening a topic closes the previous one", async () => {
   await render(<HelpScreen />);
-  await pressTopic("Back up");
-  await pressTopic("Send a PDF");
+  await pressControl("Back up");
+  await pressControl("Send a PDF");
   expect(screen.getByRole("button", { expanded: true })).toHaveAccessibleName("Send a PDF");
 });

@@ -1,4 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   acceptReplacement,
@@ -7,15 +7,12 @@ import {
   recordTestPayment,
 } from "../../../dev/testing/invoiceFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { openMainTab, pressControl } from "../../../dev/testing/userActions";
 import { voidInvoice } from "../../services/invoices/voidInvoice";
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openInvoices(prepare) {
   const app = await renderApp({ prepare });
-  await userEvent.press(await screen.findByLabelText(/^Invoices/));
+  await openMainTab("Invoices");
   return app;
 }
 
@@ -32,18 +29,18 @@ test("the list explains where invoices come from when there are none", async () 
 
 test("saving the prefilled balance marks the invoice paid", async () => {
   await openInvoices(createPartPaidInvoice);
-  await pressButton(/INV-0001/);
-  await pressButton("Add payment");
-  await pressButton("Save payment");
+  await pressControl(/INV-0001/);
+  await pressControl("Add payment");
+  await pressControl("Save payment");
   expect(await screen.findByText("$2,000.00 of $2,000.00 received")).toBeOnTheScreen();
 });
 
 test("deleting a deposit restores the balance", async () => {
   await openInvoices(createPartPaidInvoice);
-  await pressButton(/INV-0001/);
-  await pressButton(/Deposit/);
-  await pressButton("Delete deposit");
-  await pressButton("Delete");
+  await pressControl(/INV-0001/);
+  await pressControl(/Deposit/);
+  await pressControl("Delete deposit");
+  await pressControl("Delete");
   expect(await screen.findByLabelText("Balance due $2,000.00")).toBeOnTheScreen();
 });
 
@@ -51,11 +48,11 @@ test("reissuing for a cheaper variant shows the excess as owed to the customer",
   await openInvoices(async (context) => {
     await acceptReplacement(context, (await createPartPaidInvoice(context)).estimateId, 400_00);
   });
-  await pressButton(/INV-0001/);
-  await pressButton("Open Q-0002");
-  await pressButton("Void and reissue");
+  await pressControl(/INV-0001/);
+  await pressControl("Open Q-0002");
+  await pressControl("Void and reissue");
   await screen.findByText("Void INV-0001 and reissue?");
-  await pressButton("Void and reissue");
+  await pressControl("Void and reissue");
   expect(await screen.findByLabelText("Owed to customer $100.00")).toBeOnTheScreen();
 });
 
@@ -65,15 +62,15 @@ test("a payment on a void contract invoice can be refunded", async () => {
     await recordTestPayment(context, { invoiceId, amountCents: 120_00 });
     await voidInvoice(context, { invoiceId });
   });
-  await userEvent.press(await screen.findByRole("tab", { name: "Void" }));
-  await pressButton(/INV-0001/);
-  await pressButton("Record refund");
-  await pressButton("Save refund");
+  await pressControl("Void", "tab");
+  await pressControl(/INV-0001/);
+  await pressControl("Record refund");
+  await pressControl("Save refund");
   expect(await screen.findByText("−$120.00")).toBeOnTheScreen();
 });
 
 test("the export screen counts the invoices of its dates", async () => {
   await openInvoices(createPartPaidInvoice);
-  await pressButton("Export for bookkeeper");
+  await pressControl("Export for bookkeeper");
   expect(await screen.findByText("1 invoice")).toBeOnTheScreen();
 });

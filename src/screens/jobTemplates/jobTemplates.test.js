@@ -2,7 +2,7 @@ import { screen, userEvent } from "@testing-library/react-native";
 
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
-import { pressControl } from "../../../dev/testing/userActions";
+import { fillField, openMainTab, pressControl } from "../../../dev/testing/userActions";
 import { saveMeasurement } from "../../services/measurements/saveMeasurement";
 
 async function renderMeasuredEstimate() {
@@ -20,7 +20,7 @@ async function renderMeasuredEstimate() {
 
 async function renderTemplateEditor(name) {
   await renderApp();
-  await userEvent.press(await screen.findByText("Library"));
+  await openMainTab("Library");
   await pressControl("Templates");
   await pressControl(name);
 }
@@ -29,7 +29,7 @@ test("a preview follows the typed depth", async () => {
   await renderMeasuredEstimate();
   await pressControl("Use template");
   await pressControl("Mulch bed");
-  await userEvent.paste(await screen.findByLabelText("Depth, Hardwood mulch"), "2");
+  await fillField("Depth, Hardwood mulch", "2");
   expect(await screen.findByText("1.25 cu yd × $48.00")).toBeOnTheScreen();
 });
 
@@ -67,7 +67,7 @@ test("the library picker adds a ticked item", async () => {
 test("lines saved as a template are offered on the next use", async () => {
   await renderMeasuredEstimate();
   await pressControl("Save as template");
-  await userEvent.paste(await screen.findByLabelText("Template name"), "Garden ornaments");
+  await fillField("Template name", "Garden ornaments");
   await pressControl("Save template");
   await pressControl("Use template");
   expect(await screen.findByRole("button", { name: "Garden ornaments" })).toBeOnTheScreen();

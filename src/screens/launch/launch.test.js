@@ -1,7 +1,8 @@
-import { render, screen, userEvent } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 import { App } from "../../../App";
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { openMainTab, pressControl } from "../../../dev/testing/userActions";
 import { Text } from "../../components";
 import { ErrorBoundary } from "./ErrorBoundary";
 
@@ -11,8 +12,8 @@ test("a database that fails to open keeps its data for a retry", async () => {
   await render(<App device={device} />);
   expect(await screen.findByText("Spadework can’t open your data")).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole("button", { name: "Try again" }));
-  await userEvent.press(await screen.findByLabelText("More"));
+  await pressControl("Try again");
+  await openMainTab("More");
   expect(await screen.findByText("Fern & Flagstone")).toBeOnTheScreen();
 });
 
@@ -42,6 +43,6 @@ test("the error boundary renders its children again on request", async () => {
   console.error.mockClear();
 
   getText.mockImplementation(() => "Estimates");
-  await userEvent.press(screen.getByRole("button", { name: "Back to Spadework" }));
+  await pressControl("Back to Spadework");
   expect(screen.getByText("Estimates")).toBeOnTheScreen();
 });

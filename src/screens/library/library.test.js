@@ -1,13 +1,13 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { getSeededItem } from "../../../dev/testing/libraryFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
-import { pressControl } from "../../../dev/testing/userActions";
+import { fillField, openMainTab, pressControl } from "../../../dev/testing/userActions";
 import { saveLibraryItem } from "../../services/library/libraryItems";
 
 async function renderLibrary(prepare) {
   const result = await renderApp({ prepare });
-  await userEvent.press(await screen.findByText("Library"));
+  await openMainTab("Library");
   return result;
 }
 
@@ -20,7 +20,7 @@ async function pickCsv(device, bytes) {
 test("the list shows an edited price", async () => {
   await renderLibrary();
   await pressControl(/^Aluminum edging/);
-  await userEvent.paste(await screen.findByLabelText("Price"), "5.10");
+  await fillField("Price", "5.10");
   await pressControl("Save item");
   expect(await screen.findByRole("button", { name: "Aluminum edging, $5.10 per ft" })).toBeOnTheScreen();
 });
@@ -37,14 +37,14 @@ test("a price typed down the unpriced list is saved at once", async () => {
     saveLibraryItem(context, { id: (await getSeededItem(context, "compost")).id, priceCents: null }),
   );
   await pressControl("Type prices");
-  await userEvent.paste(await screen.findByLabelText("Price of Compost"), "61");
+  await fillField("Price of Compost", "61");
   await waitFor(async () => expect((await getSeededItem(context, "compost")).priceCents).toBe(6100));
 });
 
 test("an adjustment is previewed before it applies", async () => {
   await renderLibrary();
   await pressControl("Adjust all");
-  await userEvent.paste(await screen.findByLabelText("Percentage"), "10");
+  await fillField("Percentage", "10");
   expect(await screen.findByText("$52.80")).toBeOnTheScreen();
 });
 

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { WALK_SCRIPTS } from "../../../dev/fakeLocation";
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { buildRectangleValues } from "../../../dev/testing/measurementFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { fillField, pressControl } from "../../../dev/testing/userActions";
 import { ScreenHeader } from "../../components";
 import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
 import { saveMeasurement } from "../../services/measurements/saveMeasurement";
@@ -13,9 +14,6 @@ jest.mock("../../components/screen/ScreenHeader", () => ({
   ScreenHeader: jest.fn(jest.requireActual("../../components/screen/ScreenHeader").ScreenHeader),
 }));
 
-const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-
 async function prepareEstimate(context) {
   const estimateId = await createTestEstimate(context, { lineItems: [] });
   await saveMeasurement(context, { estimateId, values: buildRectangleValues(20, 10, { label: "Front bed" }) });
@@ -24,49 +22,49 @@ async function prepareEstimate(context) {
 
 async function openMeasureTab() {
   const { device, context, prepared: estimateId } = await renderApp({ prepare: prepareEstimate });
-  await press(/Lakeside Dental/);
+  await pressControl(/Lakeside Dental/);
   await screen.findByText("Front bed");
   return { device, getRecord: () => getEstimateRecord(context, { estimateId }) };
 }
 
 async function walkAndStop(scriptName) {
   const { device } = await openMeasureTab();
-  await press("Walk");
-  await press("Start");
+  await pressControl("Walk");
+  await pressControl("Start");
   await act(() => device.controls.playWalk(scriptName));
-  await press("Stop");
+  await pressControl("Stop");
 }
 
 test("the drawing shows the area as it is typed", async () => {
   await openMeasureTab();
-  await press("Shape");
-  await type("Length", `12' 6"`);
-  await type("Width", "10");
+  await pressControl("Shape");
+  await fillField("Length", `12' 6"`);
+  await fillField("Width", "10");
   expect(await screen.findByText("125 sq ft")).toBeOnTheScreen();
 });
 
 test("an unclear dimension keeps its text and gets a message", async () => {
   await openMeasureTab();
-  await press("Shape");
-  await type("Length", "12x");
-  await press("Save area");
+  await pressControl("Shape");
+  await fillField("Length", "12x");
+  await pressControl("Save area");
   expect(await screen.findByText(`Enter feet, like 12.5 or 12' 6"`)).toBeOnTheScreen();
   expect(screen.getByLabelText("Length")).toHaveDisplayValue("12x");
 });
 
 test("an edited area is saved under its new name", async () => {
   await openMeasureTab();
-  await press(/Front bed/);
-  await type("Name", "Rose bed");
-  await press("Save area");
+  await pressControl(/Front bed/);
+  await fillField("Name", "Rose bed");
+  await pressControl("Save area");
   expect(await screen.findByRole("button", { name: /Rose bed/ })).toBeOnTheScreen();
 });
 
 test("the calculator adds a priced line that keeps its rule", async () => {
   const { getRecord } = await openMeasureTab();
-  await press("Calculator");
+  await pressControl("Calculator");
   await screen.findByText("Rounded up to 2.00 cu yd");
-  await press("Add as line");
+  await pressControl("Add as line");
   await screen.findByText(/added$/);
   expect((await getRecord()).lineItems).toMatchObject([
     { quantity: "2", unitPriceCents: expect.any(Number), quantityRule: { kind: "volume", depth: "3" } },
@@ -75,8 +73,8 @@ test("the calculator adds a priced line that keeps its rule", async () => {
 
 test("a walk is saved as an estimate-grade area", async () => {
   await walkAndStop("good");
-  await press("Save area");
-  await press("Save");
+  await pressControl("Save area");
+  await pressControl("Save");
   expect(await screen.findByText(/^Walked · ±/)).toBeOnTheScreen();
   expect(screen.getByText("Estimate-grade measurement, not a survey")).toBeOnTheScreen();
 });
@@ -90,9 +88,9 @@ test("a crossed walk cannot be saved", async () => {
 test("denied location offers typed entry", async () => {
   const { device } = await openMeasureTab();
   device.controls.setPermission("location", "denied");
-  await press("Walk");
+  await pressControl("Walk");
   await screen.findByText("Location is not allowed");
-  await press("Type it instead");
+  await pressControl("Type it instead");
   expect(await screen.findByLabelText("Width")).toBeOnTheScreen();
 });
 
@@ -105,23 +103,23 @@ describe("the whole screen is not rendered again", () => {
 
   test("by typing a dimension", async () => {
     await openMeasureTab();
-    await press("Shape");
-    await type("Length", "2");
-    expect(await countScreenRenders(() => type("Length", "20"))).toBe(0);
+    await pressControl("Shape");
+    await fillField("Length", "2");
+    expect(await countScreenRenders(() => fillField("Length", "20"))).toBe(0);
   });
 
   test("by typing a depth", async () => {
     await openMeasureTab();
-    await press("Calculator");
+    await pressControl("Calculator");
     await screen.findByText("Rounded up to 2.00 cu yd");
-    expect(await countScreenRenders(() => type("Depth", "4"))).toBe(0);
+    expect(await countScreenRenders(() => fillField("Depth", "4"))).toBe(0);
   });
 
   test("by a new fix", async () => {
     const { device } = await openMeasureTab();
     const [firstFix, ...laterFixes] = WALK_SCRIPTS.good.createFixes(0);
-    await press("Walk");
-    await press("Start");
+    await pressControl("Walk");
+    await pressControl("Start");
     await act(() => device.controls.emitFixes([firstFix]));
     expect(await countScreenRenders(() => act(() => device.controls.emitFixes(laterFixes)))).toBe(0);
   });

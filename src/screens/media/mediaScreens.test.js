@@ -1,14 +1,10 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createPngBytes } from "../../../dev/fakes/createPngBytes";
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { addTestPhoto, openCameraWithoutReturn } from "../../../dev/testing/mediaFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
-import { drawStroke } from "../../../dev/testing/userActions";
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
+import { drawStroke, pressControl } from "../../../dev/testing/userActions";
 
 const findButton = (name) => screen.findByRole("button", { name });
 
@@ -25,8 +21,8 @@ async function openMediaTab(photo) {
       if (photo) await addTestPhoto(context, { estimateId, ...photo });
     },
   });
-  await pressControl("button", /Lakeside Dental/);
-  await pressControl("tab", "Media");
+  await pressControl(/Lakeside Dental/);
+  await pressControl("Media", "tab");
   return device.controls;
 }
 
@@ -34,8 +30,8 @@ test("a denied camera links to Settings", async () => {
   const controls = await openMediaTab();
   controls.setPermission("camera", "denied");
 
-  await pressControl("button", "Camera");
-  await pressControl("button", "Open Settings");
+  await pressControl("Camera");
+  await pressControl("Open Settings");
 
   expect(controls.getCalls("links.openSettings")).toHaveLength(1);
 });
@@ -45,8 +41,8 @@ test("a photo that failed to save is saved by Try again", async () => {
   controls.queuePickedImages([createPngBytes()]);
   controls.failNext("files.move");
 
-  await pressControl("button", "Camera");
-  await pressControl("button", "Try again");
+  await pressControl("Camera");
+  await pressControl("Try again");
 
   await expectThumbnail("button", "Site photo 1");
 });
@@ -54,43 +50,43 @@ test("a photo that failed to save is saved by Try again", async () => {
 test("a photo is deleted after a confirmation", async () => {
   await openMediaTab({ caption: "Front bed" });
 
-  await pressControl("button", "Site photo 1, Front bed");
-  await pressControl("button", "Delete photo");
-  await pressControl("button", "Delete");
+  await pressControl("Site photo 1, Front bed");
+  await pressControl("Delete photo");
+  await pressControl("Delete");
 
   expect(await screen.findByText("Show them the job")).toBeOnTheScreen();
 });
 
 test("a stroke is saved as a sketch", async () => {
   await openMediaTab();
-  await pressControl("button", "Sketch");
+  await pressControl("Sketch");
 
   await drawStroke("Sketch pad");
-  await pressControl("button", "Save sketch");
+  await pressControl("Save sketch");
 
   await expectThumbnail("button", "Sketch 1");
 });
 
 test("Undo removes the only stroke, so there is nothing to save", async () => {
   await openMediaTab();
-  await pressControl("button", "Sketch");
+  await pressControl("Sketch");
   await drawStroke("Sketch pad");
   expect(await findButton("Save sketch")).toBeEnabled();
 
-  await pressControl("button", "Undo");
+  await pressControl("Undo");
 
   expect(await findButton("Save sketch")).toBeDisabled();
 });
 
 test("a sketch that failed to export can be saved again", async () => {
   const controls = await openMediaTab();
-  await pressControl("button", "Sketch");
+  await pressControl("Sketch");
   await drawStroke("Sketch pad");
   controls.failNext("images.renderSvgToPng");
 
-  await pressControl("button", "Save sketch");
-  await pressControl("button", "OK");
-  await pressControl("button", "Save sketch");
+  await pressControl("Save sketch");
+  await pressControl("OK");
+  await pressControl("Save sketch");
 
   await expectThumbnail("button", "Sketch 1");
 });
@@ -98,9 +94,9 @@ test("a sketch that failed to export can be saved again", async () => {
 test("a past-work photo can be unpicked", async () => {
   await openMediaTab({ kind: "pastWork", caption: "Patio" });
 
-  await pressControl("button", "Pick past work");
+  await pressControl("Pick past work");
   await expectThumbnail("checkbox", "Patio");
-  await pressControl("checkbox", "Patio");
+  await pressControl("Patio", "checkbox");
 
   expect(await screen.findByText("0 picked for this estimate")).toBeOnTheScreen();
 });

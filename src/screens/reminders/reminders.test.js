@@ -1,8 +1,8 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createSentEstimate } from "../../../dev/testing/estimateFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
-import { pressControl } from "../../../dev/testing/userActions";
+import { openMainTab, pressControl } from "../../../dev/testing/userActions";
 
 const listScheduledKinds = (device) => device.controls.getScheduledNotifications().map(({ data }) => data.kind);
 
@@ -25,7 +25,7 @@ test("the list asks for the permission and the reminders are then scheduled", as
 test("a switch cancels its reminder", async () => {
   const { device } = await renderApp({ prepare: createSentEstimate });
   await waitFor(() => expect(listScheduledKinds(device)).toContain("quiet"));
-  await userEvent.press(await screen.findByLabelText("More"));
+  await openMainTab("More");
   await pressControl(/Reminders/);
   await pressControl(/Quiet quote/, "switch");
   await screen.findByRole("switch", { name: /Quiet quote/, checked: false });

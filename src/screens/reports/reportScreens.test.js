@@ -1,12 +1,13 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createJobInvoice } from "../../../dev/testing/invoiceFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
+import { openMainTab, pressControl } from "../../../dev/testing/userActions";
 
 async function openReports(prepare) {
   await renderApp({ prepare });
-  await userEvent.press(await screen.findByLabelText(/^Invoices/));
-  await userEvent.press(await screen.findByRole("button", { name: "Reports" }));
+  await openMainTab("Invoices");
+  await pressControl("Reports");
 }
 
 test("shows an empty state before any job is decided", async () => {
@@ -26,9 +27,9 @@ test("pages the monthly chart back by twelve months", async () => {
       await createJobInvoice(context, 2000_00);
     }
   });
-  await userEvent.press(await screen.findByRole("radio", { name: "All time" }));
+  await pressControl("All time", "radio");
   const chart = await screen.findByLabelText("Invoiced and collected, Jun 2026 to May 2027");
   await fireEvent(chart, "layout", { nativeEvent: { layout: { width: 320 } } });
-  await userEvent.press(screen.getByRole("button", { name: "Earlier months" }));
+  await pressControl("Earlier months");
   expect(await screen.findByLabelText("Invoiced and collected, Mar 2026 to May 2026")).toBeOnTheScreen();
 });
