@@ -1,14 +1,13 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import * as SplashScreen from "expo-splash-screen";
-import { showError } from "../components";
 import { DatabaseFailureScreen } from "../screens/launch/DatabaseFailureScreen";
 import { SetupScreen } from "../screens/setup/SetupScreen";
 import { WelcomeScreen } from "../screens/setup/WelcomeScreen";
 import { useBusinessProfileQuery } from "../state/useBusinessProfile";
-import { useForegroundWork } from "../state/useForegroundWork";
 import { colors } from "../theme";
-import { FEATURE_ROUTES } from "./featureRoutes";
+import { BackgroundTasks } from "./BackgroundTasks";
+import { STACK_ROUTES } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
@@ -25,19 +24,12 @@ const THEME = {
   },
 };
 
-const FEATURE_SCREENS = FEATURE_ROUTES.flatMap((routes) => routes.screens);
-const LISTENERS = FEATURE_ROUTES.flatMap((routes) => routes.Listener ?? []);
-const MAIN_SCREENS = [{ name: "Tabs", getComponent: () => TabNavigator }, ...FEATURE_SCREENS];
-const FIRST_RUN_SCREENS = [
+const MAIN_ROUTES = [{ name: "Tabs", getComponent: () => TabNavigator }, ...STACK_ROUTES];
+const FIRST_RUN_ROUTES = [
   { name: "Welcome", getComponent: () => WelcomeScreen },
   { name: "Setup", getComponent: () => SetupScreen },
-  ...FEATURE_SCREENS.filter((screen) => screen.name === "Restore"),
+  ...STACK_ROUTES.filter(({ name }) => name === "Restore"),
 ];
-
-function BackgroundTasks() {
-  useForegroundWork(showError);
-  return LISTENERS.map((Listener, index) => <Listener key={index} />);
-}
 
 export function RootNavigator() {
   const { data: profile, error, refetch } = useBusinessProfileQuery();
@@ -48,8 +40,8 @@ export function RootNavigator() {
       {/* The key discards the first-run history, which can end on Restore, once a profile exists. */}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Group navigationKey={profile ? "main" : "firstRun"}>
-          {(profile ? MAIN_SCREENS : FIRST_RUN_SCREENS).map((screen) => (
-            <Stack.Screen key={screen.name} {...screen} />
+          {(profile ? MAIN_ROUTES : FIRST_RUN_ROUTES).map((route) => (
+            <Stack.Screen key={route.name} {...route} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

@@ -3,29 +3,16 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components";
 import { colors, textVariants } from "../theme";
-import { FEATURE_ROUTES } from "./featureRoutes";
+import { TAB_ROUTES } from "./routes";
 
 const Tab = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 60;
 
-const TAB_ICONS = {
-  Estimates: "document-text",
-  Invoices: "receipt",
-  Contracts: "calendar",
-  Library: "pricetags",
-  More: "grid",
-};
-
-const FEATURE_TABS = FEATURE_ROUTES.flatMap((routes) => routes.tab ?? []);
-const ORDERED_TABS = Object.keys(TAB_ICONS).flatMap((name) => FEATURE_TABS.filter((tab) => tab.name === name));
-
-function getTabOptions(name) {
+function getTabOptions(name, icon) {
   return {
     tabBarAccessibilityLabel: name,
-    tabBarIcon: ({ focused, color }) => (
-      <Icon name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} color={color} />
-    ),
+    tabBarIcon: ({ focused, color }) => <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />,
   };
 }
 
@@ -42,8 +29,8 @@ export function TabNavigator() {
   };
   return (
     <Tab.Navigator screenOptions={screenOptions}>
-      {ORDERED_TABS.map((tab) => (
-        <Tab.Screen key={tab.name} {...tab} options={getTabOptions(tab.name)} />
+      {TAB_ROUTES.map(({ name, icon, getComponent }) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} options={getTabOptions(name, icon)} />
       ))}
     </Tab.Navigator>
   );

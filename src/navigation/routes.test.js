@@ -10,24 +10,17 @@ import { renderApp } from "../../dev/testing/renderApp";
 import { addLineItems } from "../services/estimates/addLineItems";
 import { getEstimateRecord } from "../services/estimates/getEstimateRecord";
 import { listJobTemplates } from "../services/jobTemplates/jobTemplates";
-import { FEATURE_ROUTES } from "./featureRoutes";
+import { STACK_ROUTES, TAB_ROUTES } from "./routes";
 
 let mockNavigation;
 
-// Adds a Listener that hands the navigation object to the test.
-jest.mock("./featureRoutes", () => {
-  const { useNavigation } = jest.requireActual("@react-navigation/native");
-  const { useEffect } = jest.requireActual("react");
-  function NavigationListener() {
-    const navigation = useNavigation();
-    useEffect(() => {
-      mockNavigation = navigation;
-    }, [navigation]);
+// FileCleanup is mounted inside the navigation container, so its mock can pass the navigation object to the test.
+jest.mock("../screens/backup/FileCleanup", () => ({
+  FileCleanup() {
+    mockNavigation = jest.requireActual("@react-navigation/native").useNavigation();
     return null;
-  }
-  const featureRoutes = jest.requireActual("./featureRoutes").FEATURE_ROUTES;
-  return { FEATURE_ROUTES: [...featureRoutes, { screens: [], Listener: NavigationListener }] };
-});
+  },
+}));
 
 async function createRecords(context) {
   const customerId = await createTestCustomer(context);
@@ -115,8 +108,8 @@ function listRouteCases(records) {
   };
 }
 
-const TAB_NAMES = FEATURE_ROUTES.flatMap(({ tab }) => tab?.name ?? []);
-const SCREEN_NAMES = FEATURE_ROUTES.flatMap(({ screens }) => screens.map(({ name }) => name));
+const TAB_NAMES = TAB_ROUTES.map(({ name }) => name);
+const SCREEN_NAMES = STACK_ROUTES.map(({ name }) => name);
 
 function openRoute(name, params) {
   const route = TAB_NAMES.includes(name) ? { name: "Tabs", params: { screen: name } } : { name, params };
