@@ -19,9 +19,7 @@ const PROFILE = {
 /** A set-up business with every trade priced. It has no tax and no deposit, so totals are the sums of their lines. */
 export async function addBusiness(context, profileOverrides = {}) {
   await insertTestProfile(context, { ...PROFILE, ...profileOverrides });
-  await context.database.runTransaction((handle) =>
-    seedLibrary(handle, context, { trades: TRADES, unitSystem: "imperial" }),
-  );
+  await context.database.runTransaction((handle) => seedLibrary(handle, { trades: TRADES, unitSystem: "imperial" }));
   await priceSampleLibrary(context);
 }
 

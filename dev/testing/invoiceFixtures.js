@@ -4,7 +4,7 @@ import { acceptEstimate } from "../../src/services/estimates/acceptEstimate";
 import { createVariant } from "../../src/services/estimates/copyEstimate";
 import { editEstimate } from "../../src/services/estimates/editEstimate";
 import { convertEstimateToInvoice } from "../../src/services/invoices/convertEstimateToInvoice";
-import { issueInvoice } from "../../src/services/invoices/issueInvoice";
+import { insertContractInvoice } from "../../src/services/invoices/insertInvoice";
 import { recordPayment } from "../../src/services/payments/savePayment";
 import { createTestContract } from "./contractFixtures";
 import { buildLineItem, createTestEstimate } from "./fixtures";
@@ -34,14 +34,14 @@ export async function createJobInvoice(context, amountCents, options) {
   return convertEstimateToInvoice(context, { estimateId: await createAcceptedJob(context, amountCents, options) });
 }
 
-/** Issues the automatic April invoice of a new contract. `overrides` are parameters of `issueInvoice`. */
+/** Issues the automatic April invoice of a new contract. `overrides` are parameters of `insertContractInvoice`. */
 export async function createContractInvoice(context, amountCents, overrides = {}) {
   const contractId = overrides.contractId ?? (await createTestContract(context));
   return context.database.runTransaction(async (handle) => {
     const { customerId, title, currency, taxes } = await contractsTable.findById(handle, contractId);
     const lineItems = [buildLineItem({ section: "maintenance", description: "Mowing", unitPriceCents: amountCents })];
     const terms = { customerId, contractId, title, currency, taxes, periodMonth: "2027-04", isAutomatic: true };
-    return issueInvoice(handle, context, { ...terms, lineItems, ...overrides });
+    return insertContractInvoice(handle, context, { ...terms, lineItems, ...overrides });
   });
 }
 

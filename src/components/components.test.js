@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { Platform, StyleSheet, TextInput } from "react-native";
 import { fillField, pressControl } from "../../dev/testing/userActions";
-import { moneyField } from "../domain/fields";
+import { createMoneyField } from "../domain/fields";
 import { RuleError } from "../utils/RuleError";
 import {
   AutosaveField,
@@ -77,14 +77,16 @@ describe("dialogs", () => {
   });
 
   test("a prompt stays open, with a message, for invalid text", async () => {
-    await openDialog(() => showPrompt({ title: "Set a price", label: "Price", schema: moneyField() }));
+    await openDialog(() => showPrompt({ title: "Set a price", label: "Price", schema: createMoneyField() }));
     await fillField("Price", "12..5");
     await pressControl("Save");
     expect(screen.getByText("Enter dollars and cents, like 1,250.50")).toBeOnTheScreen();
   });
 
   test("a prompt resolves with the parsed value", async () => {
-    const onResult = await openDialog(() => showPrompt({ title: "Set a price", label: "Price", schema: moneyField() }));
+    const onResult = await openDialog(() =>
+      showPrompt({ title: "Set a price", label: "Price", schema: createMoneyField() }),
+    );
     await fillField("Price", "12.5");
     await pressControl("Save");
     expect(onResult).toHaveBeenCalledWith(1250);
@@ -99,7 +101,7 @@ describe("dialogs", () => {
 });
 
 describe("AutosaveField", () => {
-  const createField = (props) => <AutosaveField label="Price" value="1.00" schema={moneyField()} {...props} />;
+  const createField = (props) => <AutosaveField label="Price" value="1.00" schema={createMoneyField()} {...props} />;
   const typePrice = (text) => fillField("Price", text);
 
   test("keeps invalid text and does not save it", async () => {

@@ -24,14 +24,14 @@ function createNumberField({ isOptional, parse, blankMessage, unclearMessage, fi
   });
 }
 
-function findRangeError(value, { noun, allowsZero, max, maxLabel = formatDecimal(max) }) {
+function findRangeError(value, { noun, isZeroAllowed, max, maxLabel = formatDecimal(max) }) {
   const number = toBig(value);
-  if (allowsZero ? number.lt(0) : number.lte(0))
-    return `Enter ${noun} ${allowsZero ? "of zero or more" : "above zero"}`;
+  if (isZeroAllowed ? number.lt(0) : number.lte(0))
+    return `Enter ${noun} ${isZeroAllowed ? "of zero or more" : "above zero"}`;
   return number.gt(max) ? `Enter ${maxLabel} or less` : null;
 }
 
-export function textField({ requiredMessage, maxLength = 200 } = {}) {
+export function createTextField({ requiredMessage, maxLength = 200 } = {}) {
   const schema = z
     .string()
     .trim()
@@ -39,15 +39,15 @@ export function textField({ requiredMessage, maxLength = 200 } = {}) {
   return requiredMessage ? schema.min(1, requiredMessage) : schema;
 }
 
-export function emailField() {
-  return textField().refine(
+export function createEmailField() {
+  return createTextField().refine(
     (text) => text === "" || z.regexes.unicodeEmail.test(text),
     "Enter an email address like name@example.com",
   );
 }
 
-export function moneyField({ isOptional = false, allowsZero = true } = {}) {
-  const range = { noun: "an amount", allowsZero, max: MAX_AMOUNT_CENTS, maxLabel: formatMoney(MAX_AMOUNT_CENTS) };
+export function createMoneyField({ isOptional = false, isZeroAllowed = true } = {}) {
+  const range = { noun: "an amount", isZeroAllowed, max: MAX_AMOUNT_CENTS, maxLabel: formatMoney(MAX_AMOUNT_CENTS) };
   return createNumberField({
     isOptional,
     parse: parseMoneyCents,
@@ -58,18 +58,18 @@ export function moneyField({ isOptional = false, allowsZero = true } = {}) {
 }
 
 /** `noun` includes its article: "a depth". */
-export function decimalField({ isOptional = false, allowsZero = false, max = MAX_DECIMAL, noun = "a number" } = {}) {
+export function createDecimalField({ isOptional = false, max = MAX_DECIMAL, noun = "a number" } = {}) {
   return createNumberField({
     isOptional,
     parse: parseDecimal,
     blankMessage: `Enter ${noun}`,
     unclearMessage: `Enter ${noun} like 12 or 12.5`,
-    findError: (value) => findRangeError(value, { noun, allowsZero, max }),
+    findError: (value) => findRangeError(value, { noun, isZeroAllowed: false, max }),
   });
 }
 
-export function percentField({ isOptional = false, max = 100 } = {}) {
-  const range = { noun: "a percentage", allowsZero: true, max, maxLabel: `${max}%` };
+export function createPercentField({ isOptional = false, max = 100 } = {}) {
+  const range = { noun: "a percentage", isZeroAllowed: true, max, maxLabel: `${max}%` };
   return createNumberField({
     isOptional,
     parse: (text) => parseDecimal(text, { isPercent: true }),
@@ -79,20 +79,25 @@ export function percentField({ isOptional = false, max = 100 } = {}) {
   });
 }
 
-export function integerField({ min, max }) {
+function parseNumberValue(text) {
+  const decimal = parseDecimal(text);
+  return decimal === null ? null : Number(decimal);
+}
+
+export function createIntegerField({ min, max }) {
   const message = `Enter a whole number from ${formatDecimal(min)} to ${formatDecimal(max)}`;
   return createNumberField({
-    parse: (text) => (parseDecimal(text) === null ? null : Number(parseDecimal(text))),
+    parse: parseNumberValue,
     blankMessage: message,
     unclearMessage: message,
     findError: (number) => (Number.isInteger(number) && number >= min && number <= max ? null : message),
   });
 }
 
-export function lengthField({ unitSystem, isOptional = false, noun = "a length" }) {
+export function createLengthField({ unitSystem, isOptional = false, noun = "a length" }) {
   const isImperial = unitSystem === "imperial";
   const max = MAX_DIMENSION[unitSystem];
-  const range = { noun, allowsZero: false, max, maxLabel: `${formatDecimal(max)} ${UNITS[unitSystem].length}` };
+  const range = { noun, isZeroAllowed: false, max, maxLabel: `${formatDecimal(max)} ${UNITS[unitSystem].length}` };
   return createNumberField({
     isOptional,
     parse: isImperial ? parseFeetAndInches : parseDecimal,

@@ -1,4 +1,4 @@
-import { formatFeeName } from "./estimates/extraFees";
+import { formatFeeName } from "./lineItems/extraFee";
 import { formatTaxLabel } from "./pricing/listTotalRows";
 import { localizeWords } from "./regionalWords";
 

@@ -4,6 +4,10 @@ const UNITS = ["KB", "MB", "GB"];
 export function formatByteCount(byteCount) {
   let value = Math.max(1, byteCount / 1000);
   let unitIndex = 0;
-  for (; Math.round(value) >= 1000 && unitIndex < UNITS.length - 1; unitIndex += 1) value /= 1000;
-  return `${Number(value.toFixed(value < 10 && unitIndex > 0 ? 1 : 0))} ${UNITS[unitIndex]}`;
+  while (Math.round(value) >= 1000 && unitIndex < UNITS.length - 1) {
+    value /= 1000;
+    unitIndex += 1;
+  }
+  const fractionDigitCount = value < 10 && unitIndex > 0 ? 1 : 0;
+  return `${Number(value.toFixed(fractionDigitCount))} ${UNITS[unitIndex]}`;
 }

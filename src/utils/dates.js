@@ -23,6 +23,7 @@ const DAY_FIRST_PATTERNS = {
 };
 const MONTH_PATTERNS = { short: "MMM", medium: "MMM yyyy", long: "MMMM yyyy" };
 
+/** Returns the local date of a Date or an ISO timestamp. */
 export function toDateString(dateTime) {
   return formatISO(dateTime, { representation: "date" });
 }

@@ -1,4 +1,4 @@
-import { addDaysToDate, formatDate, listMonths } from "./dates";
+import { addDaysToDate, formatDate, listMonths, toDateString } from "./dates";
 
 test("addDaysToDate crosses a year boundary", () => {
   expect(addDaysToDate("2027-12-20", 30)).toBe("2028-01-19");
@@ -13,4 +13,8 @@ test.each([
   ["AUD", "20 June 2027"],
 ])("formatDate uses the regional order of %s", (currency, expected) => {
   expect(formatDate("2027-06-20", currency, "long")).toBe(expected);
+});
+
+test("toDateString gives the local date of a timestamp", () => {
+  expect(toDateString(new Date(2027, 4, 21, 23, 59).toISOString())).toBe("2027-05-21");
 });

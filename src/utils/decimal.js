@@ -24,3 +24,9 @@ export function formatDecimal(value, { maxDigits = 2, minDigits = 0 } = {}) {
   const fraction = fractionDigits.padEnd(minDigits, "0");
   return groupThousands(integerDigits) + (fraction ? `.${fraction}` : "");
 }
+
+export function assertPositive(parameters) {
+  for (const [name, value] of Object.entries(parameters)) {
+    if (toBig(value).lte(0)) throw new RangeError(`${name} must be greater than 0, received ${value}`);
+  }
+}

@@ -13,6 +13,7 @@ export function formatMoney(cents) {
   return `${cents < 0 ? "−" : ""}$${groupThousands(dollars)}.${fraction}`;
 }
 
-export function sumCents(items, getCents) {
+/** Sums `getCents(item)`, which defaults to each item's `amountCents`. */
+export function sumCents(items, getCents = (item) => item.amountCents) {
   return items.reduce((sum, item) => sum + getCents(item), 0);
 }

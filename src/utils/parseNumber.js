@@ -1,3 +1,5 @@
+import Big from "big.js";
+
 import { toBig } from "./decimal";
 
 const CURRENCY_SIGN = /^(?:[a-z]{0,3} ?\$|usd|cad|aud) ?| ?(?:\$ ?[a-z]{0,3}|usd|cad|aud)$/i;
@@ -58,5 +60,5 @@ export function parseFeetAndInches(text) {
   const inches = parseDecimal(match[2] ?? "0");
   if (feet === null || inches === null) return null;
   // Rounded toward zero, so that a repeating fraction cannot push a round-up rule over a whole number.
-  return toBig(inches).div(12).plus(feet).round(12, 0).toFixed();
+  return toBig(inches).div(12).plus(feet).round(12, Big.roundDown).toFixed();
 }

@@ -3,3 +3,9 @@ export function splitIntoChunks(items, chunkSize) {
   const chunkCount = Math.ceil(items.length / chunkSize);
   return Array.from({ length: chunkCount }, (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize));
 }
+
+/** Splits `items` into as few chunks of at most `maxChunkSize` as it can, and of similar size: 4 items by 3 give 2 and 2. */
+export function splitEvenly(items, maxChunkSize) {
+  const chunkCount = Math.ceil(items.length / maxChunkSize);
+  return splitIntoChunks(items, Math.ceil(items.length / chunkCount));
+}

@@ -2,7 +2,8 @@ import { useState } from "react";
 import { usePanGesture } from "react-native-gesture-handler";
 import { createStore } from "zustand";
 
-import { appendPoint, clampValue, DRAWING_WIDTH } from "../../domain/drawing/drawingGeometry";
+import { appendPoint, DRAWING_WIDTH } from "../../domain/drawing/drawingGeometry";
+import { clampValue } from "../../utils/clampValue";
 
 /**
  * Tracks one finger in drawing coordinates, and calls `onStrokeEnd(points)` when it lifts. The stroke in progress is

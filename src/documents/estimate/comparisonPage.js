@@ -2,12 +2,12 @@ import { listDifferenceRows } from "../../domain/estimates/compareVariants";
 import { formatVariantName } from "../../domain/estimates/variants";
 import { formatDate } from "../../utils/dates";
 import { formatMoney } from "../../utils/money";
-import { splitIntoChunks } from "../../utils/splitIntoChunks";
+import { splitEvenly } from "../../utils/splitIntoChunks";
 import { formatCount } from "../../utils/text";
 import { html } from "../html";
 import { renderLetterhead, renderSummaryRow } from "../letterhead";
 import { renderCallout } from "../textBlocks";
-import { listOptionRows, listPriceRows, listWorkRows } from "./comparisonRows";
+import { listOptionRows, listPriceRows, listSectionAndFeeRows } from "./comparisonRows";
 
 const MAX_COLUMN_COUNT = 4;
 const ROWS_PER_PAGE = 16;
@@ -42,7 +42,7 @@ function renderColumnHeader({ name, quoteNumber, totalCents, isDraft }) {
 }
 
 function renderComparisonTable(presentations) {
-  const workRows = listWorkRows(presentations);
+  const workRows = listSectionAndFeeRows(presentations);
   const optionRows = listOptionRows(presentations);
   const priceRows = listPriceRows(presentations);
   const freeRowCount = ROWS_PER_PAGE - workRows.length - optionRows.length - priceRows.length;
@@ -70,9 +70,9 @@ function renderComparisonTable(presentations) {
 export function renderComparisonPage({ business, logoDataUri, customer, presentations }) {
   const [{ title, currency, issueDate }] = presentations;
   const [earliestValidUntil] = presentations.map(({ validUntil }) => validUntil).sort();
-  const tableCount = Math.ceil(presentations.length / MAX_COLUMN_COUNT);
+
   const columns = presentations.map((variant, index) => ({ ...variant, name: formatVariantName(variant, index) }));
-  const columnGroups = splitIntoChunks(columns, Math.ceil(presentations.length / tableCount));
+  const columnGroups = splitEvenly(columns, MAX_COLUMN_COUNT);
 
   return html`${[
     renderLetterhead({

@@ -8,7 +8,7 @@ const SECTION_ORDER = SECTIONS.map((section) => SECTION_LABELS[section]);
 
 const formatWorkAmount = ({ priceDetail }, cents) => (priceDetail === "single" ? "Included" : formatMoney(cents));
 
-export function listWorkRows(presentations) {
+export function listSectionAndFeeRows(presentations) {
   const sectionRows = alignEntries(presentations, (presentation) =>
     presentation.sections.map(({ label, subtotalCents }) => [label, formatWorkAmount(presentation, subtotalCents)]),
   );

@@ -10,7 +10,7 @@ export function formatEstimateTitle({ title, variantLabel }) {
   return [title, variantLabel].filter(Boolean).join(" · ");
 }
 
-function listWorkRows({ priceDetail, sections, fees, requiredCents }) {
+function listRequiredRows({ priceDetail, sections, fees, requiredCents }) {
   const rows = [
     ...sections.map(({ label, subtotalCents }) => ({ label, amountCents: subtotalCents })),
     ...fees.map(({ name, amountCents }) => ({ label: name, amountCents })),
@@ -90,7 +90,7 @@ export function renderCoverPage({ business, logoDataUri, customer, presentation,
     summaryRow,
     renderCallout({ title: formatEstimateTitle(presentation), text: presentation.scopeText }),
     renderTextBlock({ label: "Revision", text: presentation.revisionNote }),
-    renderAmountTable({ label: "Work", rows: listWorkRows(presentation) }),
+    renderAmountTable({ label: "Work", rows: listRequiredRows(presentation) }),
     renderAmountTable({ label: "Options", rows: presentation.options.map(toOptionRow) }),
     renderTotals({ aside: terms, rows: listClosingRows(presentation) }),
   ];

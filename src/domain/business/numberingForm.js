@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { integerField } from "../fields";
+import { createIntegerField } from "../fields";
 
 const MAX_DOCUMENT_NUMBER = 999_999_999;
 
-function forwardNumberField(currentNumber) {
-  return integerField({ min: 1, max: MAX_DOCUMENT_NUMBER }).refine(
+function createForwardNumberField(currentNumber) {
+  return createIntegerField({ min: 1, max: MAX_DOCUMENT_NUMBER }).refine(
     (number) => number >= currentNumber,
     `Numbers only move forward. Enter ${currentNumber} or more`,
   );
@@ -12,5 +12,8 @@ function forwardNumberField(currentNumber) {
 
 /** `nextNumbers` is the current `{ quote, invoice }`. */
 export function createNumberingSchema(nextNumbers) {
-  return z.object({ quote: forwardNumberField(nextNumbers.quote), invoice: forwardNumberField(nextNumbers.invoice) });
+  return z.object({
+    quote: createForwardNumberField(nextNumbers.quote),
+    invoice: createForwardNumberField(nextNumbers.invoice),
+  });
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { emailField, integerField, percentField, textField } from "../fields";
+import { createEmailField, createIntegerField, createPercentField, createTextField } from "../fields";
 import { TRADES } from "../library/trades";
 import { taxesSchema, toTaxFormValues } from "./taxForm";
 
@@ -8,31 +8,32 @@ export const CURRENCIES = ["USD", "CAD", "AUD"];
 const MAX_PARAGRAPH_LENGTH = 2000;
 
 /** A blank percentage means zero. */
-const zeroablePercentField = () => percentField({ isOptional: true }).transform((percent) => percent ?? "0");
+const createZeroablePercentField = () =>
+  createPercentField({ isOptional: true }).transform((percent) => percent ?? "0");
 
 /** The fields that Settings edits. Setup adds `trades`. */
 export const profileSchema = z.object({
-  name: textField({ requiredMessage: "Enter your business name", maxLength: 100 }),
+  name: createTextField({ requiredMessage: "Enter your business name", maxLength: 100 }),
   logo: z.object({ fileId: z.string(), relativePath: z.string() }).nullable(),
-  address: textField(),
-  phone: textField({ maxLength: 40 }),
-  email: emailField(),
-  licenseNumber: textField({ maxLength: 60 }),
-  insurer: textField({ maxLength: 100 }),
-  policyNumber: textField({ maxLength: 60 }),
-  taxNumber: textField({ maxLength: 60 }),
+  address: createTextField(),
+  phone: createTextField({ maxLength: 40 }),
+  email: createEmailField(),
+  licenseNumber: createTextField({ maxLength: 60 }),
+  insurer: createTextField({ maxLength: 100 }),
+  policyNumber: createTextField({ maxLength: 60 }),
+  taxNumber: createTextField({ maxLength: 60 }),
   unitSystem: z.enum(["imperial", "metric"]),
   currency: z.enum(CURRENCIES),
   taxes: taxesSchema,
-  depositPercent: zeroablePercentField(),
-  validDays: integerField({ min: 1, max: 365 }),
-  paymentTerms: textField({ maxLength: MAX_PARAGRAPH_LENGTH }),
-  warranty: textField({ maxLength: MAX_PARAGRAPH_LENGTH }),
-  sodWastePercent: zeroablePercentField(),
-  paverWastePercent: zeroablePercentField(),
-  invoiceTitle: textField({ maxLength: 30 }).transform((title) => title || "Invoice"),
-  dueDays: integerField({ min: 0, max: 365 }),
-  paymentInstructions: textField({ maxLength: MAX_PARAGRAPH_LENGTH }),
+  depositPercent: createZeroablePercentField(),
+  validDays: createIntegerField({ min: 1, max: 365 }),
+  paymentTerms: createTextField({ maxLength: MAX_PARAGRAPH_LENGTH }),
+  warranty: createTextField({ maxLength: MAX_PARAGRAPH_LENGTH }),
+  sodWastePercent: createZeroablePercentField(),
+  paverWastePercent: createZeroablePercentField(),
+  invoiceTitle: createTextField({ maxLength: 30 }).transform((title) => title || "Invoice"),
+  dueDays: createIntegerField({ min: 0, max: 365 }),
+  paymentInstructions: createTextField({ maxLength: MAX_PARAGRAPH_LENGTH }),
   paperSize: z.enum(["letter", "a4"]),
 });
 

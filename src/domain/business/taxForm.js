@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { percentField, textField } from "../fields";
+import { createPercentField, createTextField } from "../fields";
 
 export const MAX_TAX_COUNT = 2;
 
@@ -8,8 +8,8 @@ export const TAX_TARGET_LABELS = { materials: "Materials", labor: "Labor", both:
 const DEFAULT_TAX_NAMES = ["Tax", "Second tax"];
 
 const taxSchema = z.object({
-  name: textField({ maxLength: 30 }),
-  ratePercent: percentField({ isOptional: true }),
+  name: createTextField({ maxLength: 30 }),
+  ratePercent: createPercentField({ isOptional: true }),
   taxOn: z.enum(Object.keys(TAX_TARGET_LABELS)),
   includesFees: z.boolean(),
 });

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { parseDateString } from "../../utils/dates";
 import { formatMoneyInput } from "../../utils/money";
 import { taxesSchema, toTaxFormValues } from "../business/taxForm";
-import { integerField, moneyField, textField } from "../fields";
+import { createIntegerField, createMoneyField, createTextField } from "../fields";
 import { listAddedPastMonths } from "./billingMonths";
 import { getWeekday } from "./schedule";
 
@@ -11,8 +11,8 @@ export const BLANK_SERVICE = { description: "", unitPriceCents: "", taxClass: "l
 
 const serviceSchema = z
   .object({
-    description: textField({ requiredMessage: "Name the service", maxLength: 5000 }),
-    unitPriceCents: moneyField(),
+    description: createTextField({ requiredMessage: "Name the service", maxLength: 5000 }),
+    unitPriceCents: createMoneyField(),
     taxClass: z.enum(["labor", "materials", "exempt"]),
   })
   .transform(({ taxClass, ...service }) => ({
@@ -25,15 +25,15 @@ const scheduleSchema = z.discriminatedUnion("kind", [
   z.object({
     kind: z.literal("weekly"),
     weekdays: z.array(z.number()).min(1, "Pick at least one day"),
-    intervalWeeks: integerField({ min: 1, max: 52 }),
+    intervalWeeks: createIntegerField({ min: 1, max: 52 }),
   }),
-  z.object({ kind: z.literal("monthly"), dayOfMonth: integerField({ min: 1, max: 31 }) }),
+  z.object({ kind: z.literal("monthly"), dayOfMonth: createIntegerField({ min: 1, max: 31 }) }),
 ]);
 
 /** Parses the form into `{ terms, firstBillingMonth }`. */
 export const contractSchema = z
   .object({
-    title: textField(),
+    title: createTextField(),
     billing: z.enum(["perVisit", "monthly"]),
     lineItems: z.array(serviceSchema).min(1),
     taxes: taxesSchema,

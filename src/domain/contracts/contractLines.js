@@ -1,7 +1,7 @@
 import { formatDate } from "../../utils/dates";
 import { sumCents } from "../../utils/money";
-import { formatLineName } from "../estimates/lineItems";
-import { listIncludedLineItems } from "../estimates/listIncludedLineItems";
+import { formatLineName } from "../lineItems/lineItem";
+import { listIncludedLineItems } from "../lineItems/options";
 import { calculateLineAmount } from "../pricing/calculateTotals";
 
 // A contract line is { description, unitPriceCents, costClass, isTaxExempt }, priced per visit or per month.

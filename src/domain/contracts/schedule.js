@@ -1,11 +1,6 @@
-import {
-  addDaysToDate,
-  countDaysBetween,
-  getLastDateOfMonth,
-  listMonths,
-  parseDateString,
-  toMonth,
-} from "../../utils/dates";
+import { getDaysInMonth } from "date-fns";
+
+import { addDaysToDate, countDaysBetween, listMonths, parseDateString, toMonth } from "../../utils/dates";
 import { joinWithAnd } from "../../utils/text";
 
 // schedule: { kind: "weekly", weekdays: [1, 4] /* 0 is Sunday */, intervalWeeks } | { kind: "monthly", dayOfMonth }
@@ -39,9 +34,10 @@ function listWeeklyDates({ weekdays, intervalWeeks }, startDate, firstDate, last
 
 // A month shorter than dayOfMonth has its visit on its last day.
 function listMonthlyDates({ dayOfMonth }, firstDate, lastDate) {
-  return listMonths(toMonth(firstDate), toMonth(lastDate)).map(
-    (month) => [`${month}-${String(dayOfMonth).padStart(2, "0")}`, getLastDateOfMonth(month)].sort()[0],
-  );
+  return listMonths(toMonth(firstDate), toMonth(lastDate)).map((month) => {
+    const dayCount = getDaysInMonth(parseDateString(month));
+    return addDaysToDate(`${month}-01`, Math.min(dayOfMonth, dayCount) - 1);
+  });
 }
 
 /** Lists a contract's visit dates from `firstDate` through `lastDate`, within the contract's own dates. */

@@ -1,12 +1,12 @@
 import { z } from "zod";
-import { emailField, textField } from "../fields";
+import { createEmailField, createTextField } from "../fields";
 
 export const customerSchema = z.object({
-  name: textField({ requiredMessage: "Enter the customer’s name", maxLength: 100 }),
-  phone: textField({ maxLength: 40 }),
-  email: emailField(),
-  siteAddress: textField(),
-  notes: textField({ maxLength: 2000 }),
+  name: createTextField({ requiredMessage: "Enter the customer’s name", maxLength: 100 }),
+  phone: createTextField({ maxLength: 40 }),
+  email: createEmailField(),
+  siteAddress: createTextField(),
+  notes: createTextField({ maxLength: 2000 }),
 });
 
 export function toCustomerFormValues(customer = {}) {

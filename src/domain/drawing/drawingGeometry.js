@@ -1,3 +1,5 @@
+import { clampValue } from "../../utils/clampValue";
+
 /**
  * A drawing is an array of elements, in a coordinate system DRAWING_WIDTH units wide on every screen size:
  * `{ type: "line" | "shape", color, points: [[x, y], …] }` or `{ type: "label", color, text, x, y }`.
@@ -13,8 +15,6 @@ const LABEL_CHARACTER_WIDTH = LABEL_FONT_SIZE * 0.6;
 
 const measureDistance = ([x1, y1], [x2, y2]) => Math.hypot(x2 - x1, y2 - y1);
 const getLabelHalfWidth = (text) => (text.length * LABEL_CHARACTER_WIDTH) / 2;
-
-export const clampValue = (value, min, max) => Math.min(Math.max(value, min), max);
 
 /** Returns `points` itself when `point` is too close to the last one to change the stroke. */
 export function appendPoint(points, point) {

@@ -1,7 +1,10 @@
 import { z } from "zod";
 
-import { textField } from "../fields";
+import { createTextField } from "../fields";
 
-export const signerSchema = z.object({ signerName: textField({ requiredMessage: "Enter your name" }) });
+export const signerSchema = z.object({ signerName: createTextField({ requiredMessage: "Enter your name" }) });
 
-export const acceptanceNoteField = textField({ requiredMessage: "Enter a note on how they said yes", maxLength: 500 });
+export const acceptanceNoteField = createTextField({
+  requiredMessage: "Enter a note on how they said yes",
+  maxLength: 500,
+});

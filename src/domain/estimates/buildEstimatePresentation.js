@@ -1,13 +1,11 @@
 import { sumCents } from "../../utils/money";
 import { formatQuoteNumber } from "../documentNumbers";
+import { formatFeeName } from "../lineItems/extraFee";
+import { formatLineName, formatLineQuantity } from "../lineItems/lineItem";
 import { calculateLineAmount } from "../pricing/calculateTotals";
 import { listTotalRows } from "../pricing/listTotalRows";
 import { SECTION_LABELS, SECTIONS } from "../sections";
-import { formatFeeName } from "./extraFees";
-import { formatLineName, formatLineQuantity } from "./lineItems";
 import { findReadinessProblem } from "./readiness";
-
-const sumAmounts = (items) => sumCents(items, (item) => item.amountCents);
 
 // Fields are listed one by one so that a private field, such as unitCostCents, cannot reach a customer.
 function presentLine(line) {
@@ -30,7 +28,7 @@ function presentFee(fee, currency) {
 export function presentSections(lineItems) {
   return SECTIONS.map((section) => {
     const lines = lineItems.filter((line) => line.section === section).map(presentLine);
-    return { section, label: SECTION_LABELS[section], lines, subtotalCents: sumAmounts(lines) };
+    return { section, label: SECTION_LABELS[section], lines, subtotalCents: sumCents(lines) };
   }).filter(({ lines }) => lines.length > 0);
 }
 
@@ -46,7 +44,7 @@ function presentOption(group, { estimate, lineItems, extraFees }) {
     isAccepted: group.isAccepted,
     lines,
     fees,
-    amountCents: sumAmounts(members),
+    amountCents: sumCents(members),
     discountCents: estimate.discountOptionGroupId === group.id ? (estimate.discount.amountCents ?? 0) : 0,
   };
 }
@@ -76,7 +74,7 @@ export function buildEstimatePresentation(record) {
     isDraft: findReadinessProblem(record) !== null,
     sections,
     fees,
-    requiredCents: sumCents(sections, (section) => section.subtotalCents) + sumAmounts(fees),
+    requiredCents: sumCents(sections, (section) => section.subtotalCents) + sumCents(fees),
     options: record.optionGroups.map((group) => presentOption(group, record)),
     totalRows: listTotalRows(estimate, totals),
     taxCents: totals.taxCents,

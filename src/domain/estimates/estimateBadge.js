@@ -18,7 +18,7 @@ function getSentBadge(estimate, currentDate) {
   if (remainingDayCount <= EXPIRING_DAY_COUNT) {
     return { label: describeRemainingDays(remainingDayCount), tone: "amber" };
   }
-  const quietDayCount = countDaysBetween(toDateString(new Date(estimate.lastActivityAt)), currentDate);
+  const quietDayCount = countDaysBetween(toDateString(estimate.lastActivityAt), currentDate);
   if (quietDayCount >= QUIET_DAY_COUNT) {
     return { label: `Quiet ${formatCount(quietDayCount, "day")}`, tone: "amber" };
   }

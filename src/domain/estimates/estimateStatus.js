@@ -8,8 +8,13 @@ export const ESTIMATE_STATUS_LABELS = {
   expired: "Expired",
 };
 
-export const isOpen = (estimate) => estimate.status === "draft" || estimate.status === "sent";
-const isUndecided = (estimate) => isOpen(estimate) || estimate.status === "expired";
+export const isEstimateOpen = (estimate) => estimate.status === "draft" || estimate.status === "sent";
+const isUndecided = (estimate) => isEstimateOpen(estimate) || estimate.status === "expired";
+
+/** Whether this is the accepted estimate of its job that no variant has replaced. */
+export function isCurrentAccepted({ status, replacedByEstimateId }) {
+  return status === "accepted" && replacedByEstimateId === null;
+}
 
 /** Whether the customer holds a copy with another total. */
 export function isChangedSinceSent({ status, sentTotalCents, totalCents }) {
@@ -18,11 +23,11 @@ export function isChangedSinceSent({ status, sentTotalCents, totalCents }) {
 
 const ACTION_PRECONDITIONS = {
   send: (estimate) => estimate.status === "draft" || isChangedSinceSent(estimate),
-  accept: isOpen,
+  accept: isEstimateOpen,
   decline: isUndecided,
   extend: isUndecided,
   reopen: (estimate) => estimate.status === "declined" && estimate.snapshotId === null,
-  cancel: (estimate) => estimate.status === "accepted" && estimate.replacedByEstimateId === null,
+  cancel: isCurrentAccepted,
   delete: (estimate) => estimate.status === "draft",
 };
 
@@ -41,4 +46,8 @@ export function assertActionAllowed(estimate, action) {
 
 export function isPastValidUntil(estimate, currentDate) {
   return estimate.validUntil < currentDate;
+}
+
+export function isOnOffer(estimate, currentDate) {
+  return isEstimateOpen(estimate) && !isPastValidUntil(estimate, currentDate);
 }

@@ -9,7 +9,7 @@ function toLineRow({ id, name, quantityText, unitPriceCents, amountCents }) {
 const toSectionRow = ({ section, label, subtotalCents }) => ({ id: section, label, amountCents: subtotalCents });
 
 function listItemizedRows({ sections, fees }) {
-  const feeHeading = { id: "fees", label: "Fees", amountCents: sumCents(fees, (fee) => fee.amountCents) };
+  const feeHeading = { id: "fees", label: "Fees", amountCents: sumCents(fees) };
   return [
     ...sections.flatMap((section) => [{ ...toSectionRow(section), isHeading: true }, ...section.lines.map(toLineRow)]),
     ...(fees.length > 0 ? [{ ...feeHeading, isHeading: true }, ...fees.map(toFeeRow)] : []),

@@ -20,6 +20,5 @@ export function assertEstimateReady(record) {
   throw new RuleError(`estimate ${record.estimate.id} is not ready: ${problem.code}`, {
     userMessage: problem.userMessage,
     code: problem.code,
-    details: { lineItemId: problem.lineItemId },
   });
 }

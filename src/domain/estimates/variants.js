@@ -1,6 +1,6 @@
 import { formatMoney } from "../../utils/money";
 import { formatQuoteNumber } from "../documentNumbers";
-import { isActionAllowed, isOpen } from "./estimateStatus";
+import { isCurrentAccepted, isEstimateOpen } from "./estimateStatus";
 
 const TIER_LABELS = ["Good", "Better", "Best"];
 
@@ -11,10 +11,10 @@ export function formatVariantName({ variantLabel }, index) {
 
 /** The label offered for a job's next variant: the next tier while its `variants` follow the tiers, or else a number. */
 export function suggestVariantLabel(variants) {
-  const followsTiers = variants.every(
+  const hasTierLabels = variants.every(
     ({ variantLabel }, index) => variantLabel === TIER_LABELS[index] || (index === 0 && variantLabel === ""),
   );
-  return formatVariantName({ variantLabel: followsTiers && TIER_LABELS[variants.length] }, variants.length);
+  return formatVariantName({ variantLabel: hasTierLabels ? TIER_LABELS[variants.length] : "" }, variants.length);
 }
 
 /** An unlabeled estimate becomes "Good" when its variant is labeled "Better". */
@@ -30,7 +30,7 @@ export function formatEstimateSubtitle({ quoteNumber, variantLabel, title }) {
 /** The accepted variant that `estimate` replaced, or would replace if it were accepted. */
 function findReplacedVariant(estimate, variants) {
   return variants.find((variant) =>
-    isOpen(estimate) ? isActionAllowed(variant, "cancel") : variant.replacedByEstimateId === estimate.id,
+    isEstimateOpen(estimate) ? isCurrentAccepted(variant) : variant.replacedByEstimateId === estimate.id,
   );
 }
 

@@ -11,7 +11,7 @@ const formatAmount = (cents) => `${cents < 0 ? "-" : ""}${formatMoneyInput(Math.
 
 // A void invoice keeps its row, so that no number is missing, but charges nothing, so that columns can be summed.
 function sumTaxCents(invoice, isIncluded = () => true) {
-  return invoice.status === "void" ? 0 : sumCents(invoice.taxAmounts.filter(isIncluded), (tax) => tax.amountCents);
+  return invoice.status === "void" ? 0 : sumCents(invoice.taxAmounts.filter(isIncluded));
 }
 
 /** Each column is `[heading, getCell]`. */

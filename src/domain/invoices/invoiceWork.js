@@ -1,5 +1,5 @@
 import { buildEstimatePresentation, presentSections } from "../estimates/buildEstimatePresentation";
-import { LINE_ITEM_DEFAULTS } from "../estimates/lineItems";
+import { LINE_ITEM_DEFAULTS } from "../lineItems/lineItem";
 import { calculateTotals, NO_AMOUNT } from "../pricing/calculateTotals";
 import { listTotalRows } from "../pricing/listTotalRows";
 

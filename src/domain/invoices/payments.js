@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { moneyField, textField } from "../fields";
+import { createMoneyField, createTextField } from "../fields";
 import { localizeWords } from "../regionalWords";
 import { describeAmountLimit } from "./account";
 
@@ -16,11 +16,11 @@ export function formatPaymentMethod(method, currency) {
 
 export function createPaymentSchema({ kind, maxAmountCents }) {
   return z.object({
-    amountCents: moneyField({ allowsZero: false }).pipe(
+    amountCents: createMoneyField({ isZeroAllowed: false }).pipe(
       z.number().max(maxAmountCents, describeAmountLimit(kind, maxAmountCents)),
     ),
     date: z.iso.date("Choose a date"),
     method: z.enum(PAYMENT_METHODS),
-    note: textField(),
+    note: createTextField(),
   });
 }

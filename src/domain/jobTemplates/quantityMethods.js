@@ -1,7 +1,7 @@
 // A quantity method is one way in which a template line can get its quantity, as offered in the line's form.
 import { z } from "zod";
 
-import { decimalField } from "../fields";
+import { createDecimalField } from "../fields";
 import { MATERIALS } from "../materials/materials";
 import { listRuleParameters } from "../materials/quantityRuleParameters";
 import { getQuantityRuleUnit } from "../materials/quantityRules";
@@ -62,14 +62,14 @@ export function createLineForItem(libraryItem, previousLine, unitSystem) {
 /** The typed values of a method for an item priced per `unit`, as [{ name, label, unit, field }]. */
 export function listMethodParameters({ kind, isDerived }, unit, unitSystem) {
   if (kind === null)
-    return [{ name: "quantity", label: "Quantity", unit, field: decimalField({ noun: "a quantity" }) }];
+    return [{ name: "quantity", label: "Quantity", unit, field: createDecimalField({ noun: "a quantity" }) }];
   const parameters = listRuleParameters(kind, unitSystem);
   if (!isDerived) return parameters;
   const amountParameter = {
     name: "amountPerUnit",
     label: unit === "each" ? "One covers" : `One ${unit === "hr" ? "hour" : unit} covers`,
     unit: kind === "plants" ? "plants" : getQuantityRuleUnit({ kind }, unitSystem),
-    field: decimalField({ noun: "an amount" }),
+    field: createDecimalField({ noun: "an amount" }),
   };
   return [...parameters, amountParameter];
 }

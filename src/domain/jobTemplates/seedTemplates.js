@@ -1,6 +1,6 @@
 import { getSeedItem, selectForUnitSystem } from "../library/seeds/seedItems";
 
-const byUnitSystem = (imperial, metric) => ({ imperial, metric });
+const defineByUnitSystem = (imperial, metric) => ({ imperial, metric });
 const defineVolume = (depth, compactionPercent = "0") => ({ kind: "volume", depth, compactionPercent });
 const deriveUnits = (rule, unit, amountPerUnit, step) => ({ ...rule, derived: { unit, amountPerUnit, step } });
 
@@ -8,19 +8,19 @@ const AREA = { kind: "area" };
 const LENGTH = { kind: "length" };
 // With no wastePercent, the line takes the sod or paver waste from the business profile.
 const COVERAGE = { kind: "coverage" };
-const MULCH = defineVolume(byUnitSystem("3", "7.5"));
-const SOIL = defineVolume(byUnitSystem("2", "5"));
-const TOP_DRESSING = defineVolume(byUnitSystem("1", "2.5"));
-const GRAVEL = defineVolume(byUnitSystem("3", "7.5"));
-const EXCAVATION = defineVolume(byUnitSystem("7.5", "19"));
-const PLANTS = { kind: "plants", spacing: byUnitSystem("24", "60"), pattern: "staggered" };
-const DRIP_ROWS = { kind: "rows", spacing: byUnitSystem("18", "45") };
-const STARTER_FERTILIZER = { kind: "rate", rate: byUnitSystem("4", "2") };
+const MULCH = defineVolume(defineByUnitSystem("3", "7.5"));
+const SOIL = defineVolume(defineByUnitSystem("2", "5"));
+const TOP_DRESSING = defineVolume(defineByUnitSystem("1", "2.5"));
+const GRAVEL = defineVolume(defineByUnitSystem("3", "7.5"));
+const EXCAVATION = defineVolume(defineByUnitSystem("7.5", "19"));
+const PLANTS = { kind: "plants", spacing: defineByUnitSystem("24", "60"), pattern: "staggered" };
+const DRIP_ROWS = { kind: "rows", spacing: defineByUnitSystem("18", "45") };
+const STARTER_FERTILIZER = { kind: "rate", rate: defineByUnitSystem("4", "2") };
 const WALL_BLOCKS = {
   kind: "wallBlocks",
-  height: byUnitSystem("24", "60"),
-  blockLength: byUnitSystem("16", "40"),
-  blockHeight: byUnitSystem("6", "15"),
+  height: defineByUnitSystem("24", "60"),
+  blockLength: defineByUnitSystem("16", "40"),
+  blockHeight: defineByUnitSystem("6", "15"),
   buriedCourseCount: "1",
 };
 
@@ -28,14 +28,14 @@ function definePavingLines(laborKey) {
   return {
     excavation: EXCAVATION,
     geotextile: AREA,
-    "base-gravel": defineVolume(byUnitSystem("4", "10"), "20"),
+    "base-gravel": defineVolume(defineByUnitSystem("4", "10"), "20"),
     "compact-base": AREA,
-    "bedding-sand": defineVolume(byUnitSystem("1", "2.5")),
+    "bedding-sand": defineVolume(defineByUnitSystem("1", "2.5")),
     "concrete-pavers": COVERAGE,
     [laborKey]: AREA,
     "edge-restraint": LENGTH,
     "joint-sand": AREA,
-    "haul-spoil": deriveUnits(EXCAVATION, "load", byUnitSystem("5", "4"), "1"),
+    "haul-spoil": deriveUnits(EXCAVATION, "load", defineByUnitSystem("5", "4"), "1"),
   };
 }
 
@@ -55,7 +55,7 @@ const SEED_TEMPLATES = [
   },
   {
     key: "new-sod",
-    name: byUnitSystem("New sod", "New turf"),
+    name: defineByUnitSystem("New sod", "New turf"),
     trade: "lawnCare",
     lines: {
       "strip-lawn": AREA,
@@ -73,7 +73,7 @@ const SEED_TEMPLATES = [
     lines: {
       "grade-lawn": AREA,
       "top-dressing": TOP_DRESSING,
-      "grass-seed": { kind: "rate", rate: byUnitSystem("8", "4") },
+      "grass-seed": { kind: "rate", rate: defineByUnitSystem("8", "4") },
       "starter-fertilizer": STARTER_FERTILIZER,
       "sow-seed": AREA,
       "straw-cover": AREA,
@@ -85,7 +85,7 @@ const SEED_TEMPLATES = [
     trade: "lawnCare",
     lines: {
       "core-aeration": AREA,
-      "grass-seed": { kind: "rate", rate: byUnitSystem("5", "2.5") },
+      "grass-seed": { kind: "rate", rate: defineByUnitSystem("5", "2.5") },
       "starter-fertilizer": STARTER_FERTILIZER,
       overseeding: AREA,
     },
@@ -114,7 +114,7 @@ const SEED_TEMPLATES = [
       "wall-backfill": LENGTH,
       "drain-pipe": LENGTH,
       "wall-block": WALL_BLOCKS,
-      "wall-cap": { kind: "wallCaps", capLength: byUnitSystem("16", "40") },
+      "wall-cap": { kind: "wallCaps", capLength: defineByUnitSystem("16", "40") },
       "build-wall": WALL_BLOCKS,
     },
   },
@@ -134,15 +134,18 @@ const SEED_TEMPLATES = [
     key: "mowing",
     name: "Mowing",
     trade: "lawnCare",
-    lines: { "mowing-hour": deriveUnits(AREA, "hr", byUnitSystem("15000", "1400"), "0.25"), "trim-edges": LENGTH },
+    lines: {
+      "mowing-hour": deriveUnits(AREA, "hr", defineByUnitSystem("15000", "1400"), "0.25"),
+      "trim-edges": LENGTH,
+    },
   },
   {
     key: "seasonal-cleanup",
     name: "Seasonal cleanup",
     trade: "cleanup",
     lines: {
-      "seasonal-cleanup": deriveUnits(AREA, "hr", byUnitSystem("2000", "185"), "0.5"),
-      "haul-debris": deriveUnits(AREA, "load", byUnitSystem("10000", "930"), "1"),
+      "seasonal-cleanup": deriveUnits(AREA, "hr", defineByUnitSystem("2000", "185"), "0.5"),
+      "haul-debris": deriveUnits(AREA, "load", defineByUnitSystem("10000", "930"), "1"),
     },
   },
 ];

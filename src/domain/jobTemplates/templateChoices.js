@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { toBig } from "../../utils/decimal";
-import { lengthField, moneyField } from "../fields";
+import { createLengthField, createMoneyField } from "../fields";
 import { listRuleParameters } from "../materials/quantityRuleParameters";
 import { getLineBasis } from "./templateLines";
 
@@ -36,8 +36,8 @@ function listMissingPrices({ lines }) {
     .filter(({ libraryItem, lineIndex }) => findFirstLineIndex(lines, libraryItem) === lineIndex);
 }
 
-function omittedLengthField(unitSystem) {
-  return z.preprocess((text) => (text.trim() === "0" ? "" : text), lengthField({ unitSystem, isOptional: true }));
+function createOmittedLengthField(unitSystem) {
+  return z.preprocess((text) => (text.trim() === "0" ? "" : text), createLengthField({ unitSystem, isOptional: true }));
 }
 
 function applyChoices({ lines }, settings, choices) {
@@ -65,8 +65,8 @@ export function createTemplateChoices(template) {
     z
       .object({
         settings: z.tuple(settings.map(({ field, value }) => wrapField(field, value))),
-        omittedLength: wrapField(omittedLengthField(template.unitSystem), null),
-        prices: z.array(wrapField(moneyField({ isOptional: true }), null)),
+        omittedLength: wrapField(createOmittedLengthField(template.unitSystem), null),
+        prices: z.array(wrapField(createMoneyField({ isOptional: true }), null)),
       })
       .transform((choices) => ({ lines: applyChoices(template, settings, choices) }));
 

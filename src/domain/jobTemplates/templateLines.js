@@ -2,7 +2,7 @@
 // quantity. libraryItem is an unpriced copy, so the line outlives the deletion of its item from the library.
 import { toBig } from "../../utils/decimal";
 import { normalizeSearchText } from "../../utils/searchText";
-import { textField } from "../fields";
+import { createTextField } from "../fields";
 import { createLineItemFromLibraryItem } from "../library/libraryItem";
 import { evaluateQuantityRule, getQuantityRuleBasis } from "../materials/quantityRules";
 import { hasArea } from "../measurement/measurementTotals";
@@ -11,7 +11,7 @@ const WASTE_SETTINGS = { sod: "sodWastePercent", pavers: "paverWastePercent" };
 // Default measurement labels are "Area 1" and "Length 1", which say nothing of the work.
 const GENERIC_WORDS = ["and", "area", "length"];
 
-export const templateNameField = textField({ requiredMessage: "Enter a name for the template" });
+export const templateNameField = createTextField({ requiredMessage: "Enter a name for the template" });
 
 export function removePrices(line) {
   return { ...line, libraryItem: { ...line.libraryItem, priceCents: null, costCents: null } };
@@ -41,9 +41,11 @@ function listUsedMeasurementIds(lines, lineItems) {
  * word with its name, as "Front bed" does with "Mulch bed", or else the latest.
  */
 export function listDefaultMeasurements({ name, lines }, { measurements, lineItems }) {
-  const needsArea = hasLineWithBasis(lines, "area");
+  const isAreaBased = hasLineWithBasis(lines, "area");
   const usedIds = listUsedMeasurementIds(lines, lineItems);
-  const suitableMeasurements = measurements.filter((item) => !item.parentMeasurementId && hasArea(item) === needsArea);
+  const suitableMeasurements = measurements.filter(
+    (item) => !item.parentMeasurementId && hasArea(item) === isAreaBased,
+  );
   const candidates = suitableMeasurements.filter(({ id }) => !usedIds.includes(id));
   const nameWords = splitSingularWords(name).filter((word) => !GENERIC_WORDS.includes(word));
   const matches = candidates.filter(({ label }) => splitSingularWords(label).some((word) => nameWords.includes(word)));

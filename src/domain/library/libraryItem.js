@@ -1,5 +1,5 @@
 import { formatMoney } from "../../utils/money";
-import { formatLineName } from "../estimates/lineItems";
+import { formatLineName } from "../lineItems/lineItem";
 
 export const COST_CLASS_LABELS = { materials: "Materials", labor: "Labor" };
 

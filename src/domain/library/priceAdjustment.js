@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { roundToCents, toBig } from "../../utils/decimal";
-import { percentField } from "../fields";
+import { createPercentField } from "../fields";
 
 const MAX_RAISE_PERCENT = 500;
 
@@ -9,7 +9,7 @@ const MAX_RAISE_PERCENT = 500;
 export const priceAdjustmentSchema = z
   .object({
     direction: z.enum(["raise", "lower"]),
-    percent: percentField({ max: MAX_RAISE_PERCENT }).refine(
+    percent: createPercentField({ max: MAX_RAISE_PERCENT }).refine(
       (percent) => percent !== "0",
       "Enter a percentage above zero",
     ),

@@ -1,15 +1,15 @@
 import { z } from "zod";
 
 import { formatMoneyInput } from "../../utils/money";
-import { EXTRA_FEE_LABELS } from "../estimates/extraFees";
-import { moneyField, textField } from "../fields";
+import { createMoneyField, createTextField } from "../fields";
+import { EXTRA_FEE_LABELS } from "./extraFee";
 import { OPTION_SHAPE, toOptionFormValues } from "./options";
 
 export const extraFeeSchema = z.object({
   ...OPTION_SHAPE,
   kind: z.enum(Object.keys(EXTRA_FEE_LABELS)),
-  description: textField(),
-  amountCents: moneyField(),
+  description: createTextField(),
+  amountCents: createMoneyField(),
 });
 
 export function toExtraFeeFormValues({ kind, description = "", amountCents = null, optionGroupId }, optionGroups) {

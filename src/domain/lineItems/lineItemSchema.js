@@ -1,15 +1,15 @@
 import { z } from "zod";
 
 import { OPTION_SHAPE, toOptionFormValues } from "./options";
-import { createPricedItemSchema, quantityField, toPricedItemFormValues } from "./pricedItemSchema";
+import { createPricedItemSchema, createQuantityField, toPricedItemFormValues } from "./pricedItemSchema";
 
 export const lineItemSchema = createPricedItemSchema({
   ...OPTION_SHAPE,
-  quantity: quantityField(),
+  quantity: createQuantityField(),
   libraryItemId: z.string().nullable(),
   settingValue: z.string().nullable(),
   isTaxExempt: z.boolean(),
-  savesToLibrary: z.boolean(),
+  isSavedToLibrary: z.boolean(),
 });
 
 /** `lineItem` may be partial, for a new line. */
@@ -20,6 +20,6 @@ export function toLineItemFormValues(lineItem, optionGroups) {
     libraryItemId: lineItem.libraryItemId ?? null,
     settingValue: null,
     isTaxExempt: lineItem.isTaxExempt ?? false,
-    savesToLibrary: false,
+    isSavedToLibrary: false,
   };
 }

@@ -1,10 +1,10 @@
 import { formatMoney, sumCents } from "../../utils/money";
 import { formatCount } from "../../utils/text";
-import { formatLineName, formatLineRate } from "../estimates/lineItems";
 import { describeRuleMeasurements } from "../measurement/describeMeasurement";
 import { calculateLineAmount } from "../pricing/calculateTotals";
 import { SECTIONS } from "../sections";
-import { getOptionName } from "./options";
+import { formatLineName, formatLineRate } from "./lineItem";
+import { getOptionName, listIncludedLineItems } from "./options";
 
 // The Lines list is flat: a "section" row, then a "line" row for each of its lines, or one "option" row for the lines
 // that belong to an option group of several.
@@ -56,8 +56,8 @@ function buildSectionRows(section, sectionLines, optionGroups, record) {
     const groupLines = sectionLines.filter(({ optionGroupId }) => optionGroupId === optionGroup.id);
     return line === groupLines[0] ? [buildOptionRow(groupLines, optionGroup, record)] : [];
   });
-  const acceptedLines = sectionLines.filter((line) => findGroup(line)?.isAccepted ?? true);
-  const amount = formatMoney(sumCents(acceptedLines, calculateLineAmount));
+  const includedLines = listIncludedLineItems({ lineItems: sectionLines, optionGroups });
+  const amount = formatMoney(sumCents(includedLines, calculateLineAmount));
   return [{ key: section, type: "section", section, amount }, ...rows];
 }
 

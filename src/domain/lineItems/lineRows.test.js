@@ -1,4 +1,4 @@
-import { LINE_ITEM_DEFAULTS } from "../estimates/lineItems";
+import { LINE_ITEM_DEFAULTS } from "./lineItem";
 import { buildLineRows, listLinePositions, moveRow } from "./lineRows";
 
 const PATIO_OPTION = { id: "patio", name: "Paver patio", isAccepted: true };

@@ -1,6 +1,7 @@
-import { toBig } from "../../utils/decimal";
+import { roundToCents, toBig } from "../../utils/decimal";
 import { sumCents } from "../../utils/money";
 import { calculateLineAmount } from "../pricing/calculateTotals";
+import { listIncludedLineItems } from "./options";
 
 /**
  * The margin of the priced lines that have a cost, after their share of `discountCents`. Lines without a cost are left
@@ -11,7 +12,7 @@ export function calculateMargin(lineItems, discountCents = 0) {
   const linesCents = sumCents(lineItems, calculateLineAmount);
   const costedLinesCents = sumCents(costedLines, calculateLineAmount);
   const discountShareCents =
-    linesCents && toBig(discountCents).times(costedLinesCents).div(linesCents).round().toNumber();
+    linesCents === 0 ? 0 : roundToCents(toBig(discountCents).times(costedLinesCents).div(linesCents));
   const revenueCents = costedLinesCents - discountShareCents;
   const costCents = sumCents(costedLines, ({ quantity, unitCostCents }) =>
     calculateLineAmount({ quantity, unitPriceCents: unitCostCents }),
@@ -27,8 +28,6 @@ export function calculateMargin(lineItems, discountCents = 0) {
 }
 
 /** The margin of an estimate record as its options are ticked. */
-export function calculateEstimateMargin({ lineItems, optionGroups, totals }) {
-  const declinedGroupIds = optionGroups.filter((group) => !group.isAccepted).map((group) => group.id);
-  const acceptedLines = lineItems.filter((line) => !declinedGroupIds.includes(line.optionGroupId));
-  return calculateMargin(acceptedLines, totals.discountCents);
+export function calculateEstimateMargin(record) {
+  return calculateMargin(listIncludedLineItems(record), record.totals.discountCents);
 }

@@ -1,13 +1,13 @@
 import { z } from "zod";
 
-import { formatFeeName } from "../estimates/extraFees";
-import { formatLineName } from "../estimates/lineItems";
-import { textField } from "../fields";
+import { createTextField } from "../fields";
+import { formatFeeName } from "./extraFee";
+import { formatLineName } from "./lineItem";
 
 export const NEW_OPTION_ID = "new";
 const MAX_OPTION_NAME_LENGTH = 200;
 
-export const optionNameField = textField({ maxLength: MAX_OPTION_NAME_LENGTH });
+export const optionNameField = createTextField({ maxLength: MAX_OPTION_NAME_LENGTH });
 
 /** The form fields that make a line or a fee optional. */
 export const OPTION_SHAPE = {
@@ -45,4 +45,10 @@ export function toOptionFormValues(optionGroups, optionGroupId) {
 export function splitOptionValues({ isOptional, optionGroupId, optionName, isOptionAccepted, ...fields }) {
   const id = optionGroupId === NEW_OPTION_ID ? null : optionGroupId;
   return { fields, option: isOptional ? { id, name: optionName, isAccepted: isOptionAccepted } : null };
+}
+
+/** Returns the lines of a record that are required or belong to a ticked option. */
+export function listIncludedLineItems({ lineItems, optionGroups }) {
+  const isDeclined = (line) => optionGroups.some((group) => group.id === line.optionGroupId && !group.isAccepted);
+  return lineItems.filter((line) => !isDeclined(line));
 }

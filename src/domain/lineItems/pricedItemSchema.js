@@ -1,18 +1,18 @@
 import { z } from "zod";
 
 import { formatMoney, formatMoneyInput } from "../../utils/money";
-import { LINE_ITEM_DEFAULTS } from "../estimates/lineItems";
-import { decimalField, moneyField, textField } from "../fields";
+import { createDecimalField, createMoneyField, createTextField } from "../fields";
 import { MAX_AMOUNT_CENTS } from "../limits";
 import { calculateLineAmount } from "../pricing/calculateTotals";
 import { SECTIONS } from "../sections";
+import { LINE_ITEM_DEFAULTS } from "./lineItem";
 
 const MAX_DESCRIPTION_LENGTH = 10_000;
 const MAX_UNIT_LENGTH = 40;
 const UNITS_BY_PRICING_MODE = { hour: "hr", potSize: "each" };
 
-export function quantityField() {
-  return decimalField({ noun: "a quantity" }).refine(
+export function createQuantityField() {
+  return createDecimalField({ noun: "a quantity" }).refine(
     (quantity) => !/\.\d{5}/.test(quantity),
     "Use at most four decimals",
   );
@@ -32,17 +32,17 @@ function checkPricedItem(item, context) {
   }
 }
 
-/** The fields that an estimate line, a contract line and a library item share, plus `extraShape`. */
-export function createPricedItemSchema(extraShape = {}) {
+/** The fields that an estimate line and a library item share, plus `extraShape`. */
+export function createPricedItemSchema(extraShape) {
   return z
     .object({
-      description: textField({ requiredMessage: "Enter what this is", maxLength: MAX_DESCRIPTION_LENGTH }),
+      description: createTextField({ requiredMessage: "Enter what this is", maxLength: MAX_DESCRIPTION_LENGTH }),
       section: z.enum(SECTIONS),
       pricingMode: z.enum(["unit", "hour", "potSize"]),
-      unit: textField({ maxLength: MAX_UNIT_LENGTH }),
-      potSize: textField({ maxLength: MAX_UNIT_LENGTH }),
-      unitPriceCents: moneyField({ isOptional: true }),
-      unitCostCents: moneyField({ isOptional: true }),
+      unit: createTextField({ maxLength: MAX_UNIT_LENGTH }),
+      potSize: createTextField({ maxLength: MAX_UNIT_LENGTH }),
+      unitPriceCents: createMoneyField({ isOptional: true }),
+      unitCostCents: createMoneyField({ isOptional: true }),
       costClass: z.enum(["materials", "labor"]),
       ...extraShape,
     })

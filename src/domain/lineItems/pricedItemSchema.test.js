@@ -1,6 +1,6 @@
-import { createPricedItemSchema, quantityField, toPricedItemFormValues } from "./pricedItemSchema";
+import { createPricedItemSchema, createQuantityField, toPricedItemFormValues } from "./pricedItemSchema";
 
-const schema = createPricedItemSchema({ quantity: quantityField() });
+const schema = createPricedItemSchema({ quantity: createQuantityField() });
 const parseValues = (values) => schema.safeParse({ ...toPricedItemFormValues({ description: "Mulch" }), ...values });
 
 test("a blank price is unpriced", () => {

@@ -1,9 +1,9 @@
 // Areas are in sq ft or m², and depths and spacings in inches or cm. Each formula divides once and last, so that a
 // quantity that is exactly on an order step is not rounded up past it.
-import { formatDecimal, toBig } from "../../utils/decimal";
+import { assertPositive, formatDecimal, toBig } from "../../utils/decimal";
 import { DEPTH_UNITS_PER_LENGTH } from "../measurement/unitConversion";
 import { UNITS } from "../units";
-import { addPercent, assertPositive, formatOperand, roundUpResult } from "./working";
+import { addPercent, formatOperand, roundUpResult } from "./calculationResult";
 
 const VOLUME_DIVISORS = { imperial: { value: 12 * 27, text: "12 ÷ 27" }, metric: { value: 100, text: "100" } };
 const STAGGERED_ROW_RATIO = "0.866";

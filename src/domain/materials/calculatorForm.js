@@ -3,7 +3,7 @@
 import { z } from "zod";
 
 import { toBig } from "../../utils/decimal";
-import { lengthField } from "../fields";
+import { createLengthField } from "../fields";
 import { formatFeetAndInches } from "../measurement/describeMeasurement";
 import { hasArea, sumLengths } from "../measurement/measurementTotals";
 import { MATERIALS } from "./materials";
@@ -20,27 +20,27 @@ function getDefaultMaterial({ trades }) {
 }
 
 function createDefaultParameters(business, unitSystem) {
-  const select = (imperial, metric) => (unitSystem === "imperial" ? imperial : metric);
+  const selectValue = (imperial, metric) => (unitSystem === "imperial" ? imperial : metric);
   const createBulk = (depth) => ({ depth, compactionPercent: "" });
   return {
-    mulch: createBulk(select("3", "7.5")),
-    topsoil: createBulk(select("4", "10")),
-    compost: createBulk(select("2", "5")),
-    gravel: createBulk(select("3", "7.5")),
-    sand: createBulk(select("1", "3")),
+    mulch: createBulk(selectValue("3", "7.5")),
+    topsoil: createBulk(selectValue("4", "10")),
+    compost: createBulk(selectValue("2", "5")),
+    gravel: createBulk(selectValue("3", "7.5")),
+    sand: createBulk(selectValue("1", "3")),
     sod: { wastePercent: business.sodWastePercent },
     pavers: { wastePercent: business.paverWastePercent },
     edging: {},
-    plants: { spacing: select("18", "45"), pattern: "grid" },
-    seed: { rate: select("6", "3") },
-    fertilizer: { rate: select("4", "2") },
+    plants: { spacing: selectValue("18", "45"), pattern: "grid" },
+    seed: { rate: selectValue("6", "3") },
+    fertilizer: { rate: selectValue("4", "2") },
     wallBlocks: {
-      height: select("24", "60"),
+      height: selectValue("24", "60"),
       buriedCourseCount: "1",
-      blockLength: select("12", "30"),
-      blockHeight: select("4", "10"),
+      blockLength: selectValue("12", "30"),
+      blockHeight: selectValue("4", "10"),
     },
-    wallCaps: { capLength: select("12", "30") },
+    wallCaps: { capLength: selectValue("12", "30") },
   };
 }
 
@@ -93,7 +93,7 @@ export function createCalculatorSchema(material, { estimate: { unitSystem }, mea
   const selectionName = getSelectionName(material);
   const listChosen = (ids) => listUsableMeasurements(material, measurements).filter(({ id }) => ids.includes(id));
   const selectionFields = hasLength
-    ? { measurementIds: z.array(z.string()), length: lengthField({ unitSystem }) }
+    ? { measurementIds: z.array(z.string()), length: createLengthField({ unitSystem }) }
     : { measurementIds: z.array(z.string()).refine((ids) => listChosen(ids).length > 0, "Choose an area") };
   const parameterFields = listRuleParameters(kind, unitSystem).map(({ name, field }) => [name, field]);
   return z

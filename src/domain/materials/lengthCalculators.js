@@ -1,9 +1,9 @@
 // Lengths are in ft or m, and heights and block sizes in inches or cm.
-import { roundUpToStep, toBig } from "../../utils/decimal";
+import { assertPositive, roundUpToStep, toBig } from "../../utils/decimal";
 import { formatCount } from "../../utils/text";
 import { DEPTH_UNITS_PER_LENGTH } from "../measurement/unitConversion";
 import { UNITS } from "../units";
-import { assertPositive, createResult, formatOperand, roundUpResult } from "./working";
+import { createResult, formatOperand, roundUpResult } from "./calculationResult";
 
 // Rounding undoes the decimal form of typed inches: 19' 2" is stored as 19.1667 ft and is 230 in.
 function convertToDepthUnits(length, unitSystem) {

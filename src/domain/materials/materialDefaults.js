@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { toBig } from "../../utils/decimal";
-import { decimalField } from "../fields";
+import { createDecimalField } from "../fields";
 import { UNITS } from "../units";
 import { MATERIALS } from "./materials";
 
@@ -48,8 +48,8 @@ export function listMaterialDefaultFields(unitSystem) {
 }
 
 export const materialDefaultsSchema = z.object({
-  ...mapDensities(() => decimalField({ noun: "a weight", max: 10 })),
-  bagVolume: decimalField({ noun: "a size", max: 10_000 }),
-  rollArea: decimalField({ noun: "a size", max: 10_000 }),
-  palletArea: decimalField({ noun: "a size", max: 10_000 }),
+  ...mapDensities(() => createDecimalField({ noun: "a weight", max: 10 })),
+  bagVolume: createDecimalField({ noun: "a size", max: 10_000 }),
+  rollArea: createDecimalField({ noun: "a size", max: 10_000 }),
+  palletArea: createDecimalField({ noun: "a size", max: 10_000 }),
 });

@@ -1,8 +1,8 @@
 import { formatDecimal, roundUpToStep, toBig } from "../../utils/decimal";
 import { formatCount } from "../../utils/text";
 import { UNITS } from "../units";
+import { formatOperand } from "./calculationResult";
 import { BAG_UNITS, getDensityName } from "./materialDefaults";
-import { formatOperand } from "./working";
 
 // cu ft per cu yd, and liters per m³.
 const BAG_UNITS_PER_VOLUME = { imperial: 27, metric: 1000 };

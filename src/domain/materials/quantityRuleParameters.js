@@ -1,7 +1,7 @@
-import { decimalField, integerField, percentField } from "../fields";
+import { createDecimalField, createIntegerField, createPercentField } from "../fields";
 import { UNITS } from "../units";
 import { RATE_AREAS } from "./areaCalculators";
-import { formatOperand } from "./working";
+import { formatOperand } from "./calculationResult";
 
 const MAX_SIZE = 1000;
 const MAX_BURIED_COURSE_COUNT = 10;
@@ -21,8 +21,12 @@ const PARAMETER_NAMES = {
 
 function createParameters(unitSystem) {
   const units = UNITS[unitSystem];
-  const createSize = (label, noun) => ({ label, unit: units.depth, field: decimalField({ noun, max: MAX_SIZE }) });
-  const createPercent = (label) => ({ label, unit: "%", field: percentField({ isOptional: true }) });
+  const createSize = (label, noun) => ({
+    label,
+    unit: units.depth,
+    field: createDecimalField({ noun, max: MAX_SIZE }),
+  });
+  const createPercent = (label) => ({ label, unit: "%", field: createPercentField({ isOptional: true }) });
   return {
     depth: createSize("Depth", "a depth"),
     spacing: createSize("Spacing", "a spacing"),
@@ -32,16 +36,16 @@ function createParameters(unitSystem) {
     capLength: createSize("Cap length", "a length"),
     wastePercent: createPercent("Waste"),
     compactionPercent: createPercent("Extra for compaction"),
-    buriedCourseCount: { label: "Buried courses", field: integerField({ min: 0, max: MAX_BURIED_COURSE_COUNT }) },
+    buriedCourseCount: { label: "Buried courses", field: createIntegerField({ min: 0, max: MAX_BURIED_COURSE_COUNT }) },
     density: {
       label: "Weight",
       unit: `${units.bulkWeight}s/${units.volume}`,
-      field: decimalField({ noun: "a weight", max: 10 }),
+      field: createDecimalField({ noun: "a weight", max: 10 }),
     },
     rate: {
       label: `Rate per ${formatOperand(RATE_AREAS[unitSystem])} ${units.area}`,
       unit: units.weight,
-      field: decimalField({ noun: "a rate", max: MAX_SIZE }),
+      field: createDecimalField({ noun: "a rate", max: MAX_SIZE }),
     },
   };
 }

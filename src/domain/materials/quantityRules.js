@@ -1,5 +1,5 @@
 // A quantity rule is { kind, measurementIds, ...parameters }; docs/measuring.md lists the parameters of each kind.
-import { toBig } from "../../utils/decimal";
+import { assertPositive, toBig } from "../../utils/decimal";
 import { WALK_DISCLAIMER } from "../measurement/describeMeasurement";
 import { UNITS } from "../units";
 import {
@@ -10,9 +10,9 @@ import {
   calculatePlantCount,
   calculateRowLength,
 } from "./areaCalculators";
+import { createResult, formatOperand, prependSteps, roundUpResult } from "./calculationResult";
 import { calculateEdgingLength, calculateWallBlocks, calculateWallCaps } from "./lengthCalculators";
 import { resolveAreaInput, resolveLengthInput } from "./ruleInputs";
-import { assertPositive, createResult, formatOperand, prependSteps, roundUpResult } from "./working";
 
 // `input` is what the calculator takes, and `output` the key of its unit in UNITS; a count has none.
 const RULE_KINDS = {
@@ -30,7 +30,7 @@ const RULE_KINDS = {
 
 /** What a rule reads from its measurements: "area" or "length". */
 export function getQuantityRuleBasis(rule) {
-  return rule.stripWidth ? "length" : RULE_KINDS[rule.kind].input;
+  return RULE_KINDS[rule.kind].input;
 }
 
 export function getQuantityRuleUnit(rule, unitSystem) {

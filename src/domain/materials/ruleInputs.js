@@ -1,9 +1,8 @@
 // The area or length that a quantity rule takes from its measurements, with the lines of working that lead to it.
 import { toBig } from "../../utils/decimal";
 import { getArea, getLength, listCutOuts, sumLengths, sumNetAreas } from "../measurement/measurementTotals";
-import { DEPTH_UNITS_PER_LENGTH } from "../measurement/unitConversion";
 import { UNITS } from "../units";
-import { formatOperand } from "./working";
+import { formatOperand } from "./calculationResult";
 
 /** "4,000 − 720 − 600 = 2,680 sq ft". A single term needs no working. */
 function listSumSteps(terms, total, unit) {
@@ -22,16 +21,10 @@ export function resolveAreaInput(selectedMeasurements, measurements, unitSystem)
   return { area, steps: listSumSteps(terms, area, UNITS[unitSystem].area) };
 }
 
-export function resolveLengthInput({ lengthAdjustment, stripWidth }, selectedMeasurements, unitSystem) {
-  const units = UNITS[unitSystem];
+export function resolveLengthInput({ lengthAdjustment }, selectedMeasurements, unitSystem) {
   const adjustment = toBig(lengthAdjustment ?? 0);
   const terms = selectedMeasurements.map((measurement) => getLength(measurement, unitSystem));
   const adjustedLength = sumLengths(selectedMeasurements, unitSystem).plus(adjustment);
   const length = adjustedLength.gt(0) ? adjustedLength : toBig(0);
-  const steps = listSumSteps([...terms, adjustment], length, units.length);
-  if (!stripWidth) return { length, steps };
-
-  const area = length.times(stripWidth).div(DEPTH_UNITS_PER_LENGTH[unitSystem]).round(2);
-  const product = `${formatOperand(length)} ${units.length} × ${formatOperand(stripWidth)} ${units.depth}`;
-  return { length, area, steps: [...steps, `${product} = ${formatOperand(area)} ${units.area}`] };
+  return { length, steps: listSumSteps([...terms, adjustment], length, UNITS[unitSystem].length) };
 }

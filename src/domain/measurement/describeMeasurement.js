@@ -1,3 +1,5 @@
+import Big from "big.js";
+
 import { formatDecimal, toBig } from "../../utils/decimal";
 import { UNITS } from "../units";
 import { getNetArea, hasArea, listCutOuts } from "./measurementTotals";
@@ -23,7 +25,7 @@ export function formatFeetAndInches(length, unitSystem) {
   const inchCount = toBig(length).times(12).round(2);
   const hasShortDecimal = toBig(length).round(2).eq(length);
   if (unitSystem !== "imperial" || hasShortDecimal || !inchCount.round(1).eq(inchCount)) return null;
-  return `${inchCount.div(12).round(0, 0)}' ${inchCount.mod(12)}"`;
+  return `${inchCount.div(12).round(0, Big.roundDown)}' ${inchCount.mod(12)}"`;
 }
 
 /** One or more typed dimensions with their unit: "20 × 10 ft", or 12' 7" × 10'. */
@@ -36,16 +38,16 @@ export function formatDimensions(dimensions, unitSystem) {
 }
 
 function describeMethod({ method, dimensionA, dimensionB, dimensionC, plusMinusArea, unitSystem }) {
-  const format = (...dimensions) => formatDimensions(dimensions, unitSystem);
+  const formatSizes = (...dimensions) => formatDimensions(dimensions, unitSystem);
   switch (method) {
     case "rectangle":
-      return format(dimensionA, dimensionB);
+      return formatSizes(dimensionA, dimensionB);
     case "triangle":
-      return `Triangle, ${format(dimensionA, dimensionB)}`;
+      return `Triangle, ${formatSizes(dimensionA, dimensionB)}`;
     case "circle":
-      return `${format(dimensionA)} radius`;
+      return `${formatSizes(dimensionA)} radius`;
     case "trapezoid":
-      return `${format(dimensionA)} and ${format(dimensionB)} sides, ${format(dimensionC)} apart`;
+      return `${formatSizes(dimensionA)} and ${formatSizes(dimensionB)} sides, ${formatSizes(dimensionC)} apart`;
     case "walk":
       return `Walked · ± ${formatArea(plusMinusArea, unitSystem)}`;
     case "direct":

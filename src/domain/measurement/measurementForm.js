@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { decimalField, lengthField, textField } from "../fields";
+import { createDecimalField, createLengthField, createTextField } from "../fields";
 import { MAX_DIMENSION } from "../limits";
 import { formatFeetAndInches } from "./describeMeasurement";
 import { buildMeasurementColumns } from "./measurementRecord";
@@ -8,12 +8,12 @@ import { hasTypedPerimeter, listDimensionNames, TYPED_METHODS } from "./shapes";
 
 const MAX_LABEL_LENGTH = 60;
 
-export const measurementLabelField = textField({ maxLength: MAX_LABEL_LENGTH });
+export const measurementLabelField = createTextField({ maxLength: MAX_LABEL_LENGTH });
 
 export function createDimensionField(method, name, unitSystem) {
-  if (method === "direct") return decimalField({ noun: "an area", max: MAX_DIMENSION[unitSystem] ** 2 });
+  if (method === "direct") return createDecimalField({ noun: "an area", max: MAX_DIMENSION[unitSystem] ** 2 });
   const noun = method === "trapezoid" && name !== "dimensionC" ? "length" : TYPED_METHODS[method].dimensions[name];
-  return lengthField({ unitSystem, noun: `a ${noun.toLowerCase()}` });
+  return createLengthField({ unitSystem, noun: `a ${noun.toLowerCase()}` });
 }
 
 /** The schema of the fields that `method` shows. Text typed for another shape stays in the form and is ignored. */
@@ -27,7 +27,7 @@ export function createMeasurementSchema(method, unitSystem) {
     label: measurementLabelField,
     parentMeasurementId: z.string().nullable(),
     ...Object.fromEntries(dimensionFields),
-    ...(hasTypedPerimeter(method) && { perimeter: lengthField({ unitSystem, isOptional: true }) }),
+    ...(hasTypedPerimeter(method) && { perimeter: createLengthField({ unitSystem, isOptional: true }) }),
   });
 }
 
@@ -40,14 +40,14 @@ export function previewMeasurement(formValues, unitSystem) {
 
 export function toMeasurementFormValues(measurement) {
   const { method, label = "", parentMeasurementId = null, unitSystem } = measurement;
-  const formatLength = (length) => (length ? (formatFeetAndInches(length, unitSystem) ?? length) : "");
+  const toLengthText = (length) => (length ? (formatFeetAndInches(length, unitSystem) ?? length) : "");
   return {
     method,
     label,
     parentMeasurementId,
-    dimensionA: method === "direct" ? (measurement.dimensionA ?? "") : formatLength(measurement.dimensionA),
-    dimensionB: formatLength(measurement.dimensionB),
-    dimensionC: formatLength(measurement.dimensionC),
-    perimeter: hasTypedPerimeter(method) ? formatLength(measurement.perimeter) : "",
+    dimensionA: method === "direct" ? (measurement.dimensionA ?? "") : toLengthText(measurement.dimensionA),
+    dimensionB: toLengthText(measurement.dimensionB),
+    dimensionC: toLengthText(measurement.dimensionC),
+    perimeter: hasTypedPerimeter(method) ? toLengthText(measurement.perimeter) : "",
   };
 }

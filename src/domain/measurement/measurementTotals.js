@@ -1,7 +1,7 @@
 import { toBig } from "../../utils/decimal";
 import { convertArea, convertLength } from "./unitConversion";
 
-const sum = (values) => values.reduce((total, value) => total.plus(value), toBig(0));
+const sumDecimals = (values) => values.reduce((total, value) => total.plus(value), toBig(0));
 
 export function hasArea(measurement) {
   return measurement.method !== "length";
@@ -23,15 +23,15 @@ export function getLength(measurement, unitSystem) {
 /** The measurement's area less its cut-outs, as a Big in unitSystem. */
 export function getNetArea(measurement, measurements, unitSystem) {
   const cutOutAreas = listCutOuts(measurement, measurements).map((cutOut) => getArea(cutOut, unitSystem));
-  return getArea(measurement, unitSystem).minus(sum(cutOutAreas));
+  return getArea(measurement, unitSystem).minus(sumDecimals(cutOutAreas));
 }
 
 export function sumNetAreas(selectedMeasurements, measurements, unitSystem) {
-  return sum(selectedMeasurements.map((measurement) => getNetArea(measurement, measurements, unitSystem)));
+  return sumDecimals(selectedMeasurements.map((measurement) => getNetArea(measurement, measurements, unitSystem)));
 }
 
 export function sumLengths(selectedMeasurements, unitSystem) {
-  return sum(selectedMeasurements.map((measurement) => getLength(measurement, unitSystem)));
+  return sumDecimals(selectedMeasurements.map((measurement) => getLength(measurement, unitSystem)));
 }
 
 /** The areas that the measurement with measurementId can be cut out of. Cut-outs are one level deep. */

@@ -1,3 +1,4 @@
+import { clampValue } from "../../utils/clampValue";
 import { projectFixes } from "./geodesy";
 import { calculateBounds } from "./geometry";
 
@@ -16,7 +17,7 @@ function createCurve(getRadius) {
 
 // A long, narrow shape is drawn wider than it is, so that it stays a shape and not a line.
 function clampHeight(height, width) {
-  return Math.min(Math.max(height, width / MAX_ASPECT_RATIO), width * MAX_ASPECT_RATIO);
+  return clampValue(height, width / MAX_ASPECT_RATIO, width * MAX_ASPECT_RATIO);
 }
 
 /** The measurement's outline in arbitrary units, y down. A known area gets a generic bed and a length a line. */

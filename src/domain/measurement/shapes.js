@@ -1,9 +1,10 @@
-import { toBig } from "../../utils/decimal";
+import { assertPositive, toBig } from "../../utils/decimal";
 
 const PI = "3.14159265358979323846";
 
 // Two decimals absorb the rounding of typed inches: 12' 4" × 30' is 370 sq ft, not 369.999.
-const STORED_DIGITS = 2;
+const AREA_DIGIT_COUNT = 2;
+const PERIMETER_DIGIT_COUNT = 4;
 
 export const SHAPE_METHODS = ["rectangle", "triangle", "circle", "trapezoid"];
 
@@ -47,20 +48,19 @@ export function hasTypedPerimeter(method) {
 export function calculateShape(values) {
   const { calculateArea, calculatePerimeter } = TYPED_METHODS[values.method];
   const dimensions = listDimensionNames(values.method).map((name) => {
-    const dimension = toBig(values[name]);
-    if (dimension.lte(0)) throw new RangeError(`${name} must be greater than 0, received ${values[name]}`);
-    return dimension;
+    assertPositive({ [name]: values[name] });
+    return toBig(values[name]);
   });
+  const area = calculateArea
+    ? calculateArea(...dimensions)
+        .round(AREA_DIGIT_COUNT)
+        .toFixed()
+    : null;
+  if (!calculatePerimeter) return { area, perimeter: values.perimeter ?? null };
   return {
-    area:
-      calculateArea?.(...dimensions)
-        .round(STORED_DIGITS)
-        .toFixed() ?? null,
-    perimeter:
-      calculatePerimeter?.(...dimensions)
-        .round(2 * STORED_DIGITS)
-        .toFixed() ??
-      values.perimeter ??
-      null,
+    area,
+    perimeter: calculatePerimeter(...dimensions)
+      .round(PERIMETER_DIGIT_COUNT)
+      .toFixed(),
   };
 }

@@ -6,11 +6,11 @@ const toFixes = (points) => points.map(({ fix }) => fix);
 /** A walk's figures as decimal strings in unitSystem, with no more digits than GPS can support. */
 export function convertWalkFigures({ areaSqM, perimeterM, plusMinusSqM }, unitSystem) {
   const digitCount = unitSystem === "imperial" ? 0 : 1;
-  const serialize = (value) => value.round(digitCount).toFixed();
+  const serializeFigure = (value) => value.round(digitCount).toFixed();
   return {
-    area: serialize(convertArea(areaSqM, "metric", unitSystem)),
-    perimeter: serialize(convertLength(perimeterM, "metric", unitSystem)),
-    plusMinusArea: serialize(convertArea(plusMinusSqM, "metric", unitSystem)),
+    area: serializeFigure(convertArea(areaSqM, "metric", unitSystem)),
+    perimeter: serializeFigure(convertLength(perimeterM, "metric", unitSystem)),
+    plusMinusArea: serializeFigure(convertArea(plusMinusSqM, "metric", unitSystem)),
   };
 }
 

@@ -1,5 +1,4 @@
-import { UNITS } from "../units";
-import { formatMeasure } from "./describeMeasurement";
+import { formatLength } from "./describeMeasurement";
 import { projectFixes } from "./geodesy";
 import { fitToBox, serializePath } from "./outline";
 import { convertLength } from "./unitConversion";
@@ -14,7 +13,7 @@ function createScaleBar(pixelsPerMeter, unitSystem) {
   const length = magnitude * [5, 2, 1].find((multiple) => multiple * magnitude <= maxLength);
   return {
     width: (MAX_SCALE_BAR_WIDTH * length) / maxLength,
-    label: `${formatMeasure(length, unitSystem)} ${UNITS[unitSystem].length}`,
+    label: formatLength(length, unitSystem),
   };
 }
 

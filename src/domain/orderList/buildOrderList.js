@@ -1,16 +1,16 @@
 import { toBig } from "../../utils/decimal";
 import { formatQuoteNumber } from "../documentNumbers";
-import { formatLineName, formatLineQuantity } from "../estimates/lineItems";
-import { listIncludedLineItems } from "../estimates/listIncludedLineItems";
+import { formatLineName, formatLineQuantity } from "../lineItems/lineItem";
+import { listIncludedLineItems } from "../lineItems/options";
 import { getMaterialDefaults } from "../materials/materialDefaults";
 import { describePackaging } from "../materials/packaging";
-import { SECTIONS } from "../sections";
+import { sortBySection } from "../sections";
 
 function listOrderedLines(record) {
   const lines = listIncludedLineItems(record).filter(
     (line) => line.costClass === "materials" && line.pricingMode !== "hour",
   );
-  return SECTIONS.flatMap((section) => lines.filter((line) => line.section === section));
+  return sortBySection(lines);
 }
 
 /** Adds up the quantities of lines with the same name and unit. */

@@ -18,7 +18,7 @@ export function calculateLineAmount({ quantity, unitPriceCents }) {
   return lineAmountCache.get(key);
 }
 
-export function calculateRuleAmount(amountRule, baseCents) {
+function calculateRuleAmount(amountRule, baseCents) {
   if (amountRule.mode === "fixed") return amountRule.amountCents;
   if (amountRule.mode === "percent") return roundToCents(toBig(baseCents).times(amountRule.percent).div(100));
   return 0;
@@ -42,7 +42,7 @@ export function calculateTotals({ lines, extraFees, taxes, discount, fuel, depos
   const amounts = lines
     .filter((line) => line.isAccepted)
     .map((line) => ({ line, amountCents: calculateLineAmount(line) }));
-  const linesCents = sumCents(amounts, ({ amountCents }) => amountCents);
+  const linesCents = sumCents(amounts);
   const laborCents = sumCents(amounts, ({ line, amountCents }) => (line.costClass === "labor" ? amountCents : 0));
   const discountCents = Math.min(calculateRuleAmount(discount, linesCents), linesCents);
   const extraFeesCents = sumCents(extraFees, (fee) => (fee.isAccepted ? fee.amountCents : 0));
@@ -50,7 +50,7 @@ export function calculateTotals({ lines, extraFees, taxes, discount, fuel, depos
 
   const taxBasis = { amounts, linesCents, discountCents, feesAndFuelCents: extraFeesCents + fuelCents };
   const taxAmounts = taxes.map((tax) => ({ name: tax.name, amountCents: calculateTaxAmount(tax, taxBasis) }));
-  const taxCents = sumCents(taxAmounts, (tax) => tax.amountCents);
+  const taxCents = sumCents(taxAmounts);
   const totalCents = linesCents - discountCents + extraFeesCents + fuelCents + taxCents;
 
   return {

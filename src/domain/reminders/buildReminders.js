@@ -2,7 +2,7 @@ import { addDaysToDate, formatDate, toDateString } from "../../utils/dates";
 import { formatQuoteNumber } from "../documentNumbers";
 import { BACKUP_DAY_COUNT, EXPIRING_DAY_COUNT, QUIET_DAY_COUNT } from "./reminderKinds";
 
-const addDaysToTimestamp = (timestamp, dayCount) => addDaysToDate(toDateString(new Date(timestamp)), dayCount);
+const addDaysToTimestamp = (timestamp, dayCount) => addDaysToDate(toDateString(timestamp), dayCount);
 
 /** Merges the sent variants of each job into its first variant, with their latest activity and earliest expiry. */
 function mergeVariants(sentEstimates) {

@@ -2,7 +2,6 @@ import { listMonths } from "../../utils/dates";
 import { sumCents } from "../../utils/money";
 
 const indexByMonth = (rows) => new Map(rows.map(({ month, amountCents }) => [month, amountCents]));
-const sumAmountCents = (rows) => sumCents(rows, (row) => row.amountCents);
 
 /** Merges two `[{ month, amountCents }]` series into consecutive months, from the first with an amount to the last. */
 export function summarizeMonthlyIncome(invoicedRows, collectedRows) {
@@ -16,5 +15,5 @@ export function summarizeMonthlyIncome(invoicedRows, collectedRows) {
     invoicedCents: invoicedByMonth.get(month) ?? 0,
     collectedCents: collectedByMonth.get(month) ?? 0,
   }));
-  return { months, invoicedCents: sumAmountCents(invoicedRows), collectedCents: sumAmountCents(collectedRows) };
+  return { months, invoicedCents: sumCents(invoicedRows), collectedCents: sumCents(collectedRows) };
 }

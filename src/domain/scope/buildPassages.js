@@ -38,7 +38,7 @@ function extractSharedArea(passage, areaUnit) {
 }
 
 /** "We will mow the back lawn", rather than "For the back lawn, we will mow the lawn". */
-function makeLocationTheObject(passage) {
+function moveLocationToObject(passage) {
   const [firstTask, ...otherTasks] = passage.tasks;
   if (!passage.location || firstTask.noun !== "" || !isTimed(firstTask)) return passage;
   const locatedTask = { ...firstTask, noun: passage.location, isNounGeneric: false };
@@ -56,5 +56,5 @@ export function buildPassages(tasks, { estimate, measurements }) {
     if (previous?.location === location && previous.visits === visits) previous.tasks.push(task);
     else passages.push({ location, visits, tasks: [task] });
   }
-  return passages.map((passage) => makeLocationTheObject(extractSharedArea(passage, UNITS[estimate.unitSystem].area)));
+  return passages.map((passage) => moveLocationToObject(extractSharedArea(passage, UNITS[estimate.unitSystem].area)));
 }

@@ -15,6 +15,6 @@ export function describeOverhead(lineItem) {
   const lastWord = noun.split(" ").at(-1).toLowerCase();
   if (EQUIPMENT_NOUNS.has(lastWord)) return `use of ${addDefiniteArticle(noun)}${describeAmount(lineItem)}`;
   if (!CHARGE_NOUNS.has(lastWord)) return null;
-  const needsArticle = /(allowance|charge|fee|permit)$/.test(lastWord);
-  return `${needsArticle ? addDefiniteArticle(noun) : noun}${describeAmount(lineItem)}`;
+  const isArticleNeeded = /(allowance|charge|fee|permit)$/.test(lastWord);
+  return `${isArticleNeeded ? addDefiniteArticle(noun) : noun}${describeAmount(lineItem)}`;
 }

@@ -1,7 +1,8 @@
 import { toBig } from "../../utils/decimal";
+import { splitEvenly } from "../../utils/splitIntoChunks";
 import { joinWithAnd } from "../../utils/text";
 import { localizeWords } from "../regionalWords";
-import { SECTIONS } from "../sections";
+import { sortBySection } from "../sections";
 import { buildPassages } from "./buildPassages";
 import { buildTasks } from "./buildTasks";
 import { describeOverhead } from "./describeOverhead";
@@ -22,12 +23,6 @@ function writeClauses(tasks, unitSystem) {
   return clauses.map(({ verb, objects }) => `${verb} ${joinPhrases(objects)}`.trim());
 }
 
-function splitEvenly(clauses) {
-  const sentenceCount = Math.ceil(clauses.length / MAX_CLAUSES_PER_SENTENCE);
-  const size = Math.ceil(clauses.length / sentenceCount);
-  return Array.from({ length: sentenceCount }, (_, index) => clauses.slice(index * size, (index + 1) * size));
-}
-
 function writeSentence(phrases) {
   const sentence = `${phrases.filter(Boolean).join(", ")}.`;
   return sentence[0].toUpperCase() + sentence.slice(1);
@@ -42,10 +37,10 @@ function writeOpening({ location, area }, condition) {
 
 /** With a `condition`, every sentence refers to it, so that none promises work that the customer has unticked. */
 function writeWorkSentences(lineItems, record, condition) {
-  const sortedLineItems = SECTIONS.flatMap((section) => lineItems.filter((lineItem) => lineItem.section === section));
   const sentences = [];
-  for (const passage of buildPassages(buildTasks(sortedLineItems), record)) {
-    for (const [index, clauses] of splitEvenly(writeClauses(passage.tasks, record.estimate.unitSystem)).entries()) {
+  for (const passage of buildPassages(buildTasks(sortBySection(lineItems)), record)) {
+    const passageClauses = writeClauses(passage.tasks, record.estimate.unitSystem);
+    for (const [index, clauses] of splitEvenly(passageClauses, MAX_CLAUSES_PER_SENTENCE).entries()) {
       const isFirst = sentences.length === 0;
       const sentenceCondition = isFirst ? condition : condition && "with that option";
       const opening = index === 0 ? writeOpening(passage, sentenceCondition) : sentenceCondition;

@@ -1,8 +1,8 @@
-import { LINE_ITEM_DEFAULTS } from "../estimates/lineItems";
 import { listSeedTemplates } from "../jobTemplates/seedTemplates";
 import { createLineItemFromLibraryItem } from "../library/libraryItem";
 import { getSeedItem, listSeedItems } from "../library/seeds/seedItems";
 import { TRADES } from "../library/trades";
+import { LINE_ITEM_DEFAULTS } from "../lineItems/lineItem";
 import { evaluateQuantityRule } from "../materials/quantityRules";
 import { generateScopeText } from "./generateScopeText";
 

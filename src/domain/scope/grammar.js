@@ -20,7 +20,7 @@ function pluralizeWord(word) {
 }
 
 /** Pluralizes the head noun: "stump by the gate" gives "stumps by the gate". Text in other scripts is returned as is. */
-export function pluralize(nounPhrase) {
+export function pluralizeNounPhrase(nounPhrase) {
   const match = NOUN_PHRASE_PARTS.exec(nounPhrase);
   return match ? `${match[1]}${pluralizeWord(match[2])}${match[3]}` : nounPhrase;
 }
@@ -36,6 +36,7 @@ export function addDefiniteArticle(nounPhrase) {
 /** Joins with "and", after a comma wherever the phrases could otherwise run together. */
 export function joinPhrases(phrases) {
   if (phrases.length === 1) return phrases[0];
-  const needsComma = phrases.length > 2 || phrases.some((phrase) => phrase.replace(/\(.*?\)/g, "").includes(" and "));
-  return `${phrases.slice(0, -1).join(", ")}${needsComma ? "," : ""} and ${phrases.at(-1)}`;
+  const isCommaNeeded =
+    phrases.length > 2 || phrases.some((phrase) => phrase.replace(/\(.*?\)/g, "").includes(" and "));
+  return `${phrases.slice(0, -1).join(", ")}${isCommaNeeded ? "," : ""} and ${phrases.at(-1)}`;
 }

@@ -1,5 +1,5 @@
 import { formatDecimal, toBig } from "../../utils/decimal";
-import { pluralize } from "./grammar";
+import { pluralizeNounPhrase } from "./grammar";
 
 const UNIT_NAMES = new Map([
   ["sq ft", ["square foot", "square feet"]],
@@ -19,6 +19,6 @@ export const isOne = (quantity) => toBig(quantity).eq(1);
 
 /** "2.75 cubic yards". A unit of the owner's own, such as "load", is pluralized as a word. */
 export function spellAmount(quantity, unit) {
-  const [singular, plural] = UNIT_NAMES.get(unit) ?? [unit, pluralize(unit)];
+  const [singular, plural] = UNIT_NAMES.get(unit) ?? [unit, pluralizeNounPhrase(unit)];
   return `${formatDecimal(quantity)} ${isOne(quantity) ? singular : plural}`;
 }

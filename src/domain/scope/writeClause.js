@@ -1,6 +1,6 @@
 import { formatDecimal } from "../../utils/decimal";
 import { UNITS } from "../units";
-import { addDefiniteArticle, pluralize } from "./grammar";
+import { addDefiniteArticle, pluralizeNounPhrase } from "./grammar";
 import { isServiceName } from "./parseDescription";
 import { isOne, spellAmount } from "./spellAmount";
 import { IMPLIED_NOUNS_BY_VERB } from "./vocabulary";
@@ -15,18 +15,18 @@ function writeObject(task) {
   const { verb, quantity, unit, isNounGeneric, isAmountStated } = task;
   const impliedNoun = IMPLIED_NOUNS_BY_VERB.get(verb?.split(" ").at(-1)) ?? "";
   const noun = task.noun || impliedNoun;
-  const groupNoun = isNounGeneric && task.noun ? pluralize(noun) : noun;
+  const groupNoun = isNounGeneric && task.noun ? pluralizeNounPhrase(noun) : noun;
   if (isAmountStated && task.costClass === "materials") return noun;
   if (isAmountStated || isTimed(task)) return noun && addDefiniteArticle(groupNoun);
   if (LUMP_SUM_UNITS.has(unit) && isOne(quantity)) return noun && addDefiniteArticle(noun);
-  if (unit === "each") return `${formatDecimal(quantity)} ${noun ? pluralize(noun) : "times"}`;
+  if (unit === "each") return `${formatDecimal(quantity)} ${noun ? pluralizeNounPhrase(noun) : "times"}`;
   return joinWords(spellAmount(quantity, unit), noun && `of ${groupNoun.replace(/^the /, "")}`);
 }
 
 function writePlants({ quantity, noun, potSize }) {
   return isOne(quantity)
     ? `1 ${noun} (${potSize} pot)`
-    : `${formatDecimal(quantity)} ${pluralize(noun)} (${potSize} pots)`;
+    : `${formatDecimal(quantity)} ${pluralizeNounPhrase(noun)} (${potSize} pots)`;
 }
 
 function spellDepth({ quantityRule }, unitSystem) {

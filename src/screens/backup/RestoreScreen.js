@@ -6,7 +6,7 @@ import { getDataSummary } from "../../services/backup/backupStatus";
 import { commitRestore } from "../../services/backup/commitRestore";
 import { stageRestore } from "../../services/backup/stageRestore";
 import { discardStagedRestore } from "../../services/backup/stagingArea";
-import { discardTemporary } from "../../services/backup/transfer";
+import { discardTemporaryFile } from "../../services/files/discardTemporaryFile";
 import { runForegroundWork } from "../../services/runForegroundWork";
 import { useDevice } from "../../state/DeviceProvider";
 import { useServiceRunner } from "../../state/ServiceProvider";
@@ -64,7 +64,7 @@ export function RestoreScreen({ navigation }) {
     } catch (error) {
       setState({ step: error.code === "cancelled" ? "introduction" : "failed", error });
     }
-    await runService(discardTemporary, picked.uri);
+    await runService(discardTemporaryFile, picked.uri);
   }
 
   async function restore() {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { Button, Row, Text } from "../../components";
+import { formatOrderQuantity } from "../../domain/materials/calculationResult";
 import { getOrderUnitLabel } from "../../domain/materials/materials";
-import { formatOrderQuantity } from "../../domain/materials/working";
 import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
 import { spacing } from "../../theme";
 import { formatMoney, sumCents } from "../../utils/money";

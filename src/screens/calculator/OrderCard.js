@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import { Card, Text } from "../../components";
+import { formatOrderQuantity } from "../../domain/materials/calculationResult";
 import { getMaterialDefaults } from "../../domain/materials/materialDefaults";
 import { getOrderUnitLabel } from "../../domain/materials/materials";
 import { describePackaging } from "../../domain/materials/packaging";
 import { evaluateQuantityRule } from "../../domain/materials/quantityRules";
-import { formatOrderQuantity } from "../../domain/materials/working";
 import { radii, spacing, tones } from "../../theme";
 
 function Order({ quantityRule, material, record: { business, estimate, measurements } }) {

@@ -1,8 +1,8 @@
 import { useWatch } from "react-hook-form";
 
 import { CardList, FormSwitchRow, ListRow, showActionMenu } from "../../components";
-import { formatLineQuantity } from "../../domain/estimates/lineItems";
 import { describeLibraryPrice, getLibraryItemTitle } from "../../domain/library/libraryItem";
+import { formatLineQuantity } from "../../domain/lineItems/lineItem";
 import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
 import { useWordLocalizer } from "../../state/useWordLocalizer";
 import { formatMoney } from "../../utils/money";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { AutosaveField, NumberField, SectionHeader, SegmentedControl } from "../../components";
-import { moneyField, percentField } from "../../domain/fields";
+import { createMoneyField, createPercentField } from "../../domain/fields";
 import { NO_AMOUNT } from "../../domain/pricing/calculateTotals";
 import { formatMoney, formatMoneyInput } from "../../utils/money";
 
@@ -16,7 +16,7 @@ const FIELDS_BY_MODE = {
   fixed: {
     noun: "amount",
     prefix: "$",
-    schema: moneyField({ isOptional: true }).transform((amountCents) =>
+    schema: createMoneyField({ isOptional: true }).transform((amountCents) =>
       amountCents === null ? NO_AMOUNT : { mode: "fixed", amountCents },
     ),
     formatRule: (rule) => formatMoneyInput(rule.amountCents ?? null),
@@ -24,7 +24,7 @@ const FIELDS_BY_MODE = {
   percent: {
     noun: "percent",
     unit: "%",
-    schema: percentField({ isOptional: true }).transform((percent) =>
+    schema: createPercentField({ isOptional: true }).transform((percent) =>
       percent === null ? NO_AMOUNT : { mode: "percent", percent },
     ),
     formatRule: (rule) => rule.percent ?? "",

@@ -11,7 +11,7 @@ import {
   Text,
   ValueRow,
 } from "../../components";
-import { formatLineName, formatLineRate } from "../../domain/estimates/lineItems";
+import { formatLineName, formatLineRate } from "../../domain/lineItems/lineItem";
 import { calculateEstimateMargin } from "../../domain/lineItems/margin";
 import { listTotalRows } from "../../domain/pricing/listTotalRows";
 import { localizeWords } from "../../domain/regionalWords";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button, IconButton, QueryScreen, Row, Screen, SectionHeader } from "../../components";
-import { isActionAllowed, isOpen } from "../../domain/estimates/estimateStatus";
+import { isActionAllowed, isEstimateOpen } from "../../domain/estimates/estimateStatus";
 import { formatEstimateSubtitle } from "../../domain/estimates/variants";
 import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
 import { listJobVariants } from "../../services/estimates/listEstimates";
@@ -19,7 +19,7 @@ import { useAfterShare } from "./useAfterShare";
 import { useEstimateActions } from "./useEstimateActions";
 
 function getMainButton(estimate, actions, billingAction) {
-  if (isOpen(estimate)) return { title: "Present", trailingIcon: "arrow-forward", onPress: actions.present };
+  if (isEstimateOpen(estimate)) return { title: "Present", trailingIcon: "arrow-forward", onPress: actions.present };
   if (estimate.status === "expired") return { title: "Extend", icon: "hourglass-outline", onPress: actions.extend };
   if (isActionAllowed(estimate, "reopen")) return { title: "Reopen", icon: "refresh", onPress: actions.reopen };
   return billingAction && { title: billingAction.label, onPress: billingAction.onPress };
@@ -33,7 +33,7 @@ function EstimateDetail({ record, navigation }) {
   const { data: variants = [] } = useServiceQuery(listJobVariants, { measurementSetId: estimate.measurementSetId });
   const [isCombined, setIsCombined] = useState(true);
 
-  const canCombine = isOpen(estimate) && variants.filter(isOpen).length > 1;
+  const canCombine = isEstimateOpen(estimate) && variants.filter(isEstimateOpen).length > 1;
   const documentParams = { estimateId: estimate.id, includesVariants: canCombine && isCombined };
   const mainButton = getMainButton(estimate, actions, billingAction);
   const customerItem = {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { CardList, ListRow, SectionHeader } from "../../components";
 import { isActionAllowed } from "../../domain/estimates/estimateStatus";
-import { listIncludedLineItems } from "../../domain/estimates/listIncludedLineItems";
+import { listIncludedLineItems } from "../../domain/lineItems/options";
 import { getJobContractId } from "../../services/contracts/readContracts";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { listStatusMenuItems } from "./listStatusMenuItems";

@@ -1,6 +1,7 @@
 import { playHaptic, showToast } from "../../components";
-import { canMarkEstimateSent, markEstimateSent, recordEstimateActivity } from "../../services/estimates/estimateStatus";
+import { isEstimateSendable, markEstimateSent } from "../../services/estimates/estimateStatus";
 import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
+import { recordEstimateActivity } from "../../services/estimates/recordEstimateActivity";
 import { requestNotificationPermissionIfUseful } from "../../services/reminders/notificationPermission";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { confirmSentAfterShare } from "./estimateDialogs";
@@ -18,7 +19,7 @@ export function useAfterShare() {
   const runService = useServiceRunner();
   return async function handleShared({ estimateId, includesVariants }) {
     await runService(recordEstimateActivity, { estimateId });
-    if (!(await runService(canMarkEstimateSent, { estimateId, includesVariants }))) return;
+    if (!(await runService(isEstimateSendable, { estimateId, includesVariants }))) return;
     const record = await runService(getEstimateRecord, { estimateId });
     if (await confirmSentAfterShare(record)) await sendEstimate(runService, { estimateId, includesVariants });
   };

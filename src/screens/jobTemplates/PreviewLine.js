@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
 
 import { Badge, Button, CheckboxRow, ListRow, Row, Text } from "../../components";
-import { formatLineQuantity, formatLineRate } from "../../domain/estimates/lineItems";
 import { getLineBasis } from "../../domain/jobTemplates/templateLines";
 import { getLibraryItemTitle } from "../../domain/library/libraryItem";
+import { formatLineQuantity, formatLineRate } from "../../domain/lineItems/lineItem";
 import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
 import { spacing, tones } from "../../theme";
 import { formatMoney } from "../../utils/money";

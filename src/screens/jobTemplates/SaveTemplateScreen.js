@@ -16,10 +16,10 @@ import {
   Text,
   useDiscardGuard,
 } from "../../components";
-import { formatLineName } from "../../domain/estimates/lineItems";
 import { describeTemplateLine } from "../../domain/jobTemplates/quantityMethods";
 import { createTemplateLine, templateNameField } from "../../domain/jobTemplates/templateLines";
 import { createLibraryItemFromLineItem } from "../../domain/library/libraryItem";
+import { formatLineName } from "../../domain/lineItems/lineItem";
 import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
 import { saveEstimateAsTemplate } from "../../services/jobTemplates/saveEstimateAsTemplate";
 import { useServiceRunner } from "../../state/ServiceProvider";

@@ -2,9 +2,9 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button, CheckboxRow, IconButton, Row, showPrompt, Text } from "../../components";
-import { formatLineQuantity } from "../../domain/estimates/lineItems";
 import { describeLibraryPrice, getLibraryItemTitle } from "../../domain/library/libraryItem";
-import { quantityField } from "../../domain/lineItems/pricedItemSchema";
+import { formatLineQuantity } from "../../domain/lineItems/lineItem";
+import { createQuantityField } from "../../domain/lineItems/pricedItemSchema";
 import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
 import { spacing } from "../../theme";
 import { toBig } from "../../utils/decimal";
@@ -26,7 +26,7 @@ function QuantityControls({ item, quantity, onChange, onSetPrice }) {
       label: "Quantity",
       unit: item.unit,
       initialValue: quantity,
-      schema: quantityField(),
+      schema: createQuantityField(),
       isNumeric: true,
       confirmTitle: "Set quantity",
     });

@@ -11,7 +11,7 @@ import {
   Screen,
   Text,
 } from "../../components";
-import { moneyField } from "../../domain/fields";
+import { createMoneyField } from "../../domain/fields";
 import { COST_CLASS_LABELS, describePricingUnit, getLibraryItemTitle } from "../../domain/library/libraryItem";
 import { listLibraryItemsByIds, saveLibraryItem } from "../../services/library/libraryItems";
 import { useServiceRunner } from "../../state/ServiceProvider";
@@ -21,7 +21,7 @@ import { formatMoneyInput } from "../../utils/money";
 
 // Fields are paged rather than virtualized, because the Next key can only focus a mounted field.
 const PAGE_SIZE = 20;
-const PRICE_FIELD = moneyField({ isOptional: true });
+const PRICE_FIELD = createMoneyField({ isOptional: true });
 
 function PriceFields({ items, onFinish }) {
   const runService = useServiceRunner();

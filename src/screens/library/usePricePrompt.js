@@ -1,5 +1,5 @@
 import { showPrompt } from "../../components";
-import { moneyField } from "../../domain/fields";
+import { createMoneyField } from "../../domain/fields";
 import { describePricingUnit, getLibraryItemTitle } from "../../domain/library/libraryItem";
 import { saveLibraryItem } from "../../services/library/libraryItems";
 import { useServiceRunner } from "../../state/ServiceProvider";
@@ -17,7 +17,7 @@ export function usePricePrompt() {
       initialValue: formatMoneyInput(item.priceCents),
       prefix: "$",
       isNumeric: true,
-      schema: moneyField(),
+      schema: createMoneyField(),
     });
     return priceCents === null ? null : runService(saveLibraryItem, { ...item, id: item.id ?? undefined, priceCents });
   };

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import { Notice, showToast } from "../../components";
-import { formatLineQuantity } from "../../domain/estimates/lineItems";
+import { formatLineQuantity } from "../../domain/lineItems/lineItem";
 import { listOutdatedLineItems } from "../../domain/materials/quantityRules";
 import { applyMeasurementChanges } from "../../services/measurements/applyMeasurementChanges";
 import { useServiceRunner } from "../../state/ServiceProvider";

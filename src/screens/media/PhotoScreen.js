@@ -1,13 +1,13 @@
 import { StyleSheet } from "react-native";
 
 import { AutosaveField, Button, IconButton, QueryScreen, Screen, showConfirm, StoredImage } from "../../components";
-import { textField } from "../../domain/fields";
+import { createTextField } from "../../domain/fields";
 import { deletePhoto, getPhoto, setPhotoCaption } from "../../services/media/photos";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { colors, radii } from "../../theme";
 
-const CAPTION_SCHEMA = textField();
+const CAPTION_SCHEMA = createTextField();
 
 function getDeleteConfirmation({ kind, estimateId }) {
   if (kind === "site") {

@@ -10,7 +10,7 @@ import {
   showPrompt,
   useDiscardGuard,
 } from "../../components";
-import { textField } from "../../domain/fields";
+import { createTextField } from "../../domain/fields";
 import { deletePhoto, getPhoto } from "../../services/media/photos";
 import { saveSketch } from "../../services/media/saveSketch";
 import { useServiceRunner } from "../../state/ServiceProvider";
@@ -18,7 +18,7 @@ import { useServiceQuery } from "../../state/useServiceQuery";
 import { SketchPaper } from "./SketchPaper";
 import { SketchToolbar } from "./SketchToolbar";
 
-const LABEL_SCHEMA = textField({ requiredMessage: "Type the label", maxLength: 30 });
+const LABEL_SCHEMA = createTextField({ requiredMessage: "Type the label", maxLength: 30 });
 
 const TOOL_HINTS = {
   shape: "Trace around a bed or patio",

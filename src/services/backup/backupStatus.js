@@ -5,15 +5,15 @@ import { BACKUP_DAY_COUNT } from "../../domain/reminders/reminderKinds";
 import { countDaysBetween, formatDate, toDateString } from "../../utils/dates";
 import { getCurrentDate } from "../clock";
 
-export const LAST_BACKUP_SETTING = "lastBackupAt";
+export const LAST_BACKUP_KEY = "lastBackupAt";
 
 /** `lastBackupAt` and `ageDays` are null when there has been no backup. */
 export function getBackupStatus(context) {
   return context.database.runQuery(async (handle) => {
-    const lastBackupAt = await getSetting(handle, LAST_BACKUP_SETTING);
+    const lastBackupAt = await getSetting(handle, LAST_BACKUP_KEY);
     if (!lastBackupAt) return { lastBackupAt, ageDays: null, isOverdue: true, description: "Not backed up yet" };
 
-    const date = toDateString(new Date(lastBackupAt));
+    const date = toDateString(lastBackupAt);
     const ageDays = Math.max(0, countDaysBetween(date, getCurrentDate(context)));
     const { currency } = await findBusinessProfile(handle);
     const description = `Last backup: ${formatDate(date, currency)}`;
@@ -40,5 +40,5 @@ export function getDataSummary({ database }) {
 
 /** Call this only once the copy is verified, or the owner has confirmed that it was saved. */
 export function recordBackup({ database }, { backup }) {
-  return database.runTransaction((handle) => putSetting(handle, LAST_BACKUP_SETTING, backup.createdAt));
+  return database.runTransaction((handle) => putSetting(handle, LAST_BACKUP_KEY, backup.createdAt));
 }

@@ -2,21 +2,21 @@ import { matchPageSize } from "../../database/repositories/backupRepository";
 import { advanceCounter, getNextNumbers } from "../../database/repositories/counterRepository";
 import { putSetting } from "../../database/repositories/settingRepository";
 import { removeFilesWithoutRows } from "../files/removeUnusedFiles";
-import { LAST_BACKUP_SETTING } from "./backupStatus";
+import { LAST_BACKUP_KEY } from "./backupStatus";
+import { createProgressTracker } from "./createProgressTracker";
 import { discardStagedRestore, getStagedUri, withStagedDatabase } from "./stagingArea";
-import { createProgressTracker } from "./transfer";
 
 /** A stored file is named by its id and never changes, so the backup's files can be added beside the current ones. */
 async function addStagedFiles(context, { fileNames, onProgress }) {
   const { files } = context.device;
-  const advance = createProgressTracker({ totalCount: fileNames.length, onProgress });
+  const advanceProgress = createProgressTracker({ totalCount: fileNames.length, onProgress });
   for (const fileName of fileNames) {
     const stagedUri = getStagedUri(context, fileName);
     const uri = files.getDocumentUri(fileName);
     // Overwriting deletes first, so it is kept for a current file that is already damaged.
     const isPresent = (await files.exists(uri)) && (await files.getSha256(uri)) === (await files.getSha256(stagedUri));
     if (!isPresent) await files.move(stagedUri, uri);
-    advance(1);
+    advanceProgress(1);
   }
 }
 
@@ -27,7 +27,7 @@ function importStagedDatabase(context, { createdAt }) {
       for (const [name, nextNumber] of Object.entries(await getNextNumbers(liveHandle))) {
         await advanceCounter(stagedHandle, name, nextNumber);
       }
-      await putSetting(stagedHandle, LAST_BACKUP_SETTING, createdAt);
+      await putSetting(stagedHandle, LAST_BACKUP_KEY, createdAt);
       await matchPageSize(stagedHandle, liveHandle);
       await context.device.database.importDatabase(stagedConnection);
     }),

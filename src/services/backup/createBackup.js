@@ -8,8 +8,10 @@ import { assertEnoughStorage } from "../../domain/backup/backupErrors";
 import { DATABASE_ENTRY_NAME, MANIFEST_ENTRY_NAME, buildManifest } from "../../domain/backup/manifest";
 import { splitIntoChunks } from "../../utils/splitIntoChunks";
 import { createZipWriter } from "../../utils/zip/zipWriter";
+import { discardTemporaryFile } from "../files/discardTemporaryFile";
 import { removeFilesWithoutRows } from "../files/removeUnusedFiles";
-import { createProgressTracker, discardTemporary, withOpenFile } from "./transfer";
+import { createProgressTracker } from "./createProgressTracker";
+import { withOpenFile } from "./withOpenFile";
 
 const WORK_DIRECTORY = "backup";
 // Photos are reduced when they are stored, so a batch takes a few megabytes.
@@ -35,15 +37,15 @@ function exportRecords({ database, device }, databaseUri) {
   });
 }
 
-function appendDatabase({ files, zip, advance }, uri) {
+function appendDatabase({ files, zip, advanceProgress }, uri) {
   return withOpenFile(files.openReader(uri), async (reader) => {
-    const append = zip.startEntry(DATABASE_ENTRY_NAME);
+    const appendBytes = zip.startEntry(DATABASE_ENTRY_NAME);
     for (let offset = 0; offset < reader.byteCount; offset += CRC_CHUNK_BYTE_COUNT) {
       const length = Math.min(CRC_CHUNK_BYTE_COUNT, reader.byteCount - offset);
       const bytes = await reader.read(offset, length);
       if (bytes.length !== length) throw new Error(`Expected length ${length} from ${uri}, read ${bytes.length}`);
-      await append(bytes, offset + length === reader.byteCount);
-      advance(length);
+      await appendBytes(bytes, offset + length === reader.byteCount);
+      advanceProgress(length);
     }
   });
 }
@@ -56,7 +58,7 @@ async function readVerifiedFile(files, { relativePath, sha256 }) {
   return actualSha256 === sha256 ? bytes : null;
 }
 
-async function appendStoredFiles({ files, zip, advance }, fileRows) {
+async function appendStoredFiles({ files, zip, advanceProgress }, fileRows) {
   const entries = [];
   const missingFiles = [];
   for (const batch of splitIntoChunks(fileRows, READ_BATCH_SIZE)) {
@@ -68,7 +70,7 @@ async function appendStoredFiles({ files, zip, advance }, fileRows) {
       } else {
         missingFiles.push(name);
       }
-      advance(byteCount);
+      advanceProgress(byteCount);
     }
   }
   return { entries, missingFiles };
@@ -84,7 +86,11 @@ async function writeArchive(context, { writer, databaseUri, createdAt, onProgres
   };
   const zip = createZipWriter(writer.write, createdAt);
   const totalByteCount = databaseEntry.byteCount + fileByteCount;
-  const transfer = { files, zip, advance: createProgressTracker({ totalCount: totalByteCount, onProgress, signal }) };
+  const transfer = {
+    files,
+    zip,
+    advanceProgress: createProgressTracker({ totalCount: totalByteCount, onProgress, signal }),
+  };
 
   await appendDatabase(transfer, databaseUri);
   const { entries, missingFiles } = await appendStoredFiles(transfer, fileRows);
@@ -118,11 +124,11 @@ export async function createBackup(context, { onProgress, signal } = {}) {
     const manifest = await withOpenFile(files.openWriter(uri), (writer) =>
       writeArchive(context, { writer, databaseUri, createdAt, onProgress, signal }),
     );
-    await discardTemporary(context, databaseUri);
+    await discardTemporaryFile(context, databaseUri);
     const byteCount = await files.getSize(uri);
     return { uri, fileName, byteCount, createdAt: manifest.createdAt, missingFileCount: manifest.missingFiles.length };
   } catch (error) {
-    await discardTemporary(context, directoryUri);
+    await discardTemporaryFile(context, directoryUri);
     throw error;
   }
 }

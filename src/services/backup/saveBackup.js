@@ -1,6 +1,6 @@
 import { createBackupError } from "../../domain/backup/backupErrors";
+import { discardTemporaryFile } from "../files/discardTemporaryFile";
 import { recordBackup } from "./backupStatus";
-import { discardTemporary } from "./transfer";
 
 /** Copies an archive from `createBackup` into a picked directory, verifies the copy and records the backup. */
 export async function saveBackup(context, { backup, directoryUri }) {
@@ -14,7 +14,7 @@ export async function saveBackup(context, { backup, directoryUri }) {
     }
     await recordBackup(context, { backup });
   } finally {
-    await discardTemporary(context, backup.uri);
+    await discardTemporaryFile(context, backup.uri);
   }
 }
 

@@ -18,8 +18,9 @@ import {
 import { ZipError, readZipDirectory } from "../../utils/zip/zipDirectory";
 import { readZipEntry } from "../../utils/zip/zipEntry";
 import { loadDataSummary } from "./backupStatus";
+import { createProgressTracker } from "./createProgressTracker";
 import { discardStagedRestore, getStagedUri, withStagedDatabase } from "./stagingArea";
-import { createProgressTracker, withOpenFile } from "./transfer";
+import { withOpenFile } from "./withOpenFile";
 
 async function readManifest(reader, zipEntries) {
   const entry = zipEntries.find(({ name }) => name === MANIFEST_ENTRY_NAME);
@@ -37,13 +38,13 @@ async function readManifest(reader, zipEntries) {
   return parseManifest(text, { maxSchemaVersion: SCHEMA_VERSION });
 }
 
-async function extractEntry(context, { reader, entry, advance }) {
+async function extractEntry(context, { reader, entry, advanceProgress }) {
   const { files } = context.device;
   const uri = getStagedUri(context, entry.name);
   await withOpenFile(files.openWriter(uri), (writer) =>
     readZipEntry(reader, entry, async (bytes) => {
       await writer.write(bytes);
-      advance(bytes.length);
+      advanceProgress(bytes.length);
     }),
   );
   // The native digest is many times faster than a CRC in JavaScript, and it checks what reached the disk.
@@ -65,8 +66,8 @@ async function extractArchive(context, { reader, onProgress, signal }) {
     freeByteCount: await context.device.files.getFreeByteCount(),
   });
 
-  const advance = createProgressTracker({ totalCount: totalByteCount, onProgress, signal });
-  for (const entry of entries) await extractEntry(context, { reader, entry, advance });
+  const advanceProgress = createProgressTracker({ totalCount: totalByteCount, onProgress, signal });
+  for (const entry of entries) await extractEntry(context, { reader, entry, advanceProgress });
   return manifest;
 }
 

@@ -1,13 +1,13 @@
 import { createHandle } from "../../database/createDatabase";
 import { DATABASE_ENTRY_NAME } from "../../domain/backup/manifest";
-import { discardTemporary } from "./transfer";
+import { discardTemporaryFile } from "../files/discardTemporaryFile";
 
 export function getStagedUri({ device }, entryName = "") {
   return device.files.getCacheUri(`restore/${entryName}`);
 }
 
 export function discardStagedRestore(context) {
-  return discardTemporary(context, getStagedUri(context));
+  return discardTemporaryFile(context, getStagedUri(context));
 }
 
 /** Runs `callback(handle, connection)` on the staged database. */

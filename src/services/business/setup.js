@@ -20,7 +20,7 @@ export function saveSetupDraft({ database }, { stepIndex, values }) {
 export function completeSetup(context, { values }) {
   return context.database.runTransaction(async (handle) => {
     await businessProfileTable.insert(handle, { id: BUSINESS_PROFILE_ID, ...toProfileColumns(values) });
-    await seedLibrary(handle, context, { trades: values.trades, unitSystem: values.unitSystem });
+    await seedLibrary(handle, { trades: values.trades, unitSystem: values.unitSystem });
     await putSetting(handle, DRAFT_KEY, null);
   });
 }

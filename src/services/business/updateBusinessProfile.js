@@ -7,7 +7,7 @@ import { seedLibrary } from "../library/seedLibrary";
 export function updateBusinessProfile(context, { values }) {
   return context.database.runTransaction(async (handle) => {
     await businessProfileTable.update(handle, BUSINESS_PROFILE_ID, toProfileColumns(values));
-    await seedLibrary(handle, context, { unitSystem: values.unitSystem });
+    await seedLibrary(handle, { unitSystem: values.unitSystem });
   });
 }
 

@@ -3,7 +3,7 @@ import { findUnbilledVisits } from "../../database/repositories/visitRepository"
 import { visitsTable } from "../../database/tables";
 import { buildMonthInvoiceLines, buildVisitInvoiceLines, sumContractLines } from "../../domain/contracts/contractLines";
 import { formatMonth, toMonth } from "../../utils/dates";
-import { issueInvoice } from "../invoices/issueInvoice";
+import { insertContractInvoice } from "../invoices/insertInvoice";
 
 /** Returns the invoice, or null if the lines come to zero. */
 function issueContractInvoice(handle, context, contract, { lineItems, periodMonth, isAutomatic }) {
@@ -11,7 +11,7 @@ function issueContractInvoice(handle, context, contract, { lineItems, periodMont
   const { id: contractId, customerId, currency, taxes } = contract;
   const title = periodMonth ? `${contract.title}, ${formatMonth(periodMonth)}` : contract.title;
   const params = { contractId, customerId, currency, taxes, title, lineItems, periodMonth, isAutomatic };
-  return issueInvoice(handle, context, params);
+  return insertContractInvoice(handle, context, params);
 }
 
 export function invoiceMonth(handle, context, contract, { periodMonth, isAutomatic }) {

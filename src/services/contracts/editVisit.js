@@ -2,13 +2,12 @@ import { findPlannedVisitsOn, findVisit } from "../../database/repositories/visi
 import { visitsTable } from "../../database/tables";
 import { formatInvoiceNumber } from "../../domain/documentNumbers";
 import { RuleError } from "../../utils/RuleError";
+import { assertFound } from "../assertFound";
 import { loadContract } from "./loadContract";
 
 async function loadUnbilledVisit(handle, visitId) {
   const visit = await findVisit(handle, visitId);
-  if (!visit) {
-    throw new RuleError(`visitId ${visitId} does not exist`, { userMessage: "This visit is no longer scheduled." });
-  }
+  assertFound(visit, { visitId }, "This visit is no longer scheduled.");
   if (visit.isBilled) {
     throw new RuleError(`visit ${visitId} is on invoice ${visit.invoiceId}`, {
       userMessage: `This visit is on ${formatInvoiceNumber(visit.invoiceNumber)}. Void that invoice to change it.`,

@@ -1,11 +1,8 @@
 import { contractsTable } from "../../database/tables";
-import { RuleError } from "../../utils/RuleError";
+import { assertFound } from "../assertFound";
 
 export async function loadContract(handle, contractId) {
   const contract = await contractsTable.findById(handle, contractId);
-  if (contract) return contract;
-  throw new RuleError(`contractId ${contractId} does not exist`, {
-    userMessage: "This contract has been deleted.",
-    code: "notFound",
-  });
+  assertFound(contract, { contractId }, "This contract has been deleted.");
+  return contract;
 }

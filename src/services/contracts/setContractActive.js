@@ -9,9 +9,10 @@ import { rescheduleVisits } from "./scheduleVisits";
 
 function getActivationChanges(contract, currentDate) {
   const month = toMonth(currentDate);
+  const initialMonth = getInitialLastBilledMonth(contract, currentDate);
   return {
     isActive: true,
-    lastBilledMonth: [contract.lastBilledMonth, getInitialLastBilledMonth(contract, currentDate)].sort().at(-1),
+    lastBilledMonth: contract.lastBilledMonth > initialMonth ? contract.lastBilledMonth : initialMonth,
     pausedMonths: contract.pausedMonths.filter((pausedMonth) => pausedMonth !== month),
   };
 }
@@ -29,7 +30,9 @@ export function setContractActive(context, { contractId, isActive }) {
     const previous = await billEndedMonths(handle, context, await loadContract(handle, contractId));
     if (previous.isActive === isActive) return listUnbilledCharges(handle, context, previous);
 
-    const changes = (isActive ? getActivationChanges : getDeactivationChanges)(previous, currentDate);
+    const changes = isActive
+      ? getActivationChanges(previous, currentDate)
+      : getDeactivationChanges(previous, currentDate);
     await contractsTable.update(handle, contractId, changes);
     const contract = { ...previous, ...changes };
     await rescheduleVisits(handle, context, contract, currentDate);

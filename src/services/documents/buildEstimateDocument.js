@@ -3,7 +3,7 @@ import { customersTable } from "../../database/tables";
 import { composeEstimateEmail } from "../../documents/estimate/estimateEmail";
 import { renderEstimateHtml } from "../../documents/estimate/renderEstimateHtml";
 import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
-import { isOpen, isPastValidUntil } from "../../domain/estimates/estimateStatus";
+import { isOnOffer } from "../../domain/estimates/estimateStatus";
 import { findReadinessProblem } from "../../domain/estimates/readiness";
 import { describeRevision } from "../../domain/estimates/variants";
 import { getCurrentDate } from "../clock";
@@ -16,23 +16,26 @@ async function loadRecords(handle, context, { estimateId, includesVariants }) {
 
   const records = [];
   for (const variant of await findJobEstimates(handle, record.estimate.measurementSetId)) {
-    const isOnOffer = isOpen(variant) && !isPastValidUntil(variant, getCurrentDate(context));
-    if (variant.id === estimateId || isOnOffer) records.push(await loadEstimateRecord(handle, variant.id));
+    const isIncluded = variant.id === estimateId || isOnOffer(variant, getCurrentDate(context));
+    if (isIncluded) records.push(await loadEstimateRecord(handle, variant.id));
   }
   return records.filter((variant) => variant.estimate.id === estimateId || findReadinessProblem(variant) === null);
 }
 
-async function buildVariant(context, record) {
-  const { estimate, signatureFile, isLocked } = record;
-  const acceptance = isLocked && {
+async function buildAcceptance(context, { estimate, signatureFile, acceptedDate }) {
+  return {
     signerName: estimate.signerName,
-    date: record.acceptedDate,
+    date: acceptedDate,
     isSigned: signatureFile !== null,
     signatureDataUri: await readImageDataUri(context, signatureFile?.relativePath),
   };
+}
+
+async function buildVariant(context, record) {
+  const { estimate, isLocked } = record;
   const variants = await context.database.runQuery((handle) => findJobEstimates(handle, estimate.measurementSetId));
   const presentation = { ...buildEstimatePresentation(record), revisionNote: describeRevision(estimate, variants) };
-  return { presentation, acceptance: acceptance || null };
+  return { presentation, acceptance: isLocked ? await buildAcceptance(context, record) : null };
 }
 
 /** Variants start as copies, so an image that several of them show is embedded once. */

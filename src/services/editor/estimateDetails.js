@@ -5,7 +5,7 @@ import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate } from "../clock";
 import { assertUnlocked, editEstimate, storeTotals } from "../estimates/editEstimate";
 import { loadEstimate } from "../estimates/getEstimateRecord";
-import { findEstimateRow } from "./findEstimateRow";
+import { getEstimateRow } from "./getEstimateRow";
 
 const TEXT_COLUMNS = ["title", "variantLabel", "scopeText", "paymentTerms", "warranty"];
 const EDITABLE_COLUMNS = [...TEXT_COLUMNS, "deposit", "validUntil", "priceDetail", "fuel", "taxes"];
@@ -42,7 +42,7 @@ export function updateEstimateDetails(context, { estimateId, changes }) {
 export function setDiscount(context, { estimateId, discount, optionGroupId = null }) {
   return editEstimate(context, estimateId, (handle, record) => {
     const isConditional = discount.mode === "fixed" && optionGroupId !== null;
-    const discountOptionGroupId = isConditional ? findEstimateRow(record.optionGroups, optionGroupId).id : null;
+    const discountOptionGroupId = isConditional ? getEstimateRow(record.optionGroups, optionGroupId).id : null;
     return estimatesTable.update(handle, estimateId, { discount, discountOptionGroupId });
   });
 }

@@ -1,7 +1,7 @@
 import { extraFeesTable } from "../../database/tables";
 import { getNextSortIndex } from "../estimates/addLineItems";
 import { editEstimate } from "../estimates/editEstimate";
-import { findEstimateRow } from "./findEstimateRow";
+import { getEstimateRow } from "./getEstimateRow";
 import { saveMemberOption } from "./optionGroups";
 
 /** Adds a fee, or with `extraFeeId` changes one, and returns its id. `option` is as for `saveLineItem`. */
@@ -9,7 +9,7 @@ export function saveExtraFee(context, { estimateId, extraFeeId, fields, option =
   return editEstimate(context, estimateId, async (handle, record) => {
     const optionGroupId = await saveMemberOption(handle, context, record, { option, memberId: extraFeeId });
     if (extraFeeId) {
-      const { id } = findEstimateRow(record.extraFees, extraFeeId);
+      const { id } = getEstimateRow(record.extraFees, extraFeeId);
       await extraFeesTable.update(handle, id, { ...fields, optionGroupId });
       return id;
     }

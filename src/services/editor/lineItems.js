@@ -1,32 +1,12 @@
-import { findLibraryItem, upsertLibraryItems } from "../../database/repositories/libraryRepository";
-import { libraryItemsTable, lineItemsTable } from "../../database/tables";
-import { LINE_ITEM_DEFAULTS } from "../../domain/estimates/lineItems";
-import { inferMaterial } from "../../domain/library/inferMaterial";
-import { createLibraryItemFromLineItem, isLineForItem } from "../../domain/library/libraryItem";
+import { lineItemsTable } from "../../database/tables";
+import { LINE_ITEM_DEFAULTS } from "../../domain/lineItems/lineItem";
 import { applyRuleSetting, listLinkedLineItems } from "../../domain/lineItems/ruleSetting";
 import { toBig } from "../../utils/decimal";
 import { insertLineItems, insertOptionGroup } from "../estimates/addLineItems";
 import { editEstimate } from "../estimates/editEstimate";
-import { findEstimateRow } from "./findEstimateRow";
+import { fillMissingLibraryPrices, insertLibraryCopy } from "../library/lineItemCopies";
+import { getEstimateRow } from "./getEstimateRow";
 import { saveMemberOption } from "./optionGroups";
-
-/** Returns the id of the new library item. */
-async function insertLibraryCopy(handle, context, lineItem) {
-  const item = { ...createLibraryItemFromLineItem(lineItem), id: context.device.ids.createId() };
-  await upsertLibraryItems(handle, [{ ...item, material: inferMaterial(item) }]);
-  return item.id;
-}
-
-/** Copies a line's price and cost to its library item where the item has none. */
-async function fillMissingLibraryPrices(handle, lineItem) {
-  const item = lineItem.libraryItemId && (await findLibraryItem(handle, lineItem.libraryItemId));
-  if (!item || !isLineForItem(lineItem, item)) return;
-  const priceCents = item.priceCents ?? lineItem.unitPriceCents;
-  const costCents = item.costCents ?? lineItem.unitCostCents;
-  const isChanged = priceCents !== item.priceCents || costCents !== item.costCents;
-  // Not an upsert, which would take the item out of a price adjustment's Undo.
-  if (isChanged) await libraryItemsTable.update(handle, item.id, { priceCents, costCents });
-}
 
 /** Stores `settingValue` on the lines linked to `lineItem`, and returns `lineItem` recalculated with it. */
 async function changeRuleSetting(handle, record, lineItem, settingValue) {
@@ -38,8 +18,8 @@ async function changeRuleSetting(handle, record, lineItem, settingValue) {
 
 /** A typed quantity, or another unit, no longer follows the measurements. */
 function getRuleChanges(storedLine, { quantity, unit }) {
-  const keepsRule = toBig(quantity).eq(storedLine.quantity) && unit === storedLine.unit;
-  return keepsRule ? {} : { quantityRule: null, formulaNote: null };
+  const isRuleKept = toBig(quantity).eq(storedLine.quantity) && unit === storedLine.unit;
+  return isRuleKept ? {} : { quantityRule: null, formulaNote: null };
 }
 
 /**
@@ -48,13 +28,13 @@ function getRuleChanges(storedLine, { quantity, unit }) {
  * calculated line.
  */
 export function saveLineItem(context, params) {
-  const { estimateId, lineItemId, fields, option = null, settingValue = null, savesToLibrary = false } = params;
+  const { estimateId, lineItemId, fields, option = null, settingValue = null, isSavedToLibrary = false } = params;
   return editEstimate(context, estimateId, async (handle, record) => {
-    let storedLine = lineItemId ? findEstimateRow(record.lineItems, lineItemId) : null;
+    let storedLine = lineItemId ? getEstimateRow(record.lineItems, lineItemId) : null;
     if (settingValue !== null) storedLine = await changeRuleSetting(handle, record, storedLine, settingValue);
     const optionGroupId = await saveMemberOption(handle, context, record, { option, memberId: lineItemId });
     const lineItem = { ...LINE_ITEM_DEFAULTS, ...storedLine, ...fields, optionGroupId };
-    if (savesToLibrary) lineItem.libraryItemId = await insertLibraryCopy(handle, context, lineItem);
+    if (isSavedToLibrary) lineItem.libraryItemId = await insertLibraryCopy(handle, context, lineItem);
     else await fillMissingLibraryPrices(handle, lineItem);
 
     if (!storedLine) return (await insertLineItems(handle, context, record, { lineItems: [lineItem] }))[0];
@@ -65,7 +45,7 @@ export function saveLineItem(context, params) {
 
 export function saveLineItemToLibrary(context, { estimateId, lineItemId }) {
   return editEstimate(context, estimateId, async (handle, record) => {
-    const libraryItemId = await insertLibraryCopy(handle, context, findEstimateRow(record.lineItems, lineItemId));
+    const libraryItemId = await insertLibraryCopy(handle, context, getEstimateRow(record.lineItems, lineItemId));
     await lineItemsTable.update(handle, lineItemId, { libraryItemId });
   });
 }
@@ -73,7 +53,7 @@ export function saveLineItemToLibrary(context, { estimateId, lineItemId }) {
 /** Puts a copy right below a line and returns its id. The copy of a lone optional line is an option of its own. */
 export function duplicateLineItem(context, { estimateId, lineItemId }) {
   return editEstimate(context, estimateId, async (handle, record) => {
-    const lineItem = findEstimateRow(record.lineItems, lineItemId);
+    const lineItem = getEstimateRow(record.lineItems, lineItemId);
     const optionGroup = record.optionGroups.find(({ id }) => id === lineItem.optionGroupId);
     const optionGroupId =
       optionGroup?.name === "" ? await insertOptionGroup(handle, context, record, optionGroup) : lineItem.optionGroupId;

@@ -53,7 +53,7 @@ describe("saveLineItem", () => {
   test("adds nothing to the library when the line is refused", async () => {
     const { context, runEdit } = await createEstimateSubject();
     const fields = buildLineItem({ quantity: "2000000" });
-    await expect(runEdit(saveLineItem, { fields, savesToLibrary: true })).rejects.toThrow("exceeds");
+    await expect(runEdit(saveLineItem, { fields, isSavedToLibrary: true })).rejects.toThrow("exceeds");
     expect(await listLibrary(context)).toEqual([]);
   });
 });

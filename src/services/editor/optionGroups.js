@@ -2,7 +2,7 @@ import { estimatesTable, optionGroupsTable } from "../../database/tables";
 import { getOptionName, listOptionMembers } from "../../domain/lineItems/options";
 import { insertOptionGroup } from "../estimates/addLineItems";
 import { editEstimate } from "../estimates/editEstimate";
-import { findEstimateRow } from "./findEstimateRow";
+import { getEstimateRow } from "./getEstimateRow";
 
 function listMemberIds(record, optionGroupId) {
   const { lineItems, extraFees } = listOptionMembers(record, optionGroupId);
@@ -30,7 +30,7 @@ export async function saveMemberOption(handle, context, record, { option, member
     return null;
   }
   if (option.id === null) return insertOptionGroup(handle, context, record, option);
-  const optionGroup = findEstimateRow(record.optionGroups, option.id);
+  const optionGroup = getEstimateRow(record.optionGroups, option.id);
   const name = chooseOptionName(record, optionGroup, option.name, memberId);
   await optionGroupsTable.update(handle, option.id, { name, isAccepted: option.isAccepted });
   return option.id;
@@ -38,14 +38,14 @@ export async function saveMemberOption(handle, context, record, { option, member
 
 export function renameOption(context, { estimateId, optionGroupId, name }) {
   return editEstimate(context, estimateId, (handle, record) =>
-    optionGroupsTable.update(handle, findEstimateRow(record.optionGroups, optionGroupId).id, { name }),
+    optionGroupsTable.update(handle, getEstimateRow(record.optionGroups, optionGroupId).id, { name }),
   );
 }
 
 /** Makes the lines and fees of an option part of the job. A discount that went with it then always applies. */
 export function makeOptionRequired(context, { estimateId, optionGroupId }) {
   return editEstimate(context, estimateId, async (handle, record) => {
-    await optionGroupsTable.remove(handle, findEstimateRow(record.optionGroups, optionGroupId).id);
+    await optionGroupsTable.remove(handle, getEstimateRow(record.optionGroups, optionGroupId).id);
     if (record.estimate.discountOptionGroupId === optionGroupId) {
       await estimatesTable.update(handle, estimateId, { discountOptionGroupId: null });
     }

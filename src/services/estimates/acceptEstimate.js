@@ -1,8 +1,8 @@
 import { findJobEstimates } from "../../database/repositories/estimateRepository";
 import { estimatesTable, filesTable } from "../../database/tables";
-import { assertActionAllowed, isActionAllowed } from "../../domain/estimates/estimateStatus";
-import { listIncludedLineItems } from "../../domain/estimates/listIncludedLineItems";
+import { assertActionAllowed, isActionAllowed, isCurrentAccepted } from "../../domain/estimates/estimateStatus";
 import { assertEstimateReady } from "../../domain/estimates/readiness";
+import { listIncludedLineItems } from "../../domain/lineItems/options";
 import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate, getTimestamp } from "../clock";
 import { insertSnapshot } from "../files/insertSnapshot";
@@ -35,7 +35,7 @@ function insertRecordSnapshot(handle, context, record) {
 async function closeOtherVariants(handle, estimate, decidedDate) {
   const variants = await findJobEstimates(handle, estimate.measurementSetId);
   for (const variant of variants.filter(({ id }) => id !== estimate.id)) {
-    if (variant.status === "accepted" && variant.replacedByEstimateId === null) {
+    if (isCurrentAccepted(variant)) {
       await estimatesTable.update(handle, variant.id, { replacedByEstimateId: estimate.id });
     } else if (isActionAllowed(variant, "decline")) {
       await estimatesTable.update(handle, variant.id, {

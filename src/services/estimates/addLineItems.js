@@ -1,5 +1,5 @@
 import { lineItemsTable, optionGroupsTable } from "../../database/tables";
-import { LINE_ITEM_DEFAULTS } from "../../domain/estimates/lineItems";
+import { LINE_ITEM_DEFAULTS } from "../../domain/lineItems/lineItem";
 import { editEstimate } from "./editEstimate";
 
 export function getNextSortIndex(rows) {

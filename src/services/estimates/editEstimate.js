@@ -2,7 +2,7 @@ import { deleteEmptyOptionGroups, findPricedContent } from "../../database/repos
 import { findMeasurements } from "../../database/repositories/measurementRepository";
 import { estimatesTable } from "../../database/tables";
 import { calculateEstimateTotals } from "../../domain/estimates/calculateEstimateTotals";
-import { assertLineItemLimits } from "../../domain/estimates/lineItems";
+import { assertLineItemLimits } from "../../domain/lineItems/lineItem";
 import { NO_AMOUNT } from "../../domain/pricing/calculateTotals";
 import { generateScopeText } from "../../domain/scope/generateScopeText";
 import { RuleError } from "../../utils/RuleError";

@@ -36,19 +36,19 @@ function assertNotPast(validUntil, currentDate) {
   });
 }
 
-async function isSendable(handle, estimate, currentDate) {
+async function isReadyAndValid(handle, estimate, currentDate) {
   const problem = findReadinessProblem(await findPricedContent(handle, estimate.id));
   return problem === null && !isPastValidUntil(estimate, currentDate);
 }
 
 /** Whether `markEstimateSent` would accept these parameters and change an estimate. */
-export function canMarkEstimateSent(context, { estimateId, includesVariants = false }) {
+export function isEstimateSendable(context, { estimateId, includesVariants = false }) {
   const currentDate = getCurrentDate(context);
   return context.database.runQuery(async (handle) => {
     const estimate = await loadEstimate(handle, estimateId);
-    if (isActionAllowed(estimate, "send")) return isSendable(handle, estimate, currentDate);
+    if (isActionAllowed(estimate, "send")) return isReadyAndValid(handle, estimate, currentDate);
     for (const variant of includesVariants ? await findJobEstimates(handle, estimate.measurementSetId) : []) {
-      if (isActionAllowed(variant, "send") && (await isSendable(handle, variant, currentDate))) return true;
+      if (isActionAllowed(variant, "send") && (await isReadyAndValid(handle, variant, currentDate))) return true;
     }
     return false;
   });
@@ -58,7 +58,7 @@ export function canMarkEstimateSent(context, { estimateId, includesVariants = fa
 export function markEstimateSent(context, params) {
   const currentDate = getCurrentDate(context);
   return changeStatus(context, params, "send", async (handle, estimate) => {
-    if (estimate.id !== params.estimateId && !(await isSendable(handle, estimate, currentDate))) return null;
+    if (estimate.id !== params.estimateId && !(await isReadyAndValid(handle, estimate, currentDate))) return null;
     assertEstimateReady({ estimate, ...(await findPricedContent(handle, estimate.id)) });
     assertNotPast(estimate.validUntil, currentDate);
     return { status: "sent", sentAt: getTimestamp(context), sentTotalCents: estimate.totalCents };
@@ -98,14 +98,7 @@ export function reopenEstimate(context, { estimateId }) {
 /** Moves an accepted job to Declined. It keeps its snapshot and payments, and its invoice is voided. */
 export function cancelEstimate(context, { estimateId }) {
   return changeStatus(context, { estimateId }, "cancel", async (handle, estimate) => {
-    await voidJobInvoice(handle, context, estimate.measurementSetId);
+    await voidJobInvoice(handle, estimate.measurementSetId);
     return { status: "declined", declineReason: "cancelled", decidedDate: getCurrentDate(context) };
   });
-}
-
-/** Records a share or a presentation, which postpones the quiet reminder. */
-export async function recordEstimateActivity(context, { estimateId }) {
-  await context.database.runTransaction((handle) =>
-    estimatesTable.update(handle, estimateId, { lastActivityAt: getTimestamp(context) }),
-  );
 }

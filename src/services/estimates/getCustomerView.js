@@ -1,10 +1,10 @@
 import { findJobEstimates } from "../../database/repositories/estimateRepository";
 import { buildEstimatePresentation } from "../../domain/estimates/buildEstimatePresentation";
 import { listDifferenceRows, listOptionDifferenceRows } from "../../domain/estimates/compareVariants";
-import { isOpen, isPastValidUntil } from "../../domain/estimates/estimateStatus";
-import { listIncludedLineItems } from "../../domain/estimates/listIncludedLineItems";
+import { isOnOffer } from "../../domain/estimates/estimateStatus";
 import { listWorkRows } from "../../domain/estimates/listWorkRows";
 import { describeRevision, formatVariantName } from "../../domain/estimates/variants";
+import { listIncludedLineItems } from "../../domain/lineItems/options";
 import { getCurrentDate } from "../clock";
 import { loadEstimateRecord } from "./getEstimateRecord";
 
@@ -14,7 +14,7 @@ async function loadOfferedPresentations(handle, context, variants, presentation)
   for (const variant of variants) {
     if (variant.id === presentation.estimateId) {
       presentations.push(presentation);
-    } else if (isOpen(variant) && !isPastValidUntil(variant, getCurrentDate(context))) {
+    } else if (isOnOffer(variant, getCurrentDate(context))) {
       const variantPresentation = buildEstimatePresentation(await loadEstimateRecord(handle, variant.id));
       if (!variantPresentation.isDraft) presentations.push(variantPresentation);
     }

@@ -4,15 +4,12 @@ import { findMeasurements } from "../../database/repositories/measurementReposit
 import { findEstimatePhotos } from "../../database/repositories/photoRepository";
 import { customersTable, estimatesTable, filesTable, snapshotsTable } from "../../database/tables";
 import { calculateEstimateTotals } from "../../domain/estimates/calculateEstimateTotals";
-import { RuleError } from "../../utils/RuleError";
+import { assertFound } from "../assertFound";
 
 export async function loadEstimate(handle, estimateId) {
   const estimate = await estimatesTable.findById(handle, estimateId);
-  if (estimate) return estimate;
-  throw new RuleError(`estimateId ${estimateId} does not exist`, {
-    userMessage: "This estimate has been deleted.",
-    code: "notFound",
-  });
+  assertFound(estimate, { estimateId }, "This estimate has been deleted.");
+  return estimate;
 }
 
 async function loadLiveContent(handle, estimate) {

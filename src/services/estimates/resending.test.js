@@ -4,7 +4,7 @@ import { buildLineItem } from "../../../dev/testing/fixtures";
 import { isChangedSinceSent } from "../../domain/estimates/estimateStatus";
 import { addLineItems } from "./addLineItems";
 import { createVariant } from "./copyEstimate";
-import { canMarkEstimateSent, markEstimateSent } from "./estimateStatus";
+import { isEstimateSendable, markEstimateSent } from "./estimateStatus";
 
 let context;
 let estimateId;
@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 test("an unchanged sent estimate is not sent again", async () => {
-  expect(await canMarkEstimateSent(context, { estimateId })).toBe(false);
+  expect(await isEstimateSendable(context, { estimateId })).toBe(false);
 });
 
 test("a new total marks a sent estimate as changed", async () => {
@@ -35,10 +35,10 @@ test("sending it again clears the mark", async () => {
 test("a changed estimate with an unpriced line cannot be sent again", async () => {
   await addLine();
   await addLine({ unitPriceCents: null });
-  expect(await canMarkEstimateSent(context, { estimateId })).toBe(false);
+  expect(await isEstimateSendable(context, { estimateId })).toBe(false);
 });
 
 test("a draft variant that is shared together with a sent estimate can be marked sent", async () => {
   await createVariant(context, { estimateId });
-  expect(await canMarkEstimateSent(context, { estimateId, includesVariants: true })).toBe(true);
+  expect(await isEstimateSendable(context, { estimateId, includesVariants: true })).toBe(true);
 });

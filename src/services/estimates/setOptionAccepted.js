@@ -1,7 +1,7 @@
 import { findPricedContent, findTotalsContent } from "../../database/repositories/estimateContentRepository";
 import { findJobEstimates } from "../../database/repositories/estimateRepository";
 import { optionGroupsTable } from "../../database/tables";
-import { isOpen } from "../../domain/estimates/estimateStatus";
+import { isEstimateOpen } from "../../domain/estimates/estimateStatus";
 import { getOptionName } from "../../domain/lineItems/options";
 import { assertUnlocked, storeTotals } from "./editEstimate";
 import { loadEstimate } from "./getEstimateRecord";
@@ -14,7 +14,7 @@ async function listNamedOptions(handle, estimate) {
 /** Finds the options of the same name in the job's other open variants, as `[{ estimate, optionGroupId }]`. */
 async function findMatchingOptions(handle, estimate, optionGroupId) {
   const variants = await findJobEstimates(handle, estimate.measurementSetId);
-  const otherVariants = variants.filter((variant) => variant.id !== estimate.id && isOpen(variant));
+  const otherVariants = variants.filter((variant) => variant.id !== estimate.id && isEstimateOpen(variant));
   if (otherVariants.length === 0) return [];
 
   const { name } = (await listNamedOptions(handle, estimate)).find(({ id }) => id === optionGroupId);

@@ -40,8 +40,8 @@ export async function removeUnusedFiles(context) {
   for (const relativePath of await context.database.runTransaction(deleteUnreferencedFileRows)) {
     await files.remove(files.getDocumentUri(relativePath));
   }
-  const wasRestoreInterrupted = (await files.listFiles(getStagedUri(context))).length > 0;
-  if (wasRestoreInterrupted) await removeFilesWithoutRows(context);
+  const hasInterruptedRestore = (await files.listFiles(getStagedUri(context))).length > 0;
+  if (hasInterruptedRestore) await removeFilesWithoutRows(context);
   for (const directory of CACHE_DIRECTORIES) {
     await removeOldFiles(context.device, await files.listFiles(files.getCacheUri(directory)), CACHE_FILE_MIN_AGE_MS);
   }

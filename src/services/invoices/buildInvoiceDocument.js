@@ -7,7 +7,7 @@ import { getCurrentDate } from "../clock";
 import { readImageDataUri } from "../documents/readImageDataUri";
 import { getInvoiceRecord } from "./getInvoiceRecord";
 
-function describeStanding({ invoice, business, balanceCents, excessCents }, currentDate) {
+function describeBalance({ invoice, business, balanceCents, excessCents }, currentDate) {
   if (invoice.status === "void") return "It has been voided, so please disregard any earlier copy.";
   if (excessCents > 0) return `It is paid in full, and we owe you a refund of ${formatMoney(excessCents)}.`;
   if (invoice.status === "paid") return "It is paid in full.";
@@ -39,7 +39,7 @@ export async function buildInvoiceDocument(context, { invoiceId }) {
       business,
       customer: { name: invoice.customerName, email: invoice.customerEmail },
       subject: `${getSubjectPrefix(invoice, currentDate)}${business.invoiceTitle} ${invoiceNumber} from ${business.name}`,
-      message: `Invoice ${invoiceNumber}${job} is attached. ${describeStanding(record, currentDate)}`,
+      message: `Invoice ${invoiceNumber}${job} is attached. ${describeBalance(record, currentDate)}`,
     }),
   };
 }

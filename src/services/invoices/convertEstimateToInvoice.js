@@ -5,7 +5,7 @@ import { RuleError } from "../../utils/RuleError";
 import { loadEstimateRecord } from "../estimates/getEstimateRecord";
 import { loadAccount } from "../payments/account";
 import { insertPayment } from "../payments/savePayment";
-import { insertInvoice } from "./issueInvoice";
+import { insertInvoice } from "./insertInvoice";
 import { voidJobInvoice } from "./voidInvoice";
 
 function assertConvertible(estimate, account, { deposit, isReissue }) {
@@ -41,7 +41,7 @@ export function convertEstimateToInvoice(context, { estimateId, deposit, isReiss
     const { customerId, measurementSetId, quoteNumber, title, currency } = record.estimate;
     assertConvertible(record.estimate, await loadAccount(handle, { measurementSetId }), { deposit, isReissue });
 
-    await voidJobInvoice(handle, context, measurementSetId);
+    await voidJobInvoice(handle, measurementSetId);
     const account = await loadAccount(handle, { measurementSetId });
     if (deposit) await insertPayment(handle, context, account, { ...deposit, kind: "deposit" });
 

@@ -7,7 +7,7 @@ function markInvoiceVoid(handle, invoice) {
   return invoicesTable.update(handle, invoice.id, { status: "void", receivedCents });
 }
 
-export async function voidJobInvoice(handle, context, measurementSetId) {
+export async function voidJobInvoice(handle, measurementSetId) {
   const invoice = await findJobInvoice(handle, measurementSetId);
   if (invoice) await markInvoiceVoid(handle, invoice);
 }

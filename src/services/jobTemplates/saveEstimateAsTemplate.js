@@ -1,14 +1,12 @@
 import { upsertLibraryItems } from "../../database/repositories/libraryRepository";
 import { createTemplateLine } from "../../domain/jobTemplates/templateLines";
-import { inferMaterial } from "../../domain/library/inferMaterial";
-import { createLibraryItemFromLineItem } from "../../domain/library/libraryItem";
 import { loadEstimateRecord } from "../estimates/getEstimateRecord";
+import { createLibraryCopy } from "../library/lineItemCopies";
 import { findCurrentLibraryItem, storeJobTemplate } from "./jobTemplates";
 
 /** A line that was renamed on the estimate, or typed there, becomes a library item of its own. */
 async function findOrCreateLibraryItem(handle, context, lineItem) {
-  const fields = createLibraryItemFromLineItem(lineItem);
-  const newItem = { ...fields, material: inferMaterial(fields), id: context.device.ids.createId() };
+  const newItem = createLibraryCopy(context, lineItem);
   const storedItem = await findCurrentLibraryItem(handle, { ...newItem, id: lineItem.libraryItemId });
   if (storedItem?.name === newItem.name) return storedItem;
 

@@ -11,10 +11,10 @@ import { MAX_AMOUNT_CENTS } from "../../domain/limits";
 import { formatMoney } from "../../utils/money";
 import { RuleError } from "../../utils/RuleError";
 
-const LAST_PERCENT_SETTING = "lastPriceAdjustmentPercent";
+const LAST_PERCENT_KEY = "lastPriceAdjustmentPercent";
 
 export function findLastAdjustmentPercent(handle) {
-  return getSetting(handle, LAST_PERCENT_SETTING);
+  return getSetting(handle, LAST_PERCENT_KEY);
 }
 
 export function listAdjustmentExamples(context) {
@@ -34,7 +34,7 @@ export function adjustLibraryPrices(context, { percent }) {
       });
     }
     await replaceLibraryPrices(handle, prices);
-    await putSetting(handle, LAST_PERCENT_SETTING, percent);
+    await putSetting(handle, LAST_PERCENT_KEY, percent);
   });
 }
 

@@ -50,7 +50,7 @@ export async function findSeededTrades(handle) {
  * Adds the unpriced items and the job templates of `trades`, and brings the trades added earlier to `unitSystem`.
  * It never changes a stored item, and a trade already seeded in `unitSystem` is skipped.
  */
-export async function seedLibrary(handle, context, { trades = [], unitSystem }) {
+export async function seedLibrary(handle, { trades = [], unitSystem }) {
   for (const trade of new Set([...(await findSeededTrades(handle)), ...trades])) {
     await seedTrade(handle, trade, unitSystem);
   }
@@ -59,7 +59,7 @@ export async function seedLibrary(handle, context, { trades = [], unitSystem }) 
 export function addTrades(context, { trades }) {
   return context.database.runTransaction(async (handle) => {
     const { unitSystem } = await findBusinessProfile(handle);
-    await seedLibrary(handle, context, { trades, unitSystem });
+    await seedLibrary(handle, { trades, unitSystem });
     await businessProfileTable.update(handle, BUSINESS_PROFILE_ID, { trades: await findSeededTrades(handle) });
   });
 }

@@ -6,7 +6,7 @@ import { addTrades, seedLibrary } from "./seedLibrary";
 const createBedsContext = () => createLibraryContext({ trades: ["bedsAndMulch"], isPriced: false });
 
 function switchToMetric(context) {
-  return context.database.runTransaction((handle) => seedLibrary(handle, context, { unitSystem: "metric" }));
+  return context.database.runTransaction((handle) => seedLibrary(handle, { unitSystem: "metric" }));
 }
 
 test("adds the items of the chosen trades only", async () => {

@@ -5,17 +5,15 @@ import {
   findMeasurementProblem,
 } from "../../domain/measurement/measurementRecord";
 import { RuleError } from "../../utils/RuleError";
+import { assertFound } from "../assertFound";
 import { getNextSortIndex } from "../estimates/addLineItems";
 import { editEstimate } from "../estimates/editEstimate";
 import { updateDraftsFromMeasurements } from "./applyMeasurementChanges";
 
 export function getMeasurement({ measurements }, measurementId) {
   const measurement = measurements.find(({ id }) => id === measurementId);
-  if (measurement) return measurement;
-  throw new RuleError(`measurementId ${measurementId} does not exist`, {
-    userMessage: "This measurement has been deleted.",
-    code: "notFound",
-  });
+  assertFound(measurement, { measurementId }, "This measurement has been deleted.");
+  return measurement;
 }
 
 export function assertMeasurementFits(measurement, measurements) {

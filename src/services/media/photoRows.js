@@ -1,6 +1,6 @@
 import { findPhoto } from "../../database/repositories/photoRepository";
 import { photosTable } from "../../database/tables";
-import { RuleError } from "../../utils/RuleError";
+import { assertFound } from "../assertFound";
 import { getTimestamp } from "../clock";
 import { editEstimate } from "../estimates/editEstimate";
 
@@ -17,6 +17,6 @@ export function insertPhoto(handle, context, { estimateId, kind, fileId, thumbna
 
 export async function loadPhoto(handle, photoId) {
   const photo = await findPhoto(handle, photoId);
-  if (photo) return photo;
-  throw new RuleError(`photoId ${photoId} does not exist`, { userMessage: "This photo has been deleted." });
+  assertFound(photo, { photoId }, "This photo has been deleted.");
+  return photo;
 }

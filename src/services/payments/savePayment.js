@@ -1,6 +1,6 @@
 import { paymentsTable } from "../../database/tables";
 import { assertAmountWithinLimit, assertRefundsCovered } from "../../domain/invoices/account";
-import { RuleError } from "../../utils/RuleError";
+import { assertFound } from "../assertFound";
 import { loadAccount, updateInvoiceBalance } from "./account";
 
 export async function insertPayment(handle, context, account, { kind, amountCents, date, method, note = "" }) {
@@ -14,9 +14,7 @@ export async function insertPayment(handle, context, account, { kind, amountCent
 
 async function loadPaymentWithAccount(handle, paymentId) {
   const payment = await paymentsTable.findById(handle, paymentId);
-  if (!payment) {
-    throw new RuleError(`paymentId ${paymentId} does not exist`, { userMessage: "That payment was already deleted." });
-  }
+  assertFound(payment, { paymentId }, "That payment was already deleted.");
   const account = await loadAccount(handle, payment);
   return { payment, account, otherPayments: account.payments.filter(({ id }) => id !== paymentId) };
 }

@@ -3,6 +3,7 @@ import { getSetting, putSetting } from "../../database/repositories/settingRepos
 import { buildReminders } from "../../domain/reminders/buildReminders";
 import { BACKUP_DAY_COUNT, DEFAULT_REMINDER_SWITCHES } from "../../domain/reminders/reminderKinds";
 import { countDaysBetween } from "../../utils/dates";
+import { LAST_BACKUP_KEY } from "../backup/backupStatus";
 import { getCurrentDate } from "../clock";
 
 const SWITCHES_KEY = "reminderSwitches";
@@ -24,7 +25,7 @@ export function setReminderSwitch({ database }, { kind, isEnabled }) {
 export function getReminderInputs(context) {
   return context.database.runQuery(async (handle) => ({
     sentEstimates: await findValidSentEstimates(handle, getCurrentDate(context)),
-    lastBackupAt: await getSetting(handle, "lastBackupAt"),
+    lastBackupAt: await getSetting(handle, LAST_BACKUP_KEY),
     firstCustomerAt: await findFirstCustomerTimestamp(handle),
     switches: await loadSwitches(handle),
   }));

@@ -1,10 +1,11 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createSentEstimate, signTestEstimate } from "../../../dev/testing/estimateFixtures";
 import { createTestCustomer } from "../../../dev/testing/fixtures";
-import { putSetting } from "../../database/repositories/settingRepository";
+import { recordBackup } from "../backup/backupStatus";
 import { getTimestamp } from "../clock";
 import { createVariant } from "../estimates/copyEstimate";
-import { markEstimateSent, recordEstimateActivity } from "../estimates/estimateStatus";
+import { markEstimateSent } from "../estimates/estimateStatus";
+import { recordEstimateActivity } from "../estimates/recordEstimateActivity";
 import { requestNotificationPermissionIfUseful } from "./notificationPermission";
 import { startNotificationSync } from "./notificationSync";
 import { dismissReminderBanner, listReminderBanners, setReminderSwitch } from "./reminders";
@@ -75,7 +76,7 @@ describe("scheduled notifications", () => {
   test("a backup postpones the backup reminder by a week", async () => {
     await createTestCustomer(context);
     controls.setDate("2027-05-06");
-    await context.database.runTransaction((handle) => putSetting(handle, "lastBackupAt", getTimestamp(context)));
+    await recordBackup(context, { backup: { createdAt: getTimestamp(context) } });
     expect((await listFireTimes("backup"))[0]).toEqual(new Date(2027, 4, 13, 9));
   });
 

@@ -7,7 +7,7 @@ import {
   sumCollectedByMonth,
   sumInvoicedByMonth,
 } from "../../database/repositories/reportRepository";
-import { formatFeeName } from "../../domain/estimates/extraFees";
+import { formatFeeName } from "../../domain/lineItems/extraFee";
 import { summarizeJobValues, summarizeOutcomes } from "../../domain/reports/jobStatistics";
 import { summarizeMonthlyIncome } from "../../domain/reports/monthlyIncome";
 

@@ -51,9 +51,9 @@ async function readText(file, entry) {
 
 test("calculates the CRC of an entry across its chunks", async () => {
   const file = await writeZip(async (zip) => {
-    const append = zip.startEntry("a");
-    await append(strToU8("first "), false);
-    await append(strToU8("second"), true);
+    const appendBytes = zip.startEntry("a");
+    await appendBytes(strToU8("first "), false);
+    await appendBytes(strToU8("second"), true);
   });
   expect(await readZipDirectory(file, LIMITS)).toMatchObject([{ crc32: crc32("first second"), byteCount: 12 }]);
 });

@@ -43,7 +43,7 @@ export function assertSignature(range, index, { signature }) {
   if (range.getUint32(index) !== signature) throw new ZipError(`Expected signature ${signature} at index ${index}`);
 }
 
-async function startsAsZip(reader) {
+async function hasZipSignature(reader) {
   return reader.byteCount >= 4 && (await readRange(reader, 0, 4)).getUint32(0) === LOCAL_HEADER.signature;
 }
 
@@ -57,7 +57,8 @@ async function readEndRecord(reader) {
 
   let index = tailLength - END_RECORD.byteCount;
   while (index >= 0 && !isEndRecordAt(index)) index -= 1;
-  if (index < 0) throw new ZipError("No end of central directory", (await startsAsZip(reader)) ? "damaged" : "notZip");
+  if (index < 0)
+    throw new ZipError("No end of central directory", (await hasZipSignature(reader)) ? "damaged" : "notZip");
 
   const locatorIndex = index - ZIP64_LOCATOR.byteCount;
   if (locatorIndex < 0 || tail.getUint32(locatorIndex) !== ZIP64_LOCATOR.signature) {

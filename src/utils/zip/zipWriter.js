@@ -1,7 +1,8 @@
 import CRC32 from "crc-32";
 import { Zip } from "fflate";
+import { clampValue } from "../clampValue";
+import { STORED_METHOD } from "./zipEntry";
 
-const STORED_METHOD = 0;
 // Headers and small entries are collected, because each write is a round trip to a native thread.
 const BUFFER_BYTE_COUNT = 2 ** 21;
 // The DOS timestamp of a zip entry cannot represent other years.
@@ -10,7 +11,7 @@ const LATEST_ENTRY_TIME = new Date(2099, 0, 1);
 
 /** Streams uncompressed entries, one at a time, to the async function `write(bytes)`. */
 export function createZipWriter(write, modifiedAt) {
-  const mtime = Math.min(Math.max(modifiedAt, EARLIEST_ENTRY_TIME), LATEST_ENTRY_TIME);
+  const mtime = clampValue(modifiedAt, EARLIEST_ENTRY_TIME, LATEST_ENTRY_TIME);
   const buffer = new Uint8Array(BUFFER_BYTE_COUNT);
   const pendingChunks = [];
   let bufferedByteCount = 0;
@@ -24,7 +25,7 @@ export function createZipWriter(write, modifiedAt) {
     bufferedByteCount = 0;
   }
 
-  async function flush() {
+  async function drainPendingChunks() {
     for (const chunk of pendingChunks.splice(0)) {
       if (bufferedByteCount + chunk.length > buffer.length) await writeBuffer();
       if (chunk.length > buffer.length) {
@@ -38,22 +39,22 @@ export function createZipWriter(write, modifiedAt) {
 
   return {
     /**
-     * Returns `append(bytes, isFinal)` for a new entry. A known `crc32` avoids calculating it in JavaScript, which is
+     * Returns `appendBytes(bytes, isFinal)` for a new entry. A known `crc32` avoids calculating it in JavaScript, which is
      * by far the slowest part of writing.
      */
     startEntry(name, crc32) {
       const entry = { filename: name, compression: STORED_METHOD, mtime, size: 0, crc: crc32 ?? 0 };
       zip.add(entry);
-      return function append(bytes, isFinal) {
+      return function appendBytes(bytes, isFinal) {
         entry.size += bytes.length;
         if (crc32 === undefined) entry.crc = CRC32.buf(bytes, entry.crc);
         entry.ondata(null, bytes, isFinal);
-        return flush();
+        return drainPendingChunks();
       };
     },
     async finish() {
       zip.end();
-      await flush();
+      await drainPendingChunks();
       await writeBuffer();
     },
   };

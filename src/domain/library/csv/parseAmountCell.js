@@ -15,7 +15,7 @@ export function quoteCell(cell) {
   return `“${cell.length > MAX_QUOTED_LENGTH ? `${cell.slice(0, MAX_QUOTED_LENGTH)}…` : cell}”`;
 }
 
-export function usesDecimalComma(cell = "") {
+export function includesDecimalComma(cell = "") {
   return DECIMAL_COMMA_PATTERN.test(cell);
 }
 

@@ -2,7 +2,7 @@ import { unescapeFormula } from "../../../utils/csv";
 import { SECTION_LABELS } from "../../sections";
 import { CsvError } from "./CsvError";
 import { findCostClass, findPricingMode, findSection, findTrade, findUnit } from "./keywords";
-import { parseAmountCell, quoteCell, usesDecimalComma } from "./parseAmountCell";
+import { parseAmountCell, quoteCell, includesDecimalComma } from "./parseAmountCell";
 import { readCsvTable } from "./readCsvTable";
 
 const SECTION_CHOICES = Object.values(SECTION_LABELS).join(", ");
@@ -72,7 +72,7 @@ function toErrorEntry(error, lineNumber) {
 
 function parseTable(table) {
   const { price, cost } = table.columnIndexes;
-  const hasDecimalComma = table.records.some(({ cells }) => [cells[price], cells[cost]].some(usesDecimalComma));
+  const hasDecimalComma = table.records.some(({ cells }) => [cells[price], cells[cost]].some(includesDecimalComma));
   const rows = [];
   const errors = [];
   for (const record of table.records) {

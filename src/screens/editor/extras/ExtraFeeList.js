@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { CardList, ListRow } from "../../../components";
-import { EXTRA_FEE_LABELS } from "../../../domain/estimates/extraFees";
+import { EXTRA_FEE_LABELS } from "../../../domain/lineItems/extraFee";
 import { useWordLocalizer } from "../../../state/useWordLocalizer";
 import { formatMoney } from "../../../utils/money";
 import { OptionBadge } from "../options/OptionBadge";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { ActionTile, ActionTileRow, CardList, ListRow, ScreenScroll, SectionHeader } from "../../../components";
-import { EXTRA_FEE_LABELS } from "../../../domain/estimates/extraFees";
+import { EXTRA_FEE_LABELS } from "../../../domain/lineItems/extraFee";
 import { formatTaxLabel } from "../../../domain/pricing/listTotalRows";
 import { useWordLocalizer } from "../../../state/useWordLocalizer";
 import { formatMoney } from "../../../utils/money";

@@ -35,10 +35,10 @@ function LineItemForm({ record, navigation, route }) {
     navigation.goBack();
   }
 
-  async function save({ savesToLibrary, settingValue, ...values }) {
+  async function save({ isSavedToLibrary, settingValue, ...values }) {
     await runEdit(saveLineItem, {
       lineItemId: lineItem.id,
-      savesToLibrary,
+      isSavedToLibrary,
       settingValue,
       ...splitOptionValues(values),
     });
@@ -78,7 +78,7 @@ function LineItemForm({ record, navigation, route }) {
         {lineItem.libraryItemId ? null : (
           <FormSwitchRow
             form={form}
-            name="savesToLibrary"
+            name="isSavedToLibrary"
             title="Save to library"
             subtitle="Use it on other estimates"
           />

@@ -1,8 +1,8 @@
 import { useWatch } from "react-hook-form";
 
 import { CardList, ListRow, Notice, showPrompt } from "../../../components";
-import { formatLineName } from "../../../domain/estimates/lineItems";
 import { createLineItemFromLibraryItem, isLineForItem } from "../../../domain/library/libraryItem";
+import { formatLineName } from "../../../domain/lineItems/lineItem";
 import { toPricedItemFormValues } from "../../../domain/lineItems/pricedItemSchema";
 import { applyRuleSetting, getRuleSetting, listLinkedLineItems } from "../../../domain/lineItems/ruleSetting";
 import { getLibraryItem } from "../../../services/library/libraryItems";

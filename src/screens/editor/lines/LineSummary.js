@@ -1,16 +1,16 @@
 import { useWatch } from "react-hook-form";
 
 import { Notice, Row, Text } from "../../../components";
-import { moneyField } from "../../../domain/fields";
+import { createMoneyField } from "../../../domain/fields";
 import { calculateMargin } from "../../../domain/lineItems/margin";
-import { quantityField } from "../../../domain/lineItems/pricedItemSchema";
+import { createQuantityField } from "../../../domain/lineItems/pricedItemSchema";
 import { calculateLineAmount } from "../../../domain/pricing/calculateTotals";
 import { spacing } from "../../../theme";
 import { toBig } from "../../../utils/decimal";
 import { formatMoney } from "../../../utils/money";
 
-const QUANTITY_FIELD = quantityField();
-const MONEY_FIELD = moneyField();
+const QUANTITY_FIELD = createQuantityField();
+const MONEY_FIELD = createMoneyField();
 
 /** The numbers typed so far. One that is blank or unclear is null. */
 function useTypedAmounts(form) {

@@ -42,7 +42,7 @@ export async function insertInvoice(handle, context, { work, quoteNumber = null,
 }
 
 /** Issues a contract's invoice inside the caller's transaction, and returns it. */
-export function issueInvoice(handle, context, params) {
+export function insertContractInvoice(handle, context, params) {
   const { customerId, contractId, periodMonth, isAutomatic, title, currency } = params;
   const work = buildContractWork(params);
   return insertInvoice(handle, context, { customerId, contractId, periodMonth, isAutomatic, title, currency, work });

@@ -1,4 +1,4 @@
-import { formatLineQuantity } from "./lineItems";
+import { formatLineQuantity } from "./lineItem";
 
 test.each([
   ["3", "load", "3 loads"],

@@ -24,12 +24,6 @@ export function formatOrderQuantity(quantity, unit) {
   return formatDecimal(quantity, { maxDigits: 2, minDigits: TWO_DIGIT_UNITS.includes(unit) ? 2 : 0 });
 }
 
-export function assertPositive(parameters) {
-  for (const [name, value] of Object.entries(parameters)) {
-    if (toBig(value).lte(0)) throw new RangeError(`${name} must be greater than 0, received ${value}`);
-  }
-}
-
 export function addPercent(value, percent) {
   return toBig(value).times(toBig(percent).plus(100)).div(100);
 }
@@ -56,11 +50,16 @@ export function roundUpResult({ expression, exactQuantity, unit, noun = unit, st
   const quantity = roundUpToStep(exactQuantity, step);
   const appendNoun = (amount) => `${amount} ${noun === "load" && amount !== "1" ? "loads" : noun}`.trim();
   const orderText = appendNoun(formatOrderQuantity(quantity, unit));
-  const equate = (text) => (expression ? `${expression} = ${text}` : text);
-  if (quantity.eq(exactQuantity)) return createResult({ quantity, unit, steps: [equate(orderText)] });
+  const prependExpression = (text) => (expression ? `${expression} = ${text}` : text);
+  if (quantity.eq(exactQuantity)) return createResult({ quantity, unit, steps: [prependExpression(orderText)] });
 
   // Two decimals would show 2.001 as "2, rounded up to 2.25".
   const maxDigits = exactQuantity.round(2).mod(step).eq(0) ? 4 : 2;
   const exactText = appendNoun(formatDecimal(exactQuantity, { maxDigits }));
-  return createResult({ quantity, exactQuantity, unit, steps: [equate(exactText), `Rounded up to ${orderText}`] });
+  return createResult({
+    quantity,
+    exactQuantity,
+    unit,
+    steps: [prependExpression(exactText), `Rounded up to ${orderText}`],
+  });
 }
