@@ -25,12 +25,12 @@ const FONT_SOURCES = { Inter_500Medium, Inter_600SemiBold, Inter_700Bold, Inter_
 SplashScreen.preventAutoHideAsync();
 
 function AppContent({ device }) {
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const { context, error, retry } = useLaunch(device);
+  const [hasLoadedFonts, fontError] = useFonts(FONT_SOURCES);
+  const { context, error, retryLaunch } = useLaunch(device);
 
   // After a font error the app runs with the system font.
-  if (!areFontsLoaded && !fontError) return null;
-  if (error) return <DatabaseFailureScreen error={error} onRetry={retry} />;
+  if (!hasLoadedFonts && !fontError) return null;
+  if (error) return <DatabaseFailureScreen error={error} onRetry={retryLaunch} />;
   if (!context) return null;
   return (
     <ServiceProvider context={context}>

@@ -58,8 +58,6 @@ export function PricedItemFields({
   unitSystem,
   descriptionLabel = "Description",
   hasQuantity = false,
-  hasCost = true,
-  hasSection = true,
   autoFocus = false,
   children,
 }) {
@@ -112,17 +110,14 @@ export function PricedItemFields({
         />
       ) : null}
       <FormSegmentedControl form={form} name="costClass" label="Counts as" options={costClassOptions} />
-      {hasSection ? (
-        <FormChipGroup form={form} name="section" label="Section" options={SECTION_OPTIONS} isScrollable />
-      ) : null}
-      {hasCost ? (
-        <FormNumberField
-          {...moneyProps}
-          name="unitCostCents"
-          label="Your cost"
-          hint="Optional. It shows your margin, and customers never see it."
-        />
-      ) : null}
+      <FormChipGroup form={form} name="section" label="Section" options={SECTION_OPTIONS} isScrollable />
+
+      <FormNumberField
+        {...moneyProps}
+        name="unitCostCents"
+        label="Your cost"
+        hint="Optional. It shows your margin, and customers never see it."
+      />
     </>
   );
 }

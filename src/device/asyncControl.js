@@ -7,9 +7,12 @@ export function serializeCalls(operation) {
 }
 
 /** Rejects if `promise` has not settled after `timeoutMs`. */
-export function withTimeout(promise, { timeoutMs, operationName }) {
+export function enforceTimeout(promise, { timeoutMs, operationName }) {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`${operationName} exceeded timeoutMs ${timeoutMs}`)), timeoutMs);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+    const timeoutId = setTimeout(
+      () => reject(new Error(`${operationName} exceeded timeoutMs ${timeoutMs}`)),
+      timeoutMs,
+    );
+    promise.then(resolve, reject).finally(() => clearTimeout(timeoutId));
   });
 }

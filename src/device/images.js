@@ -1,6 +1,6 @@
 import { ImageManipulator } from "expo-image-manipulator";
 
-import { serializeCalls, withTimeout } from "./asyncControl";
+import { serializeCalls, enforceTimeout } from "./asyncControl";
 
 const SVG_TIMEOUT_MS = 10_000;
 
@@ -20,7 +20,7 @@ async function resize({ uri, maxDimensionPx, format, quality }) {
 
 // Without options, both platforms draw the view at its own size and the screen's density.
 async function renderSvgToPng(svg) {
-  const base64 = await withTimeout(new Promise((resolve) => svg.toDataURL(resolve)), {
+  const base64 = await enforceTimeout(new Promise((resolve) => svg.toDataURL(resolve)), {
     timeoutMs: SVG_TIMEOUT_MS,
     operationName: "toDataURL",
   });

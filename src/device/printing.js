@@ -1,7 +1,7 @@
 import { printToFileAsync } from "expo-print";
 import { Platform } from "react-native";
 
-import { serializeCalls, withTimeout } from "./asyncControl";
+import { serializeCalls, enforceTimeout } from "./asyncControl";
 
 const PRINT_TIMEOUT_MS = 60_000;
 
@@ -15,7 +15,7 @@ function applyMargins(html, marginPt) {
 
 async function printToFile({ html, widthPt, heightPt, marginPt }) {
   const options = { ...applyMargins(html, marginPt), width: widthPt, height: heightPt, textZoom: 100 };
-  const result = await withTimeout(printToFileAsync(options), {
+  const result = await enforceTimeout(printToFileAsync(options), {
     timeoutMs: PRINT_TIMEOUT_MS,
     operationName: "printToFileAsync",
   });

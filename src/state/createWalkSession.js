@@ -12,10 +12,10 @@ async function requestAccess(location) {
   return isPrecise ? "granted" : "approximate";
 }
 
-const withWalk = (fixes) => ({ fixes, walk: measureWalk(fixes) });
+const createWalkState = (fixes) => ({ fixes, walk: measureWalk(fixes) });
 
 /**
- * The store of one visit to the Walk screen. `open()` asks for location and returns the function that releases it.
+ * The store of one visit to the Walk screen. `openSession()` asks for location and returns the function that releases it.
  * The receiver runs from then on, so that it has settled, and delivered any cached fix, before recording starts.
  *
  * access: requesting | granted | denied | approximate | servicesOff | failed
@@ -25,13 +25,13 @@ const withWalk = (fixes) => ({ fixes, walk: measureWalk(fixes) });
  */
 export function createWalkSession({ appState, keepAwake, links, location }) {
   let activeWatch = null;
-  let fixTimer;
-  let shouldRestartInForeground = false;
+  let fixTimeoutId;
+  let isRestartPending = false;
 
   return createStore((set, get) => {
     function restartFixTimer() {
-      clearTimeout(fixTimer);
-      fixTimer = setTimeout(() => set({ signal: "lost" }), FIX_TIMEOUT_MS);
+      clearTimeout(fixTimeoutId);
+      fixTimeoutId = setTimeout(() => set({ signal: "lost" }), FIX_TIMEOUT_MS);
     }
 
     function receiveFix(fix) {
@@ -41,17 +41,17 @@ export function createWalkSession({ appState, keepAwake, links, location }) {
       if (get().phase !== "recording") return set({ ...signal, unrecordedFix: fix });
       const fixes = [...get().fixes, fix];
       const phase = fixes.length < MAX_FIX_COUNT ? "recording" : "stopped";
-      return set({ ...signal, ...withWalk(fixes), phase, unrecordedFix: null });
+      return set({ ...signal, ...createWalkState(fixes), phase, unrecordedFix: null });
     }
 
     // iOS ends the watch at an error, such as location being turned off in Settings.
     function handleWatchError() {
-      shouldRestartInForeground = true;
+      isRestartPending = true;
       set({ signal: "lost" });
     }
 
     function stopWatching() {
-      clearTimeout(fixTimer);
+      clearTimeout(fixTimeoutId);
       activeWatch?.unsubscribe?.();
       activeWatch = null;
     }
@@ -79,8 +79,8 @@ export function createWalkSession({ appState, keepAwake, links, location }) {
     // Android leaves the foreground for a permission request, so only a return from Settings asks again.
     function handleAppStateChange(isForeground) {
       if (!isForeground && get().phase === "recording") set({ phase: "interrupted" });
-      if (isForeground && shouldRestartInForeground) {
-        shouldRestartInForeground = false;
+      if (isForeground && isRestartPending) {
+        isRestartPending = false;
         startWatching();
       }
     }
@@ -91,8 +91,8 @@ export function createWalkSession({ appState, keepAwake, links, location }) {
       accuracyM: null,
       unrecordedFix: null,
       phase: "ready",
-      ...withWalk([]),
-      open() {
+      ...createWalkState([]),
+      openSession() {
         const unsubscribe = appState.subscribe(handleAppStateChange);
         // Without keep-awake the walk still works: a screen lock interrupts it.
         keepAwake.activate().catch(() => {});
@@ -105,15 +105,15 @@ export function createWalkSession({ appState, keepAwake, links, location }) {
       },
       retryAccess: startWatching,
       openSettings() {
-        shouldRestartInForeground = true;
+        isRestartPending = true;
         return links.openSettings();
       },
-      record: () => set({ phase: "recording" }),
-      pause: () => set({ phase: "paused" }),
-      stop: () => set({ phase: "stopped" }),
+      startRecording: () => set({ phase: "recording" }),
+      pauseRecording: () => set({ phase: "paused" }),
+      stopRecording: () => set({ phase: "stopped" }),
       // Undo pauses, so that the walk back to the last good point is not recorded.
-      undo: () => set({ ...withWalk(removeLastSegment(get().fixes)), phase: "paused" }),
-      reset: () => set({ ...withWalk([]), phase: "ready" }),
+      undoSegment: () => set({ ...createWalkState(removeLastSegment(get().fixes)), phase: "paused" }),
+      resetWalk: () => set({ ...createWalkState([]), phase: "ready" }),
     };
   });
 }

@@ -12,13 +12,13 @@ let closeSession;
 const getState = () => session.getState();
 
 async function openSession() {
-  closeSession = getState().open();
+  closeSession = getState().openSession();
   await jest.advanceTimersByTimeAsync(10);
 }
 
 async function recordFixes(fixes) {
   await openSession();
-  getState().record();
+  getState().startRecording();
   device.controls.emitFixes(fixes);
 }
 
@@ -71,7 +71,7 @@ test("a watch that ended with an error restarts on return to the foreground", as
   device.controls.setLocationServicesEnabled(true);
   device.controls.setForeground(true);
   await jest.advanceTimersByTimeAsync(10);
-  getState().record();
+  getState().startRecording();
   device.controls.emitFixes(FIXES.slice(3, 5));
   expect(getState().fixes).toEqual(FIXES.slice(0, 5));
 });
@@ -103,7 +103,7 @@ test("leaving the foreground interrupts the walk and keeps its fixes", async () 
 
 test("undo pauses the walk", async () => {
   await recordFixes(FIXES);
-  getState().undo();
+  getState().undoSegment();
   expect(getState().phase).toBe("paused");
 });
 

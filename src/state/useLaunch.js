@@ -13,7 +13,7 @@ async function getServiceContext(device) {
   return contextsByDevice.get(device);
 }
 
-/** Opens the database. Returns `{ context, error, retry }`; both values are null while it opens. */
+/** Opens the database. Returns `{ context, error, retryLaunch }`; both values are null while it opens. */
 export function useLaunch(device) {
   const [launch, setLaunch] = useState(PENDING_LAUNCH);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -25,10 +25,10 @@ export function useLaunch(device) {
     );
   }, [device, attemptCount]);
 
-  function retry() {
+  function retryLaunch() {
     setLaunch(PENDING_LAUNCH);
     setAttemptCount((count) => count + 1);
   }
 
-  return { ...launch, retry };
+  return { ...launch, retryLaunch };
 }

@@ -72,8 +72,13 @@ export const tradeStyles = {
   cleanup: sectionStyles.cleanup,
 };
 
+/** `color` is a key of `colors`, or a color value that is returned unchanged. */
+export function resolveColor(color) {
+  return colors[color] ?? color;
+}
+
 /** Appends an alpha channel to a six-digit `hexColor`. `opacity` is in the range 0 to 1. */
-export function withOpacity(hexColor, opacity) {
+export function applyOpacity(hexColor, opacity) {
   const alpha = Math.round(opacity * 255);
   return `${hexColor}${alpha.toString(16).padStart(2, "0")}`;
 }

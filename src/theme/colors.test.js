@@ -1,4 +1,4 @@
-import { colors, getMeasurementColors, tones, withOpacity } from "./colors";
+import { colors, getMeasurementColors, tones, applyOpacity } from "./colors";
 
 const MIN_TEXT_CONTRAST = 4.5;
 
@@ -31,6 +31,6 @@ test("measurement colors repeat after the seventh", () => {
   expect(getMeasurementColors(7)).toEqual(getMeasurementColors(0));
 });
 
-test("withOpacity pads a small alpha to two digits", () => {
-  expect(withOpacity("#0066FF", 0.02)).toBe("#0066FF05");
+test("applyOpacity pads a small alpha to two digits", () => {
+  expect(applyOpacity("#0066FF", 0.02)).toBe("#0066FF05");
 });

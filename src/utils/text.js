@@ -7,6 +7,11 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${groupThousands(String(count))} ${count === 1 ? singular : plural}`;
 }
 
+/** Joins the truthy `details` with middle dots. */
+export function joinDetails(details) {
+  return details.filter(Boolean).join(" · ");
+}
+
 export function joinWithAnd(phrases) {
   if (phrases.length <= 1) return phrases.join("");
   return `${phrases.slice(0, -1).join(", ")} and ${phrases.at(-1)}`;

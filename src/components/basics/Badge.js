@@ -3,10 +3,10 @@ import { radii, spacing, tones } from "../../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-export function Badge({ label, tone = "neutral", icon, style }) {
+export function Badge({ label, tone = "neutral", icon }) {
   const { background, text } = tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: background }, style]}>
+    <View style={[styles.badge, { backgroundColor: background }]}>
       {icon ? <Icon name={icon} size={13} color={text} /> : null}
       <Text variant="small" color={text} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}

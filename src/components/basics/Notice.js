@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { radii, sizes, spacing, tones, withOpacity } from "../../theme";
+import { radii, sizes, spacing, tones, applyOpacity } from "../../theme";
 import { Touchable } from "../buttons/Touchable";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
 export function Notice({ tone = "blue", icon, title, message, action, style }) {
   const { background, text } = tones[tone];
-  const surface = { backgroundColor: background, borderColor: withOpacity(text, 0.1) };
+  const surface = { backgroundColor: background, borderColor: applyOpacity(text, 0.1) };
   return (
     <View role={tone === "red" ? "alert" : undefined} style={[styles.notice, surface, style]}>
       <View style={styles.content}>

@@ -1,6 +1,6 @@
 import { useContext } from "react";
 import { StyleSheet, Text as NativeText } from "react-native";
-import { colors, fonts, textVariants } from "../../theme";
+import { colors, fonts, resolveColor, textVariants } from "../../theme";
 import { MAX_COMPACT_FONT_SCALE, MaxFontScaleContext } from "./fontScale";
 
 const SECONDARY_VARIANTS = ["caption", "label"];
@@ -20,7 +20,7 @@ export function Text({ variant = "body", color, weight, align, isTabular, isNest
       style={[
         styles.text,
         textVariants[variant],
-        { color: colors[color] ?? color ?? defaultColor },
+        { color: resolveColor(color) ?? defaultColor },
         weight && { fontFamily: fonts[weight] },
         align && { textAlign: align },
         isTabular && { fontVariant: ["tabular-nums"] },

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { spacing } from "../../theme";
-import { useIsLargeText } from "../basics/fontScale";
+import { MAX_COMPACT_FONT_SCALE, useIsLargeText } from "../basics/fontScale";
 import { Icon } from "../basics/Icon";
 import { IconTile } from "../basics/IconTile";
 import { Row } from "../basics/Row";
@@ -17,17 +17,17 @@ export function ActionTileRow({ children }) {
   );
 }
 
-export function ActionTile({ title, label = title, icon, color = "green", style, ...props }) {
+export function ActionTile({ title, label = title, icon, color = "green", ...props }) {
   const isLargeText = useIsLargeText();
   const glyph = <Icon name={icon} size={24} color={color} />;
   return (
-    <Touchable label={label} style={[cardSurface, styles.tile, isLargeText && styles.halfWidth, style]} {...props}>
+    <Touchable label={label} style={[cardSurface, styles.tile, isLargeText && styles.halfWidth]} {...props}>
       {({ isPending }) => (
         <>
           <IconTile color={color}>
             {isPending ? <DelayedSpinner color={color}>{glyph}</DelayedSpinner> : glyph}
           </IconTile>
-          <Text variant="subhead" weight="semibold" align="center" maxFontSizeMultiplier={1.4}>
+          <Text variant="subhead" weight="semibold" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {title}
           </Text>
         </>

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, radii, shadows, sizes, spacing, tones, withOpacity } from "../../theme";
+import { colors, radii, shadows, sizes, spacing, tones, applyOpacity } from "../../theme";
 import { useIsLargeText } from "../basics/fontScale";
 import { Icon } from "../basics/Icon";
 import { Text } from "../basics/Text";
@@ -8,7 +8,7 @@ import { Touchable } from "./Touchable";
 
 const VARIANTS = {
   primary: { color: colors.textOnColor, surface: { backgroundColor: colors.green, boxShadow: shadows.action } },
-  tinted: { color: colors.blueText, surface: { backgroundColor: withOpacity(colors.blue, 0.1) } },
+  tinted: { color: colors.blueText, surface: { backgroundColor: applyOpacity(colors.blue, 0.1) } },
   neutral: { color: colors.text, surface: { backgroundColor: colors.track } },
   destructive: { color: tones.red.text, surface: { backgroundColor: tones.red.background } },
   plain: { color: colors.blueText },

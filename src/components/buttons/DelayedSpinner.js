@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { ActivityIndicator } from "react-native";
-import { colors } from "../../theme";
+import { resolveColor } from "../../theme";
 
 const SPINNER_DELAY_MS = 400;
 
@@ -8,8 +8,8 @@ const SPINNER_DELAY_MS = 400;
 export function DelayedSpinner({ color, children }) {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timeoutId);
   }, []);
-  return isVisible ? <ActivityIndicator aria-hidden color={colors[color] ?? color} /> : children;
+  return isVisible ? <ActivityIndicator aria-hidden color={resolveColor(color)} /> : children;
 }

@@ -7,7 +7,7 @@ export const ErrorReporterContext = createContext((error) => {
 });
 
 /**
- * Returns `[run, isPending]`. `run` calls `handler` unless its previous promise is pending or the screen is
+ * Returns `[runHandler, isPending]`. `runHandler` calls `handler` unless its previous promise is pending or the screen is
  * unfocused, so a double tap never acts twice. A rejection opens the error dialog.
  */
 export function useGuardedHandler(handler) {
@@ -21,7 +21,7 @@ export function useGuardedHandler(handler) {
     setIsPending(value);
   }
 
-  async function run(...args) {
+  async function runHandler(...args) {
     if (isPendingRef.current || navigation?.isFocused() === false) return;
     try {
       const result = handler?.(...args);
@@ -36,5 +36,5 @@ export function useGuardedHandler(handler) {
     }
   }
 
-  return [run, isPending];
+  return [runHandler, isPending];
 }

@@ -5,7 +5,7 @@ import { Text } from "../basics/Text";
 import { Touchable } from "../buttons/Touchable";
 
 /** A chip that `isCompact` has no room for an icon or a check mark. */
-export function Chip({ label, isSelected = false, isCompact, icon, iconColor, role = "checkbox", style, ...props }) {
+export function Chip({ label, isSelected = false, isCompact, icon, iconColor, role = "checkbox", ...props }) {
   const color = isSelected ? "textOnColor" : "text";
   const iconName = isSelected && role === "checkbox" ? "checkmark" : icon;
   return (
@@ -14,7 +14,7 @@ export function Chip({ label, isSelected = false, isCompact, icon, iconColor, ro
       label={label}
       aria-checked={role === "button" ? undefined : isSelected}
       haptic="toggle"
-      style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected, style]}
+      style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}
       {...props}
     >
       {iconName && !isCompact ? <Icon name={iconName} size={16} color={isSelected ? color : iconColor} /> : null}

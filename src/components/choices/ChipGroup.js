@@ -1,6 +1,7 @@
 import { useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
+import { toggleItem } from "../../utils/toggleItem";
 import { useIsLargeText } from "../basics/fontScale";
 import { Row } from "../basics/Row";
 import { FieldFrame } from "../fields/FieldFrame";
@@ -32,8 +33,7 @@ export function ChipGroup({
   const isSelected = (option) => (isMultiple ? value.includes(option.value) : value === option.value);
 
   function selectOption(option) {
-    if (!isMultiple) return onChange(option.value);
-    return onChange(isSelected(option) ? value.filter((item) => item !== option.value) : [...value, option.value]);
+    return onChange(isMultiple ? toggleItem(value, option.value) : option.value);
   }
 
   function scrollToInitialSelection(option, { x }) {

@@ -8,7 +8,7 @@ import { Touchable } from "../buttons/Touchable";
 import { cardSurface } from "../lists/Card";
 import { Checkbox } from "./Checkbox";
 
-export function OptionCard({ title, description, icon, color, isSelected, role = "button", right, style, ...props }) {
+export function OptionCard({ title, description, icon, color, isSelected, role = "button", right, ...props }) {
   const isLargeText = useIsLargeText();
   const isSelectable = role !== "button";
   const indicator = isSelectable ? (
@@ -21,7 +21,7 @@ export function OptionCard({ title, description, icon, color, isSelected, role =
       role={role}
       aria-checked={isSelectable ? Boolean(isSelected) : undefined}
       haptic="toggle"
-      style={[cardSurface, styles.card, isSelected && styles.selected, style]}
+      style={[cardSurface, styles.card, isSelected && styles.selected]}
       {...props}
     >
       {icon && !isLargeText ? <IconTile icon={icon} color={color} /> : null}

@@ -13,7 +13,7 @@ import { showError } from "./messageDialogs";
 function DialogOverlay({ dialog }) {
   const { Content, props } = dialog;
   const insets = useSafeAreaInsets();
-  const dismiss = () => closeDialog(dialog, null);
+  const dismissDialog = () => closeDialog(dialog, null);
 
   useEffect(() => {
     if (Platform.OS !== "android") return undefined;
@@ -35,10 +35,16 @@ function DialogOverlay({ dialog }) {
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={props.hasInput ? Keyboard.dismiss : dismiss}
+            onPress={props.hasInput ? Keyboard.dismiss : dismissDialog}
             style={StyleSheet.absoluteFill}
           />
-          <View role="dialog" aria-modal aria-label={props.title} onAccessibilityEscape={dismiss} style={styles.card}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={props.title}
+            onAccessibilityEscape={dismissDialog}
+            style={styles.card}
+          >
             <Content {...props} onClose={(value) => closeDialog(dialog, value)} />
           </View>
         </ScrollView>

@@ -11,6 +11,8 @@ const DEFAULT_ERROR_MESSAGE =
 
 const ICONS_BY_TONE = { blue: "information-circle", green: "checkmark-circle", amber: "warning", red: "alert-circle" };
 
+export const CANCEL_ACTION = { title: "Cancel", value: null, variant: "neutral" };
+
 function MessageDialog({ actions, onClose, ...headingProps }) {
   return (
     <>
@@ -18,7 +20,7 @@ function MessageDialog({ actions, onClose, ...headingProps }) {
       <Stack gap={spacing.sm}>
         {actions.map(({ title, value, variant }, index) => (
           <Button
-            key={title}
+            key={index}
             title={title}
             variant={variant ?? (index === 0 ? "primary" : "neutral")}
             onPress={() => onClose(value ?? null)}

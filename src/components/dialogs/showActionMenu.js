@@ -17,9 +17,9 @@ function ActionMenu({ title, message, actions, onClose }) {
     <>
       <DialogHeading title={title} message={message} />
       <View style={styles.list}>
-        {actions.map((action) => (
+        {actions.map((action, index) => (
           <ListRow
-            key={action.title}
+            key={index}
             title={action.title}
             subtitle={action.subtitle}
             label={action.subtitle ? undefined : action.title}

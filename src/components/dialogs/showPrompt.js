@@ -18,7 +18,7 @@ function PromptDialog({ heading, initialValue = "", confirmTitle = "Save", schem
     setError(null);
   }
 
-  function submit() {
+  function submitText() {
     const result = schema ? schema.safeParse(text) : { success: true, data: text.trim() };
     if (result.success) onClose(result.data);
     else setError(result.error.issues[0].message);
@@ -27,10 +27,10 @@ function PromptDialog({ heading, initialValue = "", confirmTitle = "Save", schem
   return (
     <>
       <DialogHeading {...heading} />
-      <Field autoFocus value={text} onChange={changeText} onSubmit={submit} error={error} {...fieldProps} />
+      <Field autoFocus value={text} onChange={changeText} onSubmit={submitText} error={error} {...fieldProps} />
       <Row gap={spacing.sm} isWrapping>
         <Button title="Cancel" variant="neutral" onPress={() => onClose(null)} style={styles.cancel} />
-        <Button title={confirmTitle} onPress={submit} style={styles.confirm} />
+        <Button title={confirmTitle} onPress={submitText} style={styles.confirm} />
       </Row>
     </>
   );

@@ -20,7 +20,7 @@ function ActiveStroke({ strokeStore, color }) {
  * nothing outside it. `children` are drawn under the ink and are not exported.
  *
  * `tool` is "line", "shape", "label" (calls `promptLabelText`) or "eraser".
- * `onChange(elements, { canUndo })` runs after each finished change. The ref has `undo`, `clear` and `exportPng`.
+ * `onChange(elements, { isUndoable })` runs after each finished change. The ref has `undo`, `clear` and `exportPng`.
  */
 export function DrawingCanvas({
   ref,
@@ -42,7 +42,7 @@ export function DrawingCanvas({
 
   function changeHistory(nextHistory) {
     setHistory(nextHistory);
-    onChange(nextHistory.at(-1), { canUndo: nextHistory.length > 1 });
+    onChange(nextHistory.at(-1), { isUndoable: nextHistory.length > 1 });
   }
 
   const commitElements = (nextElements) => changeHistory([...history, nextElements]);

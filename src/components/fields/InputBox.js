@@ -2,11 +2,10 @@ import { useId, useImperativeHandle, useRef, useState } from "react";
 import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { recordFieldFocus } from "../../state/fieldFocusStore";
 import { colors, fonts, spacing, textVariants } from "../../theme";
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from "../basics/fontScale";
 import { Icon } from "../basics/Icon";
 import { Text } from "../basics/Text";
 import { getInputBoxStyle } from "./FieldFrame";
-
-const MAX_LARGE_FONT_SCALE = 1.4;
 
 function Affix({ children, ...props }) {
   return (
@@ -92,7 +91,7 @@ export function InputBox({
         }}
         multiline={isMultiline}
         placeholderTextColor={colors.placeholder}
-        maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : 2}
+        maxFontSizeMultiplier={isLarge ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={[
           styles.input,
           prefix && !isLarge && styles.afterPrefix,

@@ -12,7 +12,7 @@ const FEET_OR_INCH_MARK = /['"’”′″]|ft|in/i;
 export function NumberField({
   ref,
   label,
-  accessibleLabel = label,
+  accessibilityLabel = label,
   value,
   onChange,
   unit,
@@ -38,7 +38,7 @@ export function NumberField({
       <InputBox
         ref={inputRef}
         fieldId={fieldId}
-        label={accessibleLabel}
+        label={accessibilityLabel}
         value={value}
         onChange={onChange}
         error={error}

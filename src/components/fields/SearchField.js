@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { colors, fonts, radii, spacing } from "../../theme";
+import { MAX_FONT_SCALE } from "../basics/fontScale";
 import { Icon } from "../basics/Icon";
 import { IconButton } from "../buttons/IconButton";
 
 const DEBOUNCE_MS = 200;
 
 /** Holds the typed text, and calls `onChange` when typing pauses, so that a key renders only this field. */
-export function SearchField({ value, onChange, placeholder, style, ...inputProps }) {
+export function SearchField({ value, onChange, placeholder, ...inputProps }) {
   const [pendingText, setPendingText] = useState(null);
   const text = pendingText ?? value;
 
@@ -24,7 +25,7 @@ export function SearchField({ value, onChange, placeholder, style, ...inputProps
   }, [pendingText]);
 
   return (
-    <View style={[styles.box, style]}>
+    <View style={styles.box}>
       <Icon name="search" size={18} color="textSecondary" />
       <TextInput
         role="searchbox"
@@ -36,7 +37,7 @@ export function SearchField({ value, onChange, placeholder, style, ...inputProps
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
         {...inputProps}
       />

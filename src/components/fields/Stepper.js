@@ -10,7 +10,7 @@ import { InputBox } from "./InputBox";
 /** A large number field between − and + buttons. `value` is the typed text; unclear text steps from zero. */
 export function Stepper({
   label,
-  accessibleLabel = label,
+  accessibilityLabel = label,
   value,
   onChange,
   step = 1,
@@ -35,14 +35,14 @@ export function Stepper({
       <Row align="stretch">
         <IconButton
           icon="remove"
-          label={`Decrease ${accessibleLabel}`}
+          label={`Decrease ${accessibilityLabel}`}
           onPress={() => stepBy(-step)}
           {...buttonProps}
         />
         <InputBox
           isLarge
           selectTextOnFocus
-          label={accessibleLabel}
+          label={accessibilityLabel}
           value={value}
           onChange={onChange}
           error={error}
@@ -50,7 +50,7 @@ export function Stepper({
           style={styles.input}
           {...props}
         />
-        <IconButton icon="add" label={`Increase ${accessibleLabel}`} onPress={() => stepBy(step)} {...buttonProps} />
+        <IconButton icon="add" label={`Increase ${accessibilityLabel}`} onPress={() => stepBy(step)} {...buttonProps} />
       </Row>
     </FieldFrame>
   );

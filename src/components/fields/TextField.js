@@ -10,10 +10,10 @@ const INPUT_PROPS_BY_KIND = {
   code: { autoCapitalize: "characters", autoCorrect: false },
 };
 
-export function TextField({ label, accessibleLabel = label, kind = "text", error, hint, style, ...props }) {
+export function TextField({ label, accessibilityLabel = label, kind = "text", error, hint, style, ...props }) {
   return (
     <FieldFrame label={label} error={error} hint={hint} style={style}>
-      <InputBox label={accessibleLabel} error={error} {...INPUT_PROPS_BY_KIND[kind]} {...props} />
+      <InputBox label={accessibilityLabel} error={error} {...INPUT_PROPS_BY_KIND[kind]} {...props} />
     </FieldFrame>
   );
 }

@@ -11,7 +11,7 @@ export function useDiscardGuard(hasChanges, { onLeave, ...dialogTexts } = {}) {
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const shouldLeave =
+    const isConfirmed =
       isLeavingAllowedRef.current ||
       (await showConfirm({
         title: "Discard changes?",
@@ -21,7 +21,7 @@ export function useDiscardGuard(hasChanges, { onLeave, ...dialogTexts } = {}) {
         isDestructive: true,
         ...dialogTexts,
       }));
-    if (!shouldLeave) return;
+    if (!isConfirmed) return;
     onLeave?.();
     navigation.dispatch(data.action);
   });

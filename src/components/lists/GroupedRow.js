@@ -2,10 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../theme";
 
 /** One slice of a card, for lists that render their rows independently. */
-export function GroupedRow({ isFirst, isLast, style, children }) {
-  return (
-    <View style={[styles.row, isFirst ? styles.first : styles.divided, isLast && styles.last, style]}>{children}</View>
-  );
+export function GroupedRow({ isFirst, isLast, children }) {
+  return <View style={[styles.row, isFirst ? styles.first : styles.divided, isLast && styles.last]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -2,12 +2,11 @@ import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme";
 import { listContentStyle } from "../screen/ScreenScroll";
-import { ErrorState } from "../states/ErrorState";
-import { LoadingState } from "../states/LoadingState";
+import { QueryPlaceholder } from "../states/QueryView";
 import { GroupedRow } from "./GroupedRow";
 
 // FlashList anchors the first visible row by default, which scrolls a row inserted at the top out of view.
-const NO_SCROLL_ANCHOR = { disabled: true };
+export const NO_SCROLL_ANCHOR = { disabled: true };
 
 /** A virtualized list drawn as cards. Items for which `isHeaderItem` is true are drawn between the cards. */
 export function PagedList({
@@ -15,11 +14,11 @@ export function PagedList({
   renderRow,
   header,
   footer,
-  empty,
+  empty = null,
   keyExtractor = (item) => item.id,
-  isHeaderItem = () => false,
+  isHeaderItem = (item) => item.isHeader === true,
 }) {
-  const { items, isPending, error, refetch, loadNextPage } = query;
+  const { items, loadNextPage } = query;
   const isCardBoundary = (index) => index < 0 || index >= items.length || isHeaderItem(items[index]);
 
   function renderItem({ item, index }) {
@@ -31,11 +30,6 @@ export function PagedList({
     );
   }
 
-  function renderPlaceholder() {
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    return isPending ? <LoadingState /> : empty;
-  }
-
   return (
     <FlashList
       data={items}
@@ -44,7 +38,7 @@ export function PagedList({
       getItemType={(item) => (isHeaderItem(item) ? "header" : "row")}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
-      ListEmptyComponent={renderPlaceholder()}
+      ListEmptyComponent={<QueryPlaceholder query={query} empty={empty} />}
       onEndReached={loadNextPage}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"

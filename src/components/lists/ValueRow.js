@@ -3,10 +3,10 @@ import { useIsLargeText } from "../basics/fontScale";
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";
 
-export function ValueRow({ label, value, isStrong, style }) {
+export function ValueRow({ label, value, isStrong }) {
   const isLargeText = useIsLargeText();
   return (
-    <Row align="flex-start" isWrapping style={[styles.row, style]}>
+    <Row align="flex-start" isWrapping style={styles.row}>
       <Text
         variant={isStrong ? "heading" : "subhead"}
         color={isStrong ? "text" : "textSecondary"}

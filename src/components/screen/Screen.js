@@ -19,12 +19,12 @@ const HEADER_BUTTONS = {
   close: { icon: "close", label: "Close" },
 };
 
-function Header({ header, onBack, ...props }) {
+function Header({ header, ...props }) {
   const navigation = useContext(NavigationContext);
   if (isValidElement(header)) return header;
   if (header === "none") return null;
   if (header === "large") return <ScreenHeader isLarge {...props} />;
-  const button = <IconButton {...HEADER_BUTTONS[header]} onPress={onBack ?? (() => navigation.goBack())} />;
+  const button = <IconButton {...HEADER_BUTTONS[header]} onPress={() => navigation.goBack()} />;
   return <ScreenHeader left={button} {...props} />;
 }
 
@@ -36,7 +36,6 @@ export function Screen({
   title,
   subtitle,
   header = "back",
-  onBack,
   headerRight,
   toolbar,
   bottomBar,
@@ -63,7 +62,7 @@ export function Screen({
     <View style={[styles.screen, safeAreaPadding, { backgroundColor: colors[background] }]}>
       <View style={styles.column}>
         <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
-          <Header header={header} title={title} subtitle={subtitle} right={headerRight} onBack={onBack} />
+          <Header header={header} title={title} subtitle={subtitle} right={headerRight} />
           {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         </MaxFontScaleContext>
         <BottomBarHeightContext value={barHeight}>

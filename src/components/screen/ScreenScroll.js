@@ -12,7 +12,7 @@ export const BottomBarHeightContext = createContext(0);
 /** The bottom padding lets the last row scroll clear of a floating action button. */
 export const listContentStyle = { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: 96 };
 
-export function ScreenScroll({ contentContainerStyle, ...props }) {
+export function ScreenScroll(props) {
   const bottomBarHeight = useContext(BottomBarHeightContext);
   return (
     <KeyboardAwareScrollView
@@ -20,7 +20,7 @@ export function ScreenScroll({ contentContainerStyle, ...props }) {
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
-      contentContainerStyle={[listContentStyle, styles.content, contentContainerStyle]}
+      contentContainerStyle={[listContentStyle, styles.content]}
       {...props}
     />
   );

@@ -19,13 +19,13 @@ export function Toast({ keyboardOffset }) {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(hideToast, toast.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS);
+    return () => clearTimeout(timeoutId);
   }, [toast]);
 
   if (!toast) return null;
 
-  function undo() {
+  function undoAction() {
     hideToast();
     return toast.onUndo();
   }
@@ -37,7 +37,7 @@ export function Toast({ keyboardOffset }) {
           {toast.message}
         </Text>
         {toast.onUndo ? (
-          <Touchable label="Undo" haptic="toggle" onPress={undo} style={styles.undo}>
+          <Touchable label="Undo" haptic="toggle" onPress={undoAction} style={styles.undo}>
             <Text variant="row" weight="bold" color={illustrationColors.leafLight}>
               Undo
             </Text>

@@ -5,10 +5,14 @@ import { LoadingState } from "./LoadingState";
 
 const hasData = (query) => query.data !== undefined && query.data !== null;
 
-function QueryPlaceholder({ query }) {
+const NOT_FOUND_STATE = (
+  <EmptyState illustration="search" title="This is no longer here" message="It may have been deleted." />
+);
+
+/** What shows instead of the content of a `query` that has none: its error, a loading state, or `empty`. */
+export function QueryPlaceholder({ query, empty = NOT_FOUND_STATE }) {
   if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
-  if (query.isPending) return <LoadingState />;
-  return <EmptyState illustration="search" title="This is no longer here" message="It may have been deleted." />;
+  return query.isPending ? <LoadingState /> : empty;
 }
 
 /** Calls `children` with the data of `query`. A failed refetch keeps the earlier data, and any form built on it. */

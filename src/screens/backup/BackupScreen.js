@@ -59,14 +59,14 @@ export function BackupScreen({ navigation, route }) {
   const { fraction, runTransfer, cancelTransfer } = useTransfer();
   const [state, setState] = useState({ step: "overview" });
 
-  /** `deliver(backup)` resolves to whether the archive is now stored outside the app. */
-  async function backUp(deliver) {
+  /** `deliverBackup(backup)` resolves to whether the archive is now stored outside the app. */
+  async function runBackup(deliverBackup) {
     setState({ step: "packing" });
     try {
       await runTransfer(async (transfer) => {
         const backup = await runService(createBackup, transfer);
         setState({ step: "saving" });
-        const isSaved = await deliver(backup);
+        const isSaved = await deliverBackup(backup);
         if (isSaved) playHaptic("save");
         setState({ step: isSaved ? "saved" : "overview", backup });
       });
@@ -78,14 +78,14 @@ export function BackupScreen({ navigation, route }) {
   async function backUpToDirectory() {
     const directoryUri = await files.pickDirectory();
     if (!directoryUri) return;
-    await backUp(async (backup) => {
+    await runBackup(async (backup) => {
       await runService(saveBackup, { backup, directoryUri });
       return true;
     });
   }
 
   function backUpToShareSheet() {
-    return backUp(async (backup) => {
+    return runBackup(async (backup) => {
       await runService(shareBackup, { backup });
       const isSaved = await confirmSharedBackup();
       if (isSaved) await runService(recordBackup, { backup });

@@ -67,7 +67,7 @@ export function RestoreScreen({ navigation }) {
     await runService(discardTemporaryFile, picked.uri);
   }
 
-  async function restore() {
+  async function restoreBackup() {
     const { staged, currentSummary } = state;
     if (currentSummary && !(await confirmReplacement(staged))) return;
     setState({ step: "restoring" });
@@ -106,7 +106,7 @@ export function RestoreScreen({ navigation }) {
           staged={state.staged}
           currentSummary={state.currentSummary}
           onBackUpFirst={() => navigation.push("Backup", { isBeforeRestore: true })}
-          onRestore={restore}
+          onRestore={restoreBackup}
         />
       );
     case "restoring":

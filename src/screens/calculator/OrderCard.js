@@ -26,7 +26,7 @@ function Order({ quantityRule, material, record: { business, estimate, measureme
           or {alternatives.join(", ")}
         </Text>
       ) : null}
-      <View style={styles.working}>
+      <View style={styles.formula}>
         {steps.map((step) => (
           <Text key={step} variant="label" color={tones.green.text}>
             {step}
@@ -55,7 +55,7 @@ export function OrderCard(props) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  working: {
+  formula: {
     gap: spacing.xs,
     marginTop: spacing.sm,
     padding: spacing.md,

@@ -6,6 +6,7 @@ import { formatLineQuantity } from "../../domain/lineItems/lineItem";
 import { calculateLineAmount } from "../../domain/pricing/calculateTotals";
 import { useWordLocalizer } from "../../state/useWordLocalizer";
 import { formatMoney } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
 import { usePricePrompt } from "../library/usePricePrompt";
 
 function formatAmount(lineItem) {
@@ -17,7 +18,7 @@ export function PricingCard({ form, items: { materialItems, laborItem }, materia
   const localize = useWordLocalizer();
   const promptForPrice = usePricePrompt();
   const includesLabor = useWatch({ control: form.control, name: "includesLabor" });
-  const needsLaborPrice = includesLabor && Boolean(laborItem?.id) && laborItem.priceCents === null;
+  const isLaborUnpriced = includesLabor && Boolean(laborItem?.id) && laborItem.priceCents === null;
 
   async function setMaterialPrice() {
     const savedItem = await promptForPrice(materialItem);
@@ -58,12 +59,10 @@ export function PricingCard({ form, items: { materialItems, laborItem }, materia
           form={form}
           name="includesLabor"
           title={localize("Add labor too")}
-          subtitle={[laborItem.name, laborLine && formatLineQuantity(laborLine), formatAmount(laborLine)]
-            .filter(Boolean)
-            .join(" · ")}
+          subtitle={joinDetails([laborItem.name, laborLine && formatLineQuantity(laborLine), formatAmount(laborLine)])}
         />
       ) : null}
-      {needsLaborPrice ? (
+      {isLaborUnpriced ? (
         <ListRow
           hasChevron
           icon="pencil"

@@ -36,7 +36,7 @@ export function ServiceFields({ form, isAutoFocused }) {
             form={form}
             name={`${path}.unitPriceCents`}
             label="Price"
-            accessibleLabel={`${name} price`}
+            accessibilityLabel={`${name} price`}
             prefix="$"
             style={styles.price}
           />

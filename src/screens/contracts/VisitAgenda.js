@@ -1,14 +1,8 @@
-import { PagedList } from "../../components";
+import { insertHeaderItems, PagedList } from "../../components";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { usePagedServiceQuery } from "../../state/useServiceQuery";
 import { VisitDayHeader } from "./VisitDayHeader";
 import { VisitRow } from "./VisitRow";
-
-function insertDayHeaders(visits) {
-  return visits.flatMap((visit, index) =>
-    visit.date === visits[index - 1]?.date ? [visit] : [{ id: visit.date, date: visit.date, isHeader: true }, visit],
-  );
-}
 
 /** The visits of all contracts that the paged service `listVisits` returns, grouped by day. */
 export function VisitAgenda({ listVisits, params, header, empty, hasTickUndo }) {
@@ -23,8 +17,7 @@ export function VisitAgenda({ listVisits, params, header, empty, hasTickUndo }) 
 
   return (
     <PagedList
-      query={{ ...query, items: insertDayHeaders(query.items) }}
-      isHeaderItem={(item) => Boolean(item.isHeader)}
+      query={{ ...query, items: insertHeaderItems(query.items, "date") }}
       renderRow={renderRow}
       header={header}
       empty={empty}

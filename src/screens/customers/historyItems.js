@@ -4,13 +4,13 @@ import { getEstimateBadge } from "../../domain/estimates/estimateBadge";
 import { calculateInvoiceBalance, getInvoiceBadge } from "../../domain/invoices/invoiceStatus";
 import { formatDate } from "../../utils/dates";
 import { formatMoney, sumCents } from "../../utils/money";
-import { joinWithAnd } from "../../utils/text";
+import { joinDetails, joinWithAnd } from "../../utils/text";
 import { getEstimateRouteName } from "../estimates/estimateNavigation";
 
 function toEstimateItem(estimate, currentDate) {
   return {
     id: estimate.id,
-    title: [estimate.title || "Estimate", estimate.variantLabel].filter(Boolean).join(" · "),
+    title: joinDetails([estimate.title || "Estimate", estimate.variantLabel]),
     subtitle: `${formatQuoteNumber(estimate.quoteNumber)} · ${formatDate(estimate.issueDate, estimate.currency)}`,
     amountCents: estimate.totalCents,
     badge: getEstimateBadge(estimate, currentDate),

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { showActionMenu, showConfirm, showDialog, showToast } from "../../components";
+import { CANCEL_ACTION, showActionMenu, showConfirm, showDialog, showToast } from "../../components";
+import { isContractRunning } from "../../domain/contracts/contractStatus";
 import { deleteCustomer, restoreCustomer, setCustomerArchived } from "../../services/customers/editCustomer";
 import { createEstimate } from "../../services/estimates/createEstimate";
 import { useServiceRunner } from "../../state/ServiceProvider";
@@ -15,7 +16,7 @@ function askAboutRunningContract({ title }) {
     actions: [
       { title: "Open contract", value: "open", variant: "primary" },
       { title: "Archive anyway", value: "archive", variant: "tinted" },
-      { title: "Cancel", value: null, variant: "neutral" },
+      CANCEL_ACTION,
     ],
   });
 }
@@ -30,9 +31,7 @@ export function useCustomerActions({ customer, contracts, hasHistory }) {
   const unarchiveCustomer = () => runService(setCustomerArchived, { customerId, isArchived: false });
 
   async function archiveCustomer() {
-    const contract = contracts.find(
-      ({ isActive, endDate }) => isActive && (endDate === null || endDate >= currentDate),
-    );
+    const contract = contracts.find((item) => isContractRunning(item, currentDate));
     const answer = contract ? await askAboutRunningContract(contract) : "archive";
     if (answer === "open") navigation.navigate("ContractDetail", { contractId: contract.id });
     if (answer !== "archive") return;

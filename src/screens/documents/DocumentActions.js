@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { ActionTile, ActionTileRow } from "../../components";
-import { useDocumentActions } from "../../components/documents/useDocumentActions";
-import { DOCUMENT_BUILDERS } from "./documentBuilders";
+import { useDocumentActions } from "./useDocumentActions";
 
-/** The View PDF, Share and Email tiles. `onShared` runs after the share sheet or the mail app has closed. */
-export function DocumentActions({ kind, params, onShared }) {
+/** The View PDF, Share and Email tiles. */
+export function DocumentActions({ kind, params }) {
   const navigation = useNavigation();
-  const { sharePdf, emailPdf } = useDocumentActions(DOCUMENT_BUILDERS[kind], params, onShared);
+  const { sharePdf, emailPdf } = useDocumentActions(kind, params);
 
   return (
     <ActionTileRow>

@@ -5,13 +5,16 @@ import { BusyState, cardSurface, Icon, Notice, Row, Text, Touchable } from "../.
 import { useDevice } from "../../state/DeviceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { colors, radii, spacing } from "../../theme";
-import { DOCUMENT_BUILDERS } from "./documentBuilders";
+import { DOCUMENT_KINDS } from "./documentKinds";
 
 /** A card that shows the top of page one and opens the whole document. */
 export function DocumentPreview({ kind, params }) {
   const navigation = useNavigation();
   const { HtmlPreview } = useDevice().views;
-  const { data, error, refetch } = useServiceQuery(DOCUMENT_BUILDERS[kind], { ...params, includesPhotos: false });
+  const { data, error, refetch } = useServiceQuery(DOCUMENT_KINDS[kind].buildDocument, {
+    ...params,
+    includesPhotos: false,
+  });
 
   if (error) {
     return (

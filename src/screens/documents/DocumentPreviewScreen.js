@@ -1,22 +1,17 @@
 import { StyleSheet } from "react-native";
 
 import { Button, IconButton, QueryView, Row, Screen } from "../../components";
-import { useDocumentActions } from "../../components/documents/useDocumentActions";
 import { useDevice } from "../../state/DeviceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
-import { useAfterShare } from "../estimates/useAfterShare";
-import { useAfterInvoiceShare } from "../invoices/useAfterInvoiceShare";
-import { DOCUMENT_BUILDERS } from "./documentBuilders";
+import { DOCUMENT_KINDS } from "./documentKinds";
+import { useDocumentActions } from "./useDocumentActions";
 
 /** Shows the HTML that is printed, because Android's WebView cannot show a PDF. */
 export function DocumentPreviewScreen({ route }) {
   const { kind, ...params } = route.params;
   const { HtmlPreview } = useDevice().views;
-  const query = useServiceQuery(DOCUMENT_BUILDERS[kind], params);
-  const handleEstimateShared = useAfterShare();
-  const handleInvoiceShared = useAfterInvoiceShare();
-  const onShared = () => (kind === "estimate" ? handleEstimateShared(params) : handleInvoiceShared(params));
-  const { openPdf, sharePdf, emailPdf } = useDocumentActions(DOCUMENT_BUILDERS[kind], params, onShared);
+  const query = useServiceQuery(DOCUMENT_KINDS[kind].buildDocument, params);
+  const { openPdf, sharePdf, emailPdf } = useDocumentActions(kind, params);
 
   return (
     <Screen

@@ -80,7 +80,7 @@ export function AmountRuleFields({
           key={selectedMode}
           as={NumberField}
           label={labels[selectedMode]}
-          accessibleLabel={`${title} ${field.noun}`}
+          accessibilityLabel={`${title} ${field.noun}`}
           prefix={field.prefix}
           unit={field.unit}
           value={field.formatRule(rule)}

@@ -66,7 +66,7 @@ function EstimateEditor({ record, navigation, route }) {
       layout="list"
       headerRight={<IconButton icon="ellipsis-horizontal" label="More actions" onPress={openMenu} />}
       toolbar={<SegmentedControl role="tab" label="Estimate" options={TABS} value={tab} onChange={selectTab} />}
-      bottomBar={<TotalsBar record={record} onPresent={actions.present} />}
+      bottomBar={<TotalsBar record={record} onPresent={actions.presentEstimate} />}
     >
       <Pager
         pageIndex={TABS.findIndex(({ value }) => value === tab)}

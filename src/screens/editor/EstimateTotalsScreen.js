@@ -20,7 +20,7 @@ import { formatMoney } from "../../utils/money";
 import { formatCount } from "../../utils/text";
 import { EstimateRecordScreen } from "./EstimateRecordScreen";
 import { UnpricedNotice } from "./lines/UnpricedNotice";
-import { ShareBar } from "./ShareBar";
+import { ProportionBar } from "./ProportionBar";
 
 const MAX_UNCOSTED_ROW_COUNT = 20;
 
@@ -41,7 +41,7 @@ function TotalsCards({ record: { estimate, totals } }) {
   return (
     <>
       <AmountCard caption="The customer pays" amount={formatMoney(totals.totalCents)}>
-        <ShareBar shares={costRows} />
+        <ProportionBar shares={costRows} />
       </AmountCard>
       <Card>
         {rows.map(({ key, label, amountCents }) => (

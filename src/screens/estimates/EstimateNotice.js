@@ -31,7 +31,7 @@ export function EstimateNotice({ record, actions }) {
         tone="amber"
         icon="hourglass"
         message="This draft’s valid-until date has passed. Extend it before you send it."
-        action={{ title: "Extend", onPress: actions.extend }}
+        action={{ title: "Extend", onPress: actions.extendValidity }}
       />
     );
   }

@@ -3,10 +3,11 @@ import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { getEstimateBadge } from "../../domain/estimates/estimateBadge";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { formatMoney } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
 
 function describeEstimate({ quoteNumber, variantCount, variantLabel, title }) {
   const description = variantCount > 1 ? `${variantCount} variants` : variantLabel || title;
-  return [formatQuoteNumber(quoteNumber), description].filter(Boolean).join(" · ");
+  return joinDetails([formatQuoteNumber(quoteNumber), description]);
 }
 
 export function EstimateRow({ estimate, onPress }) {

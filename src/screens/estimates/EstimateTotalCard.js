@@ -2,17 +2,15 @@ import { AmountCard, Text } from "../../components";
 import { getEstimateBadge } from "../../domain/estimates/estimateBadge";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { formatMoney } from "../../utils/money";
-import { formatCount } from "../../utils/text";
+import { formatCount, joinDetails } from "../../utils/text";
 
 function describeTotal({ totals, optionGroups }) {
   const acceptedCount = optionGroups.filter((group) => group.isAccepted).length;
-  return [
+  return joinDetails([
     totals.taxCents > 0 && `${formatMoney(totals.taxCents)} tax`,
     totals.depositCents > 0 && `${formatMoney(totals.depositCents)} deposit`,
     acceptedCount > 0 && `with ${formatCount(acceptedCount, "option")}`,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ]);
 }
 
 export function EstimateTotalCard({ record, replacedByQuoteNumber }) {

@@ -5,6 +5,7 @@ import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { getEstimateBadge } from "../../domain/estimates/estimateBadge";
 import { useCurrentDate } from "../../state/useCurrentDate";
 import { formatMoney } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
 
 function VariantRow({ variant, isCurrent }) {
   const navigation = useNavigation();
@@ -13,7 +14,7 @@ function VariantRow({ variant, isCurrent }) {
   return (
     <ListRow
       title={variant.variantLabel || quoteNumber}
-      subtitle={[variant.variantLabel && quoteNumber, isCurrent && "Shown here"].filter(Boolean).join(" · ")}
+      subtitle={joinDetails([variant.variantLabel && quoteNumber, isCurrent && "Shown here"])}
       value={formatMoney(variant.totalCents)}
       valueCaption={<Badge {...badge} />}
       onPress={isCurrent ? undefined : () => navigation.replace("EstimateDetail", { estimateId: variant.id })}

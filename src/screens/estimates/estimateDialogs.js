@@ -1,4 +1,4 @@
-import { showConfirm, showDialog, showPrompt } from "../../components";
+import { CANCEL_ACTION, showConfirm, showDialog, showPrompt } from "../../components";
 import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { acceptanceNoteField } from "../../domain/estimates/acceptanceFields";
 import { DETAIL_FIELDS } from "../../domain/estimates/detailFields";
@@ -7,7 +7,6 @@ import { addDaysToDate, formatDate } from "../../utils/dates";
 import { formatMoney } from "../../utils/money";
 
 const EXTENSION_DAY_COUNTS = [30, 14, 7];
-const CANCEL_ACTION = { title: "Cancel", value: null, variant: "neutral" };
 
 export function confirmFixingProblem({ code, userMessage }) {
   const isUnpriced = code === "unpricedLine";
@@ -52,16 +51,6 @@ export function askForVariantScope({ title, icon, estimate, variantCount }) {
       },
       CANCEL_ACTION,
     ],
-  });
-}
-
-export function confirmSentAfterShare({ customer }) {
-  return showConfirm({
-    title: `Did it go to ${customer.name}?`,
-    message: "If you sent it, it moves to Sent, where you can see when to follow up.",
-    confirmTitle: "Mark sent",
-    cancelTitle: "Not yet",
-    icon: "paper-plane",
   });
 }
 

@@ -23,8 +23,8 @@ export function listStatusMenuItems(estimate, actions) {
         title: "Extend",
         icon: "hourglass-outline",
         color: "amber",
-        onPress: actions.extend,
+        onPress: actions.extendValidity,
       },
-    isAllowed("reopen") && { title: "Reopen", icon: "refresh-outline", onPress: actions.reopen },
+    isAllowed("reopen") && { title: "Reopen", icon: "refresh-outline", onPress: actions.reopenEstimate },
   ].filter(Boolean);
 }

@@ -20,7 +20,7 @@ export function useEstimateActions(record) {
   const route = useRoute();
   const runService = useServiceRunner();
   const preconditions = useEstimatePreconditions(record.estimate.id);
-  const statusActions = { ...useStatusActions(record, preconditions), extend: preconditions.extend };
+  const statusActions = { ...useStatusActions(record, preconditions), extendValidity: preconditions.extendValidity };
   const { estimate, isLocked } = record;
   const estimateId = estimate.id;
 
@@ -38,7 +38,7 @@ export function useEstimateActions(record) {
     navigation.push("EstimateEditor", { estimateId: variantId, initialTab: "lines" });
   }
 
-  async function duplicate() {
+  async function duplicateAsNewJob() {
     const choice = await askForDuplicateCustomer(record);
     if (choice === "other") navigation.navigate("CustomerPicker", { purpose: "duplicateEstimate", estimateId });
     if (choice !== "same") return;
@@ -46,16 +46,16 @@ export function useEstimateActions(record) {
     closeEstimateRoutes(navigation, { name: "EstimateEditor", params: { estimateId: copyId } });
   }
 
-  async function edit() {
+  async function editEstimate() {
     if (!isLocked) openEstimateRoute(navigation, "EstimateEditor", { estimateId, initialTab: "lines" });
     else if (await confirmVariantOfLocked(record)) await startVariant();
   }
 
-  async function present() {
+  async function presentEstimate() {
     if (estimate.status === "declined") {
       const message = "It was declined. Reopen it to present it again.";
       if (await showConfirm({ title: "Reopen this estimate?", message, confirmTitle: "Reopen", icon: "refresh" })) {
-        await statusActions.reopen();
+        await statusActions.reopenEstimate();
       }
     } else if (await preconditions.ensureOfferable()) {
       await runService(recordEstimateActivity, { estimateId });
@@ -77,7 +77,7 @@ export function useEstimateActions(record) {
         ...(route.name === "EstimateDetail" ? [] : editorItems),
         ...screenItems,
         { title: "Create variant", icon: "git-branch-outline", onPress: startVariant },
-        { title: "Duplicate as a new job", icon: "copy-outline", onPress: duplicate },
+        { title: "Duplicate as a new job", icon: "copy-outline", onPress: duplicateAsNewJob },
         isActionAllowed(estimate, "cancel") && {
           title: "Cancel job",
           icon: "ban-outline",
@@ -94,5 +94,12 @@ export function useEstimateActions(record) {
     });
   }
 
-  return { ...statusActions, openProblem: preconditions.openProblem, startVariant, edit, present, openMenu };
+  return {
+    ...statusActions,
+    openProblem: preconditions.openProblem,
+    startVariant,
+    editEstimate,
+    presentEstimate,
+    openMenu,
+  };
 }

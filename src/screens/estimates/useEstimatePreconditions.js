@@ -27,7 +27,7 @@ export function useEstimatePreconditions(estimateId) {
   }
 
   /** Resolves to whether the estimate was extended. */
-  async function extend() {
+  async function extendValidity() {
     const { estimate } = await loadRecord();
     const validUntil = await askForValidUntil(estimate, currentDate);
     if (validUntil === null) return false;
@@ -45,8 +45,8 @@ export function useEstimatePreconditions(estimateId) {
       return false;
     }
     const isOutdated = record.estimate.status === "expired" || isPastValidUntil(record.estimate, currentDate);
-    return isOutdated ? extend() : true;
+    return isOutdated ? extendValidity() : true;
   }
 
-  return { openProblem, extend, ensureOfferable };
+  return { openProblem, extendValidity, ensureOfferable };
 }

@@ -15,7 +15,7 @@ import {
   promptAcceptanceNote,
 } from "./estimateDialogs";
 import { closeEstimateRoutes } from "./estimateNavigation";
-import { sendEstimate } from "./useAfterShare";
+import { sendEstimate } from "./sendEstimate";
 
 /** The status changes of an estimate, each with its question and its confirmation. */
 export function useStatusActions(record, { ensureOfferable }) {
@@ -56,7 +56,7 @@ export function useStatusActions(record, { ensureOfferable }) {
       const includesVariants = await chooseVariantScope("decline", dialog);
       if (includesVariants !== null) await applyChange(declineEstimate, { includesVariants }, "Marked as declined");
     },
-    reopen: () => applyChange(reopenEstimate, {}, `${quoteNumber} reopened`),
+    reopenEstimate: () => applyChange(reopenEstimate, {}, `${quoteNumber} reopened`),
     async cancelJob() {
       if (await confirmJobCancellation()) await applyChange(cancelEstimate, {}, "Job cancelled");
     },

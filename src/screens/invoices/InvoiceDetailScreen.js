@@ -10,7 +10,6 @@ import { BalanceCard } from "./BalanceCard";
 import { InvoiceBreakdown } from "./InvoiceBreakdown";
 import { InvoiceNotice } from "./InvoiceNotice";
 import { PaymentList } from "./PaymentList";
-import { useAfterInvoiceShare } from "./useAfterInvoiceShare";
 import { useInvoiceMenu } from "./useInvoiceMenu";
 
 function describeOrigin({ quoteNumber, periodMonth }) {
@@ -22,8 +21,6 @@ function InvoiceDetail({ record }) {
   const { invoice, payments, balanceCents, excessCents } = record;
   const navigation = useNavigation();
   const openMenu = useInvoiceMenu(invoice);
-  const handleShared = useAfterInvoiceShare();
-  const documentParams = { invoiceId: invoice.id };
   const openPaymentForm = (kind) => navigation.navigate("PaymentForm", { invoiceId: invoice.id, kind });
 
   function renderMainAction() {
@@ -40,7 +37,7 @@ function InvoiceDetail({ record }) {
       bottomBar={renderMainAction()}
     >
       <BalanceCard record={record} />
-      <DocumentActions kind="invoice" params={documentParams} onShared={() => handleShared(documentParams)} />
+      <DocumentActions kind="invoice" params={{ invoiceId: invoice.id }} />
       {(payments.length > 0 || balanceCents > 0) && <SectionHeader title="Payments" />}
       {payments.length > 0 && <PaymentList payments={payments} />}
       {payments.length === 0 && balanceCents > 0 && (

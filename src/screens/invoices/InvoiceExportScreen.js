@@ -5,7 +5,8 @@ import { countExportRows, exportInvoicesCsv, exportPaymentsCsv } from "../../ser
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { formatCount } from "../../utils/text";
-import { DateRangePicker, useDateRangeSelection } from "../reports/DateRangePicker";
+import { DateRangePicker } from "../reports/DateRangePicker";
+import { useDateRangeSelection } from "../reports/useDateRangeSelection";
 
 function ExportCard({ noun, rowCount, description, icon, color, onExport }) {
   const isEmpty = rowCount === 0;

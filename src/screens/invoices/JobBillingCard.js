@@ -2,16 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Button, Card, CardList, ListRow, Notice, SectionHeader, ValueRow } from "../../components";
 import { formatInvoiceNumber, formatQuoteNumber } from "../../domain/documentNumbers";
+import { calculateBalance } from "../../domain/invoices/account";
 import { formatMoney } from "../../utils/money";
 import { InvoiceRow } from "./InvoiceRow";
 import { PaymentList } from "./PaymentList";
-import { useJobBilling } from "./useJobBilling";
 
 /** `action` replaces the button that records money, while that is the screen's main action. */
 function UninvoicedBalance({ record: { estimate, totals }, account, action }) {
   const navigation = useNavigation();
   const { receivedCents, balanceCents, excessCents } = account;
-  const depositDueCents = Math.max(totals.depositCents - receivedCents, 0);
+  const depositDueCents = calculateBalance(totals.depositCents, receivedCents).balanceCents;
   const kind = excessCents > 0 ? "refund" : "deposit";
 
   function openPaymentForm() {
@@ -31,7 +31,7 @@ function UninvoicedBalance({ record: { estimate, totals }, account, action }) {
         value={formatMoney(excessCents || balanceCents)}
         isStrong
       />
-      {action && <Button title={action.label} icon={action.icon} variant="tinted" onPress={action.onPress} />}
+      {action && <Button variant="tinted" {...action} />}
       {!action && (excessCents > 0 || balanceCents > 0) && (
         <Button
           title={`Record ${kind}`}
@@ -60,9 +60,9 @@ function ReplacementLink({ estimate }) {
   );
 }
 
-/** The money side of an estimate that is or was accepted. The screen shows `useJobBilling`'s main action itself. */
-export function JobBillingCard({ record }) {
-  const { account, isAwaitingDeposit, conversionAction } = useJobBilling(record);
+/** The money side of an estimate that is or was accepted. `billing` is the result of `useJobBilling`. */
+export function JobBillingCard({ record, billing }) {
+  const { account, isAwaitingDeposit, conversionAction } = billing;
   if (!record.isLocked || !account) return null;
   const { acceptedEstimate, invoice, payments } = account;
   if (!acceptedEstimate && payments.length === 0) return null;

@@ -34,7 +34,7 @@ export function PaymentForm(props) {
     defaultValues: { amountCents: formatMoneyInput(amountCents), date, method, note },
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const submit = form.handleSubmit((fields) => onSave(fields, allowLeaving));
+  const submitForm = form.handleSubmit((fields) => onSave(fields, allowLeaving));
 
   const isRefund = kind === "refund";
   const methodOptions = PAYMENT_METHODS.map((value) => ({
@@ -58,7 +58,7 @@ export function PaymentForm(props) {
           />
         )
       }
-      bottomBar={<Button title={saveTitle} haptic="save" onPress={submit} />}
+      bottomBar={<Button title={saveTitle} haptic="save" onPress={submitForm} />}
     >
       <FormNumberField
         form={form}

@@ -23,7 +23,7 @@ function NewPaymentForm({ account, params: { estimateId, invoiceId, kind, sugges
   const runService = useServiceRunner();
   const maxAmountCents = getMaxAmountCents(account, { kind });
 
-  async function save(fields, allowLeaving) {
+  async function savePayment(fields, allowLeaving) {
     await runService(recordPayment, { estimateId, invoiceId, kind, ...fields });
     allowLeaving();
     navigation.goBack();
@@ -39,7 +39,7 @@ function NewPaymentForm({ account, params: { estimateId, invoiceId, kind, sugges
       currency={account.currency}
       maxAmountCents={maxAmountCents}
       initialValues={{ amountCents: suggestedAmountCents === undefined ? maxAmountCents : suggestedAmountCents }}
-      onSave={save}
+      onSave={savePayment}
     />
   );
 }
@@ -50,7 +50,7 @@ function ExistingPaymentForm({ account, params: { paymentId, kind } }) {
   // Held in state because a deleted payment leaves `account` before this screen has closed.
   const [payment] = useState(() => account.payments.find(({ id }) => id === paymentId));
 
-  async function save(fields, allowLeaving) {
+  async function savePayment(fields, allowLeaving) {
     await runService(updatePayment, { paymentId, ...fields });
     allowLeaving();
     navigation.goBack();
@@ -78,7 +78,7 @@ function ExistingPaymentForm({ account, params: { paymentId, kind } }) {
       currency={payment.currency}
       maxAmountCents={getMaxAmountCents(account, payment)}
       initialValues={payment}
-      onSave={save}
+      onSave={savePayment}
       onDelete={confirmDeletion}
     />
   );
@@ -89,7 +89,7 @@ function ConversionDepositForm({ account, params: { estimateId, suggestedAmountC
   const navigation = useNavigation();
   const runService = useServiceRunner();
 
-  async function save(deposit, allowLeaving) {
+  async function savePayment(deposit, allowLeaving) {
     const invoice = await runService(convertEstimateToInvoice, { estimateId, deposit, isReissue });
     allowLeaving();
     navigation.replace("InvoiceDetail", { invoiceId: invoice.id });
@@ -104,7 +104,7 @@ function ConversionDepositForm({ account, params: { estimateId, suggestedAmountC
       currency={account.currency}
       maxAmountCents={account.acceptedEstimate.totalCents}
       initialValues={{ amountCents: suggestedAmountCents }}
-      onSave={save}
+      onSave={savePayment}
     />
   );
 }

@@ -7,13 +7,12 @@ import { useCurrentDate } from "../../state/useCurrentDate";
 import { colors } from "../../theme";
 import { formatDate } from "../../utils/dates";
 import { formatMoney } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
 import { PAYMENT_METHOD_ICONS } from "./paymentMethodIcons";
 
 function describePayment({ date, currency, method, note }, currentDate) {
   const dateStyle = date.slice(0, 4) === currentDate.slice(0, 4) ? "short" : "medium";
-  return [formatDate(date, currency, dateStyle), formatPaymentMethod(method, currency), note]
-    .filter(Boolean)
-    .join(" · ");
+  return joinDetails([formatDate(date, currency, dateStyle), formatPaymentMethod(method, currency), note]);
 }
 
 export function PaymentList({ payments }) {

@@ -1,16 +1,12 @@
 import { Button, EmptyState, Notice, PagedList, Screen } from "../../components";
-import { useDocumentActions } from "../../components/documents/useDocumentActions";
 import { formatInvoiceNumber } from "../../domain/documentNumbers";
-import { buildInvoiceDocument } from "../../services/invoices/buildInvoiceDocument";
 import { listInvoices } from "../../services/invoices/listInvoices";
 import { usePagedServiceQuery } from "../../state/useServiceQuery";
+import { useDocumentActions } from "../documents/useDocumentActions";
 import { InvoiceRow } from "./InvoiceRow";
-import { useAfterInvoiceShare } from "./useAfterInvoiceShare";
 
 function SendButton({ invoice }) {
-  const params = { invoiceId: invoice.id };
-  const handleShared = useAfterInvoiceShare();
-  const { sharePdf, emailPdf } = useDocumentActions(buildInvoiceDocument, params, () => handleShared(params));
+  const { sharePdf, emailPdf } = useDocumentActions("invoice", { invoiceId: invoice.id });
   const invoiceNumber = formatInvoiceNumber(invoice.invoiceNumber);
   return invoice.customerEmail ? (
     <Button title={`Email ${invoiceNumber}`} icon="mail-outline" onPress={emailPdf} />

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { showConfirm, showDialog } from "../../components";
+import { CANCEL_ACTION, showConfirm, showDialog } from "../../components";
 import { formatInvoiceNumber, formatQuoteNumber } from "../../domain/documentNumbers";
 import { convertEstimateToInvoice } from "../../services/invoices/convertEstimateToInvoice";
 import { getAccount } from "../../services/payments/account";
@@ -29,7 +29,7 @@ function askAboutDeposit(depositCents) {
     actions: [
       { title: "Yes, I received it", value: "received", variant: "primary" },
       { title: "No, invoice the full amount", value: "notReceived", variant: "tinted" },
-      { title: "Cancel", value: null, variant: "neutral" },
+      CANCEL_ACTION,
     ],
   });
 }
@@ -56,19 +56,19 @@ export function useJobBilling({ estimate, totals, isLocked }) {
     }
   }
 
-  const conversionAction = { label: "Convert to invoice", icon: "receipt-outline", onPress: convertEstimate };
+  const conversionAction = { title: "Convert to invoice", icon: "receipt-outline", onPress: convertEstimate };
 
   function getMainAction() {
     if (account?.acceptedEstimate?.id !== estimateId) return null;
     if (!account.invoice && !isAwaitingDeposit) return conversionAction;
     if (!account.invoice) {
       const onPress = () => navigation.navigate("PaymentForm", depositParams);
-      return { label: "Record deposit", icon: "wallet-outline", onPress };
+      return { title: "Record deposit", icon: "wallet-outline", onPress };
     }
     if (account.invoice.estimateId !== estimateId) {
-      return { label: "Void and reissue", icon: "swap-horizontal", onPress: convertEstimate };
+      return { title: "Void and reissue", icon: "swap-horizontal", onPress: convertEstimate };
     }
-    return { label: "Open invoice", icon: "receipt-outline", onPress: () => openInvoice(account.invoice) };
+    return { title: "Open invoice", icon: "receipt-outline", onPress: () => openInvoice(account.invoice) };
   }
 
   return { account, isAwaitingDeposit, conversionAction, mainAction: getMainAction() };

@@ -12,7 +12,7 @@ export function SiteSettingFields({ form, settings, hasLengthLines, unitSystem }
           <FormNumberField
             form={form}
             name={`settings.${index}`}
-            accessibleLabel={`${label}, ${itemName}`}
+            accessibilityLabel={`${label}, ${itemName}`}
             unit={unit}
           />
         </FieldRow>
@@ -22,7 +22,7 @@ export function SiteSettingFields({ form, settings, hasLengthLines, unitSystem }
           <FormNumberField
             form={form}
             name="omittedLength"
-            accessibleLabel="Edge to leave out"
+            accessibilityLabel="Edge to leave out"
             placeholder="0"
             unit={UNITS[unitSystem].length}
           />
@@ -53,7 +53,7 @@ export function MissingPriceFields({ form, missingPrices }) {
               form={form}
               name={getFieldName(index)}
               nextName={getFieldName(index + 1)}
-              accessibleLabel={`Price of ${getLibraryItemTitle(libraryItem)}`}
+              accessibilityLabel={`Price of ${getLibraryItemTitle(libraryItem)}`}
               prefix="$"
               selectTextOnFocus={false}
             />

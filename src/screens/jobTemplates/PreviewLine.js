@@ -37,14 +37,14 @@ function SwapButton({ libraryItem, onSwap }) {
 }
 
 /** `lineItem` is null when the chosen measurements give `line` no quantity. */
-export function PreviewLine({ line, lineItem, isIncluded, onChangeIncluded, onSwap }) {
+export function PreviewLine({ line, lineItem, isIncluded, onToggle, onSwap }) {
   const title = getLibraryItemTitle(line.libraryItem);
   if (!lineItem) {
     return <ListRow title={title} subtitle={MISSING_BASIS_MESSAGES[getLineBasis(line)]} right={LEFT_OUT_BADGE} />;
   }
 
-  // A quantity taken straight from the measurement has no working beyond itself.
-  const working =
+  // A quantity taken straight from the measurement has no formula beyond itself.
+  const formulaNote =
     lineItem.formulaNote === formatLineQuantity(lineItem) ? `${lineItem.formulaNote} measured` : lineItem.formulaNote;
   const isSwappable = line.libraryItem.material !== null;
   return (
@@ -53,13 +53,13 @@ export function PreviewLine({ line, lineItem, isIncluded, onChangeIncluded, onSw
         title={title}
         subtitle={formatLineRate(lineItem)}
         value={isIncluded}
-        onChange={onChangeIncluded}
+        onChange={onToggle}
         right={isIncluded ? <LineAmount lineItem={lineItem} /> : LEFT_OUT_BADGE}
       />
-      {isIncluded && (working || isSwappable) ? (
+      {isIncluded && (formulaNote || isSwappable) ? (
         <Row gap={0} style={styles.details}>
-          <Text variant="caption" color={tones.green.text} style={styles.working}>
-            {working}
+          <Text variant="caption" color={tones.green.text} style={styles.formula}>
+            {formulaNote}
           </Text>
           {isSwappable ? <SwapButton libraryItem={line.libraryItem} onSwap={onSwap} /> : null}
         </Row>
@@ -70,6 +70,6 @@ export function PreviewLine({ line, lineItem, isIncluded, onChangeIncluded, onSw
 
 const styles = StyleSheet.create({
   details: { marginTop: -spacing.sm, paddingLeft: 56, paddingRight: spacing.lg, paddingBottom: spacing.md },
-  working: { flex: 1 },
+  formula: { flex: 1 },
   swap: { marginVertical: -spacing.sm, marginRight: -spacing.md },
 });

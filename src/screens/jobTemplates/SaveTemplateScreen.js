@@ -9,7 +9,6 @@ import {
   CheckboxRow,
   EmptyState,
   FormTextField,
-  QueryScreen,
   Screen,
   SectionHeader,
   showToast,
@@ -20,10 +19,10 @@ import { describeTemplateLine } from "../../domain/jobTemplates/quantityMethods"
 import { createTemplateLine, templateNameField } from "../../domain/jobTemplates/templateLines";
 import { createLibraryItemFromLineItem } from "../../domain/library/libraryItem";
 import { formatLineName } from "../../domain/lineItems/lineItem";
-import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
 import { saveEstimateAsTemplate } from "../../services/jobTemplates/saveEstimateAsTemplate";
 import { useServiceRunner } from "../../state/ServiceProvider";
-import { useServiceQuery } from "../../state/useServiceQuery";
+import { toggleItem } from "../../utils/toggleItem";
+import { EstimateRecordScreen } from "../editor/EstimateRecordScreen";
 
 const SCREEN_PROPS = { title: "Save as template", header: "close" };
 const FORM_SCHEMA = z.object({ name: templateNameField });
@@ -40,10 +39,6 @@ function SaveTemplateForm({ record: { estimate, lineItems }, onClose }) {
     allowLeaving();
     onClose();
   });
-
-  function setLineChosen(lineItemId, isChosen) {
-    setLineItemIds((ids) => (isChosen ? [...ids, lineItemId] : ids.filter((id) => id !== lineItemId)));
-  }
 
   return (
     <Screen
@@ -64,7 +59,7 @@ function SaveTemplateForm({ record: { estimate, lineItems }, onClose }) {
               estimate.unitSystem,
             )}
             value={lineItemIds.includes(lineItem.id)}
-            onChange={(isChosen) => setLineChosen(lineItem.id, isChosen)}
+            onChange={() => setLineItemIds(toggleItem(lineItemIds, lineItem.id))}
           />
         ))}
       </CardList>
@@ -75,25 +70,24 @@ function SaveTemplateForm({ record: { estimate, lineItems }, onClose }) {
   );
 }
 
-export function SaveTemplateScreen({ navigation, route }) {
-  const query = useServiceQuery(getEstimateRecord, { estimateId: route.params.estimateId });
-  const close = () => navigation.goBack();
+export function SaveTemplateScreen({ navigation }) {
+  const closeScreen = () => navigation.goBack();
   return (
-    <QueryScreen query={query} {...SCREEN_PROPS}>
+    <EstimateRecordScreen {...SCREEN_PROPS}>
       {(record) =>
         record.lineItems.length > 0 ? (
-          <SaveTemplateForm record={record} onClose={close} />
+          <SaveTemplateForm record={record} onClose={closeScreen} />
         ) : (
           <Screen {...SCREEN_PROPS}>
             <EmptyState
               illustration="templates"
               title="No lines to save"
               message="Price this job first, then save its lines to use on the next one."
-              action={{ title: "Back to the estimate", onPress: close }}
+              action={{ title: "Back to the estimate", onPress: closeScreen }}
             />
           </Screen>
         )
       }
-    </QueryScreen>
+    </EstimateRecordScreen>
   );
 }

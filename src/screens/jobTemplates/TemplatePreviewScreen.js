@@ -16,16 +16,13 @@ import { useTemplatePreview } from "./useTemplatePreview";
 function TemplatePreview({ template, record, navigation }) {
   const runService = useServiceRunner();
   const [isOptional, setIsOptional] = useState(false);
-  const { form, choices, rows, measurementIds, setMeasurementIds, setLineIncluded, swapItem } = useTemplatePreview(
-    template,
-    record,
-  );
+  const { form, choices, rows, excludedIndexes, measurementIds, setMeasurementIds, toggleLine, swapItem } =
+    useTemplatePreview(template, record);
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const estimateId = record.estimate.id;
   const hasLengthLines = hasLineWithBasis(template.lines, "length");
 
   const addLines = form.handleSubmit(async ({ lines }) => {
-    const excludedIndexes = rows.flatMap((row, index) => (row.isIncluded ? [] : index));
     await runService(applyJobTemplate, {
       estimateId,
       name: template.name,
@@ -60,7 +57,7 @@ function TemplatePreview({ template, record, navigation }) {
           <PreviewLine
             key={index}
             {...row}
-            onChangeIncluded={(isIncluded) => setLineIncluded(index, isIncluded)}
+            onToggle={() => toggleLine(index)}
             onSwap={(libraryItem) => swapItem(index, libraryItem)}
           />
         ))}

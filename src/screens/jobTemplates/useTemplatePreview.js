@@ -4,6 +4,7 @@ import { useForm, useWatch } from "react-hook-form";
 
 import { createTemplateChoices } from "../../domain/jobTemplates/templateChoices";
 import { buildTemplateLineItem, listDefaultMeasurements } from "../../domain/jobTemplates/templateLines";
+import { toggleItem } from "../../utils/toggleItem";
 
 /** Holds what the estimator changes in a template before adding it, and the `rows` that result. */
 export function useTemplatePreview(template, record) {
@@ -32,16 +33,12 @@ export function useTemplatePreview(template, record) {
     isIncluded: !excludedIndexes.includes(index),
   }));
 
-  function setLineIncluded(lineIndex, isIncluded) {
-    setExcludedIndexes((indexes) =>
-      isIncluded ? indexes.filter((index) => index !== lineIndex) : [...indexes, lineIndex],
-    );
-  }
+  const toggleLine = (lineIndex) => setExcludedIndexes(toggleItem(excludedIndexes, lineIndex));
 
   function swapItem(lineIndex, libraryItem) {
     form.setValue(`prices.${lineIndex}`, "", { shouldValidate: true });
     setSwappedItems((items) => ({ ...items, [lineIndex]: libraryItem }));
   }
 
-  return { form, choices, rows, measurementIds, setMeasurementIds, setLineIncluded, swapItem };
+  return { form, choices, rows, excludedIndexes, measurementIds, setMeasurementIds, toggleLine, swapItem };
 }

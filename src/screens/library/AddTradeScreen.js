@@ -7,6 +7,7 @@ import { addTrades } from "../../services/library/seedLibrary";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { formatCount } from "../../utils/text";
+import { toggleItem } from "../../utils/toggleItem";
 import { TradeCard } from "./TradeCard";
 
 export function AddTradeScreen({ navigation }) {
@@ -14,12 +15,6 @@ export function AddTradeScreen({ navigation }) {
   const query = useServiceQuery(getLibrarySummary);
   const [chosenTrades, setChosenTrades] = useState([]);
   const hasEveryTrade = query.data?.trades.length === TRADES.length;
-
-  function toggleTrade(trade) {
-    setChosenTrades((trades) =>
-      trades.includes(trade) ? trades.filter((item) => item !== trade) : [...trades, trade],
-    );
-  }
 
   async function addChosenTrades() {
     await runService(addTrades, { trades: chosenTrades });
@@ -46,7 +41,7 @@ export function AddTradeScreen({ navigation }) {
               isSelected={chosenTrades.includes(trade)}
               isDisabled={summary.trades.includes(trade)}
               right={summary.trades.includes(trade) ? <Badge label="Added" tone="green" /> : undefined}
-              onPress={() => toggleTrade(trade)}
+              onPress={() => setChosenTrades(toggleItem(chosenTrades, trade))}
             />
           ))
         }

@@ -55,14 +55,14 @@ function AdjustmentForm({ summary, onClose }) {
   const values = useWatch({ control: form.control });
   const previewPercent = priceAdjustmentSchema.safeParse(values).data?.percent ?? "0";
 
-  const submit = form.handleSubmit(async ({ percent }) => {
+  const adjustPrices = form.handleSubmit(async ({ percent }) => {
     await runService(adjustLibraryPrices, { percent });
     onClose();
   });
 
   const actionTitle = `${values.direction === "raise" ? "Raise" : "Lower"} ${formatCount(summary.pricedCount, "price")}`;
   return (
-    <Screen {...SCREEN_PROPS} bottomBar={<Button title={actionTitle} haptic="save" onPress={submit} />}>
+    <Screen {...SCREEN_PROPS} bottomBar={<Button title={actionTitle} haptic="save" onPress={adjustPrices} />}>
       <FormSegmentedControl form={form} name="direction" label="Direction" isLabelHidden options={DIRECTION_OPTIONS} />
       <FormStepper form={form} name="percent" label="Percentage" unit="%" />
       <Notice
@@ -81,19 +81,19 @@ function AdjustmentForm({ summary, onClose }) {
 
 export function AdjustPricesScreen({ navigation }) {
   const query = useServiceQuery(getLibrarySummary);
-  const close = () => navigation.goBack();
+  const closeScreen = () => navigation.goBack();
   return (
     <QueryScreen query={query} {...SCREEN_PROPS}>
       {(summary) =>
         summary.pricedCount > 0 ? (
-          <AdjustmentForm summary={summary} onClose={close} />
+          <AdjustmentForm summary={summary} onClose={closeScreen} />
         ) : (
           <Screen {...SCREEN_PROPS}>
             <EmptyState
               illustration="library"
               title="No prices to adjust yet"
               message="Once your items have prices, you can raise or lower them all at once here."
-              action={{ title: "Back to the library", onPress: close }}
+              action={{ title: "Back to the library", onPress: closeScreen }}
             />
           </Screen>
         )

@@ -89,16 +89,16 @@ export function LibraryImportScreen({ navigation, route }) {
   // The import's own commit must not read the file again.
   const { data: plan, error } = useServiceQuery(previewLibraryImport, { uri }, { isEnabled: !isImporting });
   const screenProps = { title: "Import prices", subtitle: fileName, header: "close" };
-  const close = () => navigation.goBack();
+  const closeScreen = () => navigation.goBack();
 
   async function importPlan(importCount) {
     setIsImporting(true);
     await runService(applyLibraryImport, { plan });
     showToast({ message: `${formatCount(importCount, "item")} imported` });
-    close();
+    closeScreen();
   }
 
-  if (plan) return <ImportPreview plan={plan} screenProps={screenProps} onImport={importPlan} onClose={close} />;
+  if (plan) return <ImportPreview plan={plan} screenProps={screenProps} onImport={importPlan} onClose={closeScreen} />;
   return (
     <Screen {...screenProps}>
       {error ? (
@@ -106,7 +106,7 @@ export function LibraryImportScreen({ navigation, route }) {
           illustration="error"
           title="This file can’t be imported"
           message={`${getErrorMessage(error)} Your library has not changed.`}
-          action={{ title: "Back to the library", onPress: close }}
+          action={{ title: "Back to the library", onPress: closeScreen }}
         />
       ) : (
         <BusyState message="Reading the file…" />

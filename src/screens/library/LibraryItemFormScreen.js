@@ -40,7 +40,7 @@ function LibraryItemForm({ item, section, navigation }) {
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-  function close(toast) {
+  function closeWithToast(toast) {
     showToast(toast);
     allowLeaving();
     navigation.goBack();
@@ -48,12 +48,12 @@ function LibraryItemForm({ item, section, navigation }) {
 
   const saveItem = form.handleSubmit(async (fields) => {
     await runService(saveLibraryItem, { ...fields, id: item?.id });
-    close({ message: item ? "Item saved" : "Item added" });
+    closeWithToast({ message: item ? "Item saved" : "Item added" });
   });
 
   async function deleteItem() {
     await runService(deleteLibraryItem, { libraryItemId: item.id });
-    close({ message: "Item deleted", onUndo: () => runService(saveLibraryItem, item) });
+    closeWithToast({ message: "Item deleted", onUndo: () => runService(saveLibraryItem, item) });
   }
 
   return (

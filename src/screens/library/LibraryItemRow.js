@@ -9,6 +9,7 @@ import {
 import { calculateMargin } from "../../domain/lineItems/margin";
 import { useWordLocalizer } from "../../state/useWordLocalizer";
 import { formatMoney } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
 
 function describeMargin(item) {
   const { marginPercent } = calculateMargin([createLineItemFromLibraryItem(item, "1")]);
@@ -23,7 +24,7 @@ export function LibraryItemRow({ item, details = [describeMargin(item)], onPress
     <ListRow
       label={`${title}, ${describeLibraryPrice(item)}`}
       title={title}
-      subtitle={[localize(COST_CLASS_LABELS[item.costClass]), ...details].filter(Boolean).join(" · ")}
+      subtitle={joinDetails([localize(COST_CLASS_LABELS[item.costClass]), ...details])}
       value={item.priceCents === null ? <Badge label="No price" tone="amber" /> : formatMoney(item.priceCents)}
       valueCaption={describePricingUnit(item.unit)}
       onPress={onPress}

@@ -1,19 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { EmptyState, PagedList, SectionHeader } from "../../components";
+import { EmptyState, insertHeaderItems, PagedList, SectionHeader } from "../../components";
 import { SECTION_LABELS } from "../../domain/sections";
 import { listLibraryItems } from "../../services/library/libraryItems";
 import { usePagedServiceQuery } from "../../state/useServiceQuery";
 import { sectionStyles } from "../../theme";
 import { isFiltering, NO_FILTER } from "./LibraryFilters";
-
-const getRowKey = (row) => (row.isHeader ? `section:${row.section}` : `item:${row.id}`);
-
-function insertSectionHeaders(items) {
-  return items.flatMap((item, index) =>
-    item.section === items[index - 1]?.section ? item : [{ isHeader: true, section: item.section }, item],
-  );
-}
 
 function EmptyLibrary({ filter, onChangeFilter }) {
   const navigation = useNavigation();
@@ -52,10 +44,8 @@ export function LibraryList({ filter, onChangeFilter, renderItem, header }) {
     <PagedList
       // A new filter starts at the top of the list.
       key={[filter.section, filter.isUnpricedOnly, filter.searchText === ""].join()}
-      query={{ ...query, items: insertSectionHeaders(query.items) }}
+      query={{ ...query, items: insertHeaderItems(query.items, "section") }}
       renderRow={renderRow}
-      keyExtractor={getRowKey}
-      isHeaderItem={(row) => row.isHeader === true}
       header={header}
       empty={<EmptyLibrary filter={filter} onChangeFilter={onChangeFilter} />}
     />

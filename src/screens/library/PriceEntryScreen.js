@@ -40,7 +40,7 @@ function PriceFields({ items, onFinish }) {
             ref={(input) => {
               inputsRef.current[index] = input;
             }}
-            accessibleLabel={`Price of ${getLibraryItemTitle(item)}`}
+            accessibilityLabel={`Price of ${getLibraryItemTitle(item)}`}
             prefix="$"
             selectTextOnFocus={false}
             autoFocus={index === 0}

@@ -5,9 +5,9 @@ import {
   Button,
   Checkbox,
   EmptyState,
-  ErrorState,
   listContentStyle,
-  LoadingState,
+  NO_SCROLL_ANCHOR,
+  QueryPlaceholder,
   Row,
   Screen,
   Stack,
@@ -23,17 +23,13 @@ import { usePhotoImport } from "./usePhotoImport";
 
 const CELL_PADDING = spacing.md / 2;
 
-function PastWorkPlaceholder({ query }) {
-  if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
-  if (query.isPending) return <LoadingState />;
-  return (
-    <EmptyState
-      illustration="media"
-      title="No past work yet"
-      message="Add photos of finished jobs once, then pick the right ones for each estimate."
-    />
-  );
-}
+const EMPTY_STATE = (
+  <EmptyState
+    illustration="media"
+    title="No past work yet"
+    message="Add photos of finished jobs once, then pick the right ones for each estimate."
+  />
+);
 
 /** The business's photos. With an `estimateId` a tap picks a photo for that estimate; without, it opens the photo. */
 export function PastWorkScreen({ navigation, route }) {
@@ -91,7 +87,7 @@ export function PastWorkScreen({ navigation, route }) {
         <PhotoImportStatus photoImport={photoImport} />
       </Stack>
       {query.items.length === 0 ? (
-        <PastWorkPlaceholder query={query} />
+        <QueryPlaceholder query={query} empty={EMPTY_STATE} />
       ) : (
         <FlashList
           data={query.items}
@@ -99,7 +95,7 @@ export function PastWorkScreen({ navigation, route }) {
           renderItem={renderItem}
           keyExtractor={(photo) => photo.id}
           onEndReached={query.loadNextPage}
-          maintainVisibleContentPosition={{ disabled: true }}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
           contentContainerStyle={styles.list}
         />
       )}

@@ -10,12 +10,12 @@ import { useLayoutSize } from "../measure/useLayoutSize";
 
 /** The largest dotted sheet that fits the free space. Other props go to its `DrawingCanvas`. */
 export function SketchPaper({ isBlank, ...canvasProps }) {
-  const [space, handleLayout] = useLayoutSize();
-  const width = Math.floor(Math.min(space.width, space.height * SKETCH_ASPECT_RATIO));
+  const [containerSize, handleLayout] = useLayoutSize();
+  const width = Math.floor(Math.min(containerSize.width, containerSize.height * SKETCH_ASPECT_RATIO));
   const height = width / SKETCH_ASPECT_RATIO;
 
   return (
-    <View style={styles.space} onLayout={handleLayout}>
+    <View style={styles.container} onLayout={handleLayout}>
       <View style={[cardSurface, styles.sheet, { width }]}>
         <DrawingCanvas aspectRatio={SKETCH_ASPECT_RATIO} accessibilityLabel="Sketch pad" {...canvasProps}>
           <Svg width={width} height={height}>
@@ -36,7 +36,7 @@ export function SketchPaper({ isBlank, ...canvasProps }) {
 }
 
 const styles = StyleSheet.create({
-  space: { flex: 1, alignItems: "center", justifyContent: "center" },
+  container: { flex: 1, alignItems: "center", justifyContent: "center" },
   hint: {
     position: "absolute",
     inset: spacing.lg,

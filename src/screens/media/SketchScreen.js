@@ -36,8 +36,8 @@ function SketchEditor({ navigation, estimateId, photoId, initialElements }) {
   const canvasRef = useRef(null);
   const [tool, setTool] = useState("shape");
   const [color, setColor] = useState("brown");
-  const [{ elements, canUndo }, setDrawing] = useState({ elements: initialElements, canUndo: false });
-  const allowLeaving = useDiscardGuard(canUndo);
+  const [{ elements, isUndoable }, setDrawing] = useState({ elements: initialElements, isUndoable: false });
+  const allowLeaving = useDiscardGuard(isUndoable);
 
   function closeScreen() {
     allowLeaving();
@@ -78,7 +78,7 @@ function SketchEditor({ navigation, estimateId, photoId, initialElements }) {
             title="Undo"
             icon="arrow-undo"
             variant="neutral"
-            isDisabled={!canUndo}
+            isDisabled={!isUndoable}
             onPress={() => canvasRef.current.undo()}
           />
           <Button title="Save sketch" haptic="save" isDisabled={elements.length === 0} onPress={saveAndClose} />
@@ -92,7 +92,7 @@ function SketchEditor({ navigation, estimateId, photoId, initialElements }) {
         tool={tool}
         color={color}
         promptLabelText={promptLabelText}
-        onChange={(nextElements, history) => setDrawing({ elements: nextElements, canUndo: history.canUndo })}
+        onChange={(nextElements, history) => setDrawing({ elements: nextElements, isUndoable: history.isUndoable })}
       />
       <SketchToolbar tool={tool} onChangeTool={setTool} color={color} onChangeColor={setColor} />
     </Screen>

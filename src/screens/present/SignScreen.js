@@ -23,7 +23,7 @@ import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { spacing } from "../../theme";
 import { formatMoney } from "../../utils/money";
-import { joinWithAnd } from "../../utils/text";
+import { joinDetails, joinWithAnd } from "../../utils/text";
 import { closeEstimateRoutes } from "../estimates/estimateNavigation";
 import { formatDeposit } from "./PresentTotalsBar";
 import { SignaturePad } from "./SignaturePad";
@@ -40,7 +40,7 @@ function AgreementCard({ view }) {
   return (
     <Card style={styles.agreement}>
       <Text variant="row" numberOfLines={2}>
-        {[view.title || "Total", view.variantLabel].filter(Boolean).join(" · ")}
+        {joinDetails([view.title || "Total", view.variantLabel])}
       </Text>
       <FittedText variant="hero" text={formatMoney(view.totalCents)} />
       {details.filter(Boolean).map(({ icon, text }) => (
@@ -63,7 +63,7 @@ function SignForm({ view, navigation }) {
   const { estimateId } = view;
   const signatureError = form.formState.errors.root?.signature?.message;
 
-  async function accept({ signerName }) {
+  async function acceptSignature({ signerName }) {
     if (!hasSignature) {
       playHaptic("error");
       form.setError("root.signature", { message: "Sign in the box first" });
@@ -107,7 +107,7 @@ function SignForm({ view, navigation }) {
             <Button
               title="Accept"
               icon="checkmark"
-              onPress={() => form.handleSubmit(accept)()}
+              onPress={() => form.handleSubmit(acceptSignature)()}
               style={styles.acceptButton}
             />
           </Row>

@@ -3,11 +3,12 @@ import { useState } from "react";
 import { EmptyState, QueryView, Screen, SegmentedControl } from "../../components";
 import { getReports } from "../../services/reports/getReports";
 import { useServiceQuery } from "../../state/useServiceQuery";
-import { DateRangePicker, useDateRangeSelection } from "./DateRangePicker";
+import { DateRangePicker } from "./DateRangePicker";
 import { DeclinedOptionsCard } from "./DeclinedOptionsCard";
 import { IncomeCard } from "./IncomeCard";
 import { JobValueCard } from "./JobValueCard";
 import { TaxCard } from "./TaxCard";
+import { useDateRangeSelection } from "./useDateRangeSelection";
 import { WinRateCard } from "./WinRateCard";
 
 export function ReportsScreen({ navigation }) {

@@ -30,7 +30,7 @@ export function MaterialDefaultsScreen() {
                 form={form}
                 name={name}
                 nextName={fields[index + 1]?.name}
-                accessibleLabel={localizeWords(label, currency)}
+                accessibilityLabel={localizeWords(label, currency)}
               />
             </FieldRow>
           ))}

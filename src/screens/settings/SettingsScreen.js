@@ -1,24 +1,25 @@
 import { CardList, ListRow, Screen, SectionHeader, Text } from "../../components";
 import { formatInvoiceNumber, formatQuoteNumber } from "../../domain/documentNumbers";
 import { getTradeLabel } from "../../domain/library/trades";
-import { localizeWords } from "../../domain/regionalWords";
 import { getNextDocumentNumbers } from "../../services/business/documentNumbering";
 import { useBusinessProfile } from "../../state/useBusinessProfile";
 import { useServiceQuery } from "../../state/useServiceQuery";
+import { useWordLocalizer } from "../../state/useWordLocalizer";
 import { DataLinks } from "../more/DataLinks";
 import { LinkRow } from "../more/LinkRow";
 import { PROFILE_SECTIONS } from "./profileSections";
 
 export function SettingsScreen({ navigation }) {
   const profile = useBusinessProfile();
+  const localize = useWordLocalizer();
   const { data: nextNumbers } = useServiceQuery(getNextDocumentNumbers);
 
   function renderSectionRow(section) {
-    const { title, icon, color, describe } = PROFILE_SECTIONS[section];
+    const { title, icon, color, describeProfile } = PROFILE_SECTIONS[section];
     return (
       <ListRow
-        title={localizeWords(title, profile.currency)}
-        subtitle={describe(profile)}
+        title={localize(title)}
+        subtitle={describeProfile(profile)}
         icon={icon}
         iconColor={color}
         hasChevron

@@ -32,7 +32,7 @@ function SingleTaxFields({ form, index, hasFees, onRemove }) {
           name={`${path}.name`}
           nextName={`${path}.ratePercent`}
           label="Name"
-          accessibleLabel={`${title} name`}
+          accessibilityLabel={`${title} name`}
           placeholder={title}
           kind="name"
           style={styles.name}
@@ -41,7 +41,7 @@ function SingleTaxFields({ form, index, hasFees, onRemove }) {
           form={form}
           name={`${path}.ratePercent`}
           label="Rate"
-          accessibleLabel={`${title} rate`}
+          accessibilityLabel={`${title} rate`}
           placeholder="None"
           unit="%"
           style={styles.rate}

@@ -1,6 +1,6 @@
 import { describeTaxes } from "../../domain/business/taxForm";
 import { localizeWords } from "../../domain/regionalWords";
-import { formatCount } from "../../utils/text";
+import { formatCount, joinDetails } from "../../utils/text";
 import {
   BusinessFields,
   CredentialFields,
@@ -13,12 +13,8 @@ import { TaxFields } from "./TaxFields";
 
 const NEW_ESTIMATES_NOTE = "Changes apply to new estimates. The ones you have already made stay as they are.";
 
-function joinFacts(facts, fallback) {
-  return facts.filter(Boolean).join(" · ") || fallback;
-}
-
 /**
- * The pages of Settings that edit the profile. `describe(profile)` summarizes the current values, and `contractField`
+ * The pages of Settings that edit the profile. `describeProfile(profile)` summarizes the current values, and `contractField`
  * names a value of which contracts keep a copy.
  */
 export const PROFILE_SECTIONS = {
@@ -27,14 +23,15 @@ export const PROFILE_SECTIONS = {
     icon: "storefront-outline",
     color: "green",
     Fields: BusinessFields,
-    describe: (profile) => joinFacts([profile.name, profile.phone]),
+    describeProfile: (profile) => joinDetails([profile.name, profile.phone]),
   },
   credentials: {
     title: "License and insurance",
     icon: "shield-checkmark-outline",
     color: "green",
     Fields: CredentialFields,
-    describe: (profile) => joinFacts([profile.licenseNumber, profile.insurer, profile.taxNumber], "Not entered"),
+    describeProfile: (profile) =>
+      joinDetails([profile.licenseNumber, profile.insurer, profile.taxNumber]) || "Not entered",
   },
   region: {
     title: "Units and currency",
@@ -43,7 +40,8 @@ export const PROFILE_SECTIONS = {
     Fields: RegionFields,
     contractField: "currency",
     note: "Changes apply to new estimates. Your library prices are never converted: new units add items for you to price.",
-    describe: (profile) => joinFacts([profile.unitSystem === "metric" ? "Metres" : "Feet and yards", profile.currency]),
+    describeProfile: (profile) =>
+      joinDetails([profile.unitSystem === "metric" ? "Metres" : "Feet and yards", profile.currency]),
   },
   taxes: {
     title: "Taxes",
@@ -52,7 +50,7 @@ export const PROFILE_SECTIONS = {
     Fields: TaxFields,
     contractField: "taxes",
     note: NEW_ESTIMATES_NOTE,
-    describe: (profile) => describeTaxes(profile.taxes),
+    describeProfile: (profile) => describeTaxes(profile.taxes),
   },
   terms: {
     title: "Estimate terms",
@@ -60,8 +58,8 @@ export const PROFILE_SECTIONS = {
     color: "indigo",
     Fields: EstimateTermsFields,
     note: NEW_ESTIMATES_NOTE,
-    describe: ({ depositPercent, validDays }) =>
-      joinFacts([
+    describeProfile: ({ depositPercent, validDays }) =>
+      joinDetails([
         depositPercent === "0" ? "No deposit" : `${depositPercent}% deposit`,
         `valid ${formatCount(validDays, "day")}`,
       ]),
@@ -72,8 +70,8 @@ export const PROFILE_SECTIONS = {
     color: "indigo",
     Fields: InvoiceFields,
     note: "Invoices you have already issued stay as they are.",
-    describe: ({ dueDays, paperSize }) =>
-      joinFacts([
+    describeProfile: ({ dueDays, paperSize }) =>
+      joinDetails([
         dueDays === 0 ? "Due on receipt" : `Due in ${formatCount(dueDays, "day")}`,
         paperSize === "a4" ? "A4" : "Letter",
       ]),
@@ -84,8 +82,8 @@ export const PROFILE_SECTIONS = {
     color: "amber",
     Fields: WasteFields,
     note: "Added to the area for cuts and breakage when you calculate sod or pavers.",
-    describe: (profile) =>
-      joinFacts([
+    describeProfile: (profile) =>
+      joinDetails([
         `${localizeWords("Sod", profile.currency)} ${profile.sodWastePercent}%`,
         `pavers ${profile.paverWastePercent}%`,
       ]),

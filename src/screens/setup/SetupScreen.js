@@ -1,61 +1,22 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { usePreventRemove } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { Button, IconTile, ProgressBar, QueryScreen, Row, Screen, ScreenScroll, Stack, Text } from "../../components";
-import { setupSchema } from "../../domain/business/profileForm";
 import { localizeWords } from "../../domain/regionalWords";
-import { completeSetup, getSetupDraft, saveSetupDraft } from "../../services/business/setup";
+import { completeSetup, getSetupDraft } from "../../services/business/setup";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { spacing } from "../../theme";
 import { SETUP_STEPS } from "./setupSteps";
-
-/** Stores the step and the typed text on every change, so that Setup resumes after the app is closed. */
-function useStoredStep(form, initialStepIndex) {
-  const runService = useServiceRunner();
-  const [stepIndex, setStepIndex] = useState(initialStepIndex);
-
-  // A failed draft is not reported: the text is still in the form, and finishing reports its own failure.
-  const saveDraft = useCallback(
-    (index) => runService(saveSetupDraft, { stepIndex: index, values: form.getValues() }).catch(() => {}),
-    [form, runService],
-  );
-
-  useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: () => saveDraft(stepIndex) }),
-    [form, saveDraft, stepIndex],
-  );
-
-  async function goToStep(index) {
-    await saveDraft(index);
-    setStepIndex(index);
-  }
-
-  return [stepIndex, goToStep];
-}
-
-/** react-hook-form revalidates on change only after a submit, and Continue validates without submitting. */
-function useRevalidation(form) {
-  useEffect(() => {
-    function revalidateField({ name }) {
-      if (name && form.getFieldState(name).invalid) form.trigger(name);
-    }
-    const subscription = form.watch((values, change) => revalidateField(change));
-    return () => subscription.unsubscribe();
-  }, [form]);
-}
+import { useSetupForm } from "./useSetupForm";
 
 function SetupWizard({ draft }) {
   const runService = useServiceRunner();
-  const form = useForm({ resolver: zodResolver(setupSchema), defaultValues: draft.values });
-  const [stepIndex, goToStep] = useStoredStep(form, draft.stepIndex);
+  const { form, stepIndex, goToStep } = useSetupForm(draft);
   const { title, message, icon, color, Fields, fieldNames, isSkippable } = SETUP_STEPS[stepIndex];
   const currency = useWatch({ control: form.control, name: "currency" });
   const isLastStep = stepIndex === SETUP_STEPS.length - 1;
 
-  useRevalidation(form);
   usePreventRemove(stepIndex > 0, () => goToStep(stepIndex - 1));
 
   async function goToNextStep() {

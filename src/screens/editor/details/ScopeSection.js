@@ -14,7 +14,7 @@ export function ScopeSection({ record }) {
   const { runEdit, updateDetails } = useEstimateEditing(id);
   // AutosaveField keeps its own text while it has focus or an error. A new key makes it take the generated text.
   const [generationCount, setGenerationCount] = useState(0);
-  const followsLines = scopeText !== "" && !isScopeEdited;
+  const isGenerated = scopeText !== "" && !isScopeEdited;
 
   async function writeScope() {
     Keyboard.dismiss();
@@ -38,14 +38,14 @@ export function ScopeSection({ record }) {
         key={generationCount}
         label="Scope of work"
         placeholder="What you will do, in a few sentences"
-        hint={followsLines ? "It follows your lines until you edit it." : undefined}
+        hint={isGenerated ? "It follows your lines until you edit it." : undefined}
         isMultiline
         rows={scopeText.length > SHORT_SCOPE_LENGTH ? LONG_SCOPE_ROW_COUNT : undefined}
         value={scopeText}
         schema={DETAIL_FIELDS.scopeText}
         onSave={(text) => updateDetails({ scopeText: text })}
       />
-      {followsLines ? null : (
+      {isGenerated ? null : (
         <Button
           title={scopeText === "" ? "Write scope from lines" : "Rewrite scope from lines"}
           icon="create-outline"

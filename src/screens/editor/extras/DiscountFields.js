@@ -39,7 +39,7 @@ export function DiscountFields({ record }) {
     return runEdit(setDiscount, { discount: estimate.discount, optionGroupId: nextOptionId });
   }
 
-  const asksForOption = (mode) => mode === "fixed" && optionGroups.length > 0;
+  const hasOptionChoice = (mode) => mode === "fixed" && optionGroups.length > 0;
 
   return (
     <AmountRuleFields
@@ -49,10 +49,10 @@ export function DiscountFields({ record }) {
       labels={FIELD_LABELS}
       rule={estimate.discount}
       amountCents={-totals.discountCents}
-      prepareMode={(mode) => (asksForOption(mode) ? askForOption() : {})}
+      prepareMode={(mode) => (hasOptionChoice(mode) ? askForOption() : {})}
       onSave={(discount, answers) => runEdit(setDiscount, { discount, optionGroupId, ...answers })}
       renderFooter={(mode) =>
-        asksForOption(mode) ? (
+        hasOptionChoice(mode) ? (
           <ChipGroup label="Applies" options={conditions} value={optionGroupId} onChange={changeOption} />
         ) : null
       }

@@ -4,6 +4,7 @@ import { CardList, ListRow } from "../../../components";
 import { EXTRA_FEE_LABELS } from "../../../domain/lineItems/extraFee";
 import { useWordLocalizer } from "../../../state/useWordLocalizer";
 import { formatMoney } from "../../../utils/money";
+import { joinDetails } from "../../../utils/text";
 import { OptionBadge } from "../options/OptionBadge";
 import { FEE_APPEARANCE } from "./feeAppearance";
 
@@ -22,7 +23,7 @@ export function ExtraFeeList({ estimateId, extraFees, optionGroups = [] }) {
         iconColor={FEE_APPEARANCE[kind].color}
         title={localize(EXTRA_FEE_LABELS[kind])}
         titleAccessory={optionGroup && <OptionBadge isAccepted={optionGroup.isAccepted} />}
-        subtitle={[description, optionGroup?.name && `With ${optionGroup.name}`].filter(Boolean).join(" · ")}
+        subtitle={joinDetails([description, optionGroup?.name && `With ${optionGroup.name}`])}
         value={formatMoney(amountCents)}
         onPress={() => navigation.navigate("ExtraFeeForm", { estimateId, extraFeeId: id })}
       />

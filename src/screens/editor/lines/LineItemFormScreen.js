@@ -12,7 +12,7 @@ import { OptionFields } from "../options/OptionFields";
 import { useEstimateEditing } from "../useEstimateEditing";
 import { useRecoverableForm } from "../useRecoverableForm";
 import { LineSource } from "./LineSource";
-import { LineTotal } from "./LineSummary";
+import { LineTotal } from "./LineTotal";
 
 /** A new line starts in the section of the last one, and in the option that it is being added to. */
 function getInitialLine({ lineItems }, { lineItemId, optionGroupId }) {
@@ -30,24 +30,24 @@ function LineItemForm({ record, navigation, route }) {
     defaultValues: toLineItemFormValues(lineItem, record.optionGroups),
   });
 
-  function close() {
+  function closeForm() {
     allowLeaving();
     navigation.goBack();
   }
 
-  async function save({ isSavedToLibrary, settingValue, ...values }) {
+  async function saveLine({ isSavedToLibrary, settingValue, ...values }) {
     await runEdit(saveLineItem, {
       lineItemId: lineItem.id,
       isSavedToLibrary,
       settingValue,
       ...splitOptionValues(values),
     });
-    close();
+    closeForm();
   }
 
   async function deleteLine() {
     await deleteWithUndo({ lineItemIds: [lineItem.id] }, "1 line deleted");
-    close();
+    closeForm();
   }
 
   return (
@@ -60,7 +60,7 @@ function LineItemForm({ record, navigation, route }) {
       bottomBar={
         <>
           <LineTotal form={form} />
-          <Button title="Save line" haptic="save" onPress={form.handleSubmit(save)} />
+          <Button title="Save line" haptic="save" onPress={form.handleSubmit(saveLine)} />
         </>
       }
     >

@@ -9,7 +9,7 @@ import { getLibraryItem } from "../../../services/library/libraryItems";
 import { useServiceQuery } from "../../../state/useServiceQuery";
 import { joinWithAnd } from "../../../utils/text";
 import { useSwapMenu } from "../../library/useSwapMenu";
-import { QuantityWorking } from "./LineSummary";
+import { FormulaNotice } from "./FormulaNotice";
 
 const SWAPPED_FIELD_NAMES = ["description", "pricingMode", "potSize", "unitPriceCents", "unitCostCents"];
 const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -78,12 +78,15 @@ export function LineSource({ form, record, lineItem }) {
   const calculatedLine = settingValue === null ? lineItem : applyRuleSetting(lineItem, settingValue, record);
   const setting = getRuleSetting(calculatedLine, record);
   const isSwappable = Boolean(libraryItem?.material) && libraryItem.unit === unit;
-  const pricesLibrary = libraryItem?.priceCents === null && isLineForItem({ description, unit, potSize }, libraryItem);
+  const isPriceSavedToLibrary =
+    libraryItem?.priceCents === null && isLineForItem({ description, unit, potSize }, libraryItem);
 
   return (
     <>
-      {pricesLibrary ? <Notice icon="pricetag" message="The price you type is saved in your library too." /> : null}
-      <QuantityWorking form={form} lineItem={calculatedLine} />
+      {isPriceSavedToLibrary ? (
+        <Notice icon="pricetag" message="The price you type is saved in your library too." />
+      ) : null}
+      <FormulaNotice form={form} lineItem={calculatedLine} />
       {setting || isSwappable ? (
         <CardList>
           {setting ? <SettingRow form={form} record={record} lineItem={lineItem} setting={setting} /> : null}

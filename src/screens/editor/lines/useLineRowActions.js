@@ -19,16 +19,17 @@ export function useLineRowActions({ record, rows, moveRowToIndex }) {
     const [lineItemId] = lineItemIds;
     const isLine = type === "line";
     const isCustomLine = isLine && record.lineItems.find(({ id }) => id === lineItemId).libraryItemId === null;
-    const canMoveUp = index > 1;
-    const canMoveDown = index < rows.length - 1;
+    // Row 0 is a section header, above which no line can move.
+    const hasRowAbove = index > 1;
+    const hasRowBelow = index < rows.length - 1;
 
     const actions = {
       open: () =>
         isLine
           ? navigation.navigate("LineItemForm", { estimateId, lineItemId })
           : navigation.navigate("OptionGroup", { estimateId, optionGroupId }),
-      moveUp: () => canMoveUp && moveRowToIndex(index, index - 1),
-      moveDown: () => canMoveDown && moveRowToIndex(index, index + 1),
+      moveUp: () => hasRowAbove && moveRowToIndex(index, index - 1),
+      moveDown: () => hasRowBelow && moveRowToIndex(index, index + 1),
       delete: () => deleteWithUndo({ lineItemIds }, `${formatCount(lineItemIds.length, "line")} deleted`),
       openMenu: () => showActionMenu({ title, actions: listMenuActions() }),
     };
@@ -40,8 +41,8 @@ export function useLineRowActions({ record, rows, moveRowToIndex }) {
 
     function listMenuActions() {
       return [
-        canMoveUp && { title: "Move up", icon: "arrow-up", onPress: actions.moveUp },
-        canMoveDown && { title: "Move down", icon: "arrow-down", onPress: actions.moveDown },
+        hasRowAbove && { title: "Move up", icon: "arrow-up", onPress: actions.moveUp },
+        hasRowBelow && { title: "Move down", icon: "arrow-down", onPress: actions.moveDown },
         optionGroupId !== null && {
           title: isAccepted ? "Untick option" : "Tick option",
           icon: isAccepted ? "square-outline" : "checkbox-outline",

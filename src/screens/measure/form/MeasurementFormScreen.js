@@ -33,7 +33,7 @@ function MeasurementForm({ record, params }) {
   const measurement = measurements[index] ?? { method: params.method ?? "rectangle", unitSystem: estimate.unitSystem };
   const { unitSystem } = measurement;
 
-  const { form, submit, deleteWithUndo } = useMeasurementForm(estimate.id, measurement);
+  const { form, submitForm, deleteWithUndo } = useMeasurementForm(estimate.id, measurement);
   const method = useWatch({ control: form.control, name: "method" });
   const noun = hasArea({ method }) ? "area" : "length";
   const parents = hasArea({ method }) ? listCutOutParents(measurement.id, measurements) : [];
@@ -46,7 +46,7 @@ function MeasurementForm({ record, params }) {
       headerRight={
         isSaved && <IconButton icon="trash-outline" color="red" label={`Delete ${noun}`} onPress={deleteWithUndo} />
       }
-      bottomBar={<SaveBar form={form} title={`Save ${noun}`} onPress={submit} />}
+      bottomBar={<SaveBar form={form} title={`Save ${noun}`} onPress={submitForm} />}
     >
       <MethodSelector form={form} method={method} isSaved={isSaved} />
       <ShapePreview form={form} savedMeasurement={measurement} unitSystem={unitSystem} palette={palette} />

@@ -47,5 +47,5 @@ export function useMeasurementForm(estimateId, measurement) {
     });
   }
 
-  return { form, submit: form.handleSubmit(saveValues), deleteWithUndo };
+  return { form, submitForm: form.handleSubmit(saveValues), deleteWithUndo };
 }

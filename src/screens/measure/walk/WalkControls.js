@@ -14,7 +14,7 @@ export function WalkControls({ session, onSave }) {
   const hasFixes = useStore(session, (state) => state.fixes.length > 0);
   const isFull = useStore(session, (state) => state.fixes.length >= MAX_FIX_COUNT);
   const isMeasurable = useStore(session, (state) => state.walk.errorCode === null);
-  const { record, pause, stop, undo, reset } = session.getState();
+  const { startRecording, pauseRecording, stopRecording, undoSegment, resetWalk } = session.getState();
 
   async function confirmReset() {
     const dialog = {
@@ -22,28 +22,28 @@ export function WalkControls({ session, onSave }) {
       message: "The outline you walked will be discarded.",
       confirmTitle: "Start over",
     };
-    if (!hasFixes || (await showConfirm({ ...dialog, isDestructive: true }))) reset();
+    if (!hasFixes || (await showConfirm({ ...dialog, isDestructive: true }))) resetWalk();
   }
 
-  if (phase === "ready") return <Button title="Start" icon="play" onPress={record} />;
+  if (phase === "ready") return <Button title="Start" icon="play" onPress={startRecording} />;
   if (phase === "stopped") {
     return (
       <Row gap={spacing.sm} align="stretch" isEven>
         <SecondaryButton title="Start over" onPress={confirmReset} />
-        <SecondaryButton title="Resume" isDisabled={isFull} onPress={record} />
+        <SecondaryButton title="Resume" isDisabled={isFull} onPress={startRecording} />
         <Button title="Save" label="Save area" isDisabled={!isMeasurable} onPress={onSave} />
       </Row>
     );
   }
   return (
     <Row gap={spacing.sm} align="stretch" isEven>
-      <SecondaryButton title="Undo" icon="arrow-undo" isDisabled={!hasFixes} onPress={undo} />
+      <SecondaryButton title="Undo" icon="arrow-undo" isDisabled={!hasFixes} onPress={undoSegment} />
       {phase === "recording" ? (
-        <SecondaryButton title="Pause" icon="pause" onPress={pause} />
+        <SecondaryButton title="Pause" icon="pause" onPress={pauseRecording} />
       ) : (
-        <SecondaryButton title="Resume" icon="play" onPress={record} />
+        <SecondaryButton title="Resume" icon="play" onPress={startRecording} />
       )}
-      <Button title="Stop" onPress={stop} />
+      <Button title="Stop" onPress={stopRecording} />
     </Row>
   );
 }

@@ -36,7 +36,7 @@ function Walk({ record }) {
   const allowLeaving = useDiscardGuard(hasFixes, DISCARD_TEXTS);
   const { id: estimateId, unitSystem } = estimate;
 
-  useEffect(() => session.getState().open(), [session]);
+  useEffect(() => session.getState().openSession(), [session]);
 
   const openTypedEntry = () => navigation.replace("MeasurementForm", { estimateId, method: "rectangle" });
 

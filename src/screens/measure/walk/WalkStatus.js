@@ -52,8 +52,8 @@ export function WalkStatus({ session, unitSystem, onTypeInstead }) {
     <ScrollView style={{ maxHeight: height * MAX_HEIGHT_RATIO }} contentContainerStyle={styles.content} bounces={false}>
       {state.phase === "ready" ? null : <WalkFigures walk={state.walk} unitSystem={unitSystem} />}
       <View aria-live="polite" style={styles.content}>
-        {listWalkNotices(state, unitSystem).map(({ offersTypedEntry, ...notice }) => (
-          <Notice key={notice.message} action={offersTypedEntry ? typedEntryAction : undefined} {...notice} />
+        {listWalkNotices(state, unitSystem).map(({ hasTypedEntryAction, ...notice }) => (
+          <Notice key={notice.message} action={hasTypedEntryAction ? typedEntryAction : undefined} {...notice} />
         ))}
       </View>
       <Text variant="caption" align="center">

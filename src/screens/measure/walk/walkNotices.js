@@ -25,9 +25,11 @@ const REFUSALS = {
 
 const SIGNAL_WARNINGS = {
   poor: createWarning("Waiting for better signal", "Step clear of trees and walls. Nothing is recorded until then.", {
-    offersTypedEntry: true,
+    hasTypedEntryAction: true,
   }),
-  lost: createWarning("No GPS position", "Move under open sky and keep this screen open.", { offersTypedEntry: true }),
+  lost: createWarning("No GPS position", "Move under open sky and keep this screen open.", {
+    hasTypedEntryAction: true,
+  }),
 };
 
 export function formatMeters(lengthM, unitSystem) {
@@ -49,7 +51,7 @@ function listReviewNotices({ fixes, walk }, unitSystem) {
       ),
     walk.plusMinusSqM > walk.areaSqM &&
       createWarning("A tape will do better here", "The ± band is larger than the area. You can still save it.", {
-        offersTypedEntry: true,
+        hasTypedEntryAction: true,
       }),
   ].filter(Boolean);
   return warnings.length > 0 ? warnings : [{ tone: "green", icon: "checkmark-circle", message: "Ready to save." }];

@@ -3,8 +3,7 @@ import { isEstimateSendable, markEstimateSent } from "../../services/estimates/e
 import { getEstimateRecord } from "../../services/estimates/getEstimateRecord";
 import { recordEstimateActivity } from "../../services/estimates/recordEstimateActivity";
 import { requestNotificationPermissionIfUseful } from "../../services/reminders/notificationPermission";
-import { useServiceRunner } from "../../state/ServiceProvider";
-import { confirmSentAfterShare } from "./estimateDialogs";
+import { confirmDocumentSent } from "../documents/confirmDocumentSent";
 
 /** Marks an estimate sent. Its reminders start now, so this is when the notification permission becomes useful. */
 export async function sendEstimate(runService, params) {
@@ -14,13 +13,13 @@ export async function sendEstimate(runService, params) {
   await runService(requestNotificationPermissionIfUseful);
 }
 
-/** Returns the step that follows Share or Email. Neither reports whether anything was sent, so the user is asked. */
-export function useAfterShare() {
-  const runService = useServiceRunner();
-  return async function handleShared({ estimateId, includesVariants }) {
-    await runService(recordEstimateActivity, { estimateId });
-    if (!(await runService(isEstimateSendable, { estimateId, includesVariants }))) return;
-    const record = await runService(getEstimateRecord, { estimateId });
-    if (await confirmSentAfterShare(record)) await sendEstimate(runService, { estimateId, includesVariants });
-  };
+export async function offerMarkEstimateSent(runService, { estimateId, includesVariants }) {
+  await runService(recordEstimateActivity, { estimateId });
+  if (!(await runService(isEstimateSendable, { estimateId, includesVariants }))) return;
+  const { customer } = await runService(getEstimateRecord, { estimateId });
+  const isSent = await confirmDocumentSent(
+    customer.name,
+    "If you sent it, it moves to Sent, where you can see when to follow up.",
+  );
+  if (isSent) await sendEstimate(runService, { estimateId, includesVariants });
 }

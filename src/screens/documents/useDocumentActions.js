@@ -1,9 +1,8 @@
+import { playHaptic, showConfirm, useGuardedHandler } from "../../components";
 import { emailDocument, openDocument, shareDocument } from "../../services/documents/sendDocument";
 import { useDevice } from "../../state/DeviceProvider";
 import { useServiceRunner } from "../../state/ServiceProvider";
-import { playHaptic } from "../buttons/haptics";
-import { useGuardedHandler } from "../buttons/useGuardedHandler";
-import { showConfirm } from "../dialogs/messageDialogs";
+import { DOCUMENT_KINDS } from "./documentKinds";
 
 function confirmRetry(error) {
   playHaptic("error");
@@ -24,11 +23,9 @@ function confirmShareInstead() {
   });
 }
 
-/**
- * Returns `openPdf`, `sharePdf` and `emailPdf` for the document that the service `buildDocument` builds from `params`.
- * Each offers Retry after a failure, and `onShared` runs after the share sheet or the mail app has closed.
- */
-export function useDocumentActions(buildDocument, params, onShared) {
+/** Returns `openPdf`, `sharePdf` and `emailPdf`. Each offers a retry after a failure. */
+export function useDocumentActions(kind, params) {
+  const { buildDocument, offerMarkSent } = DOCUMENT_KINDS[kind];
   const { mail } = useDevice();
   const runService = useServiceRunner();
 
@@ -42,7 +39,7 @@ export function useDocumentActions(buildDocument, params, onShared) {
   }
 
   async function sendPdf(service) {
-    if (await runWithRetry(service)) await onShared?.();
+    if (await runWithRetry(service)) await offerMarkSent(runService, params);
   }
 
   async function emailPdf() {

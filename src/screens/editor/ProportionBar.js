@@ -6,7 +6,7 @@ import { sumCents } from "../../utils/money";
 import { LegendDot } from "../reports/LegendDot";
 
 /** One bar divided between `shares`, which are `{ label, amountCents, color }`, with a legend of percentages. */
-export function ShareBar({ shares }) {
+export function ProportionBar({ shares }) {
   const positiveShares = shares.filter((share) => share.amountCents > 0);
   const totalCents = sumCents(positiveShares, (share) => share.amountCents);
   if (totalCents === 0) return null;
