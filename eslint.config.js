@@ -115,4 +115,9 @@ module.exports = defineConfig([
     files: ["**/*.config.js", "e2e/**", "bench/**", "plugins/**", "scripts/**"],
     languageOptions: { globals: globals.node },
   },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter, which must be a pattern even when empty.
+    files: ["e2e/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

@@ -1,22 +1,23 @@
 import { restoreAtFirstRun, saveBackup } from "./steps/backup";
 import { createContract } from "./steps/contracts";
 import {
-  addCustomLine,
-  expectBreakdownRow,
-  expectEditorTotal,
-  openEditorTab,
-  presentEstimate,
-  setEstimateTax,
-  setFuelPercent,
-  startEstimate,
-} from "./steps/editor";
-import { clickButton, clickDialogButton, expectPresentTotal, openEstimate, signEstimate } from "./steps/estimates";
+  chooseRadio,
+  clickButton,
+  clickDialogButton,
+  fillFields,
+  getButton,
+  getRadioGroup,
+  getRow,
+  openTab,
+  toggleCheckbox,
+} from "./steps/controls";
+import { addCustomLine, expectBreakdownRow, expectEditorTotal, setEstimateTax, startEstimate } from "./steps/editor";
+import { expectPresentTotal, openEstimate, signEstimate } from "./steps/estimates";
 import { addPayment, convertToInvoice, expectInvoiceBalance, recordDeposit } from "./steps/invoices";
 import { expectLibraryPrice, exportLibrary, openLibrary, raiseAllPrices, searchLibrary } from "./steps/library";
-import { addRectangle, chooseOption, getMeasurementRow, getOrderCard, openCalculator, saveArea } from "./steps/measure";
+import { addRectangle, getOrderCard, openCalculator, saveArea } from "./steps/measure";
 import { pickPhotos } from "./steps/media";
-import { openTab } from "./steps/settings";
-import { completeSetup, fillFields } from "./steps/setup";
+import { completeSetup } from "./steps/setup";
 import { expect, test } from "./support/fixtures";
 
 const FRONT_BED = { length: 20, width: 10, name: "Front bed" };
@@ -47,13 +48,13 @@ test.describe("in a new estimate", () => {
 
   test("2. a 20 × 10 ft rectangle is 200 sq ft", async ({ page }) => {
     await addRectangle(page, FRONT_BED);
-    await expect(getMeasurementRow(page, "Front bed")).toContainText(/200\s*sq ft/);
+    await expect(getRow(page, "Front bed")).toContainText(/200\s*sq ft/);
   });
 
   test("3. mulch 3 in deep on 200 sq ft is 1.85 cu yd, rounded up to 2.00", async ({ page }) => {
     await addRectangle(page, FRONT_BED);
     await openCalculator(page);
-    await chooseOption(page, "Mulch");
+    await chooseRadio(page, "Mulch");
     await fillFields(page, { Depth: "3" });
     await expect(getOrderCard(page)).toContainText("200 sq ft × 3 in ÷ 12 ÷ 27 = 1.85 cu yd");
     await expect(getOrderCard(page).getByText("2.00 cu yd", { exact: true })).toBeVisible();
@@ -63,25 +64,27 @@ test.describe("in a new estimate", () => {
     await app.controls.setPermission("location", "denied");
     await clickButton(page, "Walk");
     await expect(page.getByText("Location is not allowed")).toBeVisible();
-    await expect(page.getByRole("button", { name: "Open Settings" })).toBeVisible();
+    await expect(getButton(page, "Open Settings")).toBeVisible();
     await clickButton(page, "Type it instead");
     await fillFields(page, { Length: "20", Width: "10", Name: "Typed bed" });
     await saveArea(page);
-    await expect(getMeasurementRow(page, "Typed bed")).toContainText(/200\s*sq ft/);
+    await expect(getRow(page, "Typed bed")).toContainText(/200\s*sq ft/);
   });
 
   test("5. unticking an optional 5,000 patio takes 7,000 to 2,000", async ({ page }) => {
     await addCustomLine(page, { description: "Front beds", price: "2,000" });
     await addCustomLine(page, { description: "Patio", price: "5,000", section: "Hardscape", isOptional: true });
-    await presentEstimate(page);
+    await clickButton(page, "Present");
     await expectPresentTotal(page, "$7,000.00");
-    await page.getByRole("checkbox", { name: /Patio/ }).click();
+    await toggleCheckbox(page, "Patio");
     await expectPresentTotal(page, "$2,000.00");
   });
 
   test("6. 10% fuel on materials 1,000 and labor 500 is 150", async ({ page }) => {
     await addMaterialsAndLabor(page);
-    await setFuelPercent(page, "10");
+    await openTab(page, "Extras");
+    await chooseRadio(getRadioGroup(page, "Fuel surcharge"), "Percent");
+    await fillFields(page, { "Fuel surcharge percent": "10" });
     await expectEditorTotal(page, "$1,650.00");
     await expectBreakdownRow(page, "Fuel surcharge (10%)", "$150.00");
   });
@@ -96,19 +99,19 @@ test.describe("in a new estimate", () => {
   test("8. editing a signed estimate creates a variant with a new number and the same areas", async ({ page }) => {
     await addRectangle(page, FRONT_BED);
     await addCustomLine(page, { description: "Hardwood mulch", price: "100" });
-    await presentEstimate(page);
+    await clickButton(page, "Present");
     await signEstimate(page);
     await clickButton(page, "Edit");
     await expect(page.getByRole("dialog")).toContainText("Q-0001 is locked");
     await clickDialogButton(page, "Create variant");
     await expect(page.getByText(/^Q-0002/).filter({ visible: true })).toBeVisible();
-    await openEditorTab(page, "Measure");
-    await expect(getMeasurementRow(page, "Front bed")).toContainText(/200\s*sq ft/);
+    await openTab(page, "Measure");
+    await expect(getRow(page, "Front bed")).toContainText(/200\s*sq ft/);
   });
 
   test("9. a 2,000 job with a 500 deposit owes 1,500, and is paid by 1,500", async ({ page }) => {
     await addCustomLine(page, { description: "Paver patio", price: "2000" });
-    await presentEstimate(page);
+    await clickButton(page, "Present");
     await signEstimate(page);
     await recordDeposit(page, "500");
     await convertToInvoice(page);
@@ -126,7 +129,7 @@ test("10. a monthly contract raises one invoice on the 1st, and reopening adds n
   for (let launchCount = 0; launchCount < 2; launchCount += 1) {
     await app.relaunch();
     await openTab(page, "Invoices");
-    await expect(page.getByRole("button", { name: /Oakridge HOA/ })).toHaveText([/\$300\.00.*May 2027/]);
+    await expect(getButton(page, /Oakridge HOA/)).toHaveText([/\$300\.00.*May 2027/]);
   }
 });
 
@@ -150,14 +153,14 @@ test("12. offline, a PDF is shared, and a backup reproduces it on a clean instal
     return app.waitForPdf();
   }
 
-  await app.open();
   await app.goOffline();
+  await app.open();
   await startEstimate(page);
   await addCustomLine(page, { description: "Hardwood mulch", price: "100" });
-  await openEditorTab(page, "Media");
+  await openTab(page, "Media");
   await pickPhotos(page, "Camera");
-  await expect(page.getByRole("button", { name: /Site photo/ })).toBeVisible();
-  await presentEstimate(page);
+  await expect(getButton(page, /Site photo/)).toBeVisible();
+  await clickButton(page, "Present");
   await signEstimate(page);
   await app.relaunch();
   const originalPdf = await shareSignedPdf();

@@ -1,21 +1,38 @@
+import { unzipSync } from "fflate";
 import { execFileSync } from "node:child_process";
 import { writeFileSync } from "node:fs";
+import { DatabaseSync } from "node:sqlite";
 
-import {
-  checkRestoreOnCleanInstall,
-  chooseBackup,
-  dismissRestoredDialog,
-  restoreAtFirstRun,
-  saveBackup,
-  startBackup,
-} from "./steps/backup";
-import { clickButton } from "./steps/estimates";
-import { openMoreEntry } from "./steps/settings";
+import { chooseBackup, dismissRestoredDialog, restoreAtFirstRun, saveBackup, startBackup } from "./steps/backup";
+import { clickButton, openMoreEntry } from "./steps/controls";
 import { expect, test } from "./support/fixtures";
+
+/** Every file and row in an archive, apart from the time of the last backup. */
+function readArchiveData(bytes) {
+  const { "spadework.db": databaseBytes, "manifest.json": manifestBytes, ...files } = unzipSync(bytes);
+  const path = test.info().outputPath("backup.db");
+  writeFileSync(path, databaseBytes);
+  const database = new DatabaseSync(path);
+  const readRows = (name) => database.prepare(`SELECT * FROM ${name}`).all();
+  const tableNames = readRows("sqlite_schema WHERE type = 'table'").map(({ name }) => name);
+  const tables = tableNames.map((name) => [name, readRows(name).filter(({ key }) => key !== "lastBackupAt")]);
+  database.close();
+  return {
+    tables: Object.fromEntries(tables),
+    files: Object.entries(files).map(([name, content]) => [name, Buffer.from(content).toString("base64")]),
+  };
+}
 
 test("a restore on a clean install reproduces every row and file", async ({ page, app }) => {
   await app.open({ scenario: "sample" });
-  await checkRestoreOnCleanInstall(page);
+  const bytes = await saveBackup(page);
+  await app.reinstall();
+  await restoreAtFirstRun(page, bytes);
+
+  const originalData = readArchiveData(bytes);
+  expect(originalData.tables.estimates).not.toHaveLength(0);
+  expect(originalData.files).not.toHaveLength(0);
+  expect(readArchiveData(await saveBackup(page))).toEqual(originalData);
 });
 
 test("unzip accepts the archive", async ({ page, app }, testInfo) => {

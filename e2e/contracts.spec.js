@@ -1,4 +1,17 @@
 import { createContract } from "./steps/contracts";
+import {
+  chooseRadio,
+  clickButton,
+  clickDialogButton,
+  fillFields,
+  getButton,
+  getField,
+  openMoreEntry,
+  openTab,
+  toggleCheckbox,
+  toggleSwitch,
+} from "./steps/controls";
+import { openSettingsPage } from "./steps/settings";
 import { expect, test } from "./support/fixtures";
 
 test.beforeEach(async ({ page, app }) => {
@@ -7,50 +20,66 @@ test.beforeEach(async ({ page, app }) => {
 });
 
 test("returning to the foreground bills the ticked visits and shows a banner", async ({ page, app }) => {
-  await page.getByRole("checkbox", { name: "Wed, May 12" }).click();
-  await page.getByRole("button", { name: "Back" }).click();
+  await toggleCheckbox(page, "Wed, May 12");
+  await clickButton(page, "Back");
   await app.resumeOn("2027-06-01");
-  await page.getByRole("button", { name: "Send invoices" }).click();
-  await expect(page.getByRole("button", { name: /Dana Whitfield.*\$50\.00/ })).toBeVisible();
+  await clickButton(page, "Send invoices");
+  await expect(getButton(page, /Dana Whitfield.*\$50\.00/)).toBeVisible();
 });
 
 test("switching a contract off offers to bill what is owed", async ({ page }) => {
-  await page.getByRole("checkbox", { name: "Wed, May 12" }).click();
-  await page.getByRole("switch", { name: /Active/ }).click();
-  await page.getByRole("dialog").getByRole("button", { name: "Bill now" }).click();
-  await expect(page.getByRole("button", { name: "Add payment" })).toBeVisible();
+  await toggleCheckbox(page, "Wed, May 12");
+  await toggleSwitch(page, "Active");
+  await clickDialogButton(page, "Bill now");
+  await expect(getButton(page, "Add payment")).toBeVisible();
 });
 
 test("an added visit appears in the log", async ({ page }) => {
-  await page.getByRole("button", { name: "Add visit" }).click();
-  await page.getByRole("button", { name: "Save visit" }).click();
+  await clickButton(page, "Add visit");
+  await clickButton(page, "Save visit");
   await expect(page.getByRole("checkbox", { name: "Wed, May 12" })).toHaveCount(2);
 });
 
 test("a price that is unclear stays in its field with a message", async ({ page }) => {
-  await page.getByRole("button", { name: /Every Wed/ }).click();
-  await page.getByRole("textbox", { name: "Service price" }).fill("5o");
-  await page.getByRole("button", { name: "Save contract" }).click();
+  await clickButton(page, /Every Wed/);
+  await fillFields(page, { "Service price": "5o" });
+  await clickButton(page, "Save contract");
   await expect(page.getByText("Enter dollars and cents, like 1,250.50")).toBeVisible();
-  await expect(page.getByRole("textbox", { name: "Service price" })).toHaveValue("5o");
+  await expect(getField(page, "Service price")).toHaveValue("5o");
 });
 
 test("an edit that was being typed when the app closed opens again", async ({ page, app }) => {
-  await page.getByRole("button", { name: /Every Wed/ }).click();
-  await page.getByRole("textbox", { name: "Service price" }).fill("55");
-  await page.getByRole("radio", { name: "Per month" }).click();
-  await expect(page.getByText(/^The same each month/)).toBeVisible();
+  await clickButton(page, /Every Wed/);
+  await fillFields(page, { "Service price": "55" });
+  await chooseRadio(page, "Per month");
   await app.relaunch();
-  await page.getByRole("button", { name: "Save contract" }).click();
-  await page.getByRole("tab", { name: "All contracts" }).click();
-  await expect(page.getByRole("button", { name: /Dana Whitfield.*\$55\.00/ })).toBeVisible();
+  await clickButton(page, "Save contract");
+  await openTab(page, "All contracts");
+  await expect(getButton(page, /Dana Whitfield.*\$55\.00/)).toBeVisible();
 });
 
 test("invoices raised while another tab was open are announced on Estimates", async ({ page, app }) => {
-  await page.getByRole("checkbox", { name: "Wed, May 12" }).click();
-  await page.getByRole("button", { name: "Back" }).click();
+  await toggleCheckbox(page, "Wed, May 12");
+  await clickButton(page, "Back");
   await app.resumeOn("2027-06-01");
-  await page.getByRole("tab", { name: "Estimates" }).click();
+  await openTab(page, "Estimates");
   await expect(page.getByRole("heading", { name: "No estimates yet" })).toBeVisible();
-  await expect(page.getByRole("button", { name: "Send invoices" })).toBeVisible();
+  await expect(getButton(page, "Send invoices")).toBeVisible();
+});
+
+test("correcting the currency in Settings reaches a running contract's invoice", async ({ page, app }) => {
+  await toggleCheckbox(page, "Wed, May 12");
+  await clickButton(page, "Back");
+  await openMoreEntry(page, "Settings");
+  await openSettingsPage(page, "Units and currency");
+  await chooseRadio(page, "CAD");
+  await clickButton(page, "Save");
+  await clickDialogButton(page, "Yes, change");
+  await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
+
+  await app.controls.setDate("2027-06-01");
+  await app.relaunch();
+  await clickButton(page, "Send invoices");
+  await clickButton(page, "Share INV-0001");
+  expect((await app.waitForPdf()).text).toContain("Total (CAD) $50.00");
 });

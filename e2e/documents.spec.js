@@ -1,4 +1,5 @@
-import { clickButton, clickDialogButton, openEstimate } from "./steps/estimates";
+import { clickButton, clickDialogButton } from "./steps/controls";
+import { openEstimate } from "./steps/estimates";
 import { expect, test } from "./support/fixtures";
 
 test.beforeEach(async ({ page, app }) => {
@@ -16,7 +17,7 @@ test("the preview shares the document that it shows, under a readable name", asy
   expect((await app.waitForPdf()).pages[0]).toContain("Birch Lane");
 });
 
-test("a failed PDF is emailed after Retry", async ({ page, app }) => {
+test("a failed PDF is emailed after Try again", async ({ page, app }) => {
   await app.controls.failNext("printing.printToFile");
   await clickButton(page, "Email");
 

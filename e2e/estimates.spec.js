@@ -1,18 +1,18 @@
-import { addCustomLine, openEditorTab, presentEstimate, startEstimate } from "./steps/editor";
 import {
-  checkVariantAfterSigning,
   chooseMenuAction,
+  chooseRadio,
   clickButton,
   clickDialogButton,
-  expectPresentTotal,
-  openEstimate,
-  openStatusTab,
-  signEstimate,
-} from "./steps/estimates";
-import { addRectangle } from "./steps/measure";
+  expectText,
+  getButton,
+  getField,
+  getVisibleText,
+  openTab,
+  toggleCheckbox,
+} from "./steps/controls";
+import { addCustomLine, startEstimate } from "./steps/editor";
+import { expectPresentTotal, openEstimate, signEstimate } from "./steps/estimates";
 import { expect, test } from "./support/fixtures";
-
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function startPricedEstimate(page) {
   await startEstimate(page);
@@ -21,40 +21,42 @@ async function startPricedEstimate(page) {
 
 test("the variant of a signed estimate replaces it once it is signed too", async ({ page, app }) => {
   await app.open();
-  await startEstimate(page);
-  await addRectangle(page, { length: "20", width: "10", name: "Front bed" });
-  await addCustomLine(page, { description: "Mulch beds", price: "2,000" });
-  await presentEstimate(page);
-  await checkVariantAfterSigning(page);
+  await startPricedEstimate(page);
+  await clickButton(page, "Present");
+  await signEstimate(page);
+  await clickButton(page, "Edit");
+  await clickDialogButton(page, "Create variant");
+  await expectText(page, /^Q-0002/);
 
-  await presentEstimate(page);
+  await clickButton(page, "Present");
   await signEstimate(page);
   await clickButton(page, "Back");
-  await openStatusTab(page, "Accepted");
-  await expect(page.getByRole("button", { name: /Q-0001.*Replaced by Q-0002/ })).toBeVisible();
+  await openTab(page, "Accepted");
+  await expect(getButton(page, /Q-0001.*Replaced by Q-0002/)).toBeVisible();
 });
 
 test("a customer switches variant, ticks an option and signs, and the others are declined", async ({ page, app }) => {
   await app.open({ scenario: "sample" });
   await openEstimate(page, "Maple Court");
   await clickButton(page, "Present");
-  await page.getByRole("radio", { name: /^Good/ }).click();
+  await chooseRadio(page, /^Good/);
   await expectPresentTotal(page, "$7,667.62");
-  await page.getByRole("checkbox", { name: /^Sealing/ }).click();
+  await toggleCheckbox(page, "Sealing");
   await expectPresentTotal(page, "$8,533.42");
   await signEstimate(page);
 
   await expect(getVisibleText(page, "Q-0037 · Good · Courtyard patio")).toBeVisible();
-  await expect(page.getByRole("button", { name: /Not chosen/ })).toHaveCount(2);
+  await expect(getButton(page, /Not chosen/)).toHaveCount(2);
 });
 
 test("presenting an estimate with an unpriced line leads to that line", async ({ page, app }) => {
   await app.open();
   await startEstimate(page);
   await addCustomLine(page, { description: "Stump grinding" });
-  await presentEstimate(page);
+  await clickButton(page, "Present");
+  await expect(page.getByRole("dialog")).toContainText("“Stump grinding” has no price yet");
   await clickDialogButton(page, "Add the price");
-  await expect(page.getByRole("textbox", { name: "Description" })).toHaveValue("Stump grinding");
+  await expect(getField(page, "Description")).toHaveValue("Stump grinding");
 });
 
 test("a shared draft is marked sent only when the owner says that it went", async ({ page, app }) => {
@@ -91,23 +93,23 @@ for (const [timezoneId, utcOffset] of [
     test("an estimate saved three times is valid through 30 June and expires at midnight", async ({ page, app }) => {
       await app.open();
       await startPricedEstimate(page);
-      await openEditorTab(page, "Details");
+      await openTab(page, "Details");
       for (let saveCount = 0; saveCount < 3; saveCount += 1) {
         await clickButton(page, /^Valid until/);
-        const picker = page.getByRole("textbox", { name: "Valid until" });
+        const picker = getField(page, "Valid until");
         await picker.clear();
         await picker.fill("2027-06-30");
-        await expect(page.getByRole("button", { name: "Valid until, Jun 30, 2027" })).toBeVisible();
+        await expect(getButton(page, "Valid until, Jun 30, 2027")).toBeVisible();
       }
       await chooseMenuAction(page, "Mark sent");
       await clickButton(page, "Back");
 
-      await openStatusTab(page, "Sent");
+      await openTab(page, "Sent");
       await app.resumeOn(new Date(`2027-06-30T23:30:00${utcOffset}`));
-      await expect(page.getByRole("button", { name: /Q-0001.*Expires today/ })).toBeVisible();
+      await expect(getButton(page, /Q-0001.*Expires today/)).toBeVisible();
       await app.resumeOn(new Date(`2027-07-01T00:00:00${utcOffset}`));
-      await openStatusTab(page, "Expired");
-      await expect(page.getByRole("button", { name: /Q-0001.*Expired Jun 30/ })).toBeVisible();
+      await openTab(page, "Expired");
+      await expect(getButton(page, /Q-0001.*Expired Jun 30/)).toBeVisible();
     });
   });
 }

@@ -1,9 +1,20 @@
-import { expectEditorTotal, getLineRow, openEditorTab, presentEstimate, startEstimate } from "./steps/editor";
-import { chooseMenuAction, clickButton, clickDialogButton, expectPresentTotal, signEstimate } from "./steps/estimates";
+import {
+  chooseMenuAction,
+  clickButton,
+  clickDialogButton,
+  fillFields,
+  getButton,
+  getRow,
+  openTab,
+  toggleCheckbox,
+  toggleSwitch,
+} from "./steps/controls";
+import { expectEditorTotal, startEstimate } from "./steps/editor";
+import { expectPresentTotal, signEstimate } from "./steps/estimates";
 import { addPayment, convertToInvoice, expectInvoiceBalance, recordDeposit } from "./steps/invoices";
 import { addPreviewedLines, expectLibraryPrice, openLibrary, previewTemplate, searchLibrary } from "./steps/library";
-import { addRectangle, getMeasurementRow, saveArea } from "./steps/measure";
-import { completeSetup, fillFields } from "./steps/setup";
+import { addRectangle, saveArea } from "./steps/measure";
+import { completeSetup } from "./steps/setup";
 import { expect, test } from "./support/fixtures";
 
 async function priceMulchBeds(page) {
@@ -11,20 +22,20 @@ async function priceMulchBeds(page) {
   await addRectangle(page, { length: 17, width: 6, name: "Side bed" });
   await previewTemplate(page, "Mulch bed");
   await fillFields(page, { "Price of Hardwood mulch": "48", "Price of Spread mulch": "45" });
-  await page.getByRole("checkbox", { name: /^Steel edging/ }).click();
-  await page.getByRole("checkbox", { name: /^Install edging/ }).click();
+  await toggleCheckbox(page, "Steel edging");
+  await toggleCheckbox(page, "Install edging");
   await addPreviewedLines(page);
 }
 
 async function addOptionalCompost(page) {
   await clickButton(page, "Add line");
-  await page.getByRole("checkbox", { name: /^Compost/ }).click();
+  await toggleCheckbox(page, "Compost");
   await clickButton(page, "Set price of Compost");
   await fillFields(page, { "Price per cu yd": "60" });
   await clickDialogButton(page, "Save");
   await addPreviewedLines(page);
-  await getLineRow(page, "Compost").click();
-  await page.getByRole("switch", { name: /^Optional/ }).click();
+  await getRow(page, "Compost").click();
+  await toggleSwitch(page, "Optional");
   await clickButton(page, "Save line");
 }
 
@@ -32,7 +43,7 @@ async function offerDeeperCedarMulch(page) {
   await chooseMenuAction(page, "Create variant");
   await clickDialogButton(page, "Create");
   await expect(page.getByText(/^Q-0002 · Better/)).toBeVisible();
-  await getLineRow(page, "Hardwood mulch").click();
+  await getRow(page, "Hardwood mulch").click();
   await clickButton(page, /^Swap material/);
   await clickDialogButton(page, /^Cedar mulch/);
   await fillFields(page, { Price: "68" });
@@ -45,8 +56,8 @@ async function offerDeeperCedarMulch(page) {
 async function widenSideBedAfterSigning(page) {
   await clickButton(page, "Edit");
   await clickDialogButton(page, "Create variant");
-  await openEditorTab(page, "Measure");
-  await getMeasurementRow(page, "Side bed").click();
+  await openTab(page, "Measure");
+  await getRow(page, "Side bed").click();
   await fillFields(page, { Width: "8" });
   await saveArea(page);
 }
@@ -62,15 +73,15 @@ test("a first job goes from an unpriced library through a variant and a revision
   await offerDeeperCedarMulch(page);
   await expectEditorTotal(page, "$342.50");
 
-  await presentEstimate(page);
-  await page.getByRole("checkbox", { name: /^Compost/ }).click();
+  await clickButton(page, "Present");
+  await toggleCheckbox(page, "Compost");
   await expectPresentTotal(page, "$282.50");
   await expect(page.getByRole("radio", { name: "Good, $186.00" })).toBeVisible();
   await signEstimate(page);
   await recordDeposit(page);
 
   await widenSideBedAfterSigning(page);
-  await presentEstimate(page);
+  await clickButton(page, "Present");
   await expect(page.getByText("This replaces Q-0002, accepted at $282.50. It is $56.50 more.")).toBeVisible();
   await signEstimate(page);
   await convertToInvoice(page);
@@ -79,8 +90,8 @@ test("a first job goes from an unpriced library through a variant and a revision
   await expectInvoiceBalance(page, "$0.00", { status: "Paid" });
 
   await app.relaunch();
-  await page.getByRole("tab", { name: "Accepted" }).click();
-  await expect(page.getByRole("button", { name: /Q-0003.*\$339\.00, Paid$/ })).toBeVisible();
+  await openTab(page, "Accepted");
+  await expect(getButton(page, /Q-0003.*\$339\.00, Paid$/)).toBeVisible();
   await openLibrary(page);
   await searchLibrary(page, "cedar");
   await expectLibraryPrice(page, "Cedar mulch", "$68.00 per cu yd");

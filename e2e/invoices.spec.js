@@ -1,6 +1,14 @@
-import { chooseMenuAction, clickButton, clickDialogButton, openEstimate } from "./steps/estimates";
+import {
+  chooseMenuAction,
+  chooseRadio,
+  clickButton,
+  clickDialogButton,
+  getField,
+  getRow,
+  openTab,
+} from "./steps/controls";
+import { openEstimate } from "./steps/estimates";
 import { addPayment, convertToInvoice, expectInvoiceBalance, openInvoice, savePaymentForm } from "./steps/invoices";
-import { openTab } from "./steps/settings";
 import { expect, test } from "./support/fixtures";
 
 test.beforeEach(({ app }) => app.open({ scenario: "sample" }));
@@ -8,13 +16,13 @@ test.beforeEach(({ app }) => app.open({ scenario: "sample" }));
 test("a payment above the balance is blocked, and the exact balance settles the invoice", async ({ page }) => {
   await openInvoice(page, "Spring mulch");
   await clickButton(page, "Add payment");
-  const amountField = page.getByRole("textbox", { name: "Amount" });
+  const amountField = getField(page, "Amount");
   const balance = await amountField.inputValue();
 
-  await savePaymentForm(page, { amount: (Number(balance) + 0.01).toFixed(2) });
+  await savePaymentForm(page, (Number(balance) + 0.01).toFixed(2));
   await expect(page.getByText(/^That is more than the \$[\d,.]+ still owed\.$/)).toBeVisible();
 
-  await savePaymentForm(page, { amount: balance });
+  await savePaymentForm(page, balance);
   await expectInvoiceBalance(page, "$0.00", { status: "Paid" });
 });
 
@@ -23,13 +31,16 @@ test("a failed save keeps the typed payment", async ({ page, app }) => {
   await app.controls.failNext("database.runAsync");
   await addPayment(page, "125");
   await clickDialogButton(page, "OK");
-  await expect(page.getByRole("textbox", { name: "Amount" })).toHaveValue("125");
+  await expect(getField(page, "Amount")).toHaveValue("125");
 });
 
 test("a deposit reported during conversion is deducted once", async ({ page }) => {
   await openEstimate(page, "Q-0033");
-  await convertToInvoice(page, { depositAnswer: "Yes" });
-  await expect(page.getByRole("button", { name: /^Deposit/ })).toHaveCount(1);
+  await clickButton(page, "Convert to invoice");
+  await clickDialogButton(page, /^Yes,/);
+  await savePaymentForm(page);
+  await expect(page.getByRole("status", { name: /^Balance due/ })).toBeVisible();
+  await expect(getRow(page, "Deposit")).toHaveCount(1);
 });
 
 test("voiding an invoice and converting again carries its payments over", async ({ page }) => {
@@ -59,7 +70,7 @@ test("the shared PDF shows the tax, the payments and how to pay", async ({ page,
 test("payments export as a CSV file named for its dates", async ({ page, app }) => {
   await openTab(page, "Invoices");
   await clickButton(page, "Export for bookkeeper");
-  await page.getByRole("radio", { name: "This month" }).click();
+  await chooseRadio(page, "This month");
   await clickButton(page, "Export payments");
   const { name, bytes } = await app.waitForSharedFile();
   expect(name).toBe("Payments 2027-05-01 to 2027-05-31.csv");

@@ -1,5 +1,5 @@
-import { saveNewCustomer } from "./steps/customers";
-import { clickButton } from "./steps/estimates";
+import { clickButton, fillFields, openTab, toggleCheckbox } from "./steps/controls";
+import { startEstimate } from "./steps/editor";
 import {
   addPreviewedLines,
   expectLibraryPrice,
@@ -9,7 +9,7 @@ import {
   raiseAllPrices,
   searchLibrary,
 } from "./steps/library";
-import { completeSetup, fillFields } from "./steps/setup";
+import { completeSetup } from "./steps/setup";
 import { expect, test } from "./support/fixtures";
 
 test("prices are typed down the unpriced list with the Next key", async ({ page, app }) => {
@@ -59,14 +59,13 @@ test("an import applies the previewed changes and skips the bad row", async ({ p
 
 test("several items are added to an estimate at once, with their quantities", async ({ page, app }) => {
   await app.open();
-  await clickButton(page, "New estimate");
-  await saveNewCustomer(page);
-  await page.getByRole("tab", { name: "Lines" }).click();
-  await page.getByRole("button", { name: "Add line" }).first().click();
-  await page.getByRole("checkbox", { name: "Black dyed mulch" }).click();
+  await startEstimate(page);
+  await openTab(page, "Lines");
+  await clickButton(page, "Add line");
+  await toggleCheckbox(page, "Black dyed mulch");
   await clickButton(page, "More Black dyed mulch");
   await searchLibrary(page, "steel");
-  await page.getByRole("checkbox", { name: "Steel edging" }).click();
+  await toggleCheckbox(page, "Steel edging");
   await clickButton(page, /^Quantity of Steel edging/);
   await fillFields(page, { Quantity: "92" });
   await clickButton(page, "Set quantity");

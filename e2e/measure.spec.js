@@ -1,17 +1,24 @@
-import { expectEditorTotal, openEditorTab, startEstimate } from "./steps/editor";
-import { clickButton, clickDialogButton } from "./steps/estimates";
+import {
+  clickButton,
+  clickDialogButton,
+  fillFields,
+  getButton,
+  getRow,
+  openTab,
+  toggleCheckbox,
+} from "./steps/controls";
+import { expectEditorTotal, startEstimate } from "./steps/editor";
 import {
   addCircle,
   addRectangle,
   chooseOtherMaterial,
-  getMeasurementRow,
   getOrderCard,
   openCalculator,
   saveArea,
   saveWalk,
   walkEdge,
 } from "./steps/measure";
-import { completeSetup, fillFields } from "./steps/setup";
+import { completeSetup } from "./steps/setup";
 import { expect, test } from "./support/fixtures";
 
 const JOBS = {
@@ -33,7 +40,7 @@ const addNamedRectangle = (page, name, [length, width], cutOutOf) =>
   addRectangle(page, { name, length, width, cutOutOf });
 const expectOrder = (page, text) => expect(getOrderCard(page).getByText(text, { exact: true }).first()).toBeVisible();
 
-async function openJob(page, app, unitSystem) {
+async function startJob(page, app, unitSystem) {
   await app.open({ scenario: unitSystem === "metric" ? "firstRun" : "business" });
   if (unitSystem === "metric") await completeSetup(page, { isMetric: true });
   await startEstimate(page);
@@ -41,7 +48,7 @@ async function openJob(page, app, unitSystem) {
 
 for (const [unitSystem, { sod, mulch, volumes, wall }] of Object.entries(JOBS)) {
   test.describe(unitSystem, () => {
-    test.beforeEach(({ page, app }) => openJob(page, app, unitSystem));
+    test.beforeEach(({ page, app }) => startJob(page, app, unitSystem));
 
     test("sod covers a lawn less its pool and drive, with waste", async ({ page }) => {
       await addNamedRectangle(page, "Lawn", sod.lawn);
@@ -57,19 +64,19 @@ for (const [unitSystem, { sod, mulch, volumes, wall }] of Object.entries(JOBS)) 
       await addNamedRectangle(page, "Border", mulch.border);
       await addCircle(page, { name: "Tree ring", radius: mulch.radius });
       await openCalculator(page);
-      await page.getByRole("checkbox", { name: "Front bed" }).click();
-      await page.getByRole("checkbox", { name: "Border" }).click();
+      await toggleCheckbox(page, "Front bed");
+      await toggleCheckbox(page, "Border");
       await fillFields(page, { Depth: mulch.depth });
       await expectOrder(page, volumes.order);
       await clickButton(page, "Add as line");
-      await expect(page.getByRole("button", { name: volumes.line })).toBeVisible();
+      await expect(getButton(page, volumes.line)).toBeVisible();
 
-      await openEditorTab(page, "Measure");
-      await getMeasurementRow(page, "Front bed").click();
+      await openTab(page, "Measure");
+      await getRow(page, "Front bed").click();
       await fillFields(page, { Length: mulch.newLength });
       await saveArea(page);
-      await openEditorTab(page, "Lines");
-      await expect(page.getByRole("button", { name: volumes.changedLine })).toBeVisible();
+      await openTab(page, "Lines");
+      await expect(getButton(page, volumes.changedLine)).toBeVisible();
     });
 
     test("a wall with no buried course takes 140 blocks", async ({ page }) => {
@@ -82,22 +89,22 @@ for (const [unitSystem, { sod, mulch, volumes, wall }] of Object.entries(JOBS)) 
 }
 
 test.describe("measurements", () => {
-  test.beforeEach(({ page, app }) => openJob(page, app, "imperial"));
+  test.beforeEach(({ page, app }) => startJob(page, app, "imperial"));
 
   test("a deleted area comes back with Undo", async ({ page }) => {
-    await addNamedRectangle(page, "Front bed", [20, 10]);
-    await getMeasurementRow(page, "Front bed").click();
+    await addRectangle(page, { name: "Front bed", length: 20, width: 10 });
+    await getRow(page, "Front bed").click();
     await clickButton(page, "Delete area");
     await expect(page.getByText("Nothing measured yet")).toBeVisible();
     await clickButton(page, "Undo");
-    await expect(getMeasurementRow(page, "Front bed")).toBeVisible();
+    await expect(getRow(page, "Front bed")).toBeVisible();
   });
 
   test("a walk is saved with its band and disclaimer", async ({ page }) => {
     await walkEdge(page, "good");
     await clickButton(page, "Stop");
     await saveWalk(page, "Back lawn");
-    await expect(getMeasurementRow(page, "Back lawn")).toContainText(/Walked · ± [\d,]+ sq ft/);
+    await expect(getRow(page, "Back lawn")).toContainText(/Walked · ± [\d,]+ sq ft/);
     await expect(page.getByText("Estimate-grade measurement, not a survey").filter({ visible: true })).toBeVisible();
   });
 
@@ -110,7 +117,7 @@ test.describe("measurements", () => {
 });
 
 test("a material that the library lacks is priced in the calculator", async ({ page, app }) => {
-  await openJob(page, app, "metric");
+  await startJob(page, app, "metric");
   await addNamedRectangle(page, "Lawn", [10, 10]);
   await openCalculator(page);
   await chooseOtherMaterial(page, "Sod");

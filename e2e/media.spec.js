@@ -1,13 +1,21 @@
-import { openEditorTab, startEstimate } from "./steps/editor";
-import { clickButton, clickDialogButton } from "./steps/estimates";
-import { chooseOption } from "./steps/measure";
-import { addSketchLabel, drawBed, drawOnSketch, pickPhotos } from "./steps/media";
+import {
+  chooseRadio,
+  clickButton,
+  clickDialogButton,
+  dragOnPad,
+  getButton,
+  getRow,
+  openTab,
+  toggleCheckbox,
+} from "./steps/controls";
+import { startEstimate } from "./steps/editor";
+import { addSketchLabel, drawBed, getSketchPad, pickPhotos } from "./steps/media";
 import { expect, test } from "./support/fixtures";
 
 test.beforeEach(async ({ page, app }) => {
   await app.open();
   await startEstimate(page);
-  await openEditorTab(page, "Media");
+  await openTab(page, "Media");
 });
 
 test("a site photo keeps its caption", async ({ page }) => {
@@ -16,7 +24,7 @@ test("a site photo keeps its caption", async ({ page }) => {
   await page.getByLabel("Caption", { exact: true }).fill("Front bed");
   await clickButton(page, "Done");
 
-  await expect(page.getByRole("button", { name: "Site photo 1, Front bed" })).toBeVisible();
+  await expect(getButton(page, "Site photo 1, Front bed")).toBeVisible();
 });
 
 test("a file that is not a picture is reported, and can be skipped", async ({ page, app }) => {
@@ -30,15 +38,15 @@ test("a file that is not a picture is reported, and can be skipped", async ({ pa
 });
 
 test("a saved sketch can be edited later", async ({ page }) => {
-  const pad = page.getByRole("img", { name: "Sketch pad" });
+  const pad = getSketchPad(page);
   await clickButton(page, "Sketch");
   await drawBed(page);
   await addSketchLabel(page, "Roses <3");
   await clickButton(page, "Save sketch");
 
   await clickButton(page, "Sketch 1");
-  await chooseOption(page, "Erase");
-  await drawOnSketch(page, [[0.4, 0.35]]);
+  await chooseRadio(page, "Erase");
+  await dragOnPad(pad, [[0.4, 0.35]]);
   await expect(pad).not.toContainText("Roses");
   await clickButton(page, "Undo");
 
@@ -52,7 +60,7 @@ test("closing a sketch with unsaved strokes asks first", async ({ page }) => {
   await clickButton(page, "Close");
   await clickDialogButton(page, "Keep editing");
 
-  await expect(page.getByRole("button", { name: "Save sketch" })).toBeEnabled();
+  await expect(getButton(page, "Save sketch")).toBeEnabled();
 });
 
 test("past work added once can be picked for the next estimate", async ({ page, app }) => {
@@ -61,11 +69,11 @@ test("past work added once can be picked for the next estimate", async ({ page, 
   await expect(page.getByText("2 picked for this estimate")).toBeVisible();
   await app.relaunch();
   await startEstimate(page, { name: "Birch Lane" });
-  await openEditorTab(page, "Media");
+  await openTab(page, "Media");
 
   await clickButton(page, "Pick past work");
-  await page.getByRole("checkbox", { name: "Past work photo 2" }).click();
+  await toggleCheckbox(page, "Past work photo 2");
   await clickButton(page, "Done");
 
-  await expect(page.getByRole("button", { name: /^Past work photo/ })).toHaveCount(1);
+  await expect(getRow(page, "Past work photo")).toHaveCount(1);
 });

@@ -1,6 +1,5 @@
 import { chooseBackup, saveBackup } from "../steps/backup";
-import { clickButton } from "../steps/estimates";
-import { openMoreEntry } from "../steps/settings";
+import { clickButton, openMoreEntry } from "../steps/controls";
 import { expect, test } from "../support/fixtures";
 
 async function removeOneStoredFile(page) {

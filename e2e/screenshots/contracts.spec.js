@@ -1,7 +1,6 @@
 import { createContract } from "../steps/contracts";
+import { clickButton, openTab } from "../steps/controls";
 import { saveNewCustomer } from "../steps/customers";
-import { clickButton } from "../steps/estimates";
-import { openTab } from "../steps/settings";
 import { test } from "../support/fixtures";
 
 test("contracts: first contract", async ({ page, app, captureScreen }) => {

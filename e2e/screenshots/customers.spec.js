@@ -1,6 +1,5 @@
+import { fillFields, openMoreEntry } from "../steps/controls";
 import { saveNewCustomer } from "../steps/customers";
-import { openMoreEntry } from "../steps/settings";
-import { fillFields } from "../steps/setup";
 import { expect, test } from "../support/fixtures";
 
 test("customers of a season", async ({ page, app, captureScreen }) => {

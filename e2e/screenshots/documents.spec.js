@@ -1,4 +1,5 @@
-import { clickButton, clickDialogButton, openEstimate } from "../steps/estimates";
+import { clickButton, clickDialogButton } from "../steps/controls";
+import { openEstimate } from "../steps/estimates";
 import { test } from "../support/fixtures";
 
 test("document preview @tablet", async ({ page, app, captureScreen }) => {

@@ -1,25 +1,25 @@
 import {
-  addCustomLine,
   chooseRadio,
+  clickButton,
+  clickDialogButton,
   getField,
-  getLineRow,
-  openBreakdown,
-  openCustomLineForm,
-  openEditorTab,
-  startEstimate,
+  getRadioGroup,
+  getRow,
+  openTab,
   toggleSwitch,
-} from "../steps/editor";
-import { clickButton, clickDialogButton, openEstimate } from "../steps/estimates";
+} from "../steps/controls";
+import { addCustomLine, openBreakdown, openCustomLineForm, startEstimate } from "../steps/editor";
+import { openEstimate } from "../steps/estimates";
 import { test } from "../support/fixtures";
 
 test("a priced estimate @tablet", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openEstimate(page, "Q-0042");
-  await getLineRow(page, "Hardwood mulch").waitFor();
+  await getRow(page, "Hardwood mulch").waitFor();
   await captureScreen("editor-lines");
   await page.getByRole("button", { name: "Save as template" }).scrollIntoViewIfNeeded();
   await captureScreen("editor-lines-end");
-  await getLineRow(page, "Paver patio").first().click();
+  await getRow(page, "Paver patio").first().click();
   await captureScreen("editor-option");
   await clickButton(page, "Back");
   await clickButton(page, "Move or change Spread mulch");
@@ -27,7 +27,7 @@ test("a priced estimate @tablet", async ({ page, app, captureScreen }) => {
   await clickDialogButton(page, /Delete/);
   await captureScreen("editor-line-deleted");
   await clickButton(page, "Undo");
-  await getLineRow(page, "Hardwood mulch").click();
+  await getRow(page, "Hardwood mulch").click();
   await captureScreen("editor-line-form");
   await toggleSwitch(page, "Optional");
   await page.getByRole("switch", { name: /Tax exempt/ }).scrollIntoViewIfNeeded();
@@ -38,9 +38,9 @@ test("a priced estimate @tablet", async ({ page, app, captureScreen }) => {
   await captureScreen("editor-breakdown");
   await clickButton(page, "Close");
 
-  await openEditorTab(page, "Extras");
+  await openTab(page, "Extras");
   await captureScreen("editor-extras");
-  await chooseRadio(page, "Discount", "Fixed");
+  await chooseRadio(getRadioGroup(page, "Discount"), "Fixed");
   await captureScreen("editor-discount-question");
   await clickDialogButton(page, /Only with Paver patio/);
   await getField(page, "Discount amount").fill("250");
@@ -53,7 +53,7 @@ test("a priced estimate @tablet", async ({ page, app, captureScreen }) => {
   await captureScreen("editor-fee-form");
   await clickButton(page, "Close");
 
-  await openEditorTab(page, "Details");
+  await openTab(page, "Details");
   await captureScreen("editor-details");
   await getField(page, "Variant name").scrollIntoViewIfNeeded();
   await captureScreen("editor-details-end");
@@ -64,7 +64,7 @@ test("a priced estimate @tablet", async ({ page, app, captureScreen }) => {
 test("a new estimate", async ({ page, app, captureScreen }) => {
   await app.open();
   await startEstimate(page, { name: "The Willowbrook Estates Homeowners Association" });
-  await openEditorTab(page, "Lines");
+  await openTab(page, "Lines");
   await captureScreen("editor-lines-empty");
   await openCustomLineForm(page);
   await getField(page, "Price").fill("12..5");

@@ -1,12 +1,11 @@
-import { addCustomLine, presentEstimate, startEstimate } from "../steps/editor";
-import { chooseMenuAction, clickButton, clickDialogButton, openEstimate, openStatusTab } from "../steps/estimates";
-import { expect, test } from "../support/fixtures";
-
-const waitForText = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+import { chooseMenuAction, clickButton, clickDialogButton, expectText, openTab } from "../steps/controls";
+import { addCustomLine, startEstimate } from "../steps/editor";
+import { openEstimate } from "../steps/estimates";
+import { test } from "../support/fixtures";
 
 test("the empty list", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "business" });
-  await waitForText(page, "No estimates yet");
+  await expectText(page, "No estimates yet");
   await captureScreen("estimates-empty");
 });
 
@@ -20,22 +19,22 @@ test("the list in every status @tablet", async ({ page, app, captureScreen }) =>
     Expired: "follow up",
   };
   for (const [status, summary] of Object.entries(summaries)) {
-    await openStatusTab(page, status);
-    await waitForText(page, summary);
+    await openTab(page, status);
+    await expectText(page, summary);
     await captureScreen(`estimates-${status.toLowerCase()}`);
   }
   await page.getByLabel("Search customers").fill("nunez");
-  await waitForText(page, "Elena Núñez");
+  await expectText(page, "Elena Núñez");
   await captureScreen("estimates-search");
   await page.getByLabel("Search customers").fill("Zimmer");
-  await waitForText(page, "No estimates found");
+  await expectText(page, "No estimates found");
   await captureScreen("estimates-search-empty");
 });
 
 test("a sent estimate with variants", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openEstimate(page, "Maple Court");
-  await waitForText(page, "Variants of this job");
+  await expectText(page, "Variants of this job");
   await captureScreen("estimate-detail-sent");
   await page.getByRole("button", { name: "See every page" }).scrollIntoViewIfNeeded();
   await captureScreen("estimate-detail-preview");
@@ -46,7 +45,7 @@ test("a sent estimate with variants", async ({ page, app, captureScreen }) => {
   await captureScreen("estimate-mark-accepted");
   await clickDialogButton(page, "Cancel");
   await chooseMenuAction(page, "Create variant");
-  await waitForText(page, "Create a variant");
+  await expectText(page, "Create a variant");
   await captureScreen("estimate-create-variant");
 });
 
@@ -58,28 +57,28 @@ test("a sent estimate whose total has changed", async ({ page, app, captureScree
   await page.getByRole("button", { name: "Preview and share" }).scrollIntoViewIfNeeded();
   await captureScreen("editor-changed-since-sent");
   await clickButton(page, "Preview and share");
-  await waitForText(page, "View PDF");
+  await expectText(page, "View PDF");
   await captureScreen("estimate-detail-changed-since-sent");
 });
 
 test("a signed estimate and its order list @tablet", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openEstimate(page, "Tom and Priya Shah");
-  await waitForText(page, "To change the work");
+  await expectText(page, "To change the work");
   await captureScreen("estimate-detail-signed");
   await clickButton(page, "Edit");
   await captureScreen("estimate-locked-dialog");
   await clickDialogButton(page, "Cancel");
   await clickButton(page, "Order list");
-  await waitForText(page, "Share list");
+  await expectText(page, "Share list");
   await captureScreen("order-list");
 });
 
 test("an expired estimate", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
-  await openStatusTab(page, "Expired");
+  await openTab(page, "Expired");
   await clickButton(page, /^Grace Lindqvist/);
-  await waitForText(page, "View PDF");
+  await expectText(page, "View PDF");
   await captureScreen("estimate-detail-expired");
   await clickButton(page, "Extend");
   await captureScreen("estimate-extend");
@@ -87,12 +86,12 @@ test("an expired estimate", async ({ page, app, captureScreen }) => {
 
 test("reminders without the notification permission", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample", controls: [["setPermission", "notifications", "denied"]] });
-  await openStatusTab(page, "Sent");
-  await waitForText(page, "Open estimate");
+  await openTab(page, "Sent");
+  await expectText(page, "Open estimate");
   await captureScreen("reminder-banner");
   await page.getByRole("tab", { name: "More" }).click();
   await clickButton(page, /Reminders/);
-  await waitForText(page, "Notifications are off");
+  await expectText(page, "Notifications are off");
   await captureScreen("reminder-settings");
 });
 
@@ -100,24 +99,24 @@ test("an unfinished draft for a customer with a long name", async ({ page, app, 
   await app.open();
   await startEstimate(page, { name: "The Residences at Whispering Pines Homeowners Association, Phase Two" });
   await addCustomLine(page, { description: "Retaining wall", price: "1,250,000" });
-  await presentEstimate(page);
-  await waitForText(page, "Accept and sign");
+  await clickButton(page, "Present");
+  await expectText(page, "Accept and sign");
   await captureScreen("present-long-name");
   await clickButton(page, "Leave customer view");
   await clickDialogButton(page, "Leave");
 
   await addCustomLine(page, { description: "Stump grinding" });
-  await presentEstimate(page);
-  await waitForText(page, "A line needs a price");
+  await clickButton(page, "Present");
+  await expectText(page, "A line needs a price");
   await captureScreen("estimate-unpriced-dialog");
   await clickDialogButton(page, "Cancel");
   await clickButton(page, "More actions");
   await captureScreen("estimate-menu");
   await clickDialogButton(page, /Preview and share/);
-  await waitForText(page, "marked Draft");
+  await expectText(page, "marked Draft");
   await captureScreen("estimate-detail-unpriced");
   await clickButton(page, "Back");
   await clickButton(page, "Back");
-  await waitForText(page, "being priced");
+  await expectText(page, "being priced");
   await captureScreen("estimates-long-name");
 });

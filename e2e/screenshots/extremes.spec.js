@@ -1,19 +1,19 @@
-import { openBreakdown, openEditorTab } from "../steps/editor";
-import { clickButton, openEstimate, openStatusTab } from "../steps/estimates";
+import { clickButton, openMoreEntry, openTab } from "../steps/controls";
+import { openBreakdown } from "../steps/editor";
+import { openEstimate } from "../steps/estimates";
 import { openInvoice } from "../steps/invoices";
-import { openMoreEntry, openTab } from "../steps/settings";
 import { expect, test } from "../support/fixtures";
 
 test("estimates with long names and large amounts", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "extremes" });
-  await openStatusTab(page, "Accepted");
+  await openTab(page, "Accepted");
   await captureScreen("extremes-estimates");
   await clickButton(page, /^The Willowbrook/);
   await captureScreen("extremes-estimate-detail");
   await clickButton(page, "Back");
   await openEstimate(page, "Q-0002");
   await captureScreen("extremes-lines");
-  await openEditorTab(page, "Measure");
+  await openTab(page, "Measure");
   await captureScreen("extremes-measure");
   await clickButton(page, /^Meadow/);
   await captureScreen("extremes-area-form");
@@ -41,7 +41,7 @@ test("billing with long names and large amounts", async ({ page, app, captureScr
   await clickButton(page, "Back");
   await openTab(page, "Contracts");
   await captureScreen("extremes-visits");
-  await openStatusTab(page, "All contracts");
+  await openTab(page, "All contracts");
   await captureScreen("extremes-contracts");
   await clickButton(page, /Willowbrook/);
   await captureScreen("extremes-contract-detail");

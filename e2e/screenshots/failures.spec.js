@@ -1,8 +1,6 @@
+import { clickButton, fillFields, openMoreEntry, openTab } from "../steps/controls";
 import { saveNewCustomer } from "../steps/customers";
 import { startEstimate } from "../steps/editor";
-import { clickButton } from "../steps/estimates";
-import { openMoreEntry, openTab } from "../steps/settings";
-import { fillFields } from "../steps/setup";
 import { expect, test } from "../support/fixtures";
 
 test("a slow and a failed query", async ({ page, app, captureScreen }) => {

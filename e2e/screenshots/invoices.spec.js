@@ -1,6 +1,6 @@
-import { chooseMenuAction, clickButton, clickDialogButton, openEstimate, openStatusTab } from "../steps/estimates";
+import { chooseMenuAction, clickButton, clickDialogButton, openTab } from "../steps/controls";
+import { openEstimate } from "../steps/estimates";
 import { expectInvoiceBalance, openInvoice, savePaymentForm } from "../steps/invoices";
-import { openTab } from "../steps/settings";
 import { expect, test } from "../support/fixtures";
 
 test("invoice list and export @tablet", async ({ page, app, captureScreen }) => {
@@ -8,7 +8,7 @@ test("invoice list and export @tablet", async ({ page, app, captureScreen }) => 
   await openTab(page, "Invoices");
   await expect(page.getByText("Total owed")).toBeVisible();
   await captureScreen("invoices-open");
-  await openStatusTab(page, "Paid");
+  await openTab(page, "Paid");
   await captureScreen("invoices-paid");
   await page.getByLabel("Search all invoices").fill("nobody");
   await captureScreen("invoices-no-match");
@@ -38,9 +38,9 @@ test("invoice detail, payment and void @tablet", async ({ page, app, captureScre
   await clickButton(page, "Add payment");
   await captureScreen("payment-new");
   const balance = await page.getByRole("textbox", { name: "Amount" }).inputValue();
-  await savePaymentForm(page, { amount: "99999" });
+  await savePaymentForm(page, "99999");
   await captureScreen("payment-too-large");
-  await savePaymentForm(page, { amount: balance });
+  await savePaymentForm(page, balance);
   await expectInvoiceBalance(page, "$0.00");
   await captureScreen("invoice-paid");
   await chooseMenuAction(page, "Void invoice");

@@ -1,5 +1,5 @@
+import { clickButton, clickDialogButton, fillFields } from "../steps/controls";
 import { saveNewCustomer } from "../steps/customers";
-import { clickButton, clickDialogButton } from "../steps/estimates";
 import {
   addPreviewedLines,
   getLibraryRow,
@@ -9,7 +9,7 @@ import {
   searchLibrary,
 } from "../steps/library";
 import { addRectangle } from "../steps/measure";
-import { completeSetup, fillFields } from "../steps/setup";
+import { completeSetup } from "../steps/setup";
 import { test } from "../support/fixtures";
 
 const SUPPLIER_CSV = `Section,Name,Unit,Price,Cost

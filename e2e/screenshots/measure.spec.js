@@ -1,17 +1,15 @@
-import { openEditorTab, startEstimate } from "../steps/editor";
-import { clickButton, clickDialogButton, openEstimate } from "../steps/estimates";
+import { chooseRadio, clickButton, clickDialogButton, fillFields, getRow, openTab } from "../steps/controls";
+import { startEstimate } from "../steps/editor";
+import { openEstimate } from "../steps/estimates";
 import {
   addCircle,
   addRectangle,
-  chooseOption,
   chooseOtherMaterial,
-  getMeasurementRow,
   openCalculator,
   saveArea,
   saveWalk,
   walkEdge,
 } from "../steps/measure";
-import { fillFields } from "../steps/setup";
 import { expect, test } from "../support/fixtures";
 
 async function openNewEstimate(page, app) {
@@ -29,11 +27,11 @@ test("area form", async ({ page, app, captureScreen }) => {
   await captureScreen("measure-form-errors");
   await fillFields(page, { Length: "20", Name: "Front bed", Width: "10" });
   await captureScreen("measure-form-rectangle");
-  await chooseOption(page, "Triangle");
+  await chooseRadio(page, "Triangle");
   await captureScreen("measure-form-triangle");
-  await chooseOption(page, "Circle");
+  await chooseRadio(page, "Circle");
   await captureScreen("measure-form-circle");
-  await chooseOption(page, "Trapezoid");
+  await chooseRadio(page, "Trapezoid");
   await fillFields(page, { Height: `8' 7"` });
   await captureScreen("measure-form-trapezoid");
   await saveArea(page);
@@ -44,7 +42,7 @@ test("area form", async ({ page, app, captureScreen }) => {
   await page.getByRole("switch", { name: "Cut out of another area" }).click();
   await clickButton(page, "Save area");
   await captureScreen("measure-form-cut-out-too-large");
-  await chooseOption(page, "Length");
+  await chooseRadio(page, "Length");
   await fillFields(page, { Length: "19" });
   await captureScreen("measure-form-length");
 });
@@ -80,8 +78,8 @@ test("list and calculator", { tag: "@tablet" }, async ({ page, app, captureScree
   await captureScreen("calculator-wall");
   await clickButton(page, "Add as line");
 
-  await openEditorTab(page, "Measure");
-  await getMeasurementRow(page, "Back lawn").click();
+  await openTab(page, "Measure");
+  await getRow(page, "Back lawn").click();
   await captureScreen("measure-form-walked");
 });
 
@@ -143,8 +141,8 @@ test("a sent estimate whose measurements changed", async ({ page, app, captureSc
   await app.open({ scenario: "sample" });
   await openEstimate(page, "Oakridge HOA");
   await clickButton(page, "Edit");
-  await openEditorTab(page, "Measure");
-  await getMeasurementRow(page, "Common lawn").click();
+  await openTab(page, "Measure");
+  await getRow(page, "Common lawn").click();
   await fillFields(page, { Length: "100" });
   await saveArea(page);
   await captureScreen("measure-changed");

@@ -1,13 +1,13 @@
-import { openEditorTab, startEstimate } from "../steps/editor";
-import { clickButton, clickDialogButton, openEstimate } from "../steps/estimates";
-import { chooseOption } from "../steps/measure";
-import { addSketchLabel, drawBed, drawOnSketch, pickPhotos } from "../steps/media";
+import { chooseRadio, clickButton, clickDialogButton, dragOnPad, openTab } from "../steps/controls";
+import { startEstimate } from "../steps/editor";
+import { openEstimate } from "../steps/estimates";
+import { addSketchLabel, drawBed, getSketchPad, pickPhotos } from "../steps/media";
 import { expect, test } from "../support/fixtures";
 
 test("media of the sample job @tablet", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openEstimate(page, "Q-0042");
-  await openEditorTab(page, "Media");
+  await openTab(page, "Media");
   await captureScreen("media-tab");
   await clickButton(page, /^Site photo 1/);
   await captureScreen("media-photo");
@@ -25,7 +25,7 @@ test("media of the sample job @tablet", async ({ page, app, captureScreen }) => 
 test("empty, denied and failed media", async ({ page, app, captureScreen }) => {
   await app.open({ controls: [["setPermission", "camera", "denied"]] });
   await startEstimate(page);
-  await openEditorTab(page, "Media");
+  await openTab(page, "Media");
   await captureScreen("media-tab-empty");
   await clickButton(page, "Camera");
   await captureScreen("media-camera-denied");
@@ -41,12 +41,12 @@ test("empty, denied and failed media", async ({ page, app, captureScreen }) => {
   await clickButton(page, "Sketch");
   await captureScreen("media-sketch-empty");
   await drawBed(page);
-  await chooseOption(page, "Green");
+  await chooseRadio(page, "Green");
   await drawBed(page, [0.6, 0.75]);
   await addSketchLabel(page, "New lawn", [0.6, 0.75]);
-  await chooseOption(page, "Line");
-  await chooseOption(page, "Blue");
-  await drawOnSketch(page, [
+  await chooseRadio(page, "Line");
+  await chooseRadio(page, "Blue");
+  await dragOnPad(getSketchPad(page), [
     [0.08, 0.9],
     [0.2, 0.6],
     [0.7, 0.55],

@@ -1,4 +1,5 @@
-import { clickButton, clickDialogButton, drawSignature, openEstimate } from "../steps/estimates";
+import { clickButton, clickDialogButton } from "../steps/controls";
+import { drawSignature, openEstimate } from "../steps/estimates";
 import { expect, test } from "../support/fixtures";
 
 test("presenting and signing @tablet", async ({ page, app, captureScreen }) => {

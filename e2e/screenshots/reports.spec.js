@@ -1,5 +1,4 @@
-import { clickButton } from "../steps/estimates";
-import { openMoreEntry } from "../steps/settings";
+import { clickButton, openMoreEntry } from "../steps/controls";
 import { expect, test } from "../support/fixtures";
 
 function scrollToHeading(page, name) {

@@ -1,5 +1,5 @@
-import { openMoreEntry, openSettingsPage, openTab } from "../steps/settings";
-import { fillFields } from "../steps/setup";
+import { fillFields, openMoreEntry, openTab } from "../steps/controls";
+import { openSettingsPage } from "../steps/settings";
 import { test } from "../support/fixtures";
 
 const PAGE_TITLES = {

@@ -1,5 +1,5 @@
 import { createPngBytes } from "../../dev/fakes/createPngBytes";
-import { fillFields } from "../steps/setup";
+import { fillFields } from "../steps/controls";
 import { expect, test } from "../support/fixtures";
 
 test("first run @tablet", async ({ page, app, captureScreen }) => {

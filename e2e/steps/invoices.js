@@ -1,39 +1,34 @@
 import { expect } from "../support/fixtures";
-import { clickButton, clickDialogButton } from "./estimates";
-import { openTab } from "./settings";
+import { clickButton, fillFields, getButton, getRow, openTab } from "./controls";
 
-/** On the payment form. `method` is a chip's label. */
-export async function savePaymentForm(page, { amount, method, note } = {}) {
-  if (amount) await page.getByRole("textbox", { name: "Amount" }).fill(amount);
-  if (method) await page.getByRole("radio", { name: method }).click();
-  if (note) await page.getByRole("textbox", { name: "Note" }).fill(note);
+/** Without `amount`, saves the amount that the form suggests. */
+export async function savePaymentForm(page, amount) {
+  await fillFields(page, { Amount: amount });
   await clickButton(page, /^Save/);
 }
 
 /** On the detail screen of an accepted estimate. */
 export async function recordDeposit(page, amount) {
   await clickButton(page, "Record deposit");
-  await savePaymentForm(page, { amount });
-  await expect(page.getByRole("button", { name: /^Deposit/ })).toBeVisible();
+  await savePaymentForm(page, amount);
+  await expect(getRow(page, "Deposit")).toBeVisible();
 }
 
-/** From an accepted estimate to its invoice. `depositAnswer` is "Yes" or "No", for an estimate that will ask. */
-export async function convertToInvoice(page, { depositAnswer } = {}) {
+/** From an accepted estimate with no deposit due to its invoice. */
+export async function convertToInvoice(page) {
   await clickButton(page, "Convert to invoice");
-  if (depositAnswer) await clickDialogButton(page, new RegExp(`^${depositAnswer},`));
-  if (depositAnswer === "Yes") await savePaymentForm(page);
   await expect(page.getByRole("status", { name: /^Balance due/ })).toBeVisible();
 }
 
 /** On an invoice's detail screen. */
 export async function addPayment(page, amount) {
   await clickButton(page, "Add payment");
-  await savePaymentForm(page, { amount });
+  await savePaymentForm(page, amount);
 }
 
 /** On an invoice's detail screen. `status` is the text of its badge. */
-export async function expectInvoiceBalance(page, amount, { label = "Balance due", status } = {}) {
-  const balanceCard = page.getByRole("status", { name: `${label} ${amount}` });
+export async function expectInvoiceBalance(page, amount, { status } = {}) {
+  const balanceCard = page.getByRole("status", { name: `Balance due ${amount}` });
   await expect(balanceCard).toBeVisible();
   if (status) await expect(balanceCard).toContainText(status);
 }
@@ -43,8 +38,7 @@ export async function openInvoice(page, searchText) {
   await openTab(page, "Invoices");
   await page.getByLabel("Search all invoices").fill(searchText);
   await expect(page.getByRole("tab", { name: "Overdue" })).toBeHidden();
-  await page
-    .getByRole("button", { name: new RegExp(`${searchText}.*\\$`) })
+  await getButton(page, new RegExp(`${searchText}.*\\$`))
     .first()
     .click();
 }

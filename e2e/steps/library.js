@@ -1,16 +1,18 @@
 import { expect, getApp } from "../support/fixtures";
-import { clickButton, clickDialogButton } from "./estimates";
-import { fillFields } from "./setup";
+import { clickButton, clickDialogButton, fillFields, getButton, openTab } from "./controls";
 
-export const getLibraryRow = (page, title) =>
-  page.getByRole("button", { name: new RegExp(`^${title}, (\\$|No price)`) });
-
-export async function openLibrary(page) {
-  await page.getByRole("tab", { name: "Library" }).click();
-  await expect(page.getByRole("button", { name: "Adjust all" })).toBeVisible();
+export function getLibraryRow(page, title) {
+  return getButton(page, new RegExp(`^${title}, (\\$|No price)`));
 }
 
-export const searchLibrary = (page, text) => page.getByLabel("Search library").filter({ visible: true }).fill(text);
+export async function openLibrary(page) {
+  await openTab(page, "Library");
+  await expect(getButton(page, "Adjust all")).toBeVisible();
+}
+
+export function searchLibrary(page, text) {
+  return page.getByLabel("Search library").filter({ visible: true }).fill(text);
+}
 
 export function expectLibraryPrice(page, title, priceText) {
   return expect(getLibraryRow(page, title)).toHaveAccessibleName(`${title}, ${priceText}`);
@@ -37,10 +39,7 @@ export async function exportLibrary(page) {
 
 /** From the Library tab to the import preview. `content` is text or a Buffer. */
 export async function previewImport(page, content) {
-  await getApp(page).controls.queuePickedDocument({
-    name: "Supplier prices.csv",
-    bytes: new Uint8Array(Buffer.from(content)),
-  });
+  await getApp(page).controls.queuePickedDocument({ name: "Supplier prices.csv", bytes: Buffer.from(content) });
   await clickButton(page, "Import or export CSV");
   await clickDialogButton(page, /^Import CSV/);
 }
@@ -55,5 +54,5 @@ export async function previewTemplate(page, name) {
 /** From a template's preview or the library picker to the editor's Lines tab. */
 export async function addPreviewedLines(page) {
   await clickButton(page, /^Add \d+ lines?$/);
-  await expect(page.getByRole("button", { name: "Save as template" })).toBeAttached();
+  await expect(getButton(page, "Save as template")).toBeAttached();
 }

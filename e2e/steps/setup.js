@@ -1,15 +1,9 @@
 import { expect } from "../support/fixtures";
+import { chooseRadio, clickButton, fillFields, getField, toggleCheckbox, toggleSwitch } from "./controls";
 
-async function pressContinue(page, nextHeading) {
-  await page.getByRole("button", { name: "Continue", exact: true }).click();
-  await expect(page.getByRole("heading", { name: nextHeading })).toBeVisible();
-}
-
-/** Fills the text boxes named by the keys of `textByLabel`, skipping undefined values. */
-export async function fillFields(page, textByLabel) {
-  for (const [name, text] of Object.entries(textByLabel)) {
-    if (text !== undefined) await page.getByRole("textbox", { name, exact: true }).fill(text);
-  }
+async function continueToStep(page, heading) {
+  await clickButton(page, "Continue");
+  await expect(page.getByRole("heading", { name: heading })).toBeVisible();
 }
 
 /** Goes from the first-run screen to the tabs. `trades` holds labels; `taxOn` is "Materials", "Labor" or "Both". */
@@ -18,29 +12,29 @@ export async function completeSetup(page, options = {}) {
   const { isMetric, licenseNumber, insurer, policyNumber } = options;
   const { currency, taxName, secondTax, isTaxOnFees, taxNumber, paymentInstructions } = options;
 
-  await page.getByRole("button", { name: "Get started" }).click();
+  await clickButton(page, "Get started");
   await fillFields(page, { "Business name": name });
-  await pressContinue(page, "What do you do?");
+  await continueToStep(page, "What do you do?");
 
-  for (const trade of trades) await page.getByRole("checkbox", { name: trade }).click();
-  await pressContinue(page, "Units and tax");
+  for (const trade of trades) await toggleCheckbox(page, trade);
+  await continueToStep(page, "Units and tax");
 
-  if (currency) await page.getByRole("radio", { name: currency }).click();
-  if (isMetric) await page.getByRole("radio", { name: "Metres" }).click();
+  if (currency) await chooseRadio(page, currency);
+  if (isMetric) await chooseRadio(page, "Metres");
   await fillFields(page, { "Tax name": taxName, "Tax rate": taxRate });
-  if (taxOn) await page.getByRole("radio", { name: taxOn }).click();
-  if (isTaxOnFees) await page.getByRole("switch", { name: /^Also tax fees/ }).click();
+  if (taxOn) await chooseRadio(page, taxOn);
+  if (isTaxOnFees) await toggleSwitch(page, "Also tax fees");
   if (secondTax) {
-    await page.getByRole("button", { name: "Add a second tax" }).click();
+    await clickButton(page, "Add a second tax");
     await fillFields(page, { "Second tax name": secondTax.name, "Second tax rate": secondTax.rate });
   }
-  await pressContinue(page, /^Licen[sc]e and insurance/);
+  await continueToStep(page, /^Licen[sc]e and insurance/);
 
   await fillFields(page, { "License number": licenseNumber, Insurer: insurer, "Policy number": policyNumber });
-  if (taxNumber) await page.getByRole("textbox", { name: /^(Tax number|ABN)$/ }).fill(taxNumber);
-  await pressContinue(page, "Your terms");
+  if (taxNumber) await getField(page, /^(Tax number|ABN)$/).fill(taxNumber);
+  await continueToStep(page, "Your terms");
 
   await fillFields(page, { Deposit: depositPercent, "Payment instructions": paymentInstructions });
-  await page.getByRole("button", { name: "Finish setup" }).click();
+  await clickButton(page, "Finish setup");
   await expect(page.getByRole("tab", { name: "More" })).toBeVisible();
 }
