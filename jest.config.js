@@ -36,7 +36,7 @@ module.exports = {
       testEnvironment: "node",
       testMatch: [
         "<rootDir>/src/{services,database,documents,domain,utils,theme}/**/*.test.js",
-        "<rootDir>/{dev,scripts}/**/*.test.js",
+        "<rootDir>/dev/**/*.test.js",
       ],
     },
     createPhoneProject("ios"),

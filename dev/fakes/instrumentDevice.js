@@ -17,6 +17,7 @@ export function instrumentDevice(adapters) {
   let failures = [];
   let areWritesFailing = false;
   let pause = null;
+  let activeCallCount = 0;
 
   function throwIfFailing(methodName) {
     if (areWritesFailing && WRITE_METHOD_PATTERN.test(methodName)) throw new Error(`${methodName}: disk is full`);
@@ -25,6 +26,15 @@ export function instrumentDevice(adapters) {
       if (!isMatch || (failure.hasFired && !failure.isPersistent) || failure.skipCount-- > 0) continue;
       failure.hasFired = true;
       throw new Error(`${methodName}: injected failure`);
+    }
+  }
+
+  async function countActiveCall(runCall) {
+    activeCallCount += 1;
+    try {
+      return await runCall();
+    } finally {
+      activeCallCount -= 1;
     }
   }
 
@@ -37,7 +47,7 @@ export function instrumentDevice(adapters) {
       callsByMethod.get(methodName)?.push(args);
       if (pause?.methodName === methodName && pause.skipCount-- === 0) await pause.promise;
       throwIfFailing(methodName);
-      const result = await method(...args);
+      const result = await countActiveCall(() => method(...args));
       for (const resultName of RESULT_METHOD_NAMES[methodName] ?? []) {
         result[resultName] = wrapMethod(adapterName, resultName, result[resultName].bind(result));
       }
@@ -74,6 +84,8 @@ export function instrumentDevice(adapters) {
       setWritesFailing(isFailing) {
         areWritesFailing = isFailing;
       },
+      /** The number of calls that have started and not finished. A paused call has not started. */
+      getActiveCallCount: () => activeCallCount,
       getCalls(methodName) {
         if (!callsByMethod.has(methodName)) throw new Error(`methodName is not recorded: ${methodName}`);
         return callsByMethod.get(methodName);

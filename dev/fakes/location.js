@@ -11,7 +11,9 @@ export function createFakeLocation({ clock, permissions, walkScripts = {}, isAut
   let playbackTimer;
 
   function createWalkFixes(walkName) {
-    if (!walkScripts[walkName]) throw new Error(`walkName must be one of ${Object.keys(walkScripts)}, got ${walkName}`);
+    if (!walkScripts[walkName]) {
+      throw new Error(`walkName must be one of ${Object.keys(walkScripts)}, received ${walkName}`);
+    }
     return walkScripts[walkName].createFixes(clock.now().getTime());
   }
 
@@ -47,7 +49,6 @@ export function createFakeLocation({ clock, permissions, walkScripts = {}, isAut
     },
     controls: {
       emitFixes,
-      getLocationWatchCount: watchers.getCount,
       playWalk(walkName = selectedWalkName) {
         selectedWalkName = walkName;
         if (isAutoPlaying) startPlayback();

@@ -8,6 +8,7 @@ const PERSISTENT_CONTROLS = ["setDate", "setPermission", "setLocationServicesEna
 
 /** Launches the dev entry in `page`, and operates its fake device. */
 export function createAppDriver(page, testInfo) {
+  const { baseURL } = testInfo.project.use;
   const launchControls = [];
   let scenario;
 
@@ -23,6 +24,10 @@ export function createAppDriver(page, testInfo) {
     // Playwright passes a Buffer as its JSON form; structuredClone turns it into a Uint8Array, which arrives intact.
     const call = structuredClone({ name, args });
     return page.evaluate(({ name, args }) => globalThis.testLaunch.device.controls[name](...args), call);
+  }
+
+  function waitForIdle() {
+    return expect.poll(() => callControl("getActiveCallCount"), "the number of active device calls").toBe(0);
   }
 
   async function waitForCall(methodName) {
@@ -41,11 +46,17 @@ export function createAppDriver(page, testInfo) {
       launchControls.push(...(date ? [["setDate", date]] : []), ...controls);
       await launch();
     },
-    /** Closes the app and opens it again on the same data. */
-    relaunch: launch,
-    /** Airplane mode. The app's own files, which a phone has in its bundle, are served from the disk. */
+    /** Closes the app once its writes have finished, and opens it again on the same data. */
+    async relaunch() {
+      await waitForIdle();
+      await launch();
+    },
+    /**
+     * Airplane mode. The app's own files, which a phone has in its bundle, are served from the disk. Call it before
+     * `open`, since a request that is already in flight would fail.
+     */
     async goOffline() {
-      await page.context().route(`${new URL(page.url()).origin}/**`, (route) => {
+      await page.context().route(`${baseURL}/**`, (route) => {
         const { pathname } = new URL(route.request().url());
         return route.fulfill({ path: `dev/dist${pathname === "/" ? "/index.html" : decodeURIComponent(pathname)}` });
       });
@@ -53,22 +64,14 @@ export function createAppDriver(page, testInfo) {
     },
     /** Erases the app's storage, and opens it at first run. */
     async reinstall() {
-      const { origin } = new URL(page.url());
       await page.goto("about:blank");
       const session = await page.context().newCDPSession(page);
-      await session.send("Storage.clearDataForOrigin", { origin, storageTypes: "all" });
+      await session.send("Storage.clearDataForOrigin", { origin: baseURL, storageTypes: "all" });
       scenario = "firstRun";
       await launch();
     },
-    controls: new Proxy(
-      {},
-      {
-        get:
-          (_target, name) =>
-          (...args) =>
-            callControl(name, ...args),
-      },
-    ),
+    /** Each of `device.controls`, as an asynchronous function. */
+    controls: new Proxy({}, { get: (_target, name) => callControl.bind(null, name) }),
     /** Sends the app to the background and brings it back on `date`. */
     async resumeOn(date) {
       await callControl("setForeground", false);
@@ -76,7 +79,7 @@ export function createAppDriver(page, testInfo) {
       await callControl("setForeground", true);
     },
     waitForCall,
-    readFile,
+    waitForIdle,
     async waitForSharedFile() {
       const { uri, mimeType } = await waitForCall("sharing.shareFile");
       return { name: decodeURIComponent(uri.split("/").at(-1)), mimeType, bytes: await readFile(uri) };

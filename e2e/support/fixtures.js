@@ -24,12 +24,12 @@ export function getApp(page) {
 }
 
 /** Collects console errors, uncaught exceptions and requests that leave the machine. */
-function watchForProblems(page) {
-  const problems = [];
-  page.on("console", (message) => message.type() === "error" && problems.push(message.text()));
-  page.on("pageerror", (error) => problems.push(error.stack ?? error.message));
-  page.on("request", (request) => LOCAL_URL_PATTERN.test(request.url()) || problems.push(`Request: ${request.url()}`));
-  return problems;
+function collectErrors(page) {
+  const errors = [];
+  page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+  page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
+  page.on("request", (request) => LOCAL_URL_PATTERN.test(request.url()) || errors.push(`Request: ${request.url()}`));
+  return errors;
 }
 
 async function listAccessibilityViolations(page) {
@@ -43,10 +43,10 @@ export const test = baseTest.extend({
   expectedError: [null, { option: true }],
 
   app: async ({ page, expectedError }, provide, testInfo) => {
-    const problems = watchForProblems(page);
+    const errors = collectErrors(page);
     appsByPage.set(page, createAppDriver(page, testInfo));
     await provide(getApp(page));
-    expect(problems.filter((problem) => !expectedError || !problem.includes(expectedError))).toEqual([]);
+    expect(errors.filter((error) => !expectedError || !error.includes(expectedError))).toEqual([]);
   },
 
   /** Writes screenshots/<size>/<name>.png, and checks labels and contrast at the phone size. */
