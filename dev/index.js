@@ -1,8 +1,9 @@
 import { registerRootComponent } from "expo";
-import { use } from "react";
+import { Suspense, use } from "react";
 
 import { App } from "../App";
 import { launchDevice } from "./launchDevice";
+import { LaunchIndicator } from "./LaunchIndicator";
 import { DevPanel } from "./panel/DevPanel";
 
 // End-to-end tests set `testSettings` before this bundle runs, and wait for `testLaunch`.
@@ -24,4 +25,8 @@ function DevApp() {
   );
 }
 
-registerRootComponent(DevApp);
+registerRootComponent(() => (
+  <Suspense fallback={<LaunchIndicator />}>
+    <DevApp />
+  </Suspense>
+));

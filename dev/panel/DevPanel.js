@@ -10,21 +10,22 @@ const SCENARIO_LABELS = {
   firstRun: "First run",
   business: "Empty business",
   sample: "Sample season",
-  extremes: "Long names",
+  extremes: "Long names, large amounts",
 };
 const DATE_STEPS = {
-  "1 day back": (date) => addDaysToDate(date, -1),
-  "1 day on": (date) => addDaysToDate(date, 1),
-  "1 week on": (date) => addDaysToDate(date, 7),
+  "−1 day": (date) => addDaysToDate(date, -1),
+  "+1 day": (date) => addDaysToDate(date, 1),
+  "+1 week": (date) => addDaysToDate(date, 7),
   "1st of next month": (date) => `${addMonthsToMonth(toMonth(date), 1)}-01`,
 };
 
+const WRITE_FAULT_LABEL = "Make writes fail";
 const denyPermission = (name) => (controls, isOn) => controls.setPermission(name, isOn ? "denied" : "undetermined");
 const FAULTS = {
   "Deny location": denyPermission("location"),
   "Deny camera": denyPermission("camera"),
   "Deny notifications": denyPermission("notifications"),
-  "Make writes fail": (controls, isOn) => controls.setWritesFailing(isOn),
+  [WRITE_FAULT_LABEL]: (controls, isOn) => controls.setWritesFailing(isOn),
 };
 
 function ButtonGroup({ title, labels, onPress }) {
@@ -49,18 +50,18 @@ export function DevPanel({ device }) {
   const [date, setDate] = useState(() => toDateString(device.clock.now()));
   const [faults, setFaults] = useState({});
 
-  async function resetTo(scenarioName) {
+  async function loadScenario(scenarioName) {
     controls.setWritesFailing(false);
     await writeDevSettings(device, { pendingScenario: scenarioName });
     await reloadAppAsync();
   }
 
-  async function moveDate(stepLabel) {
+  async function changeDate(stepLabel) {
     const nextDate = DATE_STEPS[stepLabel](date);
     setDate(nextDate);
     controls.setDate(nextDate);
     controls.setForeground(true);
-    if (!faults["Make writes fail"]) await writeDevSettings(device, { date: nextDate });
+    if (!faults[WRITE_FAULT_LABEL]) await writeDevSettings(device, { date: nextDate });
   }
 
   function playWalk(walkName) {
@@ -88,9 +89,9 @@ export function DevPanel({ device }) {
           style={styles.backdrop}
           onPress={() => setIsOpen(false)}
         />
-        <ScrollView style={styles.sheet} contentContainerStyle={styles.sheetContent}>
-          <ButtonGroup title="Erase everything and load" labels={SCENARIO_LABELS} onPress={resetTo} />
-          <ButtonGroup title={`Date: ${date}`} labels={dateLabels} onPress={moveDate} />
+        <ScrollView style={styles.drawer} contentContainerStyle={styles.drawerContent}>
+          <ButtonGroup title="Erase everything and load" labels={SCENARIO_LABELS} onPress={loadScenario} />
+          <ButtonGroup title={`Date: ${date}`} labels={dateLabels} onPress={changeDate} />
           <ButtonGroup title="Route that the Walk screen plays" labels={walkLabels} onPress={playWalk} />
           {Object.keys(FAULTS).map((label) => (
             <View key={label} style={styles.faultRow}>
@@ -117,9 +118,9 @@ const styles = StyleSheet.create({
     transform: [{ rotate: "-90deg" }],
   },
   tabText: { color: "white", fontSize: 12, fontWeight: "700" },
-  backdrop: { flex: 1, backgroundColor: "#00000066" },
-  sheet: { flexGrow: 0, maxHeight: "80%", backgroundColor: "white" },
-  sheetContent: { gap: 16, padding: 20, paddingBottom: 40 },
+  backdrop: { position: "absolute", inset: 0, backgroundColor: "#00000066" },
+  drawer: { alignSelf: "flex-end", width: 380, maxWidth: "85%", backgroundColor: "white" },
+  drawerContent: { gap: 20, paddingHorizontal: 20, paddingVertical: 60 },
   group: { gap: 8 },
   heading: { fontWeight: "700" },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
