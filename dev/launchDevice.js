@@ -29,7 +29,7 @@ async function loadScenario(device, scenarioName) {
 
 /** Creates the device of the dev entry, with its scenario loaded. `testSettings` is set only by end-to-end tests. */
 export async function launchDevice(testSettings) {
-  const device = createDevice({
+  const device = await createDevice({
     databaseName: "spadework-dev.db",
     walkScripts: WALK_SCRIPTS,
     isRunning: true,

@@ -1,4 +1,4 @@
-import { fitWithin } from "../fakes/images";
+import { createResizedUri, fitWithin } from "../fakes/images";
 
 const decodeImage = (bytes) => createImageBitmap(new Blob([bytes]));
 
@@ -14,7 +14,7 @@ export function createBrowserImages({ files, ids }) {
       const { width, height } = fitWithin(bitmap, maxDimensionPx);
       const canvas = new OffscreenCanvas(width, height);
       canvas.getContext("2d").drawImage(bitmap, 0, 0, width, height);
-      const resizedUri = files.getCacheUri(`ImageManipulator/${ids.createId()}.${format === "png" ? "png" : "jpg"}`);
+      const resizedUri = createResizedUri({ files, ids }, format);
       await files.writeBytes(resizedUri, await canvas.convertToBlob({ type: `image/${format}`, quality }));
       return { uri: resizedUri, width, height };
     },

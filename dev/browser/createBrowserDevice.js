@@ -1,5 +1,6 @@
 import { createFakeDevice } from "../fakes/createFakeDevice";
 import { FakeDatePicker, FakePager } from "../fakes/views";
+import { acquireTabLock } from "./acquireTabLock";
 import { createBrowserDatabase } from "./browserDatabase";
 import { chooseFiles, openFile } from "./browserDialogs";
 import { createBrowserFiles } from "./browserFiles";
@@ -7,7 +8,8 @@ import { BrowserHtmlPreview } from "./BrowserHtmlPreview";
 import { createBrowserImages, measureImage } from "./browserImages";
 
 /** With `isInteractive`, pickers open the browser's file dialog and shared files are downloaded. */
-export function createBrowserDevice({ databaseName, isInteractive, ...options }) {
+export async function createBrowserDevice({ databaseName, isInteractive, ...options }) {
+  await acquireTabLock();
   const ids = { createId: () => crypto.randomUUID() };
   const handleExport = async (uri) => isInteractive && openFile(files, uri);
   const files = createBrowserFiles({ onExport: handleExport });
@@ -23,7 +25,7 @@ export function createBrowserDevice({ databaseName, isInteractive, ...options })
     {
       ...options,
       measureImage,
-      openFile: handleExport,
+      onExport: handleExport,
       chooseFiles: isInteractive ? chooseFiles : undefined,
     },
   );

@@ -3,13 +3,13 @@ import { strToU8 } from "fflate";
 const NON_EMBEDDED_IMAGE_PATTERN = /<img[^>]*\ssrc="(?!data:)([^"]*)"/;
 const SHAREABLE_MIME_TYPES = ["application/pdf", "text/csv", "application/zip"];
 
-/** Printing, sharing, mail and links. A printed "PDF" holds its HTML; `openFile` receives each file that is sent. */
-export function createFakeOutputs({ files, ids, openFile = async () => {} }) {
+/** Printing, sharing, mail and links. A printed "PDF" holds its HTML; `onExport` receives each file that is sent. */
+export function createFakeOutputs({ files, ids, onExport = async () => {} }) {
   let isMailAvailable = true;
 
   async function sendFile(uri) {
     if (!(await files.exists(uri))) throw new Error(`uri does not exist: ${uri}`);
-    await openFile(uri);
+    await onExport(uri);
   }
 
   return {

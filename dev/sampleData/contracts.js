@@ -5,6 +5,7 @@ import { createContract } from "../../src/services/contracts/saveContract";
 import { markInvoiceSent } from "../../src/services/invoices/invoiceSending";
 import { listInvoices } from "../../src/services/invoices/listInvoices";
 import { addMonthsToMonth, toDateString, toMonth } from "../../src/utils/dates";
+import { buildContractLines, buildContractTerms } from "../testing/contractFixtures";
 
 const UNDECIDED_VISIT_COUNT = 1;
 
@@ -40,20 +41,15 @@ const SAMPLE_CONTRACTS = [
 ];
 
 function buildTerms({ title, billing, weekdays, prices }, startDate) {
-  return {
+  return buildContractTerms({
     title,
     billing,
-    lineItems: Object.entries(prices).map(([description, unitPriceCents]) => ({
-      description,
-      unitPriceCents,
-      costClass: "labor",
-      isTaxExempt: false,
-    })),
-    taxes: [],
+    lineItems: Object.entries(prices).flatMap(([description, priceCents]) =>
+      buildContractLines(priceCents, description),
+    ),
     schedule: { kind: "weekly", weekdays, intervalWeeks: 1 },
     startDate,
-    endDate: null,
-  };
+  });
 }
 
 /** Four contracts that began last month, with their visits ticked and that month billed. */

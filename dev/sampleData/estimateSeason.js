@@ -18,24 +18,24 @@ export const SAMPLE_CUSTOMERS = [
 }));
 
 /**
- * Oldest first. `age` is the number of days before today on which the estimate was written and sent, and `length`
+ * Oldest first. `ageDays` is the number of days before today on which the estimate was written and sent, and `dimensionA`
  * replaces the first dimension of the plan's first measurement.
  */
 export const SAMPLE_JOBS = [
-  { customer: "Riverside Chapel", plan: "cleanup", age: 96, outcome: "accepted" },
-  { customer: "Marcus Okafor", plan: "planting", length: "52", age: 80, outcome: "declined" },
-  { customer: "Dana Whitfield", plan: "patio", length: "18", age: 68, outcome: "signed" },
-  { customer: "Grace Lindqvist", plan: "drip", age: 52, outcome: "sent" },
-  { customer: "Elena Núñez", plan: "planting", length: "64", age: 47, outcome: "signed" },
-  { customer: "Tom and Priya Shah", plan: "sod", length: "35", age: 36, outcome: "declined" },
-  { customer: "Marcus Okafor", plan: "mulch", length: "110", age: 33, outcome: "signed" },
-  { customer: "Oakridge HOA", plan: "sod", age: 28, outcome: "sent" },
-  { customer: "Riverside Chapel", plan: "lawnCare", age: 21, outcome: "accepted" },
-  { customer: "Grace Lindqvist", plan: "mulch", length: "75", age: 14, outcome: "signed" },
-  { customer: "Hilltop Bakery", plan: "drip", age: 9, outcome: "sent" },
-  { customer: "Tom and Priya Shah", plan: "planting", age: 8, outcome: "signed" },
-  { customer: "Maple Court", plan: "patio", age: 4, outcome: "sent" },
-  { customer: "Birch Lane", plan: "cleanup", age: 2, outcome: "sent" },
-  { customer: "Elena Núñez", plan: "mulch", age: 1, outcome: "draft" },
-  { customer: "Lakeside Dental", plan: "bedsAndPatio", age: 0, outcome: "draft" },
+  { customer: "Riverside Chapel", plan: "cleanup", ageDays: 96, outcome: "accepted" },
+  { customer: "Marcus Okafor", plan: "planting", dimensionA: "52", ageDays: 80, outcome: "declined" },
+  { customer: "Dana Whitfield", plan: "patio", dimensionA: "18", ageDays: 68, outcome: "signed" },
+  { customer: "Grace Lindqvist", plan: "drip", ageDays: 52, outcome: "sent" },
+  { customer: "Elena Núñez", plan: "planting", dimensionA: "64", ageDays: 47, outcome: "signed" },
+  { customer: "Tom and Priya Shah", plan: "sod", dimensionA: "35", ageDays: 36, outcome: "declined" },
+  { customer: "Marcus Okafor", plan: "mulch", dimensionA: "110", ageDays: 33, outcome: "signed" },
+  { customer: "Oakridge HOA", plan: "sod", ageDays: 28, outcome: "sent" },
+  { customer: "Riverside Chapel", plan: "lawnCare", ageDays: 21, outcome: "accepted" },
+  { customer: "Grace Lindqvist", plan: "mulch", dimensionA: "75", ageDays: 14, outcome: "signed" },
+  { customer: "Hilltop Bakery", plan: "drip", ageDays: 9, outcome: "sent" },
+  { customer: "Tom and Priya Shah", plan: "planting", ageDays: 8, outcome: "signed" },
+  { customer: "Maple Court", plan: "patio", ageDays: 4, outcome: "sent" },
+  { customer: "Birch Lane", plan: "cleanup", ageDays: 2, outcome: "sent" },
+  { customer: "Elena Núñez", plan: "mulch", ageDays: 1, outcome: "draft" },
+  { customer: "Lakeside Dental", plan: "bedsAndPatio", ageDays: 0, outcome: "draft" },
 ];

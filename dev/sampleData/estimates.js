@@ -13,6 +13,7 @@ import { declineEstimate, markEstimateSent } from "../../src/services/estimates/
 import { expireEstimates } from "../../src/services/estimates/expireEstimates";
 import { saveMeasurement } from "../../src/services/measurements/saveMeasurement";
 import { addDaysToDate } from "../../src/utils/dates";
+import { writeCachedFile } from "../testing/fixtures";
 import { SAMPLE_CUSTOMERS, SAMPLE_JOBS } from "./estimateSeason";
 import { JOB_PLANS } from "./jobPlans";
 import { createSampleLineItem } from "./library";
@@ -45,7 +46,7 @@ async function createJob(context, customerId, job) {
   const estimateId = await createEstimate(context, { customerId });
   await updateEstimateDetails(context, { estimateId, changes });
   for (const [index, measurement] of measurements.entries()) {
-    const values = index === 0 && job.length ? { ...measurement, dimensionA: job.length } : measurement;
+    const values = index === 0 && job.dimensionA ? { ...measurement, dimensionA: job.dimensionA } : measurement;
     await saveMeasurement(context, { estimateId, values });
   }
   for (const group of [{ lines }, ...options]) await addPlannedLines(context, estimateId, group);
@@ -65,8 +66,7 @@ async function applyOutcome(context, { estimateId, outcome, customer, signatureB
   if (outcome === "declined") await declineEstimate(context, { estimateId });
   if (outcome === "accepted") await acceptEstimate(context, { estimateId, acceptanceNote: "Said yes by phone" });
   if (outcome === "signed") {
-    const signatureUri = context.device.files.getCacheUri("sampleSignature.png");
-    await context.device.files.writeBytes(signatureUri, signatureBytes);
+    const signatureUri = await writeCachedFile(context, signatureBytes);
     await acceptEstimate(context, { estimateId, signatureUri, signerName: customer });
   }
 }
@@ -74,15 +74,15 @@ async function applyOutcome(context, { estimateId, outcome, customer, signatureB
 /** Sets `sample.customers` to ids by name, and `sample.estimates` to SAMPLE_JOBS with `estimateId` and `date`. */
 export async function addSampleEstimates(context, sample) {
   const { clock, controls } = context.device;
-  const startTime = clock.now();
-  const today = getCurrentDate(context);
+  const currentTime = clock.now();
+  const currentDate = getCurrentDate(context);
   const signatureBytes = createSignatureBytes();
   await context.database.runTransaction((handle) => advanceCounter(handle, "quote", FIRST_QUOTE_NUMBER));
 
   sample.customers = {};
   sample.estimates = [];
   for (const job of SAMPLE_JOBS) {
-    const date = addDaysToDate(today, -job.age);
+    const date = addDaysToDate(currentDate, -job.ageDays);
     controls.setDate(date);
     const customer = SAMPLE_CUSTOMERS.find(({ name }) => name === job.customer);
     sample.customers[job.customer] ??= await createCustomer(context, customer);
@@ -93,6 +93,6 @@ export async function addSampleEstimates(context, sample) {
     await applyOutcome(context, { ...job, estimateId, signatureBytes });
     sample.estimates.push({ ...job, estimateId, date });
   }
-  controls.setDate(startTime);
+  controls.setDate(currentTime);
   await expireEstimates(context);
 }

@@ -1,3 +1,4 @@
+import { getCurrentDate } from "../../src/services/clock";
 import { createContract } from "../../src/services/contracts/saveContract";
 import { updateEstimateDetails } from "../../src/services/editor/estimateDetails";
 import { acceptEstimate } from "../../src/services/estimates/acceptEstimate";
@@ -5,7 +6,6 @@ import { addLineItems } from "../../src/services/estimates/addLineItems";
 import { convertEstimateToInvoice } from "../../src/services/invoices/convertEstimateToInvoice";
 import { saveMeasurement } from "../../src/services/measurements/saveMeasurement";
 import { recordPayment } from "../../src/services/payments/savePayment";
-import { getCurrentDate } from "../../src/services/clock";
 import { buildContractLines, buildContractTerms } from "../testing/contractFixtures";
 import { buildLineItem, createTestCustomer, createTestEstimate } from "../testing/fixtures";
 import { addBusiness } from "./business";

@@ -43,12 +43,12 @@ async function applyBillingEvent(context, { estimateId, event, method }) {
 
 export async function addSampleInvoices(context, sample) {
   const { clock, controls } = context.device;
-  const startTime = clock.now();
-  const today = getCurrentDate(context);
-  for (const [age, customer, plan, event, method] of BILLING_EVENTS) {
+  const currentTime = clock.now();
+  const currentDate = getCurrentDate(context);
+  for (const [ageDays, customer, plan, event, method] of BILLING_EVENTS) {
     const { estimateId } = sample.estimates.find((job) => job.customer === customer && job.plan === plan);
-    controls.setDate(addDaysToDate(today, -age));
+    controls.setDate(addDaysToDate(currentDate, -ageDays));
     await applyBillingEvent(context, { estimateId, event, method });
   }
-  controls.setDate(startTime);
+  controls.setDate(currentTime);
 }

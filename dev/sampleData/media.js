@@ -1,6 +1,7 @@
 import { deletePhoto } from "../../src/services/media/photos";
 import { saveSketch } from "../../src/services/media/saveSketch";
-import { addTestPhoto, createPickedImage, setTestLogo } from "../testing/mediaFixtures";
+import { writeCachedFile } from "../testing/fixtures";
+import { addTestPhoto, setTestLogo } from "../testing/mediaFixtures";
 import { createLogoBytes } from "./pictures/logo";
 import { createSketchBytes, SAMPLE_DRAWING } from "./pictures/sketch";
 import { createYardPhotoBytes } from "./pictures/yardPhotos";
@@ -25,6 +26,6 @@ export async function addSampleMedia(context, sample) {
     const photo = await addTestPhoto(context, { estimateId, ...fields, bytes: createYardPhotoBytes(scene, wallColor) });
     if (!isPicked) await deletePhoto(context, { photoId: photo.id });
   }
-  const { uri: pngUri } = await createPickedImage(context, createSketchBytes());
+  const pngUri = await writeCachedFile(context, createSketchBytes());
   await saveSketch(context, { estimateId, drawing: SAMPLE_DRAWING, pngUri });
 }

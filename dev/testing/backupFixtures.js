@@ -8,13 +8,11 @@ import { createBackup } from "../../src/services/backup/createBackup";
 import { stageRestore } from "../../src/services/backup/stageRestore";
 import { storeFile } from "../../src/services/files/storeFile";
 import { createTestContext } from "./createTestContext";
-import { createTestEstimate } from "./fixtures";
+import { createTestEstimate, writeCachedFile } from "./fixtures";
 
 /** Stores `bytes` as a past-work photo, and returns its `files` row. */
 export async function addTestPhoto(context, bytes) {
-  const { files, ids } = context.device;
-  const sourceUri = files.getCacheUri(ids.createId());
-  await files.writeBytes(sourceUri, bytes);
+  const sourceUri = await writeCachedFile(context, bytes);
   const file = await storeFile(context, { sourceUri, mimeType: "image/jpeg" });
   const { id, createdAt } = file;
   await context.database.runTransaction(async (handle) => {

@@ -1,8 +1,8 @@
 import { createContract } from "../../src/services/contracts/saveContract";
 import { createTestCustomer } from "./fixtures";
 
-export function buildContractLines(unitPriceCents) {
-  return [{ description: "Mowing", unitPriceCents, costClass: "labor", isTaxExempt: false }];
+export function buildContractLines(unitPriceCents, description = "Mowing") {
+  return [{ description, unitPriceCents, costClass: "labor", isTaxExempt: false }];
 }
 
 /** Weekly mowing on Tuesdays from May 2027, at $50 a visit, with no end date. */

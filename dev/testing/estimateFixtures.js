@@ -2,7 +2,7 @@ import { acceptEstimate } from "../../src/services/estimates/acceptEstimate";
 import { markEstimateSent } from "../../src/services/estimates/estimateStatus";
 import { getEstimateRecord } from "../../src/services/estimates/getEstimateRecord";
 import { createPngBytes } from "../fakes/createPngBytes";
-import { createTestEstimate } from "./fixtures";
+import { createTestEstimate, writeCachedFile } from "./fixtures";
 
 export async function getTestEstimate(context, estimateId) {
   return (await getEstimateRecord(context, { estimateId })).estimate;
@@ -16,7 +16,6 @@ export async function createSentEstimate(context, options) {
 }
 
 export async function signTestEstimate(context, estimateId, signerName = "Pat Rivera") {
-  const signatureUri = context.device.files.getCacheUri("signature.png");
-  await context.device.files.writeBytes(signatureUri, createPngBytes());
+  const signatureUri = await writeCachedFile(context, createPngBytes());
   await acceptEstimate(context, { estimateId, signatureUri, signerName });
 }

@@ -25,6 +25,13 @@ export function insertTestProfile({ database }, overrides = {}) {
   return database.runTransaction((handle) => businessProfileTable.insert(handle, { ...TEST_PROFILE, ...overrides }));
 }
 
+/** Writes `bytes` to a new file in the cache, as a picker or a drawing canvas does, and returns its uri. */
+export async function writeCachedFile({ device: { files, ids } }, bytes) {
+  const uri = files.getCacheUri(`${ids.createId()}.png`);
+  await files.writeBytes(uri, bytes);
+  return uri;
+}
+
 export function buildTax(overrides = {}) {
   return { name: "Sales tax", ratePercent: "8", taxOn: "both", includesFees: false, ...overrides };
 }

@@ -6,12 +6,10 @@ import { importImage } from "../../src/services/media/importImage";
 import { setPhotoCaption } from "../../src/services/media/photos";
 import { pickPhotos } from "../../src/services/media/pickPhotos";
 import { createPngBytes } from "../fakes/createPngBytes";
+import { writeCachedFile } from "./fixtures";
 
-/** Writes `bytes` to the cache as a picker would, and returns `{ uri }`. */
-export async function createPickedImage({ device: { files, ids } }, bytes = createPngBytes()) {
-  const uri = files.getCacheUri(`picked/${ids.createId()}.png`);
-  await files.writeBytes(uri, bytes);
-  return { uri };
+export async function createPickedImage(context, bytes = createPngBytes()) {
+  return { uri: await writeCachedFile(context, bytes) };
 }
 
 /** Adds a photo to an estimate, and returns it as the estimate's record lists it. */

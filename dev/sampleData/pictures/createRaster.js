@@ -1,11 +1,13 @@
 import { createPngBytes } from "../../fakes/createPngBytes";
 
+const ELLIPSE_POINT_COUNT = 48;
+
 const parseColor = (hexColor) => [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16));
 
 /** Lists points around an ellipse; `getRadiusScale(angle)` makes the outline irregular. */
 export function listEllipsePoints([centerX, centerY], [radiusX, radiusY], getRadiusScale = () => 1) {
-  return Array.from({ length: 48 }, (_, index) => {
-    const angle = (index / 48) * 2 * Math.PI;
+  return Array.from({ length: ELLIPSE_POINT_COUNT }, (_, index) => {
+    const angle = (index / ELLIPSE_POINT_COUNT) * 2 * Math.PI;
     const scale = getRadiusScale(angle);
     return [centerX + radiusX * scale * Math.cos(angle), centerY + radiusY * scale * Math.sin(angle)];
   });

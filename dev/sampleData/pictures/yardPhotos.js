@@ -36,16 +36,20 @@ function drawBed(raster, center, radii, soilColors) {
 }
 
 function drawPaving(raster, { top, bottom, topEdge, bottomEdge, columnCount, color }) {
-  const getPoint = (across, down) => {
-    const [left, right] = [0, 1].map((side) => topEdge[side] + (bottomEdge[side] - topEdge[side]) * down);
-    return [left + (right - left) * across, top + (bottom - top) * down];
+  const getPoint = (xFraction, yFraction) => {
+    const [left, right] = [0, 1].map((side) => topEdge[side] + (bottomEdge[side] - topEdge[side]) * yFraction);
+    return [left + (right - left) * xFraction, top + (bottom - top) * yFraction];
   };
   raster.fillPolygon([getPoint(0, 0), getPoint(1, 0), getPoint(1, 1), getPoint(0, 1)], color);
   for (let row = 0; row < 8; row += 1) {
-    const [down, nextDown] = [(row / 8) ** 1.3, ((row + 1) / 8) ** 1.3];
-    raster.drawLine([getPoint(0, nextDown), getPoint(1, nextDown)], 1.5, "#8B8176");
+    const [yFraction, nextYFraction] = [(row / 8) ** 1.3, ((row + 1) / 8) ** 1.3];
+    raster.drawLine([getPoint(0, nextYFraction), getPoint(1, nextYFraction)], 1.5, "#8B8176");
     for (let column = (row % 2) / 2; column <= columnCount; column += 1) {
-      raster.drawLine([getPoint(column / columnCount, down), getPoint(column / columnCount, nextDown)], 1.5, "#8B8176");
+      raster.drawLine(
+        [getPoint(column / columnCount, yFraction), getPoint(column / columnCount, nextYFraction)],
+        1.5,
+        "#8B8176",
+      );
     }
   }
 }
