@@ -4,6 +4,7 @@ import {
   chooseRadio,
   clickButton,
   clickDialogButton,
+  expectText,
   fillFields,
   getButton,
   getRadioGroup,
@@ -35,7 +36,7 @@ test("1. Setup with two trades seeds library rows with no prices", async ({ page
 
   const rows = (await exportLibrary(page)).trim().split("\r\n").slice(1);
   expect(rows.filter((row) => !/,,(materials|labor)$/.test(row))).toEqual([]);
-  await expect(page.getByText(`${rows.length} items with no price`)).toBeVisible();
+  await expectText(page, `${rows.length} items with no price`);
   await searchLibrary(page, "aeration");
   await expectLibraryPrice(page, "Core aeration", "No price yet");
 });
@@ -63,7 +64,7 @@ test.describe("in a new estimate", () => {
   test("4. with location denied, Walk shows a message and typed entry works", async ({ page, app }) => {
     await app.controls.setPermission("location", "denied");
     await clickButton(page, "Walk");
-    await expect(page.getByText("Location is not allowed")).toBeVisible();
+    await expectText(page, "Location is not allowed");
     await expect(getButton(page, "Open Settings")).toBeVisible();
     await clickButton(page, "Type it instead");
     await fillFields(page, { Length: "20", Width: "10", Name: "Typed bed" });
@@ -104,7 +105,7 @@ test.describe("in a new estimate", () => {
     await clickButton(page, "Edit");
     await expect(page.getByRole("dialog")).toContainText("Q-0001 is locked");
     await clickDialogButton(page, "Create variant");
-    await expect(page.getByText(/^Q-0002/).filter({ visible: true })).toBeVisible();
+    await expectText(page, /^Q-0002/);
     await openTab(page, "Measure");
     await expect(getRow(page, "Front bed")).toContainText(/200\s*sq ft/);
   });

@@ -4,7 +4,7 @@ import { writeFileSync } from "node:fs";
 import { DatabaseSync } from "node:sqlite";
 
 import { chooseBackup, dismissRestoredDialog, restoreAtFirstRun, saveBackup, startBackup } from "./steps/backup";
-import { clickButton, openMoreEntry } from "./steps/controls";
+import { clickButton, expectText, openMoreEntry } from "./steps/controls";
 import { expect, test } from "./support/fixtures";
 
 /** Every file and row in an archive, apart from the time of the last backup. */
@@ -46,10 +46,10 @@ test("a backup saved to a folder is remembered after a relaunch", async ({ page,
   await app.open();
   await openMoreEntry(page, "Backup");
   await startBackup(page, /^Save to a folder/);
-  await expect(page.getByText("Backup saved")).toBeVisible();
+  await expectText(page, "Backup saved");
   await app.relaunch();
   await openMoreEntry(page, "Backup");
-  await expect(page.getByText("Backed up today")).toBeVisible();
+  await expectText(page, "Backed up today");
 });
 
 test("a shared backup does not count until the owner confirms it", async ({ page, app }) => {
@@ -65,7 +65,7 @@ test("Cancel stops a backup", async ({ page, app }) => {
   await openMoreEntry(page, "Backup");
   await app.controls.pauseNext("files.read");
   await startBackup(page, /^Save to a folder/);
-  await expect(page.getByText("Making your backup")).toBeVisible();
+  await expectText(page, "Making your backup");
   await clickButton(page, "Cancel");
   await app.controls.resume();
   await expect(page.getByRole("heading", { name: "Not backed up yet" })).toBeVisible();
@@ -76,10 +76,10 @@ test("a failed backup says so and can be tried again", async ({ page, app }) => 
   await openMoreEntry(page, "Backup");
   await app.controls.failNext("files.copyIntoDirectory");
   await startBackup(page, /^Save to a folder/);
-  await expect(page.getByText("The backup wasn’t saved")).toBeVisible();
+  await expectText(page, "The backup wasn’t saved");
   await clickButton(page, "Try again");
   await clickButton(page, /^Save to a folder/);
-  await expect(page.getByText("Backup saved")).toBeVisible();
+  await expectText(page, "Backup saved");
 });
 
 test("a truncated backup is refused", async ({ page, app }) => {
@@ -87,7 +87,7 @@ test("a truncated backup is refused", async ({ page, app }) => {
   const bytes = await saveBackup(page);
   await openMoreEntry(page, "Restore");
   await chooseBackup(page, bytes.subarray(0, -500));
-  await expect(page.getByText("This backup is incomplete")).toBeVisible();
+  await expectText(page, "This backup is incomplete");
 });
 
 test("the owner can back up the phone in the middle of a restore, and then finish it", async ({ page, app }) => {

@@ -1,5 +1,5 @@
 import { createContract } from "./steps/contracts";
-import { clickButton, clickDialogButton, toggleCheckbox } from "./steps/controls";
+import { clickButton, clickDialogButton, expectText, toggleCheckbox } from "./steps/controls";
 import { addPayment, expectInvoiceBalance, openInvoice } from "./steps/invoices";
 import { completeSetup } from "./steps/setup";
 import { expect, test } from "./support/fixtures";
@@ -35,7 +35,7 @@ test("a mowing business with two taxes bills a month, sends it and exports it", 
     await clickButton(page, "Save visits");
     await app.resumeOn("2027-05-25");
     await chooseDayAction(page, "Tue, May 25", /^Tick all/);
-    await expect(page.getByText("2 visits done")).toBeVisible();
+    await expectText(page, "2 visits done");
     await app.resumeOn("2027-05-31");
     await toggleCheckbox(page, "Hélène Côté, Mon, May 31");
     await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(1);

@@ -3,6 +3,7 @@ import {
   chooseRadio,
   clickButton,
   clickDialogButton,
+  expectText,
   fillFields,
   getButton,
   getField,
@@ -44,7 +45,7 @@ test("a price that is unclear stays in its field with a message", async ({ page 
   await clickButton(page, /Every Wed/);
   await fillFields(page, { "Service price": "5o" });
   await clickButton(page, "Save contract");
-  await expect(page.getByText("Enter dollars and cents, like 1,250.50")).toBeVisible();
+  await expectText(page, "Enter dollars and cents, like 1,250.50");
   await expect(getField(page, "Service price")).toHaveValue("5o");
 });
 

@@ -1,4 +1,4 @@
-import { clickButton, fillFields, getButton, getRow, openMoreEntry } from "./steps/controls";
+import { clickButton, expectText, fillFields, getButton, getRow, openMoreEntry } from "./steps/controls";
 import { saveNewCustomer } from "./steps/customers";
 import { expect, test } from "./support/fixtures";
 
@@ -11,7 +11,7 @@ test("a double tap on Save customer creates one customer", async ({ page, app })
     button.click();
     button.click();
   });
-  await expect(page.getByText("No work yet")).toBeVisible();
+  await expectText(page, "No work yet");
   await clickButton(page, "Back");
   await expect(getRow(page, "Lakeside Dental")).toHaveCount(1);
 });
@@ -23,7 +23,7 @@ test("Undo brings back a deleted customer", async ({ page, app }) => {
   await saveNewCustomer(page);
   await clickButton(page, "More actions");
   await clickButton(page, "Delete customer");
-  await expect(page.getByText("No customers yet")).toBeVisible();
+  await expectText(page, "No customers yet");
   await clickButton(page, "Undo");
   await expect(getRow(page, "Lakeside Dental")).toBeVisible();
 });

@@ -2,6 +2,7 @@ import {
   chooseRadio,
   clickButton,
   clickDialogButton,
+  expectText,
   fillFields,
   getButton,
   getField,
@@ -83,7 +84,7 @@ test("an unclear price gets a message and stays as typed", async ({ page }) => {
   await getRow(page, "Mulch").click();
   await fillFields(page, { Price: "12..5" });
   await clickButton(page, "Save line");
-  await expect(page.getByText("Enter dollars and cents, like 1,250.50")).toBeVisible();
+  await expectText(page, "Enter dollars and cents, like 1,250.50");
   await expect(getField(page, "Price")).toHaveValue("12..5");
 });
 
@@ -147,7 +148,7 @@ test("an edited scope is replaced only after asking", async ({ page }) => {
 test("details survive a restart without being saved by hand", async ({ page, app }) => {
   await openTab(page, "Details");
   await getField(page, "Job title").pressSequentially("Front beds");
-  await expect(page.getByText(/^Q-\d+ · Front beds$/)).toBeVisible();
+  await expectText(page, /^Q-\d+ · Front beds$/);
   await reopenEstimate(page, app);
   await openTab(page, "Details");
   await expect(getField(page, "Job title")).toHaveValue("Front beds");

@@ -45,7 +45,7 @@ test("a customer switches variant, ticks an option and signs, and the others are
   await expectPresentTotal(page, "$8,533.42");
   await signEstimate(page);
 
-  await expect(getVisibleText(page, "Q-0037 · Good · Courtyard patio")).toBeVisible();
+  await expectText(page, "Q-0037 · Good · Courtyard patio");
   await expect(getButton(page, /Not chosen/)).toHaveCount(2);
 });
 
@@ -65,7 +65,7 @@ test("a shared draft is marked sent only when the owner says that it went", asyn
   await chooseMenuAction(page, "Preview and share");
   await clickButton(page, "Share");
   await clickDialogButton(page, "Not yet");
-  await expect(getVisibleText(page, /^Draft · until/)).toBeVisible();
+  await expectText(page, /^Draft · until/);
 
   await clickButton(page, "Share");
   await clickDialogButton(page, "Mark sent");
@@ -80,7 +80,7 @@ test("a job is duplicated for another customer", async ({ page, app }) => {
   await clickDialogButton(page, "Another customer");
   await clickButton(page, /Hilltop Bakery/);
   await expect(page.getByRole("heading", { name: "Hilltop Bakery" })).toBeVisible();
-  await expect(getVisibleText(page, "Q-0043 · Cleanup")).toBeVisible();
+  await expectText(page, "Q-0043 · Cleanup");
 });
 
 for (const [timezoneId, utcOffset] of [

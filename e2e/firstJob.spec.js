@@ -2,6 +2,7 @@ import {
   chooseMenuAction,
   clickButton,
   clickDialogButton,
+  expectText,
   fillFields,
   getButton,
   getRow,
@@ -42,7 +43,7 @@ async function addOptionalCompost(page) {
 async function offerDeeperCedarMulch(page) {
   await chooseMenuAction(page, "Create variant");
   await clickDialogButton(page, "Create");
-  await expect(page.getByText(/^Q-0002 · Better/)).toBeVisible();
+  await expectText(page, /^Q-0002 · Better/);
   await getRow(page, "Hardwood mulch").click();
   await clickButton(page, /^Swap material/);
   await clickDialogButton(page, /^Cedar mulch/);
@@ -82,7 +83,7 @@ test("a first job goes from an unpriced library through a variant and a revision
 
   await widenSideBedAfterSigning(page);
   await clickButton(page, "Present");
-  await expect(page.getByText("This replaces Q-0002, accepted at $282.50. It is $56.50 more.")).toBeVisible();
+  await expectText(page, "This replaces Q-0002, accepted at $282.50. It is $56.50 more.");
   await signEstimate(page);
   await convertToInvoice(page);
   await expectInvoiceBalance(page, "$282.50");

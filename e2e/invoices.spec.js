@@ -3,6 +3,7 @@ import {
   chooseRadio,
   clickButton,
   clickDialogButton,
+  expectText,
   getField,
   getRow,
   openTab,
@@ -20,7 +21,7 @@ test("a payment above the balance is blocked, and the exact balance settles the 
   const balance = await amountField.inputValue();
 
   await savePaymentForm(page, (Number(balance) + 0.01).toFixed(2));
-  await expect(page.getByText(/^That is more than the \$[\d,.]+ still owed\.$/)).toBeVisible();
+  await expectText(page, /^That is more than the \$[\d,.]+ still owed\.$/);
 
   await savePaymentForm(page, balance);
   await expectInvoiceBalance(page, "$0.00", { status: "Paid" });

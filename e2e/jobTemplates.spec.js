@@ -1,4 +1,4 @@
-import { clickButton, clickDialogButton, fillFields, toggleCheckbox, toggleSwitch } from "./steps/controls";
+import { clickButton, clickDialogButton, expectText, fillFields, toggleCheckbox, toggleSwitch } from "./steps/controls";
 import { startEstimate } from "./steps/editor";
 import { expectPresentTotal, signEstimate } from "./steps/estimates";
 import { addPreviewedLines, getLibraryRow, openLibrary, previewTemplate, searchLibrary } from "./steps/library";
@@ -36,7 +36,7 @@ test("a template asks for a missing price only once", async ({ page, app }) => {
   await previewTemplate(page, "Mulch bed");
   await fillFields(page, { "Price of Steel edging": "4.25" });
   await addPreviewedLines(page);
-  await expect(page.getByText("60 ft × $4.25")).toBeVisible();
+  await expectText(page, "60 ft × $4.25");
 
   await previewTemplate(page, "Gravel area");
   await expect(page.getByLabel("Price of Pea gravel")).toBeVisible();
@@ -68,12 +68,12 @@ test("a template made by the owner prices a job", async ({ page, app }) => {
   await getLibraryRow(page, "River rock").click();
   await fillFields(page, { Depth: "2" });
   await clickButton(page, "Save line");
-  await expect(page.getByText("Area × depth · Depth 2 in")).toBeVisible();
+  await expectText(page, "Area × depth · Depth 2 in");
 
   await app.relaunch();
   await startMeasuredJob(page);
   await previewTemplate(page, "Rock bed");
-  await expect(page.getByText("1.25 cu yd × $135.00")).toBeVisible();
+  await expectText(page, "1.25 cu yd × $135.00");
 });
 
 test("lines saved from an estimate keep their swapped material and depth", async ({ page, app }) => {

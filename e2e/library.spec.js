@@ -1,4 +1,4 @@
-import { clickButton, fillFields, openTab, toggleCheckbox } from "./steps/controls";
+import { clickButton, expectText, fillFields, openTab, toggleCheckbox } from "./steps/controls";
 import { startEstimate } from "./steps/editor";
 import {
   addPreviewedLines,
@@ -40,7 +40,7 @@ test("a deleted item returns with Undo", async ({ page, app }) => {
   await openLibrary(page);
   await getLibraryRow(page, "Black dyed mulch").click();
   await clickButton(page, "Delete item");
-  await expect(page.getByText("Item deleted")).toBeVisible();
+  await expectText(page, "Item deleted");
   await expect(getLibraryRow(page, "Black dyed mulch")).toBeHidden();
   await clickButton(page, "Undo");
   await expectLibraryPrice(page, "Black dyed mulch", "$54.00 per cu yd");
@@ -50,7 +50,7 @@ test("an import applies the previewed changes and skips the bad row", async ({ p
   await app.open();
   await openLibrary(page);
   await previewImport(page, "Name;Price\r\nBlack dyed mulch;57,50\r\nCompost;call us\r\n");
-  await expect(page.getByText("Price: $54.00 → $57.50")).toBeVisible();
+  await expectText(page, "Price: $54.00 → $57.50");
   await clickButton(page, "Import 1 item");
 
   await expectLibraryPrice(page, "Black dyed mulch", "$57.50 per cu yd");
@@ -69,9 +69,9 @@ test("several items are added to an estimate at once, with their quantities", as
   await clickButton(page, /^Quantity of Steel edging/);
   await fillFields(page, { Quantity: "92" });
   await clickButton(page, "Set quantity");
-  await expect(page.getByText("$499.00")).toBeVisible();
+  await expectText(page, "$499.00");
   await addPreviewedLines(page);
 
-  await expect(page.getByText("2 cu yd × $54.00")).toBeVisible();
-  await expect(page.getByText("92 ft × $4.25")).toBeVisible();
+  await expectText(page, "2 cu yd × $54.00");
+  await expectText(page, "92 ft × $4.25");
 });

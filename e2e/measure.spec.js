@@ -1,6 +1,7 @@
 import {
   clickButton,
   clickDialogButton,
+  expectText,
   fillFields,
   getButton,
   getRow,
@@ -95,7 +96,7 @@ test.describe("measurements", () => {
     await addRectangle(page, { name: "Front bed", length: 20, width: 10 });
     await getRow(page, "Front bed").click();
     await clickButton(page, "Delete area");
-    await expect(page.getByText("Nothing measured yet")).toBeVisible();
+    await expectText(page, "Nothing measured yet");
     await clickButton(page, "Undo");
     await expect(getRow(page, "Front bed")).toBeVisible();
   });
@@ -105,14 +106,14 @@ test.describe("measurements", () => {
     await clickButton(page, "Stop");
     await saveWalk(page, "Back lawn");
     await expect(getRow(page, "Back lawn")).toContainText(/Walked · ± [\d,]+ sq ft/);
-    await expect(page.getByText("Estimate-grade measurement, not a survey").filter({ visible: true })).toBeVisible();
+    await expectText(page, "Estimate-grade measurement, not a survey");
   });
 
   test("a walk is kept when leaving is cancelled", async ({ page }) => {
     await walkEdge(page, "good");
     await clickButton(page, "Close");
     await clickButton(page, "Keep the walk");
-    await expect(page.getByText("You are back at the start. Tap Stop.")).toBeVisible();
+    await expectText(page, "You are back at the start. Tap Stop.");
   });
 });
 
@@ -124,7 +125,7 @@ test("a material that the library lacks is priced in the calculator", async ({ p
   await clickButton(page, "Set a price");
   await fillFields(page, { "Price per m²": "12" });
   await clickDialogButton(page, "Save");
-  await expect(page.getByText("$12.00 per m²")).toBeVisible();
+  await expectText(page, "$12.00 per m²");
   await clickButton(page, "Add as line");
   await expectEditorTotal(page, "$1,260.00");
 });

@@ -3,6 +3,7 @@ import {
   clickButton,
   clickDialogButton,
   dragOnPad,
+  expectText,
   getButton,
   getRow,
   openTab,
@@ -66,7 +67,7 @@ test("closing a sketch with unsaved strokes asks first", async ({ page }) => {
 test("past work added once can be picked for the next estimate", async ({ page, app }) => {
   await clickButton(page, "Pick past work");
   await pickPhotos(page, "Add photos", ["patio", "walkway"]);
-  await expect(page.getByText("2 picked for this estimate")).toBeVisible();
+  await expectText(page, "2 picked for this estimate");
   await app.relaunch();
   await startEstimate(page, { name: "Birch Lane" });
   await openTab(page, "Media");

@@ -1,4 +1,4 @@
-import { clickButton, fillFields, getField, openMoreEntry } from "./steps/controls";
+import { clickButton, expectText, fillFields, getField, openMoreEntry } from "./steps/controls";
 import { openSettingsPage, saveSettingsPage } from "./steps/settings";
 import { expect, test } from "./support/fixtures";
 
@@ -12,7 +12,7 @@ test("two taxes are saved by name", async ({ page }) => {
   await clickButton(page, "Add a second tax");
   await fillFields(page, { "Tax name": "GST", "Tax rate": "5", "Second tax name": "PST", "Second tax rate": "7" });
   await saveSettingsPage(page);
-  await expect(page.getByText("GST 5% and PST 7%")).toBeVisible();
+  await expectText(page, "GST 5% and PST 7%");
 });
 
 test("a failed save is reported and keeps the typed text", async ({ page, app }) => {

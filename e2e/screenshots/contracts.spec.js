@@ -1,16 +1,16 @@
 import { createContract } from "../steps/contracts";
-import { clickButton, openTab } from "../steps/controls";
+import { clickButton, getButton, openTab, toggleCheckbox, toggleSwitch } from "../steps/controls";
 import { saveNewCustomer } from "../steps/customers";
-import { test } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 
 test("contracts: first contract", async ({ page, app, captureScreen }) => {
   await app.open();
   await openTab(page, "Contracts");
   await captureScreen("contracts-empty");
-  await page.getByRole("button", { name: "New contract" }).click();
+  await clickButton(page, "New contract");
   await saveNewCustomer(page, { name: "Dana Whitfield" });
-  await page.getByRole("button", { name: "Add a service" }).click();
-  await page.getByRole("button", { name: "Save contract" }).click();
+  await clickButton(page, "Add a service");
+  await clickButton(page, "Save contract");
   await captureScreen("contracts-form-errors");
 });
 
@@ -18,30 +18,30 @@ test("contracts: a season @tablet", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openTab(page, "Contracts");
   await captureScreen("contracts-week");
-  await page.getByRole("button", { name: "Review past visits" }).click();
+  await clickButton(page, "Review past visits");
   await captureScreen("contracts-undecided-visits");
-  await page.getByRole("button", { name: /^More for/ }).click();
+  await clickButton(page, /^More for/);
   await captureScreen("contracts-visit-menu");
-  await page.getByRole("button", { name: "Move to another day" }).click();
+  await clickButton(page, "Move to another day");
   await captureScreen("contracts-move-visit");
-  await page.getByRole("button", { name: "Close" }).click();
-  await page.getByRole("button", { name: "Back" }).click();
-  await page.getByRole("tab", { name: "All contracts" }).click();
+  await clickButton(page, "Close");
+  await clickButton(page, "Back");
+  await openTab(page, "All contracts");
   await captureScreen("contracts-list");
-  await page.getByRole("button", { name: /Dana Whitfield/ }).click();
+  await clickButton(page, /Dana Whitfield/);
   await captureScreen("contracts-detail");
-  await page.getByRole("button", { name: /Every Wed/ }).click();
+  await clickButton(page, /Every Wed/);
   await captureScreen("contracts-form");
-  await page.getByRole("button", { name: "Close" }).click();
-  await page.getByRole("switch", { name: /Active/ }).click();
+  await clickButton(page, "Close");
+  await toggleSwitch(page, "Active");
   await captureScreen("contracts-bill-owed");
-  await page.getByRole("button", { name: "Not now" }).click();
-  await page.getByRole("button", { name: "Back" }).click();
-  await page.getByRole("tab", { name: "This week" }).click();
+  await clickButton(page, "Not now");
+  await clickButton(page, "Back");
+  await openTab(page, "This week");
   await app.resumeOn("2027-06-01");
-  await page.getByRole("button", { name: "Send invoices" }).waitFor();
+  await expect(getButton(page, "Send invoices")).toBeVisible();
   await captureScreen("contracts-billing-banner");
-  await page.getByRole("button", { name: "Send invoices" }).click();
+  await clickButton(page, "Send invoices");
   await captureScreen("invoices-to-send");
 });
 
@@ -56,7 +56,7 @@ test("contracts: a rained-out day", async ({ page, app, captureScreen }) => {
   await clickButton(page, /^Move all/);
   await captureScreen("contracts-move-day");
   await clickButton(page, "Close");
-  await page.getByRole("checkbox", { name: /^Dana Whitfield/ }).click();
+  await toggleCheckbox(page, "Dana Whitfield");
   await openTab(page, "Next week");
   await captureScreen("contracts-next-week");
 });

@@ -1,9 +1,8 @@
-import { fillFields, openMoreEntry } from "../steps/controls";
+import { clickButton, expectText, fillFields, getButton, getRow, openMoreEntry } from "../steps/controls";
 import { saveNewCustomer } from "../steps/customers";
 import { expect, test } from "../support/fixtures";
 
 test("customers of a season", async ({ page, app, captureScreen }) => {
-  const pressButton = (name) => page.getByRole("button", { name }).click();
   await app.open({ scenario: "sample" });
   await openMoreEntry(page, "Customers");
   await captureScreen("customers-list");
@@ -12,17 +11,17 @@ test("customers of a season", async ({ page, app, captureScreen }) => {
   await captureScreen("customers-no-match");
 
   await page.getByRole("searchbox").fill("marcus");
-  await pressButton("Marcus Okafor");
+  await getRow(page, "Marcus Okafor").click();
   await captureScreen("customer-detail");
 
-  await pressButton("More actions");
+  await clickButton(page, "More actions");
   await captureScreen("customer-menu");
 
-  await pressButton("Delete customer");
+  await clickButton(page, "Delete customer");
   await captureScreen("customer-archive-offer");
 
-  await pressButton("Archive");
-  await expect(page.getByRole("button", { name: "Undo" })).toBeVisible();
+  await clickButton(page, "Archive");
+  await expect(getButton(page, "Undo")).toBeVisible();
   await captureScreen("customer-archived");
 });
 
@@ -31,19 +30,19 @@ test("first customer", async ({ page, app, captureScreen }) => {
   await openMoreEntry(page, "Customers");
   await captureScreen("customers-empty");
 
-  await page.getByRole("button", { name: "New customer" }).click();
+  await clickButton(page, "New customer");
   await saveNewCustomer(page, { name: "The Lakeside Family Dental and Orthodontic Partnership", email: "desk@" });
   await captureScreen("customer-form-error");
 
   await fillFields(page, { Email: "desk@lakeside.example" });
-  await page.getByRole("button", { name: "Save customer" }).click();
-  await expect(page.getByText("No work yet")).toBeVisible();
+  await clickButton(page, "Save customer");
+  await expectText(page, "No work yet");
   await captureScreen("customer-detail-empty");
 });
 
 test("customer picker", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
-  await page.getByRole("button", { name: "New estimate" }).click();
+  await clickButton(page, "New estimate");
   await captureScreen("customer-picker");
 
   await fillFields(page, { "Customer name": "Lakes" });

@@ -1,11 +1,11 @@
-import { clickButton, clickDialogButton } from "../steps/controls";
+import { clickButton, clickDialogButton, getButton } from "../steps/controls";
 import { openEstimate } from "../steps/estimates";
 import { test } from "../support/fixtures";
 
 test("document preview @tablet", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample", controls: [["setMailAvailable", false]] });
   await openEstimate(page, "Maple Court");
-  await page.getByRole("button", { name: "See every page" }).scrollIntoViewIfNeeded();
+  await getButton(page, "See every page").scrollIntoViewIfNeeded();
   await captureScreen("document-card");
   await clickButton(page, "See every page");
   await captureScreen("document-preview");

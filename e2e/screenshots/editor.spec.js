@@ -2,6 +2,8 @@ import {
   chooseRadio,
   clickButton,
   clickDialogButton,
+  fillFields,
+  getButton,
   getField,
   getRadioGroup,
   getRow,
@@ -10,14 +12,14 @@ import {
 } from "../steps/controls";
 import { addCustomLine, openBreakdown, openCustomLineForm, startEstimate } from "../steps/editor";
 import { openEstimate } from "../steps/estimates";
-import { test } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 
 test("a priced estimate @tablet", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openEstimate(page, "Q-0042");
-  await getRow(page, "Hardwood mulch").waitFor();
+  await expect(getRow(page, "Hardwood mulch")).toBeVisible();
   await captureScreen("editor-lines");
-  await page.getByRole("button", { name: "Save as template" }).scrollIntoViewIfNeeded();
+  await getButton(page, "Save as template").scrollIntoViewIfNeeded();
   await captureScreen("editor-lines-end");
   await getRow(page, "Paver patio").first().click();
   await captureScreen("editor-option");
@@ -43,7 +45,7 @@ test("a priced estimate @tablet", async ({ page, app, captureScreen }) => {
   await chooseRadio(getRadioGroup(page, "Discount"), "Fixed");
   await captureScreen("editor-discount-question");
   await clickDialogButton(page, /Only with Paver patio/);
-  await getField(page, "Discount amount").fill("250");
+  await fillFields(page, { "Discount amount": "250" });
   await page.getByText("Not on fees or fuel").scrollIntoViewIfNeeded();
   await captureScreen("editor-discount");
   await clickButton(page, "Edit tax");
@@ -67,7 +69,7 @@ test("a new estimate", async ({ page, app, captureScreen }) => {
   await openTab(page, "Lines");
   await captureScreen("editor-lines-empty");
   await openCustomLineForm(page);
-  await getField(page, "Price").fill("12..5");
+  await fillFields(page, { Price: "12..5" });
   await clickButton(page, "Save line");
   await captureScreen("editor-line-form-errors");
   await clickButton(page, "Close");

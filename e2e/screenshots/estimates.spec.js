@@ -1,10 +1,10 @@
-import { chooseMenuAction, clickButton, clickDialogButton, expectText, openTab } from "../steps/controls";
+import { chooseMenuAction, clickButton, clickDialogButton, expectText, getButton, openTab } from "../steps/controls";
 import { addCustomLine, startEstimate } from "../steps/editor";
 import { openEstimate } from "../steps/estimates";
 import { test } from "../support/fixtures";
 
 test("the empty list", async ({ page, app, captureScreen }) => {
-  await app.open({ scenario: "business" });
+  await app.open();
   await expectText(page, "No estimates yet");
   await captureScreen("estimates-empty");
 });
@@ -36,7 +36,7 @@ test("a sent estimate with variants", async ({ page, app, captureScreen }) => {
   await openEstimate(page, "Maple Court");
   await expectText(page, "Variants of this job");
   await captureScreen("estimate-detail-sent");
-  await page.getByRole("button", { name: "See every page" }).scrollIntoViewIfNeeded();
+  await getButton(page, "See every page").scrollIntoViewIfNeeded();
   await captureScreen("estimate-detail-preview");
   await clickButton(page, "Mark declined");
   await captureScreen("estimate-decline-variants");
@@ -54,7 +54,7 @@ test("a sent estimate whose total has changed", async ({ page, app, captureScree
   await openEstimate(page, "Maple Court");
   await clickButton(page, "Edit");
   await addCustomLine(page, { description: "Gate repair", price: "80" });
-  await page.getByRole("button", { name: "Preview and share" }).scrollIntoViewIfNeeded();
+  await getButton(page, "Preview and share").scrollIntoViewIfNeeded();
   await captureScreen("editor-changed-since-sent");
   await clickButton(page, "Preview and share");
   await expectText(page, "View PDF");
@@ -89,7 +89,7 @@ test("reminders without the notification permission", async ({ page, app, captur
   await openTab(page, "Sent");
   await expectText(page, "Open estimate");
   await captureScreen("reminder-banner");
-  await page.getByRole("tab", { name: "More" }).click();
+  await openTab(page, "More");
   await clickButton(page, /Reminders/);
   await expectText(page, "Notifications are off");
   await captureScreen("reminder-settings");

@@ -1,4 +1,4 @@
-import { clickButton, openMoreEntry, openTab } from "../steps/controls";
+import { clickButton, openMoreEntry, openTab, scrollToHeading } from "../steps/controls";
 import { openBreakdown } from "../steps/editor";
 import { openEstimate } from "../steps/estimates";
 import { openInvoice } from "../steps/invoices";
@@ -48,7 +48,7 @@ test("billing with long names and large amounts", async ({ page, app, captureScr
   await clickButton(page, "Back");
   await openMoreEntry(page, "Reports");
   await expect(page.getByRole("heading", { name: "Win rate" })).toBeVisible();
-  await page.getByRole("heading", { name: "Average accepted job" }).evaluate((heading) => heading.scrollIntoView());
+  await scrollToHeading(page, "Average accepted job");
   await captureScreen("extremes-reports");
   await clickButton(page, "Back");
   await openMoreEntry(page, "Customers");

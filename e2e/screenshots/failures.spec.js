@@ -1,4 +1,4 @@
-import { clickButton, fillFields, openMoreEntry, openTab } from "../steps/controls";
+import { clickButton, expectText, fillFields, openMoreEntry, openTab } from "../steps/controls";
 import { saveNewCustomer } from "../steps/customers";
 import { startEstimate } from "../steps/editor";
 import { expect, test } from "../support/fixtures";
@@ -6,14 +6,14 @@ import { expect, test } from "../support/fixtures";
 test("a slow and a failed query", async ({ page, app, captureScreen }) => {
   await app.open();
   await openTab(page, "More");
-  await expect(page.getByText("Not backed up yet")).toBeVisible();
+  await expectText(page, "Not backed up yet");
   await app.controls.pauseNext("database.getAllAsync");
   await openMoreEntry(page, "Job templates");
   await expect(page.getByLabel("Loading")).toBeVisible();
   await captureScreen("state-loading");
   await app.controls.failNext("database.getAllAsync", { isPersistent: true });
   await app.controls.resume();
-  await expect(page.getByText("This didn’t load")).toBeVisible();
+  await expectText(page, "This didn’t load");
   await captureScreen("state-load-failed");
 });
 
@@ -33,15 +33,15 @@ test("a walk that is waiting for permission, and then cannot start GPS", async (
   await startEstimate(page);
   await app.controls.pauseNext("location.requestPermission");
   await clickButton(page, "Walk");
-  await expect(page.getByText("Asking for your location")).toBeVisible();
+  await expectText(page, "Asking for your location");
   await captureScreen("walk-asking-permission");
   await app.controls.failNext("location.watchFixes");
   await app.controls.resume();
-  await expect(page.getByText("GPS did not start")).toBeVisible();
+  await expectText(page, "GPS did not start");
   await captureScreen("walk-gps-failed");
 });
 
-test.describe(() => {
+test.describe("with a render error", () => {
   test.use({ expectedError: "injected render failure" });
 
   test("a screen that throws while rendering", async ({ page, app, captureScreen }) => {
@@ -53,7 +53,7 @@ test.describe(() => {
     });
     await clickButton(page, "New estimate");
     await saveNewCustomer(page);
-    await expect(page.getByText("Something went wrong")).toBeVisible();
+    await expectText(page, "Something went wrong");
     await captureScreen("launch-error-boundary");
   });
 });

@@ -1,12 +1,22 @@
-import { chooseMenuAction, clickButton, clickDialogButton, openTab } from "../steps/controls";
+import {
+  chooseMenuAction,
+  chooseRadio,
+  clickButton,
+  clickDialogButton,
+  expectText,
+  getButton,
+  getField,
+  getRow,
+  openTab,
+} from "../steps/controls";
 import { openEstimate } from "../steps/estimates";
 import { expectInvoiceBalance, openInvoice, savePaymentForm } from "../steps/invoices";
-import { expect, test } from "../support/fixtures";
+import { test } from "../support/fixtures";
 
 test("invoice list and export @tablet", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openTab(page, "Invoices");
-  await expect(page.getByText("Total owed")).toBeVisible();
+  await expectText(page, "Total owed");
   await captureScreen("invoices-open");
   await openTab(page, "Paid");
   await captureScreen("invoices-paid");
@@ -14,15 +24,15 @@ test("invoice list and export @tablet", async ({ page, app, captureScreen }) => 
   await captureScreen("invoices-no-match");
   await clickButton(page, "Export for bookkeeper");
   await captureScreen("invoices-export");
-  await page.getByRole("radio", { name: "Last year" }).click();
-  await page.getByRole("radio", { name: "Custom" }).click();
+  await chooseRadio(page, "Last year");
+  await chooseRadio(page, "Custom");
   await captureScreen("invoices-export-custom-empty");
 });
 
 test("no invoices", async ({ page, app, captureScreen }) => {
   await app.open();
   await openTab(page, "Invoices");
-  await expect(page.getByText("No invoices yet")).toBeVisible();
+  await expectText(page, "No invoices yet");
   await captureScreen("invoices-empty");
 });
 
@@ -37,7 +47,7 @@ test("invoice detail, payment and void @tablet", async ({ page, app, captureScre
   await clickButton(page, "Close");
   await clickButton(page, "Add payment");
   await captureScreen("payment-new");
-  const balance = await page.getByRole("textbox", { name: "Amount" }).inputValue();
+  const balance = await getField(page, "Amount").inputValue();
   await savePaymentForm(page, "99999");
   await captureScreen("payment-too-large");
   await savePaymentForm(page, balance);
@@ -52,7 +62,7 @@ test("invoice detail, payment and void @tablet", async ({ page, app, captureScre
 test("converting an estimate", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openEstimate(page, "Q-0033");
-  await page.getByRole("button", { name: "Record deposit" }).scrollIntoViewIfNeeded();
+  await getButton(page, "Record deposit").scrollIntoViewIfNeeded();
   await captureScreen("job-deposit-due");
   await clickButton(page, "Convert to invoice");
   await captureScreen("job-deposit-question");
@@ -65,7 +75,7 @@ test("refunding a cancelled job", async ({ page, app, captureScreen }) => {
   await openEstimate(page, "Q-0026");
   await chooseMenuAction(page, "Cancel job");
   await clickDialogButton(page, "Cancel job");
-  await page.getByRole("button", { name: /^Payment/ }).scrollIntoViewIfNeeded();
+  await getRow(page, "Payment").scrollIntoViewIfNeeded();
   await captureScreen("job-cancelled-refund-due");
   await clickButton(page, "Record refund");
   await captureScreen("job-refund-form");

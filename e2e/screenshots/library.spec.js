@@ -1,5 +1,5 @@
-import { clickButton, clickDialogButton, fillFields } from "../steps/controls";
-import { saveNewCustomer } from "../steps/customers";
+import { clickButton, clickDialogButton, fillFields, openTab, toggleCheckbox } from "../steps/controls";
+import { startEstimate } from "../steps/editor";
 import {
   addPreviewedLines,
   getLibraryRow,
@@ -20,11 +20,6 @@ Bed Preparation,Playground chips,cu yd,$62.00,$40.00
 Hardscape,Bluestone treads,each,call us,
 Roofing,Ridge cap,each,$12.00,`;
 
-async function startEstimate(page) {
-  await clickButton(page, "New estimate");
-  await saveNewCustomer(page);
-}
-
 test("priced library @tablet", async ({ page, app, captureScreen }) => {
   await app.open();
   await openLibrary(page);
@@ -34,7 +29,7 @@ test("priced library @tablet", async ({ page, app, captureScreen }) => {
   await clickButton(page, "Close");
   await previewImport(page, SUPPLIER_CSV);
   await captureScreen("library-import-changed");
-  await page.getByRole("tab", { name: "Skipped" }).click();
+  await openTab(page, "Skipped");
   await captureScreen("library-import-skipped");
   await clickButton(page, "Close");
   await previewImport(page, Buffer.from("name,price\nCésped,1", "latin1"));
@@ -58,7 +53,7 @@ test("unpriced library", async ({ page, app, captureScreen }) => {
   await captureScreen("library-adjust-empty");
   await clickButton(page, "Close");
   await clickButton(page, "Add a trade");
-  await page.getByRole("checkbox", { name: "Hardscape" }).click();
+  await toggleCheckbox(page, "Hardscape");
   await captureScreen("library-add-trade");
   await clickButton(page, "Close");
   await clickButton(page, "Type prices");
@@ -66,7 +61,7 @@ test("unpriced library", async ({ page, app, captureScreen }) => {
   await captureScreen("library-type-prices");
   await clickButton(page, "Close");
 
-  await page.getByRole("tab", { name: "Estimates" }).click();
+  await openTab(page, "Estimates");
   await startEstimate(page);
   await previewTemplate(page, "Mulch bed");
   await captureScreen("template-preview-unmeasured");
@@ -89,8 +84,8 @@ test("adding lines", async ({ page, app, captureScreen }) => {
   await captureScreen("template-save");
   await clickButton(page, "Close");
   await clickButton(page, "Add line");
-  await page.getByRole("checkbox", { name: "Black dyed mulch" }).click();
-  await page.getByRole("checkbox", { name: /^Compost/ }).click();
+  await toggleCheckbox(page, "Black dyed mulch");
+  await toggleCheckbox(page, "Compost");
   await captureScreen("library-picker");
 });
 

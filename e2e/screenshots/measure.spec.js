@@ -1,4 +1,14 @@
-import { chooseRadio, clickButton, clickDialogButton, fillFields, getRow, openTab } from "../steps/controls";
+import {
+  chooseRadio,
+  clickButton,
+  clickDialogButton,
+  expectText,
+  fillFields,
+  getRow,
+  openTab,
+  toggleCheckbox,
+  toggleSwitch,
+} from "../steps/controls";
 import { startEstimate } from "../steps/editor";
 import { openEstimate } from "../steps/estimates";
 import {
@@ -12,8 +22,11 @@ import {
 } from "../steps/measure";
 import { expect, test } from "../support/fixtures";
 
+// Longer than the Walk screen's own wait for a first fix.
+const NO_FIX_TIMEOUT_MS = 40_000;
+
 async function openNewEstimate(page, app) {
-  await app.open({ scenario: "business" });
+  await app.open();
   await startEstimate(page);
 }
 
@@ -39,7 +52,7 @@ test("area form", async ({ page, app, captureScreen }) => {
   await clickButton(page, "Known area");
   await fillFields(page, { Area: "1,250" });
   await captureScreen("measure-form-known-area");
-  await page.getByRole("switch", { name: "Cut out of another area" }).click();
+  await toggleSwitch(page, "Cut out of another area");
   await clickButton(page, "Save area");
   await captureScreen("measure-form-cut-out-too-large");
   await chooseRadio(page, "Length");
@@ -47,7 +60,7 @@ test("area form", async ({ page, app, captureScreen }) => {
   await captureScreen("measure-form-length");
 });
 
-test("list and calculator", { tag: "@tablet" }, async ({ page, app, captureScreen }) => {
+test("list and calculator @tablet", async ({ page, app, captureScreen }) => {
   await openNewEstimate(page, app);
   await openCalculator(page);
   await captureScreen("calculator-no-areas");
@@ -61,14 +74,11 @@ test("list and calculator", { tag: "@tablet" }, async ({ page, app, captureScree
   await captureScreen("measure-list");
 
   await openCalculator(page);
-  await page.getByRole("checkbox", { name: "Front bed" }).click();
+  await toggleCheckbox(page, "Front bed");
   await captureScreen("calculator-mulch");
-  await page.getByRole("button", { name: /per cu yd/ }).click();
+  await clickButton(page, /per cu yd/);
   await captureScreen("calculator-library-items");
-  await page
-    .getByRole("button", { name: /^Hardwood mulch/ })
-    .last()
-    .click();
+  await getRow(page, "Hardwood mulch").last().click();
   for (const material of ["Sod", "Edging", "Plants", "Seed"]) {
     await chooseOtherMaterial(page, material);
     await captureScreen(`calculator-${material.toLowerCase()}`);
@@ -133,7 +143,7 @@ test("walk without a position", async ({ page, app, captureScreen }) => {
   await captureScreen("walk-services-off");
   await app.controls.setLocationServicesEnabled(true);
   await clickButton(page, "Try again");
-  await expect(page.getByText("No GPS position")).toBeVisible({ timeout: 25_000 });
+  await expect(page.getByText("No GPS position")).toBeVisible({ timeout: NO_FIX_TIMEOUT_MS });
   await captureScreen("walk-no-fix");
 });
 
@@ -147,5 +157,5 @@ test("a sent estimate whose measurements changed", async ({ page, app, captureSc
   await saveArea(page);
   await captureScreen("measure-changed");
   await clickButton(page, "Update quantities");
-  await expect(page.getByText("3 lines updated")).toBeVisible();
+  await expectText(page, "3 lines updated");
 });

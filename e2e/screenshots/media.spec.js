@@ -1,4 +1,4 @@
-import { chooseRadio, clickButton, clickDialogButton, dragOnPad, openTab } from "../steps/controls";
+import { chooseRadio, clickButton, clickDialogButton, dragOnPad, getButton, openTab } from "../steps/controls";
 import { startEstimate } from "../steps/editor";
 import { openEstimate } from "../steps/estimates";
 import { addSketchLabel, drawBed, getSketchPad, pickPhotos } from "../steps/media";
@@ -54,6 +54,6 @@ test("empty, denied and failed media", async ({ page, app, captureScreen }) => {
   ]);
   await captureScreen("media-sketch");
   await clickButton(page, "Save sketch");
-  await page.getByRole("button", { name: "Sketch 1" }).scrollIntoViewIfNeeded();
+  await getButton(page, "Sketch 1").scrollIntoViewIfNeeded();
   await captureScreen("media-sketch-saved");
 });

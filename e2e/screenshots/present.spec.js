@@ -1,4 +1,4 @@
-import { clickButton, clickDialogButton } from "../steps/controls";
+import { chooseRadio, clickButton, clickDialogButton, expectText } from "../steps/controls";
 import { drawSignature, openEstimate } from "../steps/estimates";
 import { expect, test } from "../support/fixtures";
 
@@ -6,7 +6,7 @@ test("presenting and signing @tablet", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openEstimate(page, "Q-0042");
   await clickButton(page, "Present");
-  await expect(page.getByText("Your options")).toBeVisible();
+  await expectText(page, "Your options");
   await captureScreen("present");
   await page.getByRole("heading", { name: "What we will do" }).scrollIntoViewIfNeeded();
   await captureScreen("present-terms");
@@ -16,7 +16,7 @@ test("presenting and signing @tablet", async ({ page, app, captureScreen }) => {
 
   await clickButton(page, "Accept and sign");
   await clickButton(page, "Accept");
-  await expect(page.getByText("Sign in the box first")).toBeVisible();
+  await expectText(page, "Sign in the box first");
   await captureScreen("sign-missing-signature");
   await drawSignature(page);
   await captureScreen("sign");
@@ -26,7 +26,7 @@ test("comparing variants", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
   await openEstimate(page, "Maple Court");
   await clickButton(page, "Present");
-  await page.getByRole("radio", { name: /^Better/ }).click();
+  await chooseRadio(page, /^Better/);
   await expect(page.getByRole("radio", { name: /^Better/ })).toBeChecked();
   await captureScreen("present-variants");
   await clickButton(page, "Compare side by side");

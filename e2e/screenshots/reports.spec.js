@@ -1,9 +1,5 @@
-import { clickButton, openMoreEntry } from "../steps/controls";
+import { chooseRadio, clickButton, openMoreEntry, scrollToHeading } from "../steps/controls";
 import { expect, test } from "../support/fixtures";
-
-function scrollToHeading(page, name) {
-  return page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
-}
 
 test("reports @tablet", async ({ page, app, captureScreen }) => {
   await app.open({ scenario: "sample" });
@@ -14,9 +10,9 @@ test("reports @tablet", async ({ page, app, captureScreen }) => {
   await captureScreen("reports-income");
   await clickButton(page, "Show monthly figures");
   await captureScreen("reports-income-figures");
-  await page.getByRole("radio", { name: "This month" }).click();
+  await chooseRadio(page, "This month");
   await scrollToHeading(page, "Most-declined options");
   await captureScreen("reports-this-month");
-  await page.getByRole("radio", { name: "Last year" }).click();
+  await chooseRadio(page, "Last year");
   await captureScreen("reports-empty");
 });

@@ -1,4 +1,4 @@
-import { fillFields, openMoreEntry, openTab } from "../steps/controls";
+import { clickButton, fillFields, openMoreEntry, openTab } from "../steps/controls";
 import { openSettingsPage } from "../steps/settings";
 import { test } from "../support/fixtures";
 
@@ -16,12 +16,11 @@ const PAGE_TITLES = {
 test("help", async ({ page, app, captureScreen }) => {
   await app.open();
   await openMoreEntry(page, "Help");
-  await page.getByRole("button", { name: "Walk the edge" }).click();
+  await clickButton(page, "Walk the edge");
   await captureScreen("help");
 });
 
 test("more and settings", async ({ page, app, captureScreen }) => {
-  const pressButton = (name) => page.getByRole("button", { name, exact: true }).click();
   await app.open({ scenario: "sample" });
   await openTab(page, "More");
   await captureScreen("more");
@@ -32,14 +31,14 @@ test("more and settings", async ({ page, app, captureScreen }) => {
   for (const [name, title] of Object.entries(PAGE_TITLES)) {
     await openSettingsPage(page, title);
     await captureScreen(`settings-${name}`);
-    await pressButton("Back");
+    await clickButton(page, "Back");
   }
 
   await openSettingsPage(page, "Numbering");
   await fillFields(page, { "Next quote number": "3" });
-  await pressButton("Save");
+  await clickButton(page, "Save");
   await captureScreen("settings-numbering-error");
 
-  await pressButton("Back");
+  await clickButton(page, "Back");
   await captureScreen("settings-discard-dialog");
 });

@@ -1,5 +1,5 @@
-import { expect, getApp } from "../support/fixtures";
-import { clickButton, openMoreEntry } from "./controls";
+import { getApp } from "../support/fixtures";
+import { clickButton, expectText, openMoreEntry } from "./controls";
 
 export async function startBackup(page, destination) {
   await clickButton(page, "Back up now");
@@ -21,7 +21,7 @@ export async function chooseBackup(page, bytes) {
 }
 
 export async function dismissRestoredDialog(page) {
-  await expect(page.getByText("Backup restored")).toBeVisible();
+  await expectText(page, "Backup restored");
   await clickButton(page, "OK");
 }
 

@@ -80,6 +80,11 @@ export function expectText(page, text) {
   return expect(getVisibleText(page, text).first()).toBeVisible();
 }
 
+/** Scrolls the heading to the top of its screen. */
+export function scrollToHeading(page, name) {
+  return page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
+}
+
 /** Drags through `points`, each [x, y] as fractions of the size of `pad`. A single point is a tap. */
 export async function dragOnPad(pad, points) {
   const { mouse } = pad.page();

@@ -43,12 +43,16 @@ export async function setEstimateTax(page, { ratePercent, taxOn }) {
   await clickButton(page, "Save tax");
 }
 
+function getTotalButton(page) {
+  return getButton(page, /Show breakdown$/);
+}
+
 export function expectEditorTotal(page, amount) {
-  return expect(getButton(page, `${amount}. Show breakdown`)).toBeVisible();
+  return expect(getTotalButton(page).getByText(amount, { exact: true })).toBeVisible();
 }
 
 export function openBreakdown(page) {
-  return clickButton(page, /Show breakdown$/);
+  return getTotalButton(page).click();
 }
 
 export async function expectBreakdownRow(page, label, amount) {

@@ -1,5 +1,5 @@
 import { expect } from "../support/fixtures";
-import { clickButton, dragOnPad, getButton } from "./controls";
+import { clickButton, dragOnPad, expectText, getButton } from "./controls";
 
 const SIGNATURE_POINTS = [
   [0.15, 0.65],
@@ -33,5 +33,5 @@ export async function signEstimate(page) {
   await clickButton(page, "Accept and sign");
   await drawSignature(page);
   await clickButton(page, "Accept");
-  await expect(page.getByText(/To change the work, create a variant/)).toBeVisible();
+  await expectText(page, /To change the work, create a variant/);
 }

@@ -1,5 +1,5 @@
 import { expect, getApp } from "../support/fixtures";
-import { clickButton, clickDialogButton, fillFields, getButton, openTab } from "./controls";
+import { clickButton, clickDialogButton, expectText, fillFields, getButton, openTab } from "./controls";
 
 export function getLibraryRow(page, title) {
   return getButton(page, new RegExp(`^${title}, (\\$|No price)`));
@@ -23,7 +23,7 @@ export async function raiseAllPrices(page, percent) {
   await clickButton(page, "Adjust all");
   await fillFields(page, { Percentage: percent });
   await clickButton(page, /^Raise \d+ prices?$/);
-  await expect(page.getByText(`Prices raised ${percent}%`)).toBeVisible();
+  await expectText(page, `Prices raised ${percent}%`);
 }
 
 /** From the Library tab; returns the text of the shared file. */

@@ -1,5 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import { test as baseTest, expect } from "@playwright/test";
+import { mkdirSync, writeFileSync } from "node:fs";
 
 import { createAppDriver } from "./appDriver";
 
@@ -14,7 +15,8 @@ const ACCESSIBILITY_RULES = [
   "image-alt",
   "label",
 ];
-const MAX_ANIMATION_MS = 350;
+// Longer than the search field's debounce, so that two equal frames mean that nothing is still to come.
+const FRAME_INTERVAL_MS = 250;
 
 const appsByPage = new WeakMap();
 
@@ -38,6 +40,19 @@ async function listAccessibilityViolations(page) {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
 }
 
+/** Returns a PNG of the page, once two successive frames are equal. */
+async function captureStableFrame(page) {
+  let previousFrame;
+  async function isFrameUnchanged() {
+    const frame = await page.screenshot({ animations: "disabled" });
+    const isUnchanged = previousFrame?.equals(frame);
+    previousFrame = frame;
+    return isUnchanged;
+  }
+  await expect.poll(isFrameUnchanged, { intervals: [FRAME_INTERVAL_MS] }).toBe(true);
+  return previousFrame;
+}
+
 export const test = baseTest.extend({
   /** Text of an error that the test causes on purpose. Any other error fails the test. */
   expectedError: [null, { option: true }],
@@ -50,11 +65,13 @@ export const test = baseTest.extend({
   },
 
   /** Writes screenshots/<size>/<name>.png, and checks labels and contrast at the phone size. */
-  captureScreen: async ({ page }, provide, testInfo) => {
+  captureScreen: async ({ page, app }, provide, testInfo) => {
     const size = testInfo.project.name.replace("screenshots-", "");
+    const outputDirectory = `screenshots/${size}`;
+    mkdirSync(outputDirectory, { recursive: true });
     await provide(async (name) => {
-      await page.waitForTimeout(MAX_ANIMATION_MS);
-      await page.screenshot({ path: `screenshots/${size}/${name}.png` });
+      await app.waitForIdle();
+      writeFileSync(`${outputDirectory}/${name}.png`, await captureStableFrame(page));
       if (size === "phone") expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
     });
   },
