@@ -77,3 +77,10 @@ test("payments export as a CSV file named for its dates", async ({ page, app }) 
   expect(name).toBe("Payments 2027-05-01 to 2027-05-31.csv");
   expect(bytes.toString()).toContain("2027-05-09,Payment,Dana Whitfield");
 });
+
+test("a search with no match offers to show all invoices", async ({ page }) => {
+  await openTab(page, "Invoices");
+  await page.getByLabel("Search all invoices").fill("nobody");
+  await clickButton(page, "Show all invoices");
+  await expectText(page, "Total owed");
+});

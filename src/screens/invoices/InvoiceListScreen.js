@@ -44,7 +44,7 @@ export function InvoiceListScreen({ navigation }) {
     if (isSearching) {
       return (
         <EmptyState
-          illustration="searchText"
+          illustration="search"
           title="No invoices match"
           message="Try a customer’s name, the job, or an invoice or quote number."
           secondaryAction={{ title: "Show all invoices", onPress: () => setSearchText("") }}
