@@ -61,9 +61,13 @@ export function toggleSwitch(page, title) {
   return getControl(page, "switch", createPrefixPattern(title)).click();
 }
 
-/** Selects a tab of the tab bar, of the editor or of a list. */
+/** A tab of the tab bar, of the editor or of a list. */
+export function getTab(page, name) {
+  return getControl(page, "tab", name);
+}
+
 export function openTab(page, name) {
-  return getControl(page, "tab", name).click();
+  return getTab(page, name).click();
 }
 
 export async function openMoreEntry(page, title) {
