@@ -13,7 +13,7 @@ test("first run @tablet", async ({ page, app, captureScreen }) => {
 
   await fillFields(page, { "Business name": "Evergreen Yard Co.", Phone: "(608) 555-0142" });
   await app.controls.queuePickedImages([createPngBytes({ width: 120, height: 120 })]);
-  await clickButton(page, "Add your logo");
+  await clickButton(page, /^Add your logo/);
   await expect(getButton(page, "Remove logo")).toBeVisible();
   await captureScreen("setup-business");
 
