@@ -1,3 +1,5 @@
+import { invoicesTable, visitsTable } from "../../src/database/tables";
+import { billContracts } from "../../src/services/contracts/billContracts";
 import { createContract } from "../../src/services/contracts/saveContract";
 import { createTestCustomer } from "./fixtures";
 
@@ -22,4 +24,18 @@ export function buildContractTerms(overrides = {}) {
 export async function createTestContract(context, { firstBillingMonth, ...overrides } = {}) {
   const customerId = await createTestCustomer(context);
   return createContract(context, { customerId, terms: buildContractTerms(overrides), firstBillingMonth });
+}
+
+/** Lists the invoices that are not void, oldest first. */
+export function listCurrentInvoices({ database }) {
+  return database.runQuery((handle) => invoicesTable.findAll(handle, "WHERE status <> 'void' ORDER BY invoiceNumber"));
+}
+
+export function listAllVisits({ database }) {
+  return database.runQuery((handle) => visitsTable.findAll(handle, "ORDER BY date"));
+}
+
+export function billContractsOn(context, date) {
+  context.device.controls.setDate(date);
+  return billContracts(context);
 }

@@ -32,6 +32,10 @@ export async function writeCachedFile({ device: { files, ids } }, bytes) {
   return uri;
 }
 
+export function updateTestProfile({ database }, changes) {
+  return database.runTransaction((handle) => businessProfileTable.update(handle, BUSINESS_PROFILE_ID, changes));
+}
+
 export function buildTax(overrides = {}) {
   return { name: "Sales tax", ratePercent: "8", taxOn: "both", includesFees: false, ...overrides };
 }

@@ -46,7 +46,9 @@ export function createDatabase(connection) {
     }, TYPING_PAUSE_MS);
   }
 
-  /** `notification` is "immediate", "debounced" for a write at each typed key, or "none" for one that no query reads. */
+  /**
+   * `notification` is "immediate", "debounced" for a write at each typed key, or "none" for one that no query reads.
+   */
   async function runTransaction(callback, { notification = "immediate" } = {}) {
     let changeCount = 0;
     async function runStatement(sql, params) {

@@ -44,21 +44,24 @@ function parseJson(text) {
 
 export function parseManifest(text, { maxSchemaVersion }) {
   const content = parseJson(text);
-  if (content?.app !== APP_NAME) throw createBackupError("notBackup", `manifest.app must be ${APP_NAME}`);
+  if (content?.app !== APP_NAME)
+    throw createBackupError("notBackup", `manifest.app must be ${APP_NAME}, received ${content?.app}`);
   // Checked before the schema, because a later format may have other fields.
   if (content.formatVersion > FORMAT_VERSION || content.schemaVersion > maxSchemaVersion) {
     const versions = `formatVersion ${content.formatVersion}, schemaVersion ${content.schemaVersion}`;
     throw createBackupError("newerBackup", `Unsupported ${versions}`);
   }
   const result = manifestSchema.safeParse(content);
-  if (!result.success) throw createBackupError("damaged", "Invalid manifest", result.error);
+  if (!result.success)
+    throw createBackupError("damaged", `Invalid manifest: ${z.prettifyError(result.error)}`, result.error);
   return result.data;
 }
 
 /** Returns the zip entries with the manifest's `sha256`. Both must list the same names and sizes, each name once. */
 export function matchManifestEntries(manifest, zipEntries) {
   const unmatchedEntries = new Map(manifest.entries.map((entry) => [entry.name, entry]));
-  if (!unmatchedEntries.has(DATABASE_ENTRY_NAME)) throw createBackupError("damaged", "Manifest lists no database");
+  if (!unmatchedEntries.has(DATABASE_ENTRY_NAME))
+    throw createBackupError("damaged", `manifest.entries lacks ${DATABASE_ENTRY_NAME}`);
 
   const matchedEntries = zipEntries
     .filter(({ name }) => name !== MANIFEST_ENTRY_NAME && name !== DIRECTORY_ENTRY_NAME)
@@ -71,7 +74,8 @@ export function matchManifestEntries(manifest, zipEntries) {
       return { ...zipEntry, sha256: manifestEntry.sha256 };
     });
 
-  if (unmatchedEntries.size > 0) throw createBackupError("damaged", `${unmatchedEntries.size} entries are absent`);
+  const [absentName] = unmatchedEntries.keys();
+  if (absentName) throw createBackupError("damaged", `Entry ${absentName} is in the manifest but not in the archive`);
   return matchedEntries;
 }
 

@@ -9,7 +9,9 @@ export function formatVariantName({ variantLabel }, index) {
   return variantLabel || `Choice ${index + 1}`;
 }
 
-/** The label offered for a job's next variant: the next tier while its `variants` follow the tiers, or else a number. */
+/**
+ * The label offered for a job's next variant: the next tier while its `variants` follow the tiers, or else a number.
+ */
 export function suggestVariantLabel(variants) {
   const hasTierLabels = variants.every(
     ({ variantLabel }, index) => variantLabel === TIER_LABELS[index] || (index === 0 && variantLabel === ""),

@@ -12,6 +12,6 @@ test.each([
   ["a material priced by the ton", { name: "River rock", unit: "ton" }, "gravel"],
   ["a unit that the calculator does not give", { name: "Cedar mulch", unit: "bag" }, null],
   ["labor", { name: "Spread mulch", unit: "cu yd", costClass: "labor" }, null],
-])("%s", (_description, item, expectedMaterial) => {
+])("%s, %j, has the material %p", (_description, item, expectedMaterial) => {
   expect(inferMaterial({ costClass: "materials", potSize: null, ...item })).toBe(expectedMaterial);
 });

@@ -41,7 +41,9 @@ export function toOptionFormValues(optionGroups, optionGroupId) {
   };
 }
 
-/** Splits parsed form values into the `fields` of a line or fee and its `option`, which is null unless it is optional. */
+/**
+ * Splits parsed form values into the `fields` of a line or fee and its `option`, which is null unless it is optional.
+ */
 export function splitOptionValues({ isOptional, optionGroupId, optionName, isOptionAccepted, ...fields }) {
   const id = optionGroupId === NEW_OPTION_ID ? null : optionGroupId;
   return { fields, option: isOptional ? { id, name: optionName, isAccepted: isOptionAccepted } : null };

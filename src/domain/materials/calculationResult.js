@@ -45,7 +45,9 @@ export function prependSteps(steps, result) {
   return createResult({ ...result, steps: [...steps, ...resultSteps] });
 }
 
-/** Rounds exactQuantity up to `step`, and writes the working as "<expression> = 1.85 cu yd. Rounded up to 2.00 cu yd". */
+/**
+ * Rounds exactQuantity up to `step`, and writes the working as "<expression> = 1.85 cu yd. Rounded up to 2.00 cu yd".
+ */
 export function roundUpResult({ expression, exactQuantity, unit, noun = unit, step = ORDER_STEPS[unit] }) {
   const quantity = roundUpToStep(exactQuantity, step);
   const appendNoun = (amount) => `${amount} ${noun === "load" && amount !== "1" ? "loads" : noun}`.trim();

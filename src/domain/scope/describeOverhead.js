@@ -8,7 +8,9 @@ function describeAmount({ quantity, unit }) {
   return isOne(quantity) ? "" : ` (${quantity})`;
 }
 
-/** Words a charge or equipment line to follow "the price includes". Returns null for a line that is work or material. */
+/**
+ * Words a charge or equipment line to follow "the price includes". Returns null for a line that is work or material.
+ */
 export function describeOverhead(lineItem) {
   const { verb, noun } = parseDescription(lineItem);
   if (verb !== null) return null;

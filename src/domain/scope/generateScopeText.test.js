@@ -118,7 +118,7 @@ describe("custom lines", () => {
     ["Fix the gate latch. Customer supplies paint.", "We will fix the gate latch."],
     ["Beds <3 ft & edging", "We will install the beds <3 ft & edging."],
     ["庭園", "We will install the 庭園."],
-  ])("%s", (description, expectedText) => {
+  ])("%j is worded as %j", (description, expectedText) => {
     expect(writeScope([{ description }])).toBe(expectedText);
   });
 });

@@ -19,7 +19,9 @@ function pluralizeWord(word) {
   return /[^aeiou]y$/.test(word) ? `${word.slice(0, -1)}ies` : `${word}s`;
 }
 
-/** Pluralizes the head noun: "stump by the gate" gives "stumps by the gate". Text in other scripts is returned as is. */
+/**
+ * Pluralizes the head noun: "stump by the gate" gives "stumps by the gate". Text in other scripts is returned as is.
+ */
 export function pluralizeNounPhrase(nounPhrase) {
   const match = NOUN_PHRASE_PARTS.exec(nounPhrase);
   return match ? `${match[1]}${pluralizeWord(match[2])}${match[3]}` : nounPhrase;

@@ -74,9 +74,9 @@ function parseServiceName(text) {
 }
 
 /**
- * Reads a line's description as an instruction ("Spread mulch"), a service ("Hedge trimming") or a thing ("Steel edging").
- * @returns {{ verb: string | null, noun: string, qualifier: string, isNounGeneric: boolean }} `verb` is null for a thing.
- *   `isNounGeneric` marks a singular that stands for many, as "hedge" does in "Hedge trimming".
+ * Reads a line's description as an instruction ("Spread mulch"), a service ("Hedge trimming") or a thing ("Steel
+ * edging"). Returns `{ verb, noun, qualifier, isNounGeneric }`. `verb` is null for a thing. `isNounGeneric` marks a
+ * singular that stands for many, as "hedge" does in "Hedge trimming".
  */
 export function parseDescription({ description, costClass }) {
   const text = toMidSentenceCase(getFirstSentence(description));

@@ -1,8 +1,8 @@
 import { createBackupError } from "../../domain/backup/backupErrors";
 
 /**
- * Returns `advanceProgress(count)`, which calls `onProgress(fraction)` at each whole percent and throws once `signal` is
- * aborted.
+ * Returns `advanceProgress(count)`, which calls `onProgress(fraction)` at each whole percent and throws once `signal`
+ * is aborted.
  */
 export function createProgressTracker({ totalCount, onProgress, signal }) {
   let doneCount = 0;

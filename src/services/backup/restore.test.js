@@ -86,11 +86,11 @@ test("repairs a current photo that is damaged", async () => {
 });
 
 test.each(["quote", "invoice"])("never reuses a %s number after restoring an older backup", async (counterName) => {
-  const allocate = () => source.database.runTransaction((handle) => allocateNumber(handle, counterName));
+  const allocateNextNumber = () => source.database.runTransaction((handle) => allocateNumber(handle, counterName));
   const bytes = await createArchiveBytes(source);
-  const usedNumber = await allocate();
+  const usedNumber = await allocateNextNumber();
   await restoreArchiveBytes(source, bytes);
-  expect(await allocate()).toBe(usedNumber + 1);
+  expect(await allocateNextNumber()).toBe(usedNumber + 1);
 });
 
 test("removes the files of the replaced data and the staged files", async () => {

@@ -34,7 +34,8 @@ async function readManifest(reader, zipEntries) {
     text += strFromU8(bytes);
     crc32 = CRC32.buf(bytes, crc32);
   });
-  if (crc32 >>> 0 !== entry.crc32) throw createBackupError("damaged", `${entry.name} must have crc32 ${entry.crc32}`);
+  if (crc32 >>> 0 !== entry.crc32)
+    throw createBackupError("damaged", `${entry.name} must have crc32 ${entry.crc32}, received ${crc32 >>> 0}`);
   return parseManifest(text, { maxSchemaVersion: SCHEMA_VERSION });
 }
 
@@ -48,8 +49,9 @@ async function extractEntry(context, { reader, entry, advanceProgress }) {
     }),
   );
   // The native digest is many times faster than a CRC in JavaScript, and it checks what reached the disk.
-  if ((await files.getSha256(uri)) !== entry.sha256) {
-    throw createBackupError("damaged", `${entry.name} must have sha256 ${entry.sha256}`);
+  const sha256 = await files.getSha256(uri);
+  if (sha256 !== entry.sha256) {
+    throw createBackupError("damaged", `${entry.name} must have sha256 ${entry.sha256}, received ${sha256}`);
   }
 }
 

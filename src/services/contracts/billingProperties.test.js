@@ -1,8 +1,13 @@
 import * as fc from "fast-check";
 
-import { buildContractLines, buildContractTerms, createTestContract } from "../../../dev/testing/contractFixtures";
+import {
+  buildContractLines,
+  buildContractTerms,
+  createTestContract,
+  listAllVisits,
+  listCurrentInvoices,
+} from "../../../dev/testing/contractFixtures";
 import { createTestContext } from "../../../dev/testing/createTestContext";
-import { invoicesTable, visitsTable } from "../../database/tables";
 import { addDaysToDate, listMonths, toMonth } from "../../utils/dates";
 import { sumCents } from "../../utils/money";
 import { voidInvoice } from "../invoices/voidInvoice";
@@ -15,10 +20,6 @@ import { setContractActive } from "./setContractActive";
 
 const START_DATE = "2027-05-01";
 
-const listVisits = ({ database }) => database.runQuery((handle) => visitsTable.findAll(handle, "ORDER BY date"));
-const listLiveInvoices = ({ database }) =>
-  database.runQuery((handle) => invoicesTable.findAll(handle, "WHERE status <> 'void' ORDER BY invoiceNumber"));
-
 function recordActiveMonths(model, lastDate) {
   if (model.isActive) listMonths(toMonth(model.date), toMonth(lastDate)).forEach((month) => model.months.add(month));
 }
@@ -26,10 +27,10 @@ function recordActiveMonths(model, lastDate) {
 // Each operation changes the database and a model of it: the price of each done visit, and the months spent active.
 const OPERATIONS = {
   async setStatus(context, model, seed) {
-    const visits = await listVisits(context);
+    const visits = await listAllVisits(context);
     if (visits.length === 0) return;
     const visit = visits[seed % visits.length];
-    const isBilled = (await listLiveInvoices(context)).some((invoice) => invoice.id === visit.invoiceId);
+    const isBilled = (await listCurrentInvoices(context)).some((invoice) => invoice.id === visit.invoiceId);
     const status = ["done", "done", "done", "skipped", "planned"][seed % 5];
     if (isBilled || visit.status === status) return;
     await setVisitStatus(context, { visitId: visit.id, status });
@@ -64,7 +65,7 @@ const OPERATIONS = {
   },
   runBilling: (context) => billContracts(context),
   async voidOneInvoice(context, model, seed) {
-    const invoices = await listLiveInvoices(context);
+    const invoices = await listCurrentInvoices(context);
     if (invoices.length > 0) await voidInvoice(context, { invoiceId: invoices[seed % invoices.length].id });
   },
   async billAllCharges(context, { contractId }) {
@@ -89,7 +90,7 @@ function assertAfterRandomSteps(billing, checkResult) {
     for (const { name, seed } of steps) await OPERATIONS[name](context, model, seed);
     await setContractActive(context, { contractId, isActive: false });
     await OPERATIONS.billAllCharges(context, model);
-    checkResult({ model, visits: await listVisits(context), invoices: await listLiveInvoices(context) });
+    checkResult({ model, visits: await listAllVisits(context), invoices: await listCurrentInvoices(context) });
     context.device.controls.dispose();
   });
   return fc.assert(property, { seed: 7, numRuns: 100 });

@@ -1,7 +1,6 @@
 import { createTestContract } from "../../../dev/testing/contractFixtures";
 import { createTestContext } from "../../../dev/testing/createTestContext";
-import { BUSINESS_PROFILE_ID } from "../../database/repositories/businessProfileRepository";
-import { businessProfileTable } from "../../database/tables";
+import { updateTestProfile } from "../../../dev/testing/fixtures";
 import { getBusinessProfile } from "../business/getBusinessProfile";
 import { countOutdatedContracts, updateOutdatedContracts } from "./profileChanges";
 import { getContractRecord } from "./readContracts";
@@ -9,10 +8,6 @@ import { getContractRecord } from "./readContracts";
 const GST = { name: "GST", ratePercent: "5", taxOn: "both", includesFees: false };
 
 let context, previousProfile;
-
-function updateProfile(changes) {
-  return context.database.runTransaction((handle) => businessProfileTable.update(handle, BUSINESS_PROFILE_ID, changes));
-}
 
 beforeEach(async () => {
   context = await createTestContext({ date: "2027-05-12" });
@@ -24,7 +19,7 @@ test.each([
   ["taxes", [GST]],
 ])("a contract takes the profile's new %s", async (field, value) => {
   const contractId = await createTestContract(context);
-  await updateProfile({ [field]: value });
+  await updateTestProfile(context, { [field]: value });
   await updateOutdatedContracts(context, { field, previousProfile });
   expect((await getContractRecord(context, { contractId })).contract[field]).toEqual(value);
 });
@@ -34,7 +29,7 @@ test.each([
   ["has ended", { endDate: "2027-05-11" }],
 ])("a contract that %s is not outdated", async (_, terms) => {
   await createTestContract(context, terms);
-  await updateProfile({ taxes: [GST] });
+  await updateTestProfile(context, { taxes: [GST] });
   expect(await countOutdatedContracts(context, { field: "taxes", previousProfile })).toBe(0);
 });
 

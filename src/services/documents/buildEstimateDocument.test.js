@@ -1,13 +1,18 @@
 import { WALK_SCRIPTS } from "../../../dev/fakeLocation";
 import { createPngBytes } from "../../../dev/fakes/createPngBytes";
 import { createTestContext } from "../../../dev/testing/createTestContext";
-import { buildLineItem, buildTax, createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
+import {
+  buildLineItem,
+  buildTax,
+  createTestCustomer,
+  createTestEstimate,
+  updateTestProfile,
+} from "../../../dev/testing/fixtures";
 import { buildRectangleValues } from "../../../dev/testing/measurementFixtures";
 import { addTestPhoto, createPickedImage, setTestLogo } from "../../../dev/testing/mediaFixtures";
-import { BUSINESS_PROFILE_ID } from "../../database/repositories/businessProfileRepository";
-import { businessProfileTable, customersTable } from "../../database/tables";
 import { measureWalk } from "../../domain/measurement/measureWalk";
 import { createWalkMeasurement } from "../../domain/measurement/walkMeasurement";
+import { updateCustomer } from "../customers/editCustomer";
 import { updateEstimateDetails } from "../editor/estimateDetails";
 import { acceptEstimate } from "../estimates/acceptEstimate";
 import { addLineItems } from "../estimates/addLineItems";
@@ -126,10 +131,8 @@ test("a signed estimate is identical after its areas, customer, library, logo an
   await adjustLibraryPrices(context, { percent: "10" });
   await setTestLogo(context, createPngBytes({ width: 9 }));
   const { customer } = await getEstimateRecord(context, { estimateId });
-  await context.database.runTransaction(async (handle) => {
-    await customersTable.update(handle, customer.id, { name: "Harbor Dental" });
-    await businessProfileTable.update(handle, BUSINESS_PROFILE_ID, { taxes: [buildTax({ ratePercent: "12" })] });
-  });
+  await updateCustomer(context, { customerId: customer.id, values: { name: "Harbor Dental" } });
+  await updateTestProfile(context, { taxes: [buildTax({ ratePercent: "12" })] });
 
   expect(await buildText({ estimateId: variantId })).toMatch(/Harbor Dental.*1,500 sq ft/);
   expect(await buildHtml({ estimateId })).toBe(signedHtml);

@@ -23,8 +23,8 @@ function getRuleChanges(storedLine, { quantity, unit }) {
 }
 
 /**
- * Adds a line, or with `lineItemId` changes one, and returns its id. `option` is `{ id, name, isAccepted }`, with a null
- * `id` for a new option, or null for a line that is always included. `settingValue` changes the setting of a
+ * Adds a line, or with `lineItemId` changes one, and returns its id. `option` is `{ id, name, isAccepted }`, with a
+ * null `id` for a new option, or null for a line that is always included. `settingValue` changes the setting of a
  * calculated line.
  */
 export function saveLineItem(context, params) {

@@ -10,10 +10,16 @@ import { storeFile } from "../files/storeFile";
 import { loadEstimateRecord } from "./getEstimateRecord";
 
 function assertAcceptanceEvidence({ signatureUri, signerName, acceptanceNote }) {
-  if (signatureUri ? signerName?.trim() : acceptanceNote?.trim()) return;
-  throw new RuleError("acceptance needs signatureUri with signerName, or acceptanceNote; received neither", {
-    userMessage: signatureUri ? "Enter the name of the person signing." : "Enter a note on how the customer accepted.",
-  });
+  if (signatureUri && !signerName?.trim()) {
+    throw new RuleError(`signerName must not be blank with a signatureUri, received "${signerName}"`, {
+      userMessage: "Enter the name of the person signing.",
+    });
+  }
+  if (!signatureUri && !acceptanceNote?.trim()) {
+    throw new RuleError(`acceptanceNote must not be blank without a signatureUri, received "${acceptanceNote}"`, {
+      userMessage: "Enter a note on how the customer accepted.",
+    });
+  }
 }
 
 function assertHasIncludedLines(record) {

@@ -1,7 +1,8 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createSentEstimate, getTestEstimate, signTestEstimate } from "../../../dev/testing/estimateFixtures";
-import { buildLineItem, createTestEstimate } from "../../../dev/testing/fixtures";
-import { businessProfileTable, customersTable, estimatesTable, snapshotsTable } from "../../database/tables";
+import { buildLineItem, createTestEstimate, updateTestProfile } from "../../../dev/testing/fixtures";
+import { estimatesTable, snapshotsTable } from "../../database/tables";
+import { updateCustomer } from "../customers/editCustomer";
 import { saveMeasurement } from "../measurements/saveMeasurement";
 import { acceptEstimate } from "./acceptEstimate";
 import { addLineItems } from "./addLineItems";
@@ -88,10 +89,8 @@ test("later changes to the business, the customer and the measurements leave the
 
   const variantId = await createVariant(context, { estimateId });
   await saveMeasurement(context, { estimateId: variantId, measurementId, values: { ...values, dimensionA: "99" } });
-  await context.database.runTransaction(async (handle) => {
-    await businessProfileTable.update(handle, signedRecord.business.id, { name: "Renamed Co." });
-    await customersTable.update(handle, signedRecord.customer.id, { name: "New owner" });
-  });
+  await updateTestProfile(context, { name: "Renamed Co." });
+  await updateCustomer(context, { customerId: signedRecord.customer.id, values: { name: "New owner" } });
 
   expect(await getEstimateRecord(context, { estimateId })).toEqual(signedRecord);
 });

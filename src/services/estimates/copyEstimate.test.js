@@ -1,8 +1,12 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createSentEstimate, getTestEstimate, signTestEstimate } from "../../../dev/testing/estimateFixtures";
-import { buildLineItem, buildTax, createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
-import { BUSINESS_PROFILE_ID } from "../../database/repositories/businessProfileRepository";
-import { businessProfileTable } from "../../database/tables";
+import {
+  buildLineItem,
+  buildTax,
+  createTestCustomer,
+  createTestEstimate,
+  updateTestProfile,
+} from "../../../dev/testing/fixtures";
 import { setDiscount } from "../editor/estimateDetails";
 import { saveMeasurement } from "../measurements/saveMeasurement";
 import { addLineItems } from "./addLineItems";
@@ -83,9 +87,7 @@ describe("duplicateEstimate", () => {
     ["takes the current tax", "USD", 12_00],
     ["keeps its own tax if the currency has changed", "CAD", 0],
   ])("%s", async (_description, currency, expectedTaxCents) => {
-    await context.database.runTransaction((handle) =>
-      businessProfileTable.update(handle, BUSINESS_PROFILE_ID, { currency, taxes: [buildTax()] }),
-    );
+    await updateTestProfile(context, { currency, taxes: [buildTax()] });
     const nextJobId = await duplicateEstimate(context, { estimateId, customerId });
     expect((await getTestEstimate(context, nextJobId)).taxCents).toBe(expectedTaxCents);
   });

@@ -1,6 +1,6 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
-import { buildLineItem, buildTax, createTestEstimate } from "../../../dev/testing/fixtures";
-import { businessProfileTable, estimatesTable, lineItemsTable } from "../../database/tables";
+import { buildLineItem, buildTax, createTestEstimate, updateTestProfile } from "../../../dev/testing/fixtures";
+import { estimatesTable, lineItemsTable } from "../../database/tables";
 import { addLineItems } from "./addLineItems";
 import { editEstimate } from "./editEstimate";
 import { getEstimateRecord } from "./getEstimateRecord";
@@ -22,7 +22,7 @@ test("an edit stores the new total for lists", async () => {
 });
 
 test("an estimate keeps its taxes when the profile changes", async () => {
-  await context.database.runTransaction((handle) => businessProfileTable.update(handle, 1, { taxes: [buildTax()] }));
+  await updateTestProfile(context, { taxes: [buildTax()] });
   expect((await getRecord()).totals.taxCents).toBe(0);
 });
 

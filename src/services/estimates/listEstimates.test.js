@@ -1,8 +1,7 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createSentEstimate, signTestEstimate } from "../../../dev/testing/estimateFixtures";
-import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
+import { createTestCustomer, createTestEstimate, updateTestProfile } from "../../../dev/testing/fixtures";
 import { advanceCounter } from "../../database/repositories/counterRepository";
-import { businessProfileTable } from "../../database/tables";
 import { formatQuoteNumber } from "../../domain/documentNumbers";
 import { updateEstimateDetails } from "../editor/estimateDetails";
 import { convertEstimateToInvoice } from "../invoices/convertEstimateToInvoice";
@@ -26,7 +25,7 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-test("two estimates and a variant are numbered past Q-9999 and listed numerically, newest first", async () => {
+test("estimates are listed newest first by number, also past Q-9999", async () => {
   await context.database.runTransaction((handle) => advanceCounter(handle, "quote", 9999));
   await createTestEstimate(context);
   await createVariant(context, { estimateId: await createTestEstimate(context) });
@@ -94,7 +93,7 @@ describe("getEstimateSummary", () => {
 
   test("keeps currencies apart", async () => {
     await createTestEstimate(context);
-    await context.database.runTransaction((handle) => businessProfileTable.update(handle, 1, { currency: "CAD" }));
+    await updateTestProfile(context, { currency: "CAD" });
     await createTestEstimate(context);
     expect((await getTotals("draft")).map((total) => total.totalCents)).toEqual([100_00, 100_00]);
   });

@@ -1,8 +1,7 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
-import { buildLineItem, buildTax, createTestEstimate } from "../../../dev/testing/fixtures";
+import { buildLineItem, buildTax, createTestEstimate, updateTestProfile } from "../../../dev/testing/fixtures";
 import { acceptTestEstimate, createJobInvoice, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
-import { BUSINESS_PROFILE_ID } from "../../database/repositories/businessProfileRepository";
-import { businessProfileTable, customersTable } from "../../database/tables";
+import { customersTable } from "../../database/tables";
 import { updateEstimateDetails } from "../editor/estimateDetails";
 import { addLineItems } from "../estimates/addLineItems";
 import { getEstimateRecord } from "../estimates/getEstimateRecord";
@@ -89,9 +88,7 @@ test("stamps a void invoice", async () => {
 test("is unchanged by later changes to the profile", async () => {
   const invoice = await createInvoice();
   const textAtIssue = await readText(invoice);
-  await context.database.runTransaction((handle) =>
-    businessProfileTable.update(handle, BUSINESS_PROFILE_ID, { name: "Renamed", paymentInstructions: "Cash only" }),
-  );
+  await updateTestProfile(context, { name: "Renamed", paymentInstructions: "Cash only" });
   expect(await readText(invoice)).toBe(textAtIssue);
 });
 

@@ -2,11 +2,13 @@ import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import {
   acceptReplacement,
+  acceptTestEstimate,
   buildPayment,
   createAcceptedJob,
   createJobInvoice,
   recordTestPayment,
 } from "../../../dev/testing/invoiceFixtures";
+import { createVariant } from "../estimates/copyEstimate";
 import { getEstimateRecord } from "../estimates/getEstimateRecord";
 import { getAccount } from "../payments/account";
 import { convertEstimateToInvoice } from "./convertEstimateToInvoice";
@@ -67,6 +69,13 @@ describe("converting", () => {
 
   test("refuses an estimate that is not accepted", async () => {
     const estimateId = await createTestEstimate(context);
+    await expect(convertEstimateToInvoice(context, { estimateId })).rejects.toThrow("is not the accepted estimate");
+  });
+
+  test("refuses a variant that was not chosen", async () => {
+    const estimateId = await createTestEstimate(context);
+    await acceptTestEstimate(context, await createVariant(context, { estimateId }));
+
     await expect(convertEstimateToInvoice(context, { estimateId })).rejects.toThrow("is not the accepted estimate");
   });
 

@@ -2,7 +2,7 @@ import { createTestContext } from "../../../dev/testing/createTestContext";
 import { createTestCustomer } from "../../../dev/testing/fixtures";
 import { createContractInvoice, createJobInvoice, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
 import { advanceCounter } from "../../database/repositories/counterRepository";
-import { customersTable } from "../../database/tables";
+import { updateCustomer } from "../customers/editCustomer";
 import { getUnsentInvoiceCount, markInvoiceSent } from "./invoiceSending";
 import { getInvoiceSummary, listInvoices } from "./listInvoices";
 import { voidInvoice } from "./voidInvoice";
@@ -47,7 +47,7 @@ test.each([
 });
 
 test("finds a renamed customer's invoice by its number and the new name", async () => {
-  await context.database.runTransaction((handle) => customersTable.update(handle, customerId, { searchText: "rosa" }));
+  await updateCustomer(context, { customerId, values: { name: "Rosa" } });
   expect(await listNumbers({ searchText: "Q-0001 Rosa" })).toEqual([1]);
 });
 

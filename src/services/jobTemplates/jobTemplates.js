@@ -43,7 +43,9 @@ export function getJobTemplate(context, { jobTemplateId }) {
   });
 }
 
-/** Returns `{ template, line }` for the line at `lineIndex` or a new line, with `libraryItemId` as its item if given. */
+/**
+ * Returns `{ template, line }` for the line at `lineIndex` or a new line, with `libraryItemId` as its item if given.
+ */
 export async function getTemplateLineDraft(context, { jobTemplateId, lineIndex, libraryItemId }) {
   const template = await getJobTemplate(context, { jobTemplateId });
   const storedLine = template?.lines[lineIndex];

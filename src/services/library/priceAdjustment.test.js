@@ -56,10 +56,16 @@ test("a second adjustment replaces the undo point", async () => {
   expect(await getMulchPrice()).toBe(5280);
 });
 
-test("the summary offers undo until the adjustment is kept", async () => {
+test("the summary offers to undo an adjustment", async () => {
   await adjustLibraryPrices(context, { percent: "-5" });
+
   expect((await getLibrarySummary(context)).undoablePercent).toBe("-5");
+});
+
+test("an adjustment that was kept cannot be undone", async () => {
+  await adjustLibraryPrices(context, { percent: "-5" });
   await keepPriceAdjustment(context);
+
   expect((await getLibrarySummary(context)).undoablePercent).toBeNull();
 });
 

@@ -132,7 +132,7 @@ describe("deleting a measurement", () => {
     expect((await getRecord()).measurements).toEqual(expected);
   });
 
-  test("and undoing it lets the lines follow the measurement again", async () => {
+  test("does not stop the lines from following it after Undo", async () => {
     const measurements = await deleteMeasurement(context, { estimateId, measurementId: bedId });
     await restoreMeasurements(context, { estimateId, measurements });
     await resizeBed(30, 10);

@@ -153,11 +153,21 @@ describe("banners", () => {
     expect(await listKinds()).toEqual([]);
   });
 
-  test("stay dismissed, except that of the backup, which returns after a week", async () => {
-    for (const { id } of await listReminderBanners(context)) await dismissReminderBanner(context, { reminderId: id });
-    controls.setDate("2027-05-14");
-    expect(await listKinds()).toEqual([]);
-    controls.setDate("2027-05-15");
-    expect(await listKinds()).toEqual(["backup"]);
+  describe("that were dismissed", () => {
+    beforeEach(async () => {
+      for (const { id } of await listReminderBanners(context)) await dismissReminderBanner(context, { reminderId: id });
+    });
+
+    test("stay hidden for a week", async () => {
+      controls.setDate("2027-05-14");
+
+      expect(await listKinds()).toEqual([]);
+    });
+
+    test("return after a week only for the backup", async () => {
+      controls.setDate("2027-05-15");
+
+      expect(await listKinds()).toEqual(["backup"]);
+    });
   });
 });

@@ -40,7 +40,10 @@ export async function readRange(reader, offset, length) {
 }
 
 export function assertSignature(range, index, { signature }) {
-  if (range.getUint32(index) !== signature) throw new ZipError(`Expected signature ${signature} at index ${index}`);
+  const actualSignature = range.getUint32(index);
+  if (actualSignature !== signature) {
+    throw new ZipError(`Expected signature ${signature} at index ${index}, read ${actualSignature}`);
+  }
 }
 
 async function hasZipSignature(reader) {
@@ -57,8 +60,10 @@ async function readEndRecord(reader) {
 
   let index = tailLength - END_RECORD.byteCount;
   while (index >= 0 && !isEndRecordAt(index)) index -= 1;
-  if (index < 0)
-    throw new ZipError("No end of central directory", (await hasZipSignature(reader)) ? "damaged" : "notZip");
+  if (index < 0) {
+    const code = (await hasZipSignature(reader)) ? "damaged" : "notZip";
+    throw new ZipError(`No end of central directory within tailLength ${tailLength}`, code);
+  }
 
   const locatorIndex = index - ZIP64_LOCATOR.byteCount;
   if (locatorIndex < 0 || tail.getUint32(locatorIndex) !== ZIP64_LOCATOR.signature) {

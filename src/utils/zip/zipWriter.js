@@ -39,8 +39,8 @@ export function createZipWriter(write, modifiedAt) {
 
   return {
     /**
-     * Returns `appendBytes(bytes, isFinal)` for a new entry. A known `crc32` avoids calculating it in JavaScript, which is
-     * by far the slowest part of writing.
+     * Returns `appendBytes(bytes, isFinal)` for a new entry. A known `crc32` avoids calculating it in JavaScript, which
+     * is by far the slowest part of writing.
      */
     startEntry(name, crc32) {
       const entry = { filename: name, compression: STORED_METHOD, mtime, size: 0, crc: crc32 ?? 0 };

@@ -20,7 +20,10 @@ function parseKeywordCell(cell, find, noun, choices) {
 function assertWellFormed({ cells, lineNumber, lastLineNumber, hasMalformedQuotes }, columnCount) {
   if (hasMalformedQuotes) {
     const consequence = lastLineNumber > lineNumber ? ` Everything down to line ${lastLineNumber} was skipped.` : "";
-    throw new CsvError("malformed quotes", `A quotation mark is not closed properly.${consequence}`);
+    throw new CsvError(
+      `malformed quotes at lineNumber ${lineNumber}`,
+      `A quotation mark is not closed properly.${consequence}`,
+    );
   }
   if (cells.length > columnCount && cells.slice(columnCount).some((cell) => cell.trim() !== "")) {
     throw new CsvError(

@@ -1,6 +1,7 @@
 /**
- * `name` and `potSize` are a string, or `{ imperial, metric }` where the two differ. `unit` is a key of UNITS[unitSystem],
- * such as "area", or a unit that both systems share. `key` is the base of the stored id and must never change.
+ * `name` and `potSize` are a string, or `{ imperial, metric }` where the two differ. `unit` is a key of
+ * UNITS[unitSystem], such as "area", or a unit that both systems share. `key` is the base of the stored id and must
+ * never change.
  */
 function defineSeedItem(costClass, key, name, unit, options) {
   return { key, name, unit, costClass, potSize: null, material: null, ...options };
