@@ -1,9 +1,8 @@
 import { getTaxNumberLabel, localizeWords } from "../domain/regionalWords";
 import { formatMoney } from "../utils/money";
+import { joinDetails } from "../utils/text";
 import { html } from "./html";
 import { renderParagraph } from "./textBlocks";
-
-const joinDetails = (details) => details.filter(Boolean).join(" · ");
 
 function formatInsurance({ insurer, policyNumber }) {
   if (!insurer) return policyNumber && `Insurance policy ${policyNumber}`;

@@ -1,13 +1,13 @@
 import { formatDate } from "../../utils/dates";
 import { formatMoney } from "../../utils/money";
-import { joinWithAnd } from "../../utils/text";
+import { joinDetails, joinWithAnd } from "../../utils/text";
 import { html } from "../html";
 import { renderLetterhead, renderSummaryRow } from "../letterhead";
 import { renderAmountTable, renderTotals } from "../tables";
 import { renderCallout, renderTextBlock } from "../textBlocks";
 
 export function formatEstimateTitle({ title, variantLabel }) {
-  return [title, variantLabel].filter(Boolean).join(" · ");
+  return joinDetails([title, variantLabel]);
 }
 
 function listRequiredRows({ priceDetail, sections, fees, requiredCents }) {

@@ -1,3 +1,4 @@
+import { joinDetails } from "../../utils/text";
 import { renderDocument } from "../documentShell";
 import { html } from "../html";
 import { renderComparisonPage } from "./comparisonPage";
@@ -23,7 +24,7 @@ function renderDetailPage({ business, customer }, reference, parts) {
   if (parts.length === 0) return null;
   return html`<div class="running-header">
       <p class="strong">${business.name}</p>
-      <p class="number muted">${[reference, customer.name].filter(Boolean).join(" · ")}</p>
+      <p class="number muted">${joinDetails([reference, customer.name])}</p>
     </div>
     ${parts.map(renderPart)}`;
 }

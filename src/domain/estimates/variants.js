@@ -1,4 +1,5 @@
 import { formatMoney } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
 import { formatQuoteNumber } from "../documentNumbers";
 import { isCurrentAccepted, isEstimateOpen } from "./estimateStatus";
 
@@ -26,7 +27,7 @@ export function getOriginalLabel({ variantLabel }, newVariantLabel) {
 
 /** "Q-0042 · Better · Front beds and patio" */
 export function formatEstimateSubtitle({ quoteNumber, variantLabel, title }) {
-  return [formatQuoteNumber(quoteNumber), variantLabel, title].filter(Boolean).join(" · ");
+  return joinDetails([formatQuoteNumber(quoteNumber), variantLabel, title]);
 }
 
 /** The accepted variant that `estimate` replaced, or would replace if it were accepted. */

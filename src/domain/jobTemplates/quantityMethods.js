@@ -1,6 +1,7 @@
 // A quantity method is one way in which a template line can get its quantity, as offered in the line's form.
 import { z } from "zod";
 
+import { joinDetails } from "../../utils/text";
 import { createDecimalField } from "../fields";
 import { MATERIALS } from "../materials/materials";
 import { listRuleParameters } from "../materials/quantityRuleParameters";
@@ -112,5 +113,5 @@ export function describeTemplateLine(line, unitSystem) {
     const unitText = parameter.unit === "%" ? "%" : ` ${parameter.unit ?? ""}`;
     return `${parameter.label} ${value}${unitText}`.trim();
   });
-  return (method.kind === null ? parameterTexts : [method.label, ...parameterTexts]).join(" · ");
+  return joinDetails([method.kind !== null && method.label, ...parameterTexts]);
 }

@@ -1,5 +1,5 @@
 import { formatMoney, sumCents } from "../../utils/money";
-import { formatCount } from "../../utils/text";
+import { formatCount, joinDetails } from "../../utils/text";
 import { describeRuleMeasurements } from "../measurement/describeMeasurement";
 import { calculateLineAmount } from "../pricing/calculateTotals";
 import { SECTIONS } from "../sections";
@@ -8,8 +8,6 @@ import { getOptionName, listIncludedLineItems } from "./options";
 
 // The Lines list is flat: a "section" row, then a "line" row for each of its lines, or one "option" row for the lines
 // that belong to an option group of several.
-
-const joinDetails = (...details) => details.filter(Boolean).join(" · ");
 
 function describeMeasurements(lineItems, measurements) {
   const measurementIds = [...new Set(lineItems.flatMap((line) => line.quantityRule?.measurementIds ?? []))];
@@ -23,11 +21,11 @@ function buildLineRow(lineItem, optionGroup, { measurements }) {
     type: "line",
     lineItemIds: [lineItem.id],
     title: formatLineName(lineItem),
-    subtitle: joinDetails(
+    subtitle: joinDetails([
       formatLineRate(lineItem),
       describeMeasurements([lineItem], measurements),
       lineItem.isTaxExempt && "no tax",
-    ),
+    ]),
     amount: isUnpriced ? null : formatMoney(calculateLineAmount(lineItem)),
     optionGroupId: optionGroup?.id ?? null,
     isAccepted: optionGroup?.isAccepted ?? true,
@@ -41,7 +39,10 @@ function buildOptionRow(lineItems, optionGroup, record) {
     type: "option",
     lineItemIds: lineItems.map((line) => line.id),
     title: getOptionName(record, optionGroup),
-    subtitle: joinDetails(formatCount(lineItems.length, "line"), describeMeasurements(lineItems, record.measurements)),
+    subtitle: joinDetails([
+      formatCount(lineItems.length, "line"),
+      describeMeasurements(lineItems, record.measurements),
+    ]),
     amount: hasUnpricedLine ? null : formatMoney(sumCents(lineItems, calculateLineAmount)),
     optionGroupId: optionGroup.id,
     isAccepted: optionGroup.isAccepted,

@@ -1,6 +1,7 @@
 import Big from "big.js";
 
 import { formatDecimal, toBig } from "../../utils/decimal";
+import { joinDetails } from "../../utils/text";
 import { UNITS } from "../units";
 import { getNetArea, hasArea, listCutOuts } from "./measurementTotals";
 
@@ -60,13 +61,11 @@ function describeMethod({ method, dimensionA, dimensionB, dimensionC, plusMinusA
 function describeDetail(measurement, parent) {
   const { method, perimeter, unitSystem } = measurement;
   const hasEdge = !parent && perimeter && hasArea(measurement) && method !== "walk";
-  return [
+  return joinDetails([
     parent && `Cut out of ${parent.label}`,
     describeMethod(measurement),
     hasEdge && `${formatLength(perimeter, unitSystem)} edge`,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ]);
 }
 
 /** The texts of a measurement in lists and documents. `measurements` is its whole set, for cut-outs. */
