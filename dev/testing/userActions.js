@@ -27,3 +27,8 @@ export async function drawStroke(label) {
     gesture.end({ x: 200, y: 120 });
   });
 }
+
+/** Waits for the editor's bottom bar to show `amount`, such as "$250.00", as a total without tax. */
+export function findEditorTotal(amount) {
+  return screen.findByRole("button", { name: `Total, ${amount}. Show breakdown` });
+}

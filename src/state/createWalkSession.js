@@ -72,7 +72,7 @@ export function createWalkSession({ appState, keepAwake, links, location }) {
         }
         set({ access });
       } catch {
-        set({ access: "failed" });
+        if (activeWatch === watch) set({ access: "failed" });
       }
     }
 

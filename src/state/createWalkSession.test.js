@@ -124,3 +124,15 @@ test("a subscription that arrives after closing is removed", async () => {
   await openSession();
   expect(unsubscribe).toHaveBeenCalledTimes(1);
 });
+
+test("a request that fails after a retry has succeeded does not revoke access", async () => {
+  const firstRequest = Promise.withResolvers();
+  jest.spyOn(device.location, "requestPermission").mockReturnValueOnce(firstRequest.promise);
+  await openSession();
+  getState().retryAccess();
+  await jest.advanceTimersByTimeAsync(10);
+
+  firstRequest.reject(new Error("Request superseded"));
+  await jest.advanceTimersByTimeAsync(10);
+  expect(getState().access).toBe("granted");
+});

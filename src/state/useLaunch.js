@@ -6,11 +6,16 @@ const PENDING_LAUNCH = { context: null, error: null };
 
 // Android mounts the app again when it recreates the activity, as after the camera. Work from the earlier mount can
 // still be running on the same native connection, so both must share one transaction queue.
-const contextsByDevice = new WeakMap();
+const contextPromisesByDevice = new WeakMap();
 
 async function getServiceContext(device) {
-  if (!contextsByDevice.has(device)) contextsByDevice.set(device, await createServiceContext(device));
-  return contextsByDevice.get(device);
+  if (!contextPromisesByDevice.has(device)) contextPromisesByDevice.set(device, createServiceContext(device));
+  try {
+    return await contextPromisesByDevice.get(device);
+  } catch (error) {
+    contextPromisesByDevice.delete(device);
+    throw error;
+  }
 }
 
 /** Opens the database. Returns `{ context, error, retryLaunch }`; both values are null while it opens. */

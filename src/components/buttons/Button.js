@@ -28,7 +28,6 @@ export function Button({
   const isLargeText = useIsLargeText();
   const isSmall = size === "small";
   const leadingIcon = icon ? <Icon name={icon} size={isSmall ? 18 : 20} color={color} /> : null;
-  const titleStyle = isSmall ? styles.smallTitle : variant === "primary" && styles.primaryTitle;
 
   return (
     <Touchable
@@ -40,7 +39,13 @@ export function Button({
       {({ isPending }) => (
         <>
           {isPending ? <DelayedSpinner color={color}>{leadingIcon}</DelayedSpinner> : leadingIcon}
-          <Text variant="row" weight="bold" align="center" color={color} style={[styles.title, titleStyle]}>
+          <Text
+            variant="row"
+            weight="bold"
+            align="center"
+            color={color}
+            style={[styles.title, variant === "primary" && styles.primaryTitle, isSmall && styles.smallTitle]}
+          >
             {title}
           </Text>
           {trailingIcon && !isLargeText ? <Icon name={trailingIcon} color={color} /> : null}

@@ -37,7 +37,7 @@ export function CustomerPickerScreen({ navigation, route }) {
     navigation.replace(...nextRoute);
   }
 
-  // One guard for all the rows: two rows tapped in quick succession must not create two estimates.
+  // The rows and Save share one guard: two of them tapped in quick succession must not create two estimates.
   const [selectCustomer] = useGuardedHandler(continueWithCustomer);
 
   async function saveCustomer(values) {
@@ -46,7 +46,7 @@ export function CustomerPickerScreen({ navigation, route }) {
     if (isRetry) await runService(updateCustomer, { customerId: savedCustomer.id, values });
     const customerId = isRetry ? savedCustomer.id : await runService(createCustomer, values);
     setSavedCustomer({ id: customerId, name: values.name });
-    await continueWithCustomer(customerId);
+    await selectCustomer(customerId);
   }
 
   return (

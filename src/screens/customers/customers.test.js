@@ -1,9 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { createTestContract } from "../../../dev/testing/contractFixtures";
 import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { fillField, openMainTab, pressControl } from "../../../dev/testing/userActions";
 import { getCustomerCounts } from "../../services/customers/listCustomers";
+import { listEstimates } from "../../services/estimates/listEstimates";
 
 async function createCustomerWithEstimate(context) {
   const customerId = await createTestCustomer(context, { phone: "(608) 555-0142" });
@@ -64,4 +65,18 @@ test("retrying after the estimate failed to save does not duplicate the customer
   await pressControl("Save customer");
   await screen.findByRole("heading", { name: "Birch Lane" });
   expect((await getCustomerCounts(context)).activeCount).toBe(1);
+});
+
+test("a row tapped while a new customer's estimate is being created does not create another", async () => {
+  const { context, device } = await renderApp({ prepare: createTestCustomer });
+  await pressControl("New estimate");
+  await fillField("Customer name", "Lakeside");
+  await screen.findByText("Already a customer?");
+  device.controls.pauseNext("database.runAsync", { skipCount: 1 });
+  await pressControl("Save customer");
+  await pressControl(/Lakeside Dental/);
+  await act(() => device.controls.resume());
+
+  await screen.findByRole("tab", { name: "Measure" });
+  expect(await listEstimates(context, { status: "draft", searchText: "", offset: 0, limit: 10 })).toHaveLength(1);
 });

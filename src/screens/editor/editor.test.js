@@ -2,13 +2,12 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
-import { fillField, pressControl } from "../../../dev/testing/userActions";
+import { fillField, findEditorTotal, pressControl } from "../../../dev/testing/userActions";
 import * as listRowModule from "../../components/lists/ListRow";
 import { addLineItems } from "../../services/estimates/addLineItems";
 
 const TWO_LINES = [{ description: "Mulch", unitCostCents: 60_00 }, { description: "Edging" }];
 
-const findTotal = (amount) => screen.findByRole("button", { name: `Total, ${amount}. Show breakdown` });
 const listHandleLabels = () =>
   screen.getAllByRole("button", { name: /^Move or change/ }).map((handle) => handle.props.accessibilityLabel);
 
@@ -30,7 +29,7 @@ test("a changed quantity changes the total", async () => {
   await pressControl(/^Mulch/);
   await fillField("Quantity", "2.5");
   await pressControl("Save line");
-  expect(await findTotal("$350.00")).toBeOnTheScreen();
+  expect(await findEditorTotal("$350.00")).toBeOnTheScreen();
 });
 
 test("a screen reader can move a line", async () => {
@@ -55,7 +54,7 @@ describe("with 200 lines", () => {
     await fillField("Price", "150");
     listRowSpy.mockClear();
     await pressControl("Save line");
-    await findTotal("$20,050.00");
+    await findEditorTotal("$20,050.00");
     const lineTitles = listRowSpy.mock.calls.map(([{ title }]) => title).filter((title) => title.startsWith("Line "));
     expect(lineTitles).toEqual(["Line 3"]);
   });
@@ -66,7 +65,7 @@ test("an option is unticked on its own screen", async () => {
   await pressControl(/^Patio/);
   await pressControl(/Starts ticked/, "switch");
   await pressControl("Back");
-  expect(await findTotal("$200.00")).toBeOnTheScreen();
+  expect(await findEditorTotal("$200.00")).toBeOnTheScreen();
 });
 
 test("a fee is added to the total", async () => {
@@ -75,7 +74,7 @@ test("a fee is added to the total", async () => {
   await pressControl("Add delivery");
   await fillField("Amount", "75");
   await pressControl("Save fee");
-  expect(await findTotal("$275.00")).toBeOnTheScreen();
+  expect(await findEditorTotal("$275.00")).toBeOnTheScreen();
 });
 
 test("a tax is set for this estimate", async () => {

@@ -3,12 +3,10 @@ import { render, screen } from "@testing-library/react-native";
 import { App } from "../../../App";
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
-import { fillField, pressControl } from "../../../dev/testing/userActions";
+import { fillField, findEditorTotal, pressControl } from "../../../dev/testing/userActions";
 import { takeFormDraft } from "../../services/editor/formDraft";
 
 let app;
-
-const findTotal = (amount) => screen.findByRole("button", { name: `Total, ${amount}. Show breakdown` });
 
 async function restartApp() {
   await screen.unmount();
@@ -25,7 +23,7 @@ beforeEach(async () => {
 test("a line that was being edited when the app closed opens again, and can be saved", async () => {
   await restartApp();
   await pressControl("Save line");
-  expect(await findTotal("$250.00")).toBeOnTheScreen();
+  expect(await findEditorTotal("$250.00")).toBeOnTheScreen();
 });
 
 test("a recovered form is kept through another restart", async () => {
@@ -37,7 +35,7 @@ test("a recovered form is kept through another restart", async () => {
 
 test("a saved form is not opened again", async () => {
   await pressControl("Save line");
-  await findTotal("$250.00");
+  await findEditorTotal("$250.00");
   expect(await takeFormDraft(app.context)).toBeNull();
 });
 
@@ -46,13 +44,13 @@ test("a recovered form that is discarded is not opened again", async () => {
   await screen.findByDisplayValue("2.5");
   await pressControl("Close");
   await pressControl("Discard");
-  await findTotal("$100.00");
+  await findEditorTotal("$100.00");
   expect(await takeFormDraft(app.context)).toBeNull();
 });
 
 test("a form whose text was typed back to the saved value is not opened again", async () => {
   await fillField("Quantity", "1");
   await pressControl("Close");
-  await findTotal("$100.00");
+  await findEditorTotal("$100.00");
   expect(await takeFormDraft(app.context)).toBeNull();
 });

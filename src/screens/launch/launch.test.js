@@ -28,6 +28,16 @@ test("a second mount does not open the database again", async () => {
   expect(openDatabase).not.toHaveBeenCalled();
 });
 
+test("a mount while the database is opening does not open it again", async () => {
+  const { device } = await createTestContext();
+  const openDatabase = jest.spyOn(device.database, "open").mockReturnValue(new Promise(() => {}));
+  await render(<App device={device} />);
+  await screen.unmount();
+
+  await render(<App device={device} />);
+  expect(openDatabase).toHaveBeenCalledTimes(1);
+});
+
 test("the error boundary renders its children again on request", async () => {
   const getText = jest.fn(() => {
     throw new Error("render failed");

@@ -60,11 +60,15 @@ test("Present shows no cost or margin", async () => {
   expect(screen.queryByText(/731\.19|cost|margin/i)).toBeNull();
 });
 
-test("the lock button leaves Present only after a confirmation", async () => {
+test("Stay keeps Present open", async () => {
   await renderPresent();
   await pressControl("Leave customer view");
   await pressControl("Stay");
   expect(screen.getByRole("button", { name: "Accept and sign" })).toBeOnTheScreen();
+});
+
+test("Leave returns to the estimate", async () => {
+  await renderPresent();
   await pressControl("Leave customer view");
   await pressControl("Leave");
   expect(await screen.findByRole("button", { name: "View PDF" })).toBeOnTheScreen();

@@ -16,6 +16,9 @@ export function DonutChart({ segments, children }) {
   const lengthPerCount = CIRCUMFERENCE / sumCounts(segments);
   const gap = visibleSegments.length > 1 ? SEGMENT_GAP : 0;
 
+  // An SVG circle's stroke starts 90 degrees clockwise from the top.
+  const getStartAngle = (index) => (360 * sumCounts(visibleSegments.slice(0, index))) / sumCounts(segments) - 90;
+
   return (
     <View style={styles.frame}>
       <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill} aria-hidden>
@@ -29,7 +32,7 @@ export function DonutChart({ segments, children }) {
             stroke={color}
             strokeWidth={STROKE_WIDTH}
             strokeDasharray={[Math.max(count * lengthPerCount - gap, 1), CIRCUMFERENCE]}
-            transform={`rotate(${(360 * sumCounts(visibleSegments.slice(0, index))) / sumCounts(segments) - 90} ${CENTER} ${CENTER})`}
+            transform={`rotate(${getStartAngle(index)} ${CENTER} ${CENTER})`}
           />
         ))}
       </Svg>

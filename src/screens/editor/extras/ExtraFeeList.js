@@ -9,9 +9,9 @@ import { OptionBadge } from "../options/OptionBadge";
 import { FEE_APPEARANCE } from "./feeAppearance";
 
 /** A fee that belongs to one of `optionGroups` is marked as optional. */
-export function ExtraFeeList({ estimateId, extraFees, optionGroups = [] }) {
+export function ExtraFeeList({ estimate, extraFees, optionGroups = [] }) {
   const navigation = useNavigation();
-  const localize = useWordLocalizer();
+  const localize = useWordLocalizer(estimate.currency);
   if (extraFees.length === 0) return null;
 
   function renderFee({ id, kind, description, amountCents, optionGroupId }) {
@@ -25,7 +25,7 @@ export function ExtraFeeList({ estimateId, extraFees, optionGroups = [] }) {
         titleAccessory={optionGroup && <OptionBadge isAccepted={optionGroup.isAccepted} />}
         subtitle={joinDetails([description, optionGroup?.name && `With ${optionGroup.name}`])}
         value={formatMoney(amountCents)}
-        onPress={() => navigation.navigate("ExtraFeeForm", { estimateId, extraFeeId: id })}
+        onPress={() => navigation.navigate("ExtraFeeForm", { estimateId: estimate.id, extraFeeId: id })}
       />
     );
   }

@@ -63,7 +63,7 @@ export function ExtrasTab({ record }) {
           />
         ))}
       </ActionTileRow>
-      <ExtraFeeList estimateId={estimateId} extraFees={extraFees} optionGroups={optionGroups} />
+      <ExtraFeeList estimate={estimate} extraFees={extraFees} optionGroups={optionGroups} />
       <AmountRuleFields
         title="Fuel surcharge"
         icon="speedometer"

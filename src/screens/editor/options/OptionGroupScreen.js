@@ -93,7 +93,7 @@ function OptionGroup({ record, optionGroup, navigation }) {
         footer={
           <>
             <SectionHeader title="Fees" action={{ title: "Add fee", onPress: openRoute("ExtraFeeForm") }} />
-            <ExtraFeeList estimateId={estimateId} extraFees={extraFees} />
+            <ExtraFeeList estimate={record.estimate} extraFees={extraFees} />
           </>
         }
       />
