@@ -1,32 +1,29 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildContractLines, createTestContract } from "../../../dev/testing/contractFixtures";
 import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
 import { acceptTestEstimate } from "../../../dev/testing/invoiceFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
+import { fillField, openMainTab, pressControl } from "../../../dev/testing/userActions";
 
 async function openContractsTab(prepare) {
   await renderApp({ date: "2027-05-12", prepare });
-  await userEvent.press(await screen.findByText("Contracts"));
+  await openMainTab("Contracts");
 }
 
 test("the form saves a contract and opens it", async () => {
   await openContractsTab(createTestCustomer);
-  await pressControl("button", "New contract");
-  await pressControl("button", /Lakeside Dental/);
-  await userEvent.paste(await screen.findByLabelText("Service"), "Mowing");
-  await userEvent.paste(screen.getByLabelText("Service price"), "50");
-  await pressControl("button", "Save contract");
+  await pressControl("New contract");
+  await pressControl(/Lakeside Dental/);
+  await fillField("Service", "Mowing");
+  await fillField("Service price", "50");
+  await pressControl("Save contract");
   expect(await screen.findByText("Every Wed")).toBeOnTheScreen();
 });
 
 test("one tap ticks a visit of this week", async () => {
   await openContractsTab(createTestContract);
-  await pressControl("checkbox", "Lakeside Dental, Tue, May 11");
+  await pressControl("Lakeside Dental, Tue, May 11", "checkbox");
   expect(
     await screen.findByRole("checkbox", { name: "Lakeside Dental, Tue, May 11", checked: true }),
   ).toBeOnTheScreen();
@@ -34,31 +31,31 @@ test("one tap ticks a visit of this week", async () => {
 
 test("a past visit can be moved from the list of undecided visits", async () => {
   await openContractsTab(createTestContract);
-  await pressControl("button", "Review past visits");
-  await pressControl("button", "More for Lakeside Dental, Tue, May 4");
-  await pressControl("button", /Move to another day/);
+  await pressControl("Review past visits");
+  await pressControl("More for Lakeside Dental, Tue, May 4");
+  await pressControl(/Move to another day/);
   expect(await screen.findByRole("button", { name: "Save visit" })).toBeOnTheScreen();
 });
 
 test("the billing banner leads to the raised invoices", async () => {
   const terms = { billing: "monthly", lineItems: buildContractLines(300_00), startDate: "2027-04-01" };
   await openContractsTab((context) => createTestContract(context, { ...terms, firstBillingMonth: "2027-04" }));
-  await pressControl("button", "Send invoices");
+  await pressControl("Send invoices");
   expect(await screen.findByText("$300.00")).toBeOnTheScreen();
 });
 
 test("next week lists the visits of the following Monday to Sunday", async () => {
   await openContractsTab(createTestContract);
-  await pressControl("tab", "Next week");
+  await pressControl("Next week", "tab");
   expect(await screen.findByRole("checkbox", { name: "Lakeside Dental, Tue, May 18" })).toBeOnTheScreen();
 });
 
 test("Undo puts back the visits of a skipped day", async () => {
   await openContractsTab(async (context) => [await createTestContract(context), await createTestContract(context)]);
-  await pressControl("button", "All visits on Tue, May 11");
-  await pressControl("button", /Skip all/);
+  await pressControl("All visits on Tue, May 11");
+  await pressControl(/Skip all/);
   await screen.findAllByText("Skipped");
-  await pressControl("button", "Undo");
+  await pressControl("Undo");
   await waitFor(() => expect(screen.getAllByText("Not ticked")).toHaveLength(2));
 });
 
@@ -68,11 +65,11 @@ test("an estimate from which a contract was started links to that contract", asy
     await acceptTestEstimate(context, await createTestEstimate(context, { lineItems }));
   }
   await renderApp({ prepare: createAcceptedMowing });
-  await pressControl("tab", "Accepted");
-  await pressControl("button", /Lakeside Dental/);
-  await pressControl("button", "Start a contract");
-  await pressControl("button", "Save contract");
+  await pressControl("Accepted", "tab");
+  await pressControl(/Lakeside Dental/);
+  await pressControl("Start a contract");
+  await pressControl("Save contract");
   await screen.findByText("Every Wed");
-  await pressControl("button", "Back");
+  await pressControl("Back");
   expect(await screen.findByRole("button", { name: "Open contract" })).toBeOnTheScreen();
 });
