@@ -1,6 +1,7 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { getTestEstimate } from "../../../dev/testing/estimateFixtures";
 import { buildLineItem, createTestEstimate } from "../../../dev/testing/fixtures";
+import { saveExtraFee } from "../editor/extraFees";
 import { acceptEstimate } from "./acceptEstimate";
 import { addLineItems } from "./addLineItems";
 import { createVariant } from "./copyEstimate";
@@ -46,5 +47,13 @@ test("leaves an option of another name ticked", async () => {
 test("leaves an accepted variant unchanged", async () => {
   await acceptEstimate(context, { estimateId: originalId, acceptanceNote: "Said yes by phone" });
   await untickLastOption(await createVariant(context, { estimateId: originalId }));
+  expect(await getTotalCents(originalId)).toBe(5100_00);
+});
+
+test("unticks a lone optional fee in every open variant", async () => {
+  const option = { id: null, name: "", isAccepted: true };
+  await saveExtraFee(context, { estimateId: originalId, fields: { kind: "dump", amountCents: 75_00 }, option });
+  await untickLastOption(await createVariant(context, { estimateId: originalId }));
+
   expect(await getTotalCents(originalId)).toBe(5100_00);
 });
