@@ -58,5 +58,5 @@ export function RecordCountTable({ columns }) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: 7 },
   label: { flex: 1 },
-  value: { width: "24%" },
+  value: { width: "26%" },
 });
