@@ -10,8 +10,8 @@ import { storeFile } from "../../src/services/files/storeFile";
 import { createTestContext } from "./createTestContext";
 import { createTestEstimate, writeCachedFile } from "./fixtures";
 
-/** Stores `bytes` as a past-work photo, and returns its `files` row. */
-export async function addTestPhoto(context, bytes) {
+/** Stores any `bytes` unchanged as a past-work photo, and returns its `files` row. */
+export async function addUndecodedPhoto(context, bytes) {
   const sourceUri = await writeCachedFile(context, bytes);
   const file = await storeFile(context, { sourceUri, mimeType: "image/jpeg" });
   const { id, createdAt } = file;
@@ -26,8 +26,8 @@ export async function addTestPhoto(context, bytes) {
 export async function createFilledContext(name = "Evergreen Yard Co.") {
   const context = await createTestContext({ profile: { name } });
   await createTestEstimate(context);
-  await addTestPhoto(context, new TextEncoder().encode(`First photo of ${name}`));
-  await addTestPhoto(context, new TextEncoder().encode(`Second photo of ${name}`));
+  await addUndecodedPhoto(context, new TextEncoder().encode(`First photo of ${name}`));
+  await addUndecodedPhoto(context, new TextEncoder().encode(`Second photo of ${name}`));
   return context;
 }
 

@@ -15,6 +15,10 @@ export async function createSentEstimate(context, options) {
   return estimateId;
 }
 
+export function acceptTestEstimate(context, estimateId) {
+  return acceptEstimate(context, { estimateId, acceptanceNote: "Said yes by phone" });
+}
+
 export async function signTestEstimate(context, estimateId, signerName = "Pat Rivera") {
   const signatureUri = await writeCachedFile(context, createPngBytes());
   await acceptEstimate(context, { estimateId, signatureUri, signerName });

@@ -1,17 +1,14 @@
 import { contractsTable, lineItemsTable } from "../../src/database/tables";
 import { getCurrentDate } from "../../src/services/clock";
-import { acceptEstimate } from "../../src/services/estimates/acceptEstimate";
 import { createVariant } from "../../src/services/estimates/copyEstimate";
 import { editEstimate } from "../../src/services/estimates/editEstimate";
 import { convertEstimateToInvoice } from "../../src/services/invoices/convertEstimateToInvoice";
 import { insertContractInvoice } from "../../src/services/invoices/insertInvoice";
 import { recordPayment } from "../../src/services/payments/savePayment";
 import { createTestContract } from "./contractFixtures";
+import { acceptTestEstimate } from "./estimateFixtures";
 import { buildLineItem, createTestEstimate } from "./fixtures";
 
-export function acceptTestEstimate(context, estimateId) {
-  return acceptEstimate(context, { estimateId, acceptanceNote: "Said yes by phone" });
-}
 
 /** Returns the id of an accepted estimate with one line of `amountCents`. */
 export async function createAcceptedJob(context, amountCents, { customerId } = {}) {

@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildContractLines, createTestContract } from "../../../dev/testing/contractFixtures";
+import { acceptTestEstimate } from "../../../dev/testing/estimateFixtures";
 import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
-import { acceptTestEstimate } from "../../../dev/testing/invoiceFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { fillField, openMainTab, pressControl } from "../../../dev/testing/userActions";
 

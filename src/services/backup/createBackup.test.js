@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, unzipSync } from "fflate";
 
 import {
-  addTestPhoto,
+  addUndecodedPhoto,
   createArchiveBytes,
   createFilledContext,
   listCachedFiles,
@@ -32,13 +32,13 @@ describe("createBackup", () => {
   });
 
   test("reports a missing photo and continues", async () => {
-    const photo = await addTestPhoto(context, strToU8("lost"));
+    const photo = await addUndecodedPhoto(context, strToU8("lost"));
     await files.remove(files.getDocumentUri(photo.relativePath));
     expect(await createBackup(context)).toMatchObject({ missingFileCount: 1 });
   });
 
   test("leaves out a photo whose content no longer matches its checksum", async () => {
-    const photo = await addTestPhoto(context, strToU8("intact"));
+    const photo = await addUndecodedPhoto(context, strToU8("intact"));
     await files.writeBytes(files.getDocumentUri(photo.relativePath), strToU8("broken"));
     expect(Object.keys(unzipSync(await createArchiveBytes(context)))).not.toContain(photo.relativePath);
   });

@@ -1,7 +1,7 @@
 import { strToU8, unzipSync, zipSync } from "fflate";
 
 import {
-  addTestPhoto,
+  addUndecodedPhoto,
   createArchiveBytes,
   createFilledContext,
   dumpData,
@@ -42,13 +42,13 @@ test("keeps the restored data after the next launch", async () => {
 
 test("restores a photo that contains zip signatures", async () => {
   const signatures = "PK\x03\x04 PK\x01\x02 PK\x07\x08 PK\x05\x06 PK\x06\x07".repeat(20);
-  await addTestPhoto(source, Uint8Array.from([...strToU8(signatures), ...zipSync({ inner: strToU8("zip") })]));
+  await addUndecodedPhoto(source, Uint8Array.from([...strToU8(signatures), ...zipSync({ inner: strToU8("zip") })]));
   const target = await restoreOnCleanInstall(await createArchiveBytes(source));
   expect(await dumpData(target)).toEqual(await dumpData(source));
 });
 
 test("restores a photo that spans several chunks", async () => {
-  await addTestPhoto(
+  await addUndecodedPhoto(
     source,
     Uint8Array.from({ length: 2_500_000 }, (_value, index) => index % 251),
   );
@@ -72,13 +72,13 @@ test("restores a database with another page size", async () => {
 
 test("reports the photos that were missing when the backup was made", async () => {
   const { files } = source.device;
-  await files.remove(files.getDocumentUri((await addTestPhoto(source, strToU8("lost"))).relativePath));
+  await files.remove(files.getDocumentUri((await addUndecodedPhoto(source, strToU8("lost"))).relativePath));
   expect(await stageArchiveBytes(source, await createArchiveBytes(source))).toMatchObject({ missingFileCount: 1 });
 });
 
 test("repairs a current photo that is damaged", async () => {
   const { files } = source.device;
-  const uri = files.getDocumentUri((await addTestPhoto(source, strToU8("intact"))).relativePath);
+  const uri = files.getDocumentUri((await addUndecodedPhoto(source, strToU8("intact"))).relativePath);
   const bytes = await createArchiveBytes(source);
   await files.writeBytes(uri, strToU8("broken"));
   await restoreArchiveBytes(source, bytes);

@@ -1,8 +1,9 @@
 import * as fc from "fast-check";
 
 import { createTestContext } from "../../../dev/testing/createTestContext";
+import { acceptTestEstimate } from "../../../dev/testing/estimateFixtures";
 import { buildLineItem, buildTax, createTestEstimate } from "../../../dev/testing/fixtures";
-import { acceptTestEstimate, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
+import { recordTestPayment } from "../../../dev/testing/invoiceFixtures";
 import { buildRectangleValues } from "../../../dev/testing/measurementFixtures";
 import { addTestPhoto } from "../../../dev/testing/mediaFixtures";
 import { estimatesTable } from "../../database/tables";

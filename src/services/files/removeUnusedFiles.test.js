@@ -1,7 +1,7 @@
 import { addHours } from "date-fns/addHours";
 import { strToU8 } from "fflate";
 
-import { addTestPhoto } from "../../../dev/testing/backupFixtures";
+import { addUndecodedPhoto } from "../../../dev/testing/backupFixtures";
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { photosTable } from "../../database/tables";
 import { createBackup } from "../backup/createBackup";
@@ -31,18 +31,18 @@ async function writeFile(uri) {
 const deletePhoto = ({ id }) => context.database.runTransaction((handle) => photosTable.remove(handle, id));
 
 test("keeps the file of a photo", async () => {
-  const file = await addTestPhoto(context, strToU8("photo"));
+  const file = await addUndecodedPhoto(context, strToU8("photo"));
   expect(await existsAfterCleanup(files.getDocumentUri(file.relativePath), { ageHours: 999 })).toBe(true);
 });
 
 test("removes the file of a deleted photo", async () => {
-  const file = await addTestPhoto(context, strToU8("photo"));
+  const file = await addUndecodedPhoto(context, strToU8("photo"));
   await deletePhoto(file);
   expect(await existsAfterCleanup(files.getDocumentUri(file.relativePath), { ageHours: 2 })).toBe(false);
 });
 
 test("keeps the file of a deleted photo that a snapshot references", async () => {
-  const file = await addTestPhoto(context, strToU8("photo"));
+  const file = await addUndecodedPhoto(context, strToU8("photo"));
   await context.database.runTransaction((handle) =>
     insertSnapshot(handle, context, { content: {}, fileIds: [file.id] }),
   );

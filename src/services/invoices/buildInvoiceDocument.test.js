@@ -1,6 +1,7 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
+import { acceptTestEstimate } from "../../../dev/testing/estimateFixtures";
 import { buildLineItem, buildTax, createTestEstimate, updateTestProfile } from "../../../dev/testing/fixtures";
-import { acceptTestEstimate, createJobInvoice, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
+import { createJobInvoice, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
 import { customersTable } from "../../database/tables";
 import { updateEstimateDetails } from "../editor/estimateDetails";
 import { addLineItems } from "../estimates/addLineItems";
