@@ -29,7 +29,7 @@ test("a payment above the balance is blocked, and the exact balance settles the 
 
 test("a failed save keeps the typed payment", async ({ page, app }) => {
   await openInvoice(page, "Spring mulch");
-  await app.controls.failNext("database.runAsync");
+  await app.controls.setWritesFailing(true);
   await addPayment(page, "125");
   await clickDialogButton(page, "OK");
   await expect(getField(page, "Amount")).toHaveValue("125");

@@ -1,21 +1,12 @@
 import { expect } from "../support/fixtures";
-import {
-  chooseRadio,
-  clickButton,
-  fillFields,
-  getButton,
-  getRadioGroup,
-  getRow,
-  openTab,
-  toggleSwitch,
-} from "./controls";
+import { chooseRadio, clickButton, fillFields, getButton, getRadioGroup, getRow, getTab, openTab, toggleSwitch } from "./controls";
 import { saveNewCustomer } from "./customers";
 
 /** From the Estimates list to the editor of a new customer's draft. */
 export async function startEstimate(page, customer) {
   await clickButton(page, "New estimate");
   await saveNewCustomer(page, customer);
-  await expect(page.getByRole("tab", { name: "Measure" })).toBeVisible();
+  await expect(getTab(page, "Measure")).toBeVisible();
 }
 
 export async function openCustomLineForm(page) {

@@ -1,5 +1,5 @@
 import { expect } from "../support/fixtures";
-import { chooseRadio, clickButton, fillFields, getField, toggleCheckbox, toggleSwitch } from "./controls";
+import { chooseRadio, clickButton, fillFields, getField, getTab, toggleCheckbox, toggleSwitch } from "./controls";
 
 async function continueToStep(page, heading) {
   await clickButton(page, "Continue");
@@ -36,5 +36,5 @@ export async function completeSetup(page, options = {}) {
 
   await fillFields(page, { Deposit: depositPercent, "Payment instructions": paymentInstructions });
   await clickButton(page, "Finish setup");
-  await expect(page.getByRole("tab", { name: "More" })).toBeVisible();
+  await expect(getTab(page, "More")).toBeVisible();
 }

@@ -74,6 +74,7 @@ export function createAppDriver(page, testInfo) {
     controls: new Proxy({}, { get: (_target, name) => callControl.bind(null, name) }),
     /** Sends the app to the background and brings it back on `date`. */
     async resumeOn(date) {
+      await waitForIdle();
       await callControl("setForeground", false);
       await callControl("setDate", date);
       await callControl("setForeground", true);
