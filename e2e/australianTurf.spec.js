@@ -25,10 +25,10 @@ const US_WORDS = /\b(ft|feet|foot|yd|yards?|inch(es)?|lb|sod|labor|dump|check|li
 test.use({ timezoneId: "Australia/Sydney" });
 
 async function expectPdfText(app, expectedTexts) {
-  const { text } = await app.waitForPdf();
+  const { text, widthPt } = await app.waitForPdf();
   for (const expectedText of expectedTexts) expect(text).toContain(expectedText);
   expect(text).not.toMatch(US_WORDS);
-  expect((await app.waitForCall("printing.printToFile")).widthPt).toBe(A4_WIDTH_PT);
+  expect(widthPt).toBe(A4_WIDTH_PT);
 }
 
 // Daylight saving starts in Sydney on 3 October 2027, within the estimate's validity.

@@ -46,6 +46,7 @@ test("a mowing business with two taxes bills a month, sends it and exports it", 
     await clickButton(page, "Send invoices");
     await clickButton(page, "Share INV-0002");
     await clickDialogButton(page, "Mark sent");
+    expect((await app.waitForSharedFile()).name).toBe("INV-0002 Condos du Parc.pdf");
     expect((await app.waitForPdf()).text).toContain("Total (CAD) $1,437.19");
     await clickButton(page, "Email INV-0001");
     await clickDialogButton(page, "Mark sent");

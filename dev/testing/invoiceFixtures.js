@@ -9,7 +9,6 @@ import { createTestContract } from "./contractFixtures";
 import { acceptTestEstimate } from "./estimateFixtures";
 import { buildLineItem, createTestEstimate } from "./fixtures";
 
-
 /** Returns the id of an accepted estimate with one line of `amountCents`. */
 export async function createAcceptedJob(context, amountCents, { customerId } = {}) {
   const estimateId = await createTestEstimate(context, { customerId, lineItems: [{ unitPriceCents: amountCents }] });

@@ -1,5 +1,15 @@
 import { expect } from "../support/fixtures";
-import { chooseRadio, clickButton, fillFields, getButton, getRadioGroup, getRow, getTab, openTab, toggleSwitch } from "./controls";
+import {
+  chooseRadio,
+  clickButton,
+  fillFields,
+  getButton,
+  getRadioGroup,
+  getRow,
+  getTab,
+  openTab,
+  toggleSwitch,
+} from "./controls";
 import { saveNewCustomer } from "./customers";
 
 /** From the Estimates list to the editor of a new customer's draft. */

@@ -28,13 +28,9 @@ export async function raiseAllPrices(page, percent) {
 
 /** From the Library tab; returns the text of the shared file. */
 export async function exportLibrary(page) {
-  const { controls, waitForSharedFile } = getApp(page);
-  const countShares = async () => (await controls.getCalls("sharing.shareFile")).length;
-  const earlierShareCount = await countShares();
   await clickButton(page, "Import or export CSV");
   await clickDialogButton(page, /^Export CSV/);
-  await expect.poll(countShares).toBe(earlierShareCount + 1);
-  return (await waitForSharedFile()).bytes.toString();
+  return (await getApp(page).waitForSharedFile()).bytes.toString();
 }
 
 /** From the Library tab to the import preview. `content` is text or a Buffer. */

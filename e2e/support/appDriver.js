@@ -10,9 +10,11 @@ const PERSISTENT_CONTROLS = ["setDate", "setPermission", "setLocationServicesEna
 export function createAppDriver(page, testInfo) {
   const { baseURL } = testInfo.project.use;
   const launchControls = [];
+  const readCallCounts = new Map();
   let scenario;
 
   async function launch() {
+    readCallCounts.clear();
     await page.addInitScript((settings) => (globalThis.testSettings = settings), { scenario, launchControls });
     await page.goto("/");
     const launchResult = await page.waitForFunction(() => globalThis.testLaunch, null, { timeout: LAUNCH_TIMEOUT_MS });
@@ -30,9 +32,13 @@ export function createAppDriver(page, testInfo) {
     return expect.poll(() => callControl("getActiveCallCount"), "the number of active device calls").toBe(0);
   }
 
+  /** Waits for a call to `methodName` that no earlier wait has returned, and returns its first argument. */
   async function waitForCall(methodName) {
-    await expect.poll(() => callControl("getCalls", methodName), `a call to ${methodName}`).not.toHaveLength(0);
-    return (await callControl("getCalls", methodName)).at(-1)[0];
+    const callIndex = readCallCounts.get(methodName) ?? 0;
+    const listCalls = () => callControl("getCalls", methodName);
+    await expect.poll(async () => (await listCalls()).length, `calls to ${methodName}`).toBeGreaterThan(callIndex);
+    readCallCounts.set(methodName, callIndex + 1);
+    return (await listCalls())[callIndex][0];
   }
 
   async function readFile(uri) {

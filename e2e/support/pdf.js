@@ -21,5 +21,5 @@ export async function renderPdf(browser, { html, widthPt, heightPt, marginPt = 0
     .split("\f")
     .slice(0, -1)
     .map((pageText) => pageText.replace(/\s+/g, " ").trim());
-  return { path, html, pages, text: pages.join(" ") };
+  return { path, html, widthPt, pages, text: pages.join(" ") };
 }

@@ -1,7 +1,13 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { acceptTestEstimate } from "../../../dev/testing/estimateFixtures";
 import { createTestEstimate } from "../../../dev/testing/fixtures";
-import { acceptReplacement, buildPayment, createAcceptedJob, createJobInvoice, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
+import {
+  acceptReplacement,
+  buildPayment,
+  createAcceptedJob,
+  createJobInvoice,
+  recordTestPayment,
+} from "../../../dev/testing/invoiceFixtures";
 import { createVariant } from "../estimates/copyEstimate";
 import { getEstimateRecord } from "../estimates/getEstimateRecord";
 import { getAccount } from "../payments/account";

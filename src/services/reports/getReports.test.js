@@ -1,7 +1,13 @@
 import { createTestContext } from "../../../dev/testing/createTestContext";
 import { acceptTestEstimate, createSentEstimate } from "../../../dev/testing/estimateFixtures";
 import { buildLineItem, createTestEstimate } from "../../../dev/testing/fixtures";
-import { acceptReplacement, createAcceptedJob, createContractInvoice, createJobInvoice, recordTestPayment } from "../../../dev/testing/invoiceFixtures";
+import {
+  acceptReplacement,
+  createAcceptedJob,
+  createContractInvoice,
+  createJobInvoice,
+  recordTestPayment,
+} from "../../../dev/testing/invoiceFixtures";
 import { saveExtraFee } from "../editor/extraFees";
 import { addLineItems } from "../estimates/addLineItems";
 import { createVariant } from "../estimates/copyEstimate";
