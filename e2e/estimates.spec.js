@@ -46,7 +46,7 @@ test("a customer switches variant, ticks an option and signs, and the others are
   await signEstimate(page);
 
   await expectText(page, "Q-0037 · Good · Courtyard patio");
-  await expect(getButton(page, /Not chosen/)).toHaveCount(2);
+  await expect(getButton(page, /Another option chosen/)).toHaveCount(2);
 });
 
 test("presenting an estimate with an unpriced line leads to that line", async ({ page, app }) => {

@@ -36,7 +36,7 @@ function getAcceptedBadge(estimate) {
 }
 
 function getDeclinedBadge(estimate) {
-  if (estimate.declineReason === "otherVariant") return { label: "Not chosen", tone: "neutral" };
+  if (estimate.declineReason === "otherVariant") return { label: "Another option chosen", tone: "neutral" };
   const verb = estimate.declineReason === "cancelled" ? "Cancelled" : "Declined";
   return { label: `${verb} ${formatShortDate(estimate.decidedDate, estimate)}`, tone: "red" };
 }

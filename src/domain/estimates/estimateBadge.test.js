@@ -21,7 +21,7 @@ test.each([
   ["Invoiced", { status: "accepted", invoiceStatus: "open" }],
   ["Paid", { status: "accepted", invoiceStatus: "paid" }],
   ["Replaced by Q-0007", { status: "accepted", replacedByEstimateId: "variant", replacedByQuoteNumber: 7 }],
-  ["Not chosen", { status: "declined", declineReason: "otherVariant" }],
+  ["Another option chosen", { status: "declined", declineReason: "otherVariant" }],
   ["Cancelled May 21", { status: "declined", declineReason: "cancelled" }],
   ["Expired Jun 12", { status: "expired" }],
 ])("the badge reads %s", (expectedLabel, fields) => {
