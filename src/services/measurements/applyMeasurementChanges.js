@@ -4,18 +4,15 @@ import { listOutdatedLineItems } from "../../domain/materials/quantityRules";
 import { editEstimate, reconcileEstimate } from "../estimates/editEstimate";
 import { loadEstimateRecord } from "../estimates/getEstimateRecord";
 
-/** Returns the number of lines updated. */
 async function updateOutdatedLineItems(handle, record) {
-  const updates = listOutdatedLineItems(record);
-  for (const { lineItem, quantity, formulaNote } of updates) {
+  for (const { lineItem, quantity, formulaNote } of listOutdatedLineItems(record)) {
     await lineItemsTable.update(handle, lineItem.id, { quantity, formulaNote });
   }
-  return updates.length;
 }
 
 export async function updateEstimateFromMeasurements(handle, context, estimateId) {
-  const updatedCount = await updateOutdatedLineItems(handle, await loadEstimateRecord(handle, estimateId));
-  if (updatedCount > 0) await reconcileEstimate(handle, context, estimateId);
+  await updateOutdatedLineItems(handle, await loadEstimateRecord(handle, estimateId));
+  await reconcileEstimate(handle, context, estimateId);
 }
 
 /** Brings every draft that shares the measurement set up to date with it. */

@@ -3,7 +3,9 @@ import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { buildRectangleValues } from "../../../dev/testing/measurementFixtures";
 import { estimatesTable } from "../../database/tables";
 import { evaluateQuantityRule, listOutdatedLineItems } from "../../domain/materials/quantityRules";
+import { generateScope } from "../editor/estimateDetails";
 import { addLineItems } from "../estimates/addLineItems";
+import { createVariant } from "../estimates/copyEstimate";
 import { insertDraftEstimate } from "../estimates/createEstimate";
 import { getEstimateRecord } from "../estimates/getEstimateRecord";
 import { applyMeasurementChanges } from "./applyMeasurementChanges";
@@ -71,6 +73,14 @@ describe("changing a measurement", () => {
     await addAreaLine(variantId);
     await resizeBed(30, 10);
     expect((await getRecord(variantId)).estimate.totalCents).toBe(300_00);
+  });
+
+  test("puts a new label into the generated scope of the job's other drafts", async () => {
+    await generateScope(context, { estimateId });
+    const variantId = await createVariant(context, { estimateId });
+    const values = buildRectangleValues(20, 10, { label: "Rose bed" });
+    await saveMeasurement(context, { estimateId, measurementId: bedId, values });
+    expect((await getRecord(variantId)).estimate.scopeText).toMatch(/rose bed/i);
   });
 
   test("leaves a sent estimate's line outdated", async () => {
