@@ -29,6 +29,19 @@ export function getRow(scope, title) {
   return getButton(scope, createPrefixPattern(title));
 }
 
+/** Clicks the first row on screen that contains `text` and an amount, once the list shows its current results. */
+export async function clickFirstRecordRow(page, text) {
+  await expect(page.locator('[aria-busy="true"]').filter({ visible: true })).toHaveCount(0);
+  const rows = getButton(page, new RegExp(`${RegExp.escape(text)}.*\\$`));
+  await expect(rows).not.toHaveCount(0);
+  // FlashList recycles its rows, so their order in the DOM is not their order on screen.
+  const name = await rows.evaluateAll((elements) => {
+    const [topElement] = elements.toSorted((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top);
+    return topElement.ariaLabel;
+  });
+  await clickButton(page, name);
+}
+
 export async function chooseMenuAction(page, title) {
   await clickButton(page, "More actions");
   await getRow(page.getByRole("dialog"), title).click();

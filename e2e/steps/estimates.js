@@ -1,5 +1,5 @@
 import { expect } from "../support/fixtures";
-import { clickButton, dragOnPad, expectText, getButton } from "./controls";
+import { clickButton, clickFirstRecordRow, dragOnPad, expectText } from "./controls";
 
 const SIGNATURE_POINTS = [
   [0.15, 0.65],
@@ -15,9 +15,7 @@ const SIGNATURE_POINTS = [
 export async function openEstimate(page, searchText) {
   await page.getByLabel("Search customers").fill(searchText);
   await expect(page.getByRole("tablist", { name: "Status" })).toBeHidden();
-  await getButton(page, new RegExp(`${searchText}.*\\$`))
-    .first()
-    .click();
+  await clickFirstRecordRow(page, searchText);
 }
 
 export function expectPresentTotal(page, amount) {

@@ -1,5 +1,5 @@
 import { expect } from "../support/fixtures";
-import { clickButton, fillFields, getButton, getRow, getTab, openTab } from "./controls";
+import { clickButton, clickFirstRecordRow, fillFields, getRow, getTab, openTab } from "./controls";
 
 /** Without `amount`, saves the amount that the form suggests. */
 export async function savePaymentForm(page, amount) {
@@ -38,7 +38,5 @@ export async function openInvoice(page, searchText) {
   await openTab(page, "Invoices");
   await page.getByLabel("Search all invoices").fill(searchText);
   await expect(getTab(page, "Overdue")).toBeHidden();
-  await getButton(page, new RegExp(`${searchText}.*\\$`))
-    .first()
-    .click();
+  await clickFirstRecordRow(page, searchText);
 }

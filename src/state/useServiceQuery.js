@@ -46,7 +46,7 @@ function flattenPages({ pages }) {
 /** Like `useServiceQuery`, for a service that takes `offset` and `limit` and returns an array. */
 export function usePagedServiceQuery(service, params = {}, { isEnabled = true } = {}) {
   const context = useServiceContext();
-  const { data, isPending, error, refetch, fetchNextPage } = useInfiniteQuery({
+  const { data, isPending, isPlaceholderData, error, refetch, fetchNextPage } = useInfiniteQuery({
     ...useQueryOptions(params, isEnabled),
     queryFn: ({ pageParam }) => service(context, { ...params, offset: pageParam, limit: PAGE_SIZE }),
     initialPageParam: 0,
@@ -54,5 +54,5 @@ export function usePagedServiceQuery(service, params = {}, { isEnabled = true } 
     select: flattenPages,
   });
   const loadNextPage = useCallback(() => fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
-  return { items: data ?? [], isPending, error, refetch, loadNextPage };
+  return { items: data ?? [], isPending, isPlaceholderData, error, refetch, loadNextPage };
 }

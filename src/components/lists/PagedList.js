@@ -18,7 +18,7 @@ export function PagedList({
   keyExtractor = (item) => item.id,
   isHeaderItem = (item) => item.isHeader === true,
 }) {
-  const { items, loadNextPage } = query;
+  const { items, isPending, isPlaceholderData, loadNextPage } = query;
   const isCardBoundary = (index) => index < 0 || index >= items.length || isHeaderItem(items[index]);
 
   function renderItem({ item, index }) {
@@ -32,6 +32,7 @@ export function PagedList({
 
   return (
     <FlashList
+      aria-busy={isPending || isPlaceholderData}
       data={items}
       renderItem={renderItem}
       keyExtractor={keyExtractor}
