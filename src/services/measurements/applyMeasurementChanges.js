@@ -4,10 +4,13 @@ import { listOutdatedLineItems } from "../../domain/materials/quantityRules";
 import { editEstimate, reconcileEstimate } from "../estimates/editEstimate";
 import { loadEstimateRecord } from "../estimates/getEstimateRecord";
 
+/** Returns the number of lines updated. */
 async function updateOutdatedLineItems(handle, record) {
-  for (const { lineItem, quantity, formulaNote } of listOutdatedLineItems(record)) {
+  const updates = listOutdatedLineItems(record);
+  for (const { lineItem, quantity, formulaNote } of updates) {
     await lineItemsTable.update(handle, lineItem.id, { quantity, formulaNote });
   }
+  return updates.length;
 }
 
 export async function updateEstimateFromMeasurements(handle, context, estimateId) {

@@ -91,6 +91,12 @@ describe("changing a measurement", () => {
     ]);
   });
 
+  test("reports how many lines of a sent estimate it updated", async () => {
+    await markSent();
+    await resizeBed(30, 10);
+    expect(await applyMeasurementChanges(context, { estimateId })).toBe(1);
+  });
+
   test("reaches a sent estimate on request", async () => {
     await markSent();
     await resizeBed(30, 10);
