@@ -1,4 +1,3 @@
-import { openDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
 
 import { createServiceContext } from "../src/services/createServiceContext";
@@ -14,10 +13,15 @@ const createDevice =
     ? require("./browser/createBrowserDevice").createBrowserDevice
     : require("./createPhoneDevice").createPhoneDevice;
 
+const openMemoryConnection =
+  Platform.OS === "web"
+    ? (device) => device.database.openInMemory()
+    : () => require("expo-sqlite").openDatabaseAsync(":memory:", { useNewConnection: true });
+
 /** Builds the scenario in memory, which is faster than on disk, and then replaces the stored data with it. */
 async function loadScenario(device, scenarioName) {
   await device.files.remove(device.files.getDocumentUri(STORED_FILE_DIRECTORY));
-  const memoryConnection = await openDatabaseAsync(":memory:", { useNewConnection: true });
+  const memoryConnection = await openMemoryConnection(device);
   const context = await createServiceContext({ ...device, database: { open: async () => memoryConnection } });
   await SCENARIOS[scenarioName](context);
 

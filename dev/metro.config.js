@@ -7,7 +7,7 @@ const config = getDefaultConfig(__dirname);
 
 config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 config.watchFolders = [path.resolve(__dirname, "..")];
-// expo-sqlite runs in the browser as WebAssembly.
+// SQLite runs in the browser as WebAssembly.
 config.resolver.assetExts.push("wasm");
 
 module.exports = config;

@@ -1,6 +1,5 @@
 import { createFakeDevice } from "../fakes/createFakeDevice";
 import { FakeDatePicker, FakePager } from "../fakes/views";
-import { acquireTabLock } from "./acquireTabLock";
 import { createBrowserDatabase } from "./browserDatabase";
 import { chooseFiles, openFile } from "./browserDialogs";
 import { createBrowserFiles } from "./browserFiles";
@@ -9,7 +8,6 @@ import { createBrowserImages, measureImage } from "./browserImages";
 
 /** With `isInteractive`, pickers open the browser's file dialog and shared files are downloaded. */
 export async function createBrowserDevice({ databaseName, isInteractive, ...options }) {
-  await acquireTabLock();
   const ids = { createId: () => crypto.randomUUID() };
   const handleExport = async (uri) => isInteractive && openFile(files, uri);
   const files = createBrowserFiles({ onExport: handleExport });
@@ -18,7 +16,7 @@ export async function createBrowserDevice({ databaseName, isInteractive, ...opti
     {
       ids,
       files,
-      database: createBrowserDatabase({ databaseName, files }),
+      database: await createBrowserDatabase({ databaseName, files }),
       images: createBrowserImages({ files, ids }),
       views: { Pager: FakePager, DatePicker: FakeDatePicker, HtmlPreview: BrowserHtmlPreview },
     },
