@@ -1,9 +1,10 @@
-import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { millisecondsInDay } from "date-fns/constants";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { format } from "date-fns/format";
 import { formatISO } from "date-fns/formatISO";
+
+import { memoize } from "./memoize";
 
 // A date is a local "yyyy-MM-dd" string and a month is "yyyy-MM". Both compare correctly as strings.
 
@@ -34,22 +35,23 @@ export function parseDateString(date) {
   return new Date(year, month - 1, day);
 }
 
+// Date.parse reads a date as midnight UTC, where every day has the same length.
 export function addDaysToDate(date, dayCount) {
-  return toDateString(addDays(parseDateString(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Returns `endDate` minus `startDate` in calendar days. */
 export function countDaysBetween(startDate, endDate) {
-  return differenceInCalendarDays(parseDateString(endDate), parseDateString(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 export function toMonth(date) {
   return date.slice(0, 7);
 }
 
-export function addMonthsToMonth(month, monthCount) {
-  return toMonth(toDateString(addMonths(parseDateString(month), monthCount)));
-}
+export const addMonthsToMonth = memoize((month, monthCount) =>
+  toMonth(toDateString(addMonths(parseDateString(month), monthCount))),
+);
 
 export function getLastDateOfMonth(month) {
   return toDateString(endOfMonth(parseDateString(month)));
@@ -62,12 +64,15 @@ export function listMonths(firstMonth, lastMonth) {
   return months;
 }
 
+// Lists and billing format the same few dates many times.
+const formatWithPattern = memoize((date, pattern) => format(parseDateString(date), pattern));
+
 /** Formats a date in the regional order of `currency`. `style` is a key of MONTH_FIRST_PATTERNS. */
 export function formatDate(date, currency, style = "medium") {
   const patterns = currency === "AUD" ? DAY_FIRST_PATTERNS : MONTH_FIRST_PATTERNS;
-  return format(parseDateString(date), patterns[style]);
+  return formatWithPattern(date, patterns[style]);
 }
 
 export function formatMonth(month, style = "long") {
-  return format(parseDateString(month), MONTH_PATTERNS[style]);
+  return formatWithPattern(month, MONTH_PATTERNS[style]);
 }

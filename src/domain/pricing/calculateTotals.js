@@ -1,21 +1,15 @@
 import { roundToCents, toBig } from "../../utils/decimal";
+import { memoize } from "../../utils/memoize";
 import { sumCents } from "../../utils/money";
 
 export const NO_AMOUNT = { mode: "none" };
 
 // Each edit prices every line several times, for its limits, totals and rows, and nearly all of them are unchanged.
-const lineAmountCache = new Map();
-const MAX_CACHE_SIZE = 5000;
+const multiplyPrice = memoize((quantity, unitPriceCents) => roundToCents(toBig(quantity).times(unitPriceCents)));
 
 /** Quantity × unit price, rounded half up. An unpriced line counts as zero. */
 export function calculateLineAmount({ quantity, unitPriceCents }) {
-  if (unitPriceCents === null) return 0;
-  const key = `${quantity}*${unitPriceCents}`;
-  if (!lineAmountCache.has(key)) {
-    if (lineAmountCache.size >= MAX_CACHE_SIZE) lineAmountCache.clear();
-    lineAmountCache.set(key, roundToCents(toBig(quantity).times(unitPriceCents)));
-  }
-  return lineAmountCache.get(key);
+  return unitPriceCents === null ? 0 : multiplyPrice(quantity, unitPriceCents);
 }
 
 function calculateRuleAmount(amountRule, baseCents) {
@@ -29,12 +23,10 @@ function calculateTaxAmount(tax, { amounts, linesCents, discountCents, feesAndFu
     !line.isTaxExempt && (tax.taxOn === "both" || tax.taxOn === line.costClass) ? amountCents : 0,
   );
   const taxedFeesCents = tax.includesFees ? feesAndFuelCents : 0;
-  // The discount share is divided last, so that the tax is rounded only once.
-  const divisor = linesCents || 1;
-  const scaledBase = toBig(taxableCents)
-    .times(linesCents - discountCents)
-    .plus(toBig(taxedFeesCents).times(divisor));
-  return roundToCents(scaledBase.times(tax.ratePercent).div(toBig(divisor).times(100)));
+  // The undiscounted share is a fraction that is divided last, so that the tax is rounded only once.
+  const [numerator, denominator] = discountCents === 0 ? [1, 1] : [linesCents - discountCents, linesCents];
+  const scaledBase = toBig(taxableCents).times(numerator).plus(toBig(taxedFeesCents).times(denominator));
+  return roundToCents(scaledBase.times(tax.ratePercent).div(denominator * 100));
 }
 
 /** The only source of totals, for the editor, Present, documents, invoices and reports. */
