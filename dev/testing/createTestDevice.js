@@ -1,7 +1,8 @@
-import { randomUUID } from "node:crypto";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+
+import { v7 as createUuid } from "uuid";
 
 import { createFakeDevice } from "../fakes/createFakeDevice";
 import { createNodeDatabase } from "./nodeDatabase";
@@ -21,7 +22,7 @@ export function createTestDevice({ date, views = {}, walkScripts, rootDirectory 
   const database = createNodeDatabase(join(rootDirectory, "spadework.db"));
   const files = createNodeFiles(rootDirectory);
   const device = createFakeDevice(
-    { database: database.adapter, files: files.adapter, ids: { createId: randomUUID }, views },
+    { database: database.adapter, files: files.adapter, ids: { createId: createUuid }, views },
     { date, walkScripts },
   );
 

@@ -1,13 +1,13 @@
 import { getRandomValues } from "expo-crypto";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { AppState } from "react-native";
-import { v4 as createUuid } from "uuid";
+import { v7 as createUuid } from "uuid";
 
 const KEEP_AWAKE_TAG = "spadework";
 
 export const clock = { now: () => new Date() };
 
-// Hermes has no global crypto for uuid to draw from.
+// Version 7 ids ascend with time, so that new rows share index pages. Hermes has no global crypto to draw from.
 export const ids = { createId: () => createUuid({ random: getRandomValues(new Uint8Array(16)) }) };
 
 export const keepAwake = {

@@ -5,7 +5,13 @@ import { appState, ids } from "./system";
 jest.mock("expo-crypto", () => ({ getRandomValues: (bytes) => bytes.fill(0xab) }));
 
 test("builds an id from expo-crypto's random bytes", () => {
-  expect(ids.createId()).toBe("abababab-abab-4bab-abab-abababababab");
+  expect(ids.createId()).toMatch(/^.{8}-.{4}-7.{3}-.{4}-.{4}abababab$/);
+});
+
+test("a later id sorts after an earlier one", () => {
+  jest.spyOn(Date, "now").mockReturnValueOnce(1_000).mockReturnValueOnce(2_000);
+  const [earlierId, laterId] = [ids.createId(), ids.createId()];
+  expect(earlierId < laterId).toBe(true);
 });
 
 test.each([
