@@ -26,6 +26,8 @@ const toAsync =
 function openConnection(path) {
   const database = new DatabaseSync(path, { enableForeignKeyConstraints: false });
   database.exec("PRAGMA synchronous = OFF");
+  // expo-sqlite is compiled with this default.
+  database.exec("PRAGMA temp_store = MEMORY");
   return {
     nativeDatabase: database,
     execAsync: toAsync((sql) => database.exec(sql)),
