@@ -67,12 +67,12 @@ export async function addSampleContracts(context, sample) {
   }
 
   controls.setDate(currentTime);
-  const pastVisits = await listUndecidedVisits(context, { offset: 0, limit: 100 });
+  const pastVisits = await listUndecidedVisits(context, { limit: 100 });
   for (const visit of pastVisits.slice(0, -UNDECIDED_VISIT_COUNT)) {
     await setVisitStatus(context, { visitId: visit.id, status: "done" });
   }
   await billContracts(context);
-  for (const { id } of await listInvoices(context, { filter: "unsent", offset: 0, limit: 100 })) {
+  for (const { id } of await listInvoices(context, { filter: "unsent", limit: 100 })) {
     await markInvoiceSent(context, { invoiceId: id });
   }
 }

@@ -13,5 +13,5 @@ beforeAll(async () => {
 });
 
 test.each(Object.keys(ESTIMATE_STATUS_LABELS))("the sample season has an estimate with status %s", async (status) => {
-  expect(await listEstimates(context, { status, offset: 0, limit: 1 })).toHaveLength(1);
+  expect(await listEstimates(context, { status, limit: 1 })).toHaveLength(1);
 });

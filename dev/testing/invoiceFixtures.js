@@ -1,9 +1,10 @@
 import { contractsTable, lineItemsTable } from "../../src/database/tables";
+import { buildContractWork } from "../../src/domain/invoices/invoiceWork";
 import { getCurrentDate } from "../../src/services/clock";
 import { createVariant } from "../../src/services/estimates/copyEstimate";
 import { editEstimate } from "../../src/services/estimates/editEstimate";
 import { convertEstimateToInvoice } from "../../src/services/invoices/convertEstimateToInvoice";
-import { insertContractInvoice } from "../../src/services/invoices/insertInvoice";
+import { insertInvoice } from "../../src/services/invoices/insertInvoice";
 import { recordPayment } from "../../src/services/payments/savePayment";
 import { createTestContract } from "./contractFixtures";
 import { acceptTestEstimate } from "./estimateFixtures";
@@ -30,14 +31,15 @@ export async function createJobInvoice(context, amountCents, options) {
   return convertEstimateToInvoice(context, { estimateId: await createAcceptedJob(context, amountCents, options) });
 }
 
-/** Issues the automatic April invoice of a new contract. `overrides` are parameters of `insertContractInvoice`. */
+/** Issues the automatic April invoice of a new contract. `overrides` replace its terms. */
 export async function createContractInvoice(context, amountCents, overrides = {}) {
   const contractId = overrides.contractId ?? (await createTestContract(context));
   return context.database.runTransaction(async (handle) => {
     const { customerId, title, currency, taxes } = await contractsTable.findById(handle, contractId);
     const lineItems = [buildLineItem({ section: "maintenance", description: "Mowing", unitPriceCents: amountCents })];
     const terms = { customerId, contractId, title, currency, taxes, periodMonth: "2027-04", isAutomatic: true };
-    return insertContractInvoice(handle, context, { ...terms, lineItems, ...overrides });
+    const draft = { ...terms, lineItems, ...overrides };
+    return insertInvoice(handle, context, { ...draft, work: buildContractWork(draft) });
   });
 }
 

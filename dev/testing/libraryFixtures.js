@@ -13,7 +13,7 @@ export async function createLibraryContext({ trades = TRADES, unitSystem = "impe
 }
 
 export function listAllLibraryItems(context, filter = {}) {
-  return listLibraryItems(context, { ...filter, offset: 0, limit: 1000 });
+  return listLibraryItems(context, { ...filter, limit: 1000 });
 }
 
 export function getSeededItem(context, key) {

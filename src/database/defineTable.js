@@ -27,14 +27,16 @@ export function defineTable(tableName, { booleanColumns = [], jsonColumns = [] }
   }
 
   /** Every row must have the keys of the first. */
-  async function insertMany(handle, rows) {
+  async function insertMany(handle, rows, { skipsExistingIds = false } = {}) {
     if (rows.length === 0) return;
     const columns = Object.keys(rows[0]);
     const rowPlaceholders = `(${createPlaceholders(columns.length)})`;
+    const conflictClause = skipsExistingIds ? "ON CONFLICT (id) DO NOTHING" : "";
     const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
     for (const batch of splitIntoChunks(rows, batchSize)) {
       await handle.run(
-        `INSERT INTO ${tableName} (${columns.join(", ")}) VALUES ${batch.map(() => rowPlaceholders).join(", ")}`,
+        `INSERT INTO ${tableName} (${columns.join(", ")})
+         VALUES ${batch.map(() => rowPlaceholders).join(", ")} ${conflictClause}`,
         batch.flatMap((row) => columns.map((column) => serializeValue(column, row[column]))),
       );
     }
@@ -49,6 +51,15 @@ export function defineTable(tableName, { booleanColumns = [], jsonColumns = [] }
     ]);
   }
 
+  /** Sets one text column of many rows in one statement. `entries` holds `[id, value]` pairs. */
+  async function updateColumn(handle, column, entries) {
+    if (entries.length === 0) return;
+    await handle.run(
+      `UPDATE ${tableName} SET ${column} = entry.value FROM json_each(?) AS entry WHERE ${tableName}.id = entry.key`,
+      [JSON.stringify(Object.fromEntries(entries))],
+    );
+  }
+
   async function findAll(handle, clauses = "", params = []) {
     return (await handle.getAll(`SELECT * FROM ${tableName} ${clauses}`, params)).map(parseRow);
   }
@@ -57,9 +68,11 @@ export function defineTable(tableName, { booleanColumns = [], jsonColumns = [] }
     parseRow,
     insertMany,
     update,
+    updateColumn,
     findAll,
     insert: (handle, row) => insertMany(handle, [row]),
     remove: (handle, id) => handle.run(`DELETE FROM ${tableName} WHERE id = ?`, [id]),
+    findByIds: (handle, ids) => findAll(handle, "WHERE id IN (SELECT value FROM json_each(?))", [JSON.stringify(ids)]),
     findById: async (handle, id) => (await findAll(handle, "WHERE id = ?", [id]))[0] ?? null,
   };
 }

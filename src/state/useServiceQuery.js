@@ -35,22 +35,25 @@ export function useServiceQuery(service, params = {}, { isEnabled = true } = {})
   return useQuery({ ...useQueryOptions(params, isEnabled), queryFn: () => service(context, params) });
 }
 
-function getNextOffset(lastPage, pages, lastOffset) {
-  return lastPage.length < PAGE_SIZE ? undefined : lastOffset + PAGE_SIZE;
+function getLastRowOfFullPage(page) {
+  return page.length < PAGE_SIZE ? undefined : page.at(-1);
 }
 
 function flattenPages({ pages }) {
   return pages.flat();
 }
 
-/** Like `useServiceQuery`, for a service that takes `offset` and `limit` and returns an array. */
+/**
+ * Like `useServiceQuery`, for a service that returns at most `limit` rows. `afterRow` is the last row of the previous
+ * page, or null for the first page.
+ */
 export function usePagedServiceQuery(service, params = {}, { isEnabled = true } = {}) {
   const context = useServiceContext();
   const { data, isPending, isPlaceholderData, error, refetch, fetchNextPage } = useInfiniteQuery({
     ...useQueryOptions(params, isEnabled),
-    queryFn: ({ pageParam }) => service(context, { ...params, offset: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: 0,
-    getNextPageParam: getNextOffset,
+    queryFn: ({ pageParam }) => service(context, { ...params, afterRow: pageParam, limit: PAGE_SIZE }),
+    initialPageParam: null,
+    getNextPageParam: getLastRowOfFullPage,
     select: flattenPages,
   });
   const loadNextPage = useCallback(() => fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);

@@ -5,7 +5,7 @@ import { Text } from "react-native";
 
 import { createTestContext } from "../../dev/testing/createTestContext";
 import { createTestCustomer } from "../../dev/testing/fixtures";
-import { getCustomerCounts } from "../services/customers/listCustomers";
+import { listCustomers } from "../services/customers/listCustomers";
 import { ServiceProvider } from "./ServiceProvider";
 import { useServiceQuery } from "./useServiceQuery";
 
@@ -16,12 +16,12 @@ const CoverScreen = () => null;
 async function renderCoveredScreen() {
   const context = await createTestContext();
   const navigation = createNavigationContainerRef();
-  const service = jest.fn(getCustomerCounts);
+  const service = jest.fn(() => listCustomers(context, { limit: 10 }));
   const onRender = jest.fn();
 
   function CountScreen() {
     onRender();
-    return <Text>{useServiceQuery(service).data?.activeCount} customers</Text>;
+    return <Text>{useServiceQuery(service).data?.length} customers</Text>;
   }
 
   // Query results arrive between the test's steps.

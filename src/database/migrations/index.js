@@ -6,6 +6,8 @@ import { INVOICES_SCHEMA } from "./initialSchema/invoices";
 import { LIBRARY_SCHEMA } from "./initialSchema/library";
 import { MEASUREMENTS_SCHEMA } from "./initialSchema/measurements";
 import { MEDIA_SCHEMA } from "./initialSchema/media";
+import { SEARCH_SCHEMA } from "./initialSchema/search";
+import { STATUS_TOTALS_SCHEMA } from "./initialSchema/statusTotals";
 
 const INITIAL_SCHEMA = [
   FILES_SCHEMA,
@@ -16,6 +18,8 @@ const INITIAL_SCHEMA = [
   MEDIA_SCHEMA,
   CONTRACTS_SCHEMA,
   INVOICES_SCHEMA,
+  SEARCH_SCHEMA,
+  STATUS_TOTALS_SCHEMA,
 ].join("\n");
 
 // Append only: a released migration never changes, because stored data and backups depend on it.

@@ -1,39 +1,52 @@
 import { normalizeSearchText } from "../../utils/searchText";
+import { joinConditions } from "../joinConditions";
+import { planSearch } from "../searchIndex";
 import { contractsTable } from "../tables";
 
-export async function findContractPage(handle, { searchText = "", offset, limit }) {
+export async function findContractPage(handle, { searchText = "", afterRow, limit }) {
+  const { source, conditions } = await planSearch(
+    handle,
+    "contracts",
+    [normalizeSearchText(searchText)].filter(Boolean),
+  );
+  const { condition, params } = joinConditions([
+    ...conditions,
+    afterRow && ["(sortKey, sequenceNumber) > (?, ?)", afterRow.sortKey, afterRow.sequenceNumber],
+  ]);
   const rows = await handle.getAll(
-    `SELECT contracts.id, title, billing, amountCents, currency, schedule, startDate, endDate, isActive,
-       customers.name AS customerName
-     FROM contracts JOIN customers ON customers.id = customerId
-     WHERE instr(customers.searchText, ?)
-     ORDER BY isActive DESC, coalesce(endDate, '9999') DESC, customers.searchText, contracts.id
-     LIMIT ? OFFSET ?`,
-    [normalizeSearchText(searchText), limit, offset],
+    `SELECT id, title, billing, amountCents, currency, schedule, startDate, endDate, isActive, sortKey, sequenceNumber,
+       (SELECT name FROM customers WHERE id = customerId) AS customerName
+     FROM ${source} WHERE ${condition} ORDER BY sortKey, sequenceNumber LIMIT ?`,
+    [...params, limit],
   );
   return rows.map(contractsTable.parseRow);
 }
 
-export async function countContracts(handle) {
-  return (await handle.getFirst("SELECT count(*) AS rowCount FROM contracts")).rowCount;
+export async function hasAnyContract(handle) {
+  return (await handle.getFirst("SELECT 1 FROM contracts LIMIT 1")) !== null;
 }
 
 /** Returns the active contracts whose dates reach past `lastBilledMonth` into a month up to `lastEndedMonth`. */
-export function findContractsDueForBilling(handle, lastEndedMonth) {
-  return contractsTable.findAll(
-    handle,
-    `WHERE isActive AND lastBilledMonth < ? AND (endDate IS NULL OR substr(endDate, 1, 7) > lastBilledMonth)
-     ORDER BY createdAt, rowid`,
+export async function findContractsDueForBilling(handle, lastEndedMonth) {
+  const rows = await handle.getAll(
+    `SELECT id, customerId, title, billing, lineItems, amountCents, currency, taxes, startDate, endDate, isActive,
+       lastBilledMonth, waivedMonths
+     FROM contracts
+     WHERE isActive AND lastBilledMonth < ? AND (endDate IS NULL OR substr(endDate, 1, 7) > lastBilledMonth)
+     ORDER BY sequenceNumber`,
     [lastEndedMonth],
   );
+  return rows.map(contractsTable.parseRow);
 }
 
-export function findContractsDueForScheduling(handle, horizonDate) {
-  return contractsTable.findAll(
-    handle,
-    "WHERE isActive AND scheduledThroughDate < ? AND (endDate IS NULL OR endDate > scheduledThroughDate)",
+/** Returns the schedule and dates of the active contracts that have visits to generate up to `horizonDate`. */
+export async function findContractsDueForScheduling(handle, horizonDate) {
+  const rows = await handle.getAll(
+    `SELECT id, schedule, startDate, endDate, scheduledThroughDate FROM contracts
+     WHERE isActive AND scheduledThroughDate < ? AND (endDate IS NULL OR endDate > scheduledThroughDate)`,
     [horizonDate],
   );
+  return rows.map(contractsTable.parseRow);
 }
 
 export async function findJobContractId(handle, { customerId, measurementSetId }) {

@@ -9,9 +9,12 @@ export async function advanceCounter(handle, name, nextNumber) {
   await handle.run("UPDATE counters SET nextNumber = max(nextNumber, ?) WHERE name = ?", [nextNumber, name]);
 }
 
-/** Call this in the transaction that inserts the document, so that a rollback returns the number. */
-export async function allocateNumber(handle, name) {
+/**
+ * Allocates `count` consecutive numbers and returns the first. Call this in the transaction that inserts the
+ * documents, so that a rollback returns the numbers.
+ */
+export async function allocateNumber(handle, name, count = 1) {
   const number = (await getNextNumbers(handle))[name];
-  await advanceCounter(handle, name, number + 1);
+  await advanceCounter(handle, name, number + count);
   return number;
 }

@@ -1,12 +1,24 @@
 import { normalizeSearchText } from "../../utils/searchText";
+import { joinConditions } from "../joinConditions";
+import { planSearch } from "../searchIndex";
 import { contractsTable, customersTable } from "../tables";
 
 /** `searchText` begins with the folded name, so its order is alphabetical. */
-export function findCustomerPage(handle, { isArchived, searchText, offset, limit }) {
-  return customersTable.findAll(
+export async function findCustomerPage(handle, { isArchived, searchText, afterRow, limit }) {
+  const { source, conditions } = await planSearch(
     handle,
-    "WHERE isArchived = ? AND instr(searchText, ?) ORDER BY searchText, id LIMIT ? OFFSET ?",
-    [Number(isArchived), normalizeSearchText(searchText), limit, offset],
+    "customers",
+    [normalizeSearchText(searchText)].filter(Boolean),
+  );
+  const { condition, params } = joinConditions([
+    ...conditions,
+    ["isArchived = ?", Number(isArchived)],
+    afterRow && ["(searchText, id) > (?, ?)", afterRow.searchText, afterRow.id],
+  ]);
+  return handle.getAll(
+    `SELECT id, name, phone, email, siteAddress, searchText FROM ${source}
+     WHERE ${condition} ORDER BY searchText, id LIMIT ?`,
+    [...params, limit],
   );
 }
 
@@ -14,11 +26,8 @@ export function findNewestCustomers(handle, limit) {
   return customersTable.findAll(handle, "WHERE NOT isArchived ORDER BY rowid DESC LIMIT ?", [limit]);
 }
 
-export function countCustomers(handle) {
-  return handle.getFirst(
-    `SELECT (SELECT count(*) FROM customers WHERE isArchived = 0) AS activeCount,
-       (SELECT count(*) FROM customers WHERE isArchived = 1) AS archivedCount`,
-  );
+export async function hasAnyCustomer(handle, { isArchived }) {
+  return (await handle.getFirst("SELECT 1 FROM customers WHERE isArchived = ? LIMIT 1", [Number(isArchived)])) !== null;
 }
 
 /** Returns the columns that list rows show, newest first. */

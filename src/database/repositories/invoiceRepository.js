@@ -1,5 +1,6 @@
 import { normalizeSearchText } from "../../utils/searchText";
 import { joinConditions } from "../joinConditions";
+import { findMatchingNumbers } from "../searchIndex";
 import { invoicesTable } from "../tables";
 
 const FILTER_CONDITIONS = {
@@ -34,26 +35,34 @@ export async function findJobInvoice(handle, measurementSetId) {
   return invoice ?? null;
 }
 
-export function findInvoicePage(handle, { offset, limit, ...criteria }) {
-  const { filter, currentDate, contractId, customerId } = criteria;
-  const searchText = normalizeSearchText(criteria.searchText ?? "");
-  const { condition, params } = joinConditions([
+async function findSearchCondition(handle, { text, afterRow, limit }) {
+  const search = { text, beforeNumber: afterRow?.invoiceNumber, limit };
+  const invoiceNumbers = await findMatchingNumbers(handle, "invoices", search);
+  return ["invoiceNumber IN (SELECT value FROM json_each(?))", JSON.stringify(invoiceNumbers)];
+}
+
+function listFilterConditions({ filter, currentDate, contractId, customerId }) {
+  return [
     filter && [FILTER_CONDITIONS[filter]],
-    filter === "overdue" && ["invoices.dueDate < ?", currentDate],
+    filter === "overdue" && ["dueDate < ?", currentDate],
+    contractId && ["contractId = ?", contractId],
+    customerId && ["customerId = ?", customerId],
+  ];
+}
 
-    searchText && ["instr(invoices.searchText, ?)", searchText],
-    contractId && ["invoices.contractId = ?", contractId],
-    customerId && ["invoices.customerId = ?", customerId],
+/** Returns the columns that list rows show, newest first. A search covers every invoice, whatever the other criteria. */
+export async function findInvoicePage(handle, { searchText = "", afterRow, limit, ...criteria }) {
+  const text = normalizeSearchText(searchText);
+  const { condition, params } = joinConditions([
+    ...(text ? [await findSearchCondition(handle, { text, afterRow, limit })] : listFilterConditions(criteria)),
+    afterRow && ["invoiceNumber < ?", afterRow.invoiceNumber],
   ]);
-  const indexHint = searchText ? "INDEXED BY invoicesBySearchText" : "";
-
-  // The subquery pages over an index alone; only the page's rows are read and joined.
-  return selectInvoices(
-    handle,
-    `WHERE invoices.invoiceNumber IN (
-       SELECT invoiceNumber FROM invoices ${indexHint} WHERE ${condition} ORDER BY invoiceNumber DESC LIMIT ? OFFSET ?)
-     ORDER BY invoices.invoiceNumber DESC`,
-    [...params, limit, offset],
+  return handle.getAll(
+    `SELECT invoices.id, invoiceNumber, title, status, currency, totalCents, receivedCents, dueDate, sentDate,
+       customers.name AS customerName, customers.email AS customerEmail
+     FROM invoices JOIN customers ON customers.id = customerId
+     WHERE ${condition} ORDER BY invoiceNumber DESC LIMIT ?`,
+    [...params, limit],
   );
 }
 
@@ -93,6 +102,15 @@ export function sumOpenInvoicesByCurrency(handle, currentDate) {
 /** Returns `{ periodMonth, status }` for each invoice of a contract. */
 export function findContractInvoicePeriods(handle, contractId) {
   return handle.getAll("SELECT periodMonth, status FROM invoices WHERE contractId = ?", [contractId]);
+}
+
+/** Returns `{ contractId, periodMonth }` for each invoice of the contracts from `firstMonth` on, void ones included. */
+export function findInvoicedMonths(handle, contractIds, firstMonth) {
+  return handle.getAll(
+    `SELECT contractId, periodMonth FROM invoices
+     WHERE contractId IN (SELECT value FROM json_each(?)) AND periodMonth >= ?`,
+    [JSON.stringify(contractIds), firstMonth],
+  );
 }
 
 /** Returns `{ id, periodMonth, currency }` for each void invoice of a contract that still holds money. */

@@ -1,6 +1,7 @@
 import { getLibrarySearchText, getLibrarySortKey } from "../../domain/library/libraryOrder";
 import { normalizeSearchText } from "../../utils/searchText";
 import { joinConditions } from "../joinConditions";
+import { planSearch } from "../searchIndex";
 
 const ITEM_COLUMNS = [
   "id",
@@ -65,35 +66,42 @@ export function findLibraryItemsForMaterial(handle, { material, unit }) {
   ]);
 }
 
-function buildFilter({ searchText = "", section = null, isUnpricedOnly = false }) {
-  const words = normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
-  return joinConditions([
-    ...words.map((word) => ["instr(searchText, ?)", word]),
+/** Returns the FROM and WHERE `clauses` of the items that match a filter, and their `params`. */
+async function planFilter(handle, { searchText = "", section = null, isUnpricedOnly = false, afterRow }) {
+  const words = normalizeSearchText(searchText).split(" ").filter(Boolean);
+  const { source, conditions } = await planSearch(handle, "libraryItems", words);
+  const { condition, params } = joinConditions([
+    ...conditions,
     section && ["section = ?", section],
     isUnpricedOnly && ["priceCents IS NULL"],
+    afterRow && ["(sortKey, id) > (?, ?)", getLibrarySortKey(afterRow), afterRow.id],
   ]);
+  return { clauses: `FROM ${source} WHERE ${condition}`, params };
 }
 
-export function findLibraryItemPage(handle, { offset, limit, ...filter }) {
-  const { condition, params } = buildFilter(filter);
-  return handle.getAll(`${SELECT_ITEMS} WHERE ${condition} ORDER BY sortKey LIMIT ? OFFSET ?`, [
-    ...params,
-    limit,
-    offset,
-  ]);
+export async function findLibraryItemPage(handle, { limit, ...filter }) {
+  const { clauses, params } = await planFilter(handle, filter);
+  const sql = `SELECT ${ITEM_COLUMNS.join(", ")} ${clauses} ORDER BY sortKey, id LIMIT ?`;
+  return handle.getAll(sql, [...params, limit]);
 }
 
 export async function findLibraryItemIds(handle, filter) {
-  const { condition, params } = buildFilter(filter);
-  const rows = await handle.getAll(`SELECT id FROM libraryItems WHERE ${condition} ORDER BY sortKey`, params);
+  const { clauses, params } = await planFilter(handle, filter);
+  const rows = await handle.getAll(`SELECT id ${clauses} ORDER BY sortKey, id`, params);
   return rows.map((row) => row.id);
 }
 
-export function countLibraryItems(handle) {
-  return handle.getFirst(
-    `SELECT COUNT(priceCents) AS pricedCount, COUNT(previousPriceCents) AS undoableCount
-     FROM libraryItems`,
-  );
+export async function countLibraryItems(handle, filter) {
+  const { clauses, params } = await planFilter(handle, filter);
+  return (await handle.getFirst(`SELECT count(*) AS itemCount ${clauses}`, params)).itemCount;
+}
+
+export async function countPricedLibraryItems(handle) {
+  return (await handle.getFirst("SELECT count(priceCents) AS itemCount FROM libraryItems")).itemCount;
+}
+
+export async function hasPriceUndoPoint(handle) {
+  return (await handle.getFirst("SELECT 1 FROM libraryItems WHERE previousPriceCents IS NOT NULL LIMIT 1")) !== null;
 }
 
 export async function deleteUnpricedLibraryItems(handle, ids) {

@@ -1,3 +1,4 @@
+import { joinConditions } from "../joinConditions";
 import { photosTable } from "../tables";
 
 const PATH_COLUMNS = "file.relativePath, thumbnail.relativePath AS thumbnailPath";
@@ -12,12 +13,15 @@ export async function findPhoto(handle, photoId) {
 }
 
 /** Returns a page of the business's past-work photos, newest first. */
-export function findPastWorkPhotos(handle, { offset, limit }) {
+export function findPastWorkPhotos(handle, { afterRow, limit }) {
+  const { condition, params } = joinConditions([
+    ["estimateId IS NULL"],
+    afterRow && ["(photos.createdAt, photos.rowid) < (?, ?)", afterRow.createdAt, afterRow.sequenceNumber],
+  ]);
   return handle.getAll(
-    `${SELECT_PHOTOS} WHERE photos.rowid IN (
-       SELECT rowid FROM photos WHERE estimateId IS NULL ORDER BY createdAt DESC, rowid DESC LIMIT ? OFFSET ?)
-     ORDER BY photos.createdAt DESC, photos.rowid DESC`,
-    [limit, offset],
+    `SELECT photos.*, photos.rowid AS sequenceNumber, ${PATH_COLUMNS} ${FROM_PHOTOS}
+     WHERE ${condition} ORDER BY photos.createdAt DESC, photos.rowid DESC LIMIT ?`,
+    [...params, limit],
   );
 }
 

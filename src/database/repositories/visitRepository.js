@@ -1,8 +1,10 @@
+import { joinConditions } from "../joinConditions";
 import { visitsTable } from "../tables";
 
 const SELECT_VISITS = `
-  SELECT visits.*, contracts.title, contracts.currency, contracts.customerId, customers.name AS customerName,
-    customers.siteAddress, invoices.invoiceNumber, coalesce(invoices.status <> 'void', 0) AS isBilled
+  SELECT visits.*, visits.rowid AS sequenceNumber,
+    contracts.title, contracts.currency, contracts.customerId, customers.name AS customerName, customers.siteAddress,
+    invoices.invoiceNumber, coalesce(invoices.status <> 'void', 0) AS isBilled
   FROM visits
   JOIN contracts ON contracts.id = visits.contractId
   JOIN customers ON customers.id = contracts.customerId
@@ -12,13 +14,23 @@ async function selectVisits(handle, clauses, params) {
   return (await handle.getAll(`${SELECT_VISITS} ${clauses}`, params)).map(visitsTable.parseRow);
 }
 
+/** Returns a page in date order. `filter` is an entry for `joinConditions`. */
+function selectVisitPage(handle, filter, { afterRow, limit, isNewestFirst = false }) {
+  const [operator, direction] = isNewestFirst ? ["<", "DESC"] : [">", "ASC"];
+  const { condition, params } = joinConditions([
+    afterRow && [`(date, visits.rowid) ${operator} (?, ?)`, afterRow.date, afterRow.sequenceNumber],
+    filter,
+  ]);
+  const clauses = `WHERE ${condition} ORDER BY date ${direction}, visits.rowid ${direction} LIMIT ?`;
+  return selectVisits(handle, clauses, [...params, limit]);
+}
+
 export async function findVisit(handle, visitId) {
   return (await selectVisits(handle, "WHERE visits.id = ?", [visitId]))[0] ?? null;
 }
 
-export function findVisitsBetween(handle, { firstDate, lastDate, offset, limit }) {
-  const clauses = "WHERE date BETWEEN ? AND ? ORDER BY date, visits.rowid LIMIT ? OFFSET ?";
-  return selectVisits(handle, clauses, [firstDate, lastDate, limit, offset]);
+export function findVisitsBetween(handle, { firstDate, lastDate, ...page }) {
+  return selectVisitPage(handle, ["date BETWEEN ? AND ?", firstDate, lastDate], page);
 }
 
 /** Returns `{ date, visitCount, doneCount }` for each date that has a visit. Skipped visits are not counted. */
@@ -28,9 +40,8 @@ export function countVisitsByDate(handle, { firstDate, lastDate }) {
   return handle.getAll(sql, [firstDate, lastDate]);
 }
 
-export function findPlannedVisitsBefore(handle, { date, offset, limit }) {
-  const clauses = "WHERE visits.status = 'planned' AND date < ? ORDER BY date, visits.rowid LIMIT ? OFFSET ?";
-  return selectVisits(handle, clauses, [date, limit, offset]);
+export function findPlannedVisitsBefore(handle, { date, ...page }) {
+  return selectVisitPage(handle, ["visits.status = 'planned' AND date < ?", date], page);
 }
 
 export function findPlannedVisitsOn(handle, date) {
@@ -43,15 +54,14 @@ export async function countPlannedVisitsBefore(handle, date) {
 }
 
 /** Visits up to `date`, newest first. */
-export function findContractVisitsThrough(handle, { contractId, date, offset, limit }) {
-  const clauses = "WHERE visits.contractId = ? AND date <= ? ORDER BY date DESC, visits.rowid LIMIT ? OFFSET ?";
-  return selectVisits(handle, clauses, [contractId, date, limit, offset]);
+export function findContractVisitsThrough(handle, { contractId, date, ...page }) {
+  const filter = ["visits.contractId = ? AND date <= ?", contractId, date];
+  return selectVisitPage(handle, filter, { ...page, isNewestFirst: true });
 }
 
 /** Visits after `date`, soonest first. */
-export function findContractVisitsAfter(handle, { contractId, date, offset, limit }) {
-  const clauses = "WHERE visits.contractId = ? AND date > ? ORDER BY date, visits.rowid LIMIT ? OFFSET ?";
-  return selectVisits(handle, clauses, [contractId, date, limit, offset]);
+export function findContractVisitsAfter(handle, { contractId, date, ...page }) {
+  return selectVisitPage(handle, ["visits.contractId = ? AND date > ?", contractId, date], page);
 }
 
 /** Done visits that carry a price and are on no invoice, or only on a void one. */
@@ -65,14 +75,20 @@ export function findUnbilledVisits(handle, contractId) {
   );
 }
 
+/** Done visits that carry a price and were never invoiced. One that a void released waits for "Bill now". */
+export async function findUninvoicedVisits(handle, contractIds) {
+  const rows = await handle.getAll(
+    `SELECT id, contractId, date, lineItems FROM visits
+     WHERE contractId IN (SELECT value FROM json_each(?)) AND lineItems IS NOT NULL AND invoiceId IS NULL
+     ORDER BY contractId, date`,
+    [JSON.stringify(contractIds)],
+  );
+  return rows.map(visitsTable.parseRow);
+}
+
 export async function countDoneVisits(handle, contractId) {
   const sql = "SELECT count(*) AS rowCount FROM visits WHERE contractId = ? AND status = 'done'";
   return (await handle.getFirst(sql, [contractId])).rowCount;
-}
-
-export async function findScheduledDates(handle, contractId, firstDate) {
-  const sql = "SELECT scheduledDate FROM visits WHERE contractId = ? AND scheduledDate >= ?";
-  return (await handle.getAll(sql, [contractId, firstDate])).map((row) => row.scheduledDate);
 }
 
 /** Deletes the generated, unmoved, planned visits from `firstDate` on, and those outside the contract's dates. */

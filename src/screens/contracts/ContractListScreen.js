@@ -80,8 +80,8 @@ export function ContractListScreen({ navigation }) {
     onPress: () => navigation.navigate("CustomerPicker", { purpose: "newContract" }),
   };
 
-  function renderScreen({ contractCount, undecidedVisitCount }) {
-    if (contractCount === 0) {
+  function renderScreen({ hasContracts, undecidedVisitCount }) {
+    if (!hasContracts) {
       return (
         <Screen title="Contracts" header="large">
           <EmptyState

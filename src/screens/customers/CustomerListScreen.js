@@ -1,17 +1,17 @@
 import { useState } from "react";
 import { EmptyState, FloatingActionButton, PagedList, Screen, SearchField, SegmentedControl } from "../../components";
-import { getCustomerCounts, listCustomers } from "../../services/customers/listCustomers";
+import { getCustomerSummary, listCustomers } from "../../services/customers/listCustomers";
 import { usePagedServiceQuery, useServiceQuery } from "../../state/useServiceQuery";
 import { CustomerRow } from "./CustomerRow";
 
 export function CustomerListScreen({ navigation }) {
   const [searchText, setSearchText] = useState("");
   const [isArchiveSelected, setIsArchiveSelected] = useState(false);
-  const { activeCount = 0, archivedCount = 0 } = useServiceQuery(getCustomerCounts).data ?? {};
-  const isArchived = isArchiveSelected && archivedCount > 0;
+  const { hasActive = false, hasArchived = false } = useServiceQuery(getCustomerSummary).data ?? {};
+  const isArchived = isArchiveSelected && hasArchived;
   const query = usePagedServiceQuery(listCustomers, { searchText, isArchived });
 
-  const hasCustomers = activeCount + archivedCount > 0;
+  const hasCustomers = hasActive || hasArchived;
   const newCustomerAction = { title: "New customer", icon: "add", onPress: () => navigation.navigate("CustomerForm") };
 
   function renderEmptyState() {
@@ -37,7 +37,7 @@ export function CustomerListScreen({ navigation }) {
   const toolbar = (
     <>
       <SearchField value={searchText} onChange={setSearchText} placeholder="Search name, street or phone" />
-      {archivedCount > 0 ? (
+      {hasArchived ? (
         <SegmentedControl
           role="tab"
           label="Customers to show"

@@ -15,8 +15,11 @@ import {
 } from "../../components";
 import { describePricingUnit, getLibraryItemTitle } from "../../domain/library/libraryItem";
 import { adjustPriceCents, priceAdjustmentSchema } from "../../domain/library/priceAdjustment";
-import { getLibrarySummary } from "../../services/library/getLibrarySummary";
-import { adjustLibraryPrices, listAdjustmentExamples } from "../../services/library/priceAdjustment";
+import {
+  adjustLibraryPrices,
+  getAdjustmentSummary,
+  listAdjustmentExamples,
+} from "../../services/library/priceAdjustment";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { formatMoney } from "../../utils/money";
@@ -80,7 +83,7 @@ function AdjustmentForm({ summary, onClose }) {
 }
 
 export function AdjustPricesScreen({ navigation }) {
-  const query = useServiceQuery(getLibrarySummary);
+  const query = useServiceQuery(getAdjustmentSummary);
   const closeScreen = () => navigation.goBack();
   return (
     <QueryScreen query={query} {...SCREEN_PROPS}>

@@ -2,7 +2,8 @@ import { useState } from "react";
 
 import { ActionTile, ActionTileRow, Button, FloatingActionButton, Notice, Screen } from "../../components";
 import { getLibrarySummary } from "../../services/library/getLibrarySummary";
-import { listUnpricedItemIds } from "../../services/library/libraryItems";
+import { countUnpricedItems, listUnpricedItemIds } from "../../services/library/libraryItems";
+import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { formatCount } from "../../utils/text";
 import { AdjustmentNotice } from "./AdjustmentNotice";
@@ -14,18 +15,20 @@ import { useSpreadsheetMenu } from "./useSpreadsheetMenu";
 export function LibraryScreen({ navigation }) {
   const [filter, setFilter] = useState(NO_FILTER);
   const { data: summary } = useServiceQuery(getLibrarySummary);
-  const { data: unpricedIds = [] } = useServiceQuery(listUnpricedItemIds, filter);
+  const { data: unpricedCount = 0 } = useServiceQuery(countUnpricedItems, filter);
+  const runService = useServiceRunner();
   const showSpreadsheetMenu = useSpreadsheetMenu();
 
-  const unpricedNotice = unpricedIds.length > 0 && (
+  async function openPriceEntry() {
+    navigation.navigate("PriceEntry", { libraryItemIds: await runService(listUnpricedItemIds, filter) });
+  }
+
+  const unpricedNotice = unpricedCount > 0 && (
     <Notice
       tone="amber"
       icon="pricetag"
-      title={`${formatCount(unpricedIds.length, "item")} with no price`}
-      action={{
-        title: "Type prices",
-        onPress: () => navigation.navigate("PriceEntry", { libraryItemIds: unpricedIds }),
-      }}
+      title={`${formatCount(unpricedCount, "item")} with no price`}
+      action={{ title: "Type prices", onPress: openPriceEntry }}
     />
   );
 

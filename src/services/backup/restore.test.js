@@ -10,9 +10,11 @@ import {
   stageArchiveBytes,
 } from "../../../dev/testing/backupFixtures";
 import { createTestContext } from "../../../dev/testing/createTestContext";
-import { createTestEstimate } from "../../../dev/testing/fixtures";
+import { createTestCustomer, createTestEstimate } from "../../../dev/testing/fixtures";
 import { allocateNumber } from "../../database/repositories/counterRepository";
 import { createServiceContext } from "../createServiceContext";
+import { deleteCustomer } from "../customers/editCustomer";
+import { listCustomers } from "../customers/listCustomers";
 import { getBackupStatus } from "./backupStatus";
 import { commitRestore } from "./commitRestore";
 import { discardStagedRestore } from "./stagingArea";
@@ -38,6 +40,20 @@ test("keeps the restored data after the next launch", async () => {
   const target = await restoreOnCleanInstall(await createArchiveBytes(source));
   await target.database.close();
   expect(await dumpData(await createServiceContext(target.device))).toEqual(await dumpData(source));
+});
+
+test("a search finds the restored customers, and not those that they replaced", async () => {
+  const deletedId = await createTestCustomer(source, { name: "Deleted Lindqvist" });
+  await createTestCustomer(source, { name: "Restored Lindqvist" });
+  await deleteCustomer(source, { customerId: deletedId });
+  const target = await createTestContext();
+  await createTestCustomer(target, { name: "Replaced Lindqvist" });
+
+  await restoreArchiveBytes(target, await createArchiveBytes(source));
+
+  expect(await listCustomers(target, { searchText: "lindq", limit: 10 })).toMatchObject([
+    { name: "Restored Lindqvist" },
+  ]);
 });
 
 test("restores a photo that contains zip signatures", async () => {

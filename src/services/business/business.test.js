@@ -27,7 +27,7 @@ afterEach(() => context.device.controls.dispose());
 
 const finishSetup = (overrides) =>
   completeSetup(context, { values: setupSchema.parse({ ...SETUP_VALUES, ...overrides }) });
-const listAllLibraryItems = () => listLibraryItems(context, { offset: 0, limit: 500 });
+const listAllLibraryItems = () => listLibraryItems(context, { limit: 500 });
 
 async function editProfile(changes) {
   const formValues = toProfileFormValues(await getBusinessProfile(context));

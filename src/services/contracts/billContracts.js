@@ -3,24 +3,30 @@ import { contractsTable } from "../../database/tables";
 import { getLastEndedMonth, listUnbilledMonths } from "../../domain/contracts/billingMonths";
 import { getCurrentDate } from "../clock";
 import { invoiceEndedMonths } from "./contractInvoices";
+import { loadContract } from "./loadContract";
 import { extendSchedules } from "./scheduleVisits";
 
+async function billEndedMonths(handle, context, contracts) {
+  const currentDate = getCurrentDate(context);
+  const contractMonths = contracts
+    .map((contract) => ({ contract, months: listUnbilledMonths(contract, currentDate) }))
+    .filter(({ months }) => months.length > 0);
+  await invoiceEndedMonths(handle, context, contractMonths);
+  const lastBilledMonths = contractMonths.map(({ contract, months }) => [contract.id, months.at(-1)]);
+  await contractsTable.updateColumn(handle, "lastBilledMonth", lastBilledMonths);
+}
+
 /** Bills one contract's ended months, and returns the contract with its new `lastBilledMonth`. */
-export async function billEndedMonths(handle, context, contract) {
-  const months = listUnbilledMonths(contract, getCurrentDate(context));
-  if (months.length === 0) return contract;
-  await invoiceEndedMonths(handle, context, contract, months);
-  const lastBilledMonth = months.at(-1);
-  await contractsTable.update(handle, contract.id, { lastBilledMonth });
-  return { ...contract, lastBilledMonth };
+export async function billContract(handle, context, contractId) {
+  await billEndedMonths(handle, context, [await loadContract(handle, contractId)]);
+  return loadContract(handle, contractId);
 }
 
 /** Generates upcoming visits and raises every invoice that is due. Running it again adds nothing. */
 export function billContracts(context) {
   return context.database.runTransaction(async (handle) => {
     await extendSchedules(handle, context);
-    for (const contract of await findContractsDueForBilling(handle, getLastEndedMonth(getCurrentDate(context)))) {
-      await billEndedMonths(handle, context, contract);
-    }
+    const contracts = await findContractsDueForBilling(handle, getLastEndedMonth(getCurrentDate(context)));
+    await billEndedMonths(handle, context, contracts);
   });
 }

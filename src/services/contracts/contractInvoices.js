@@ -1,44 +1,40 @@
-import { findContractInvoicePeriods } from "../../database/repositories/invoiceRepository";
-import { findUnbilledVisits } from "../../database/repositories/visitRepository";
+import { findInvoicedMonths } from "../../database/repositories/invoiceRepository";
+import { findUninvoicedVisits } from "../../database/repositories/visitRepository";
 import { visitsTable } from "../../database/tables";
-import { buildMonthInvoiceLines, buildVisitInvoiceLines, sumContractLines } from "../../domain/contracts/contractLines";
-import { formatMonth, toMonth } from "../../utils/dates";
-import { insertContractInvoice } from "../invoices/insertInvoice";
+import { buildChargeDraft, listMonthlyCharges } from "../../domain/contracts/charges";
+import { groupItems } from "../../utils/groupItems";
+import { insertInvoices } from "../invoices/insertInvoice";
 
-/** Returns the invoice, or null if the lines come to zero. */
-function issueContractInvoice(handle, context, contract, { lineItems, periodMonth, isAutomatic }) {
-  if (sumContractLines(lineItems) === 0) return null;
-  const { id: contractId, customerId, currency, taxes } = contract;
-  const title = periodMonth ? `${contract.title}, ${formatMonth(periodMonth)}` : contract.title;
-  const params = { contractId, customerId, currency, taxes, title, lineItems, periodMonth, isAutomatic };
-  return insertContractInvoice(handle, context, params);
+/** Issues an invoice for each `{ contract, charge }`, puts the charge's visits on it, and returns the invoice ids. */
+export async function invoiceCharges(handle, context, contractCharges, { isAutomatic }) {
+  const drafts = contractCharges.map(({ contract, charge }) => buildChargeDraft(contract, charge, { isAutomatic }));
+  const invoiceIds = await insertInvoices(handle, context, drafts);
+  const visitInvoiceIds = contractCharges.flatMap(({ charge }, index) =>
+    (charge.visits ?? []).map((visit) => [visit.id, invoiceIds[index]]),
+  );
+  await visitsTable.updateColumn(handle, "invoiceId", visitInvoiceIds);
+  return invoiceIds;
 }
 
-export function invoiceMonth(handle, context, contract, { periodMonth, isAutomatic }) {
-  const lineItems = buildMonthInvoiceLines(contract);
-  return issueContractInvoice(handle, context, contract, { lineItems, periodMonth, isAutomatic });
-}
+/**
+ * Raises the automatic invoices of each `{ contract, months }`, except for a month that was waived or has had an
+ * invoice, even a void one. The number of statements does not depend on the number of contracts.
+ */
+export async function invoiceEndedMonths(handle, context, contractMonths) {
+  const [firstMonth] = contractMonths.flatMap(({ months }) => months).sort();
+  if (!firstMonth) return;
+  const contractIds = contractMonths.map(({ contract }) => contract.id);
+  const getContractId = (row) => row.contractId;
+  const invoicesByContract = groupItems(await findInvoicedMonths(handle, contractIds, firstMonth), getContractId);
+  const visitsByContract = groupItems(await findUninvoicedVisits(handle, contractIds), getContractId);
 
-export async function invoiceVisits(handle, context, contract, { visits, periodMonth, isAutomatic }) {
-  const lineItems = buildVisitInvoiceLines(visits, contract.currency);
-  const invoice = await issueContractInvoice(handle, context, contract, { lineItems, periodMonth, isAutomatic });
-  if (!invoice) return null;
-  for (const visit of visits) await visitsTable.update(handle, visit.id, { invoiceId: invoice.id });
-  return invoice;
-}
-
-/** Raises the automatic invoice of each month, unless the month was waived or has had an invoice, even a void one. */
-export async function invoiceEndedMonths(handle, context, contract, months) {
-  const invoicedMonths = (await findContractInvoicePeriods(handle, contract.id)).map(({ periodMonth }) => periodMonth);
-  const settledMonths = new Set([...invoicedMonths, ...contract.waivedMonths]);
-  for (const periodMonth of months.filter((month) => !settledMonths.has(month))) {
-    if (contract.billing === "monthly") {
-      await invoiceMonth(handle, context, contract, { periodMonth, isAutomatic: true });
-    } else {
-      const unbilledVisits = await findUnbilledVisits(handle, contract.id);
-      // A visit with an invoiceId was released by a void, and waits for "Bill now".
-      const visits = unbilledVisits.filter((visit) => visit.invoiceId === null && toMonth(visit.date) <= periodMonth);
-      await invoiceVisits(handle, context, contract, { visits, periodMonth, isAutomatic: true });
-    }
-  }
+  const contractCharges = contractMonths.flatMap(({ contract, months }) => {
+    const invoicedMonths = (invoicesByContract.get(contract.id) ?? []).map(({ periodMonth }) => periodMonth);
+    const openMonths = months.filter(
+      (month) => !invoicedMonths.includes(month) && !contract.waivedMonths.includes(month),
+    );
+    const charges = listMonthlyCharges(contract, openMonths, visitsByContract.get(contract.id) ?? []);
+    return charges.map((charge) => ({ contract, charge }));
+  });
+  await invoiceCharges(handle, context, contractCharges, { isAutomatic: true });
 }

@@ -10,7 +10,7 @@ const DATE = "2027-05-11";
 
 let context, contractId;
 
-const listVisits = () => listWeekVisits(context, { offset: 0, limit: 10 });
+const listVisits = () => listWeekVisits(context, { limit: 10 });
 
 beforeEach(async () => {
   context = await createTestContext({ date: DATE });

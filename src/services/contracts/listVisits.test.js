@@ -11,7 +11,7 @@ let visitId;
 beforeEach(async () => {
   context = await createTestContext({ date: "2027-05-13" });
   await createTestContract(context, { schedule: { kind: "weekly", weekdays: [4], intervalWeeks: 1 } });
-  [{ id: visitId }] = await listWeekVisits(context, { offset: 0, limit: 1 });
+  [{ id: visitId }] = await listWeekVisits(context, { limit: 1 });
 });
 
 test("the week has a visit count for each day, Monday first", async () => {

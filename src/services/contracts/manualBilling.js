@@ -7,12 +7,11 @@ import { moveInvoicePayments } from "../../database/repositories/paymentReposito
 import { findUnbilledVisits } from "../../database/repositories/visitRepository";
 import { contractsTable } from "../../database/tables";
 import { listManuallyBillableMonths } from "../../domain/contracts/billingMonths";
-import { sumContractLines } from "../../domain/contracts/contractLines";
-import { sumCents } from "../../utils/money";
+import { createMonthCharge, createVisitsCharge } from "../../domain/contracts/charges";
 import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate } from "../clock";
 import { updateInvoiceBalance } from "../payments/account";
-import { invoiceMonth, invoiceVisits } from "./contractInvoices";
+import { invoiceCharges } from "./contractInvoices";
 import { loadContract } from "./loadContract";
 
 /** Lists what "Bill now" can bill, before tax: one `{ periodMonth }` a month, or one `{ visits }` for all visits. */
@@ -20,10 +19,7 @@ export async function listUnbilledCharges(handle, context, contract) {
   const invoicePeriods = await findContractInvoicePeriods(handle, contract.id);
   const months = listManuallyBillableMonths(contract, invoicePeriods, getCurrentDate(context));
   const visits = await findUnbilledVisits(handle, contract.id);
-  const charges = [
-    ...months.map((periodMonth) => ({ periodMonth, visits: null, amountCents: contract.amountCents })),
-    { periodMonth: null, visits, amountCents: sumCents(visits, (visit) => sumContractLines(visit.lineItems)) },
-  ];
+  const charges = [...months.map((month) => createMonthCharge(contract, month)), createVisitsCharge(visits)];
   return charges.filter((charge) => charge.amountCents > 0);
 }
 
@@ -50,10 +46,9 @@ export function billNow(context, { contractId, periodMonth = null }) {
         code: "nothingToBill",
       });
     }
-    const invoiceCharge = periodMonth ? invoiceMonth : invoiceVisits;
-    const invoice = await invoiceCharge(handle, context, contract, { ...charge, isAutomatic: false });
-    await transferVoidPayments(handle, invoice);
-    return findInvoice(handle, invoice.id);
+    const [invoiceId] = await invoiceCharges(handle, context, [{ contract, charge }], { isAutomatic: false });
+    await transferVoidPayments(handle, await findInvoice(handle, invoiceId));
+    return findInvoice(handle, invoiceId);
   });
 }
 

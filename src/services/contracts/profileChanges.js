@@ -3,7 +3,7 @@ import { findUnendedContracts } from "../../database/repositories/contractReposi
 import { contractsTable } from "../../database/tables";
 import { formatTaxLabel } from "../../domain/pricing/listTotalRows";
 import { getCurrentDate } from "../clock";
-import { billEndedMonths } from "./billContracts";
+import { billContract } from "./billContracts";
 
 // A contract copies `currency` and `taxes` from the profile. `field` names one of the two.
 
@@ -29,7 +29,7 @@ export function updateOutdatedContracts(context, params) {
   return context.database.runTransaction(async (handle) => {
     const profile = await findBusinessProfile(handle);
     for (const contract of await findOutdatedContracts(handle, context, params)) {
-      await billEndedMonths(handle, context, contract);
+      await billContract(handle, context, contract.id);
       await contractsTable.update(handle, contract.id, { [params.field]: profile[params.field] });
     }
   });

@@ -1,5 +1,5 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
-import { countContracts, findContractPage, findJobContractId } from "../../database/repositories/contractRepository";
+import { findContractPage, findJobContractId, hasAnyContract } from "../../database/repositories/contractRepository";
 import { countPlannedVisitsBefore } from "../../database/repositories/visitRepository";
 import { customersTable } from "../../database/tables";
 import { listContractLinesOfEstimate } from "../../domain/contracts/contractLines";
@@ -9,14 +9,14 @@ import { loadContract } from "./loadContract";
 import { listUnbilledCharges } from "./manualBilling";
 import { hasBillingHistory } from "./saveContract";
 
-/** `params` is `{ searchText, offset, limit }`. */
+/** `params` is `{ searchText, afterRow, limit }`. */
 export function listContracts({ database }, params) {
   return database.runQuery((handle) => findContractPage(handle, params));
 }
 
 export function getContractOverview(context) {
   return context.database.runQuery(async (handle) => ({
-    contractCount: await countContracts(handle),
+    hasContracts: await hasAnyContract(handle),
     undecidedVisitCount: await countPlannedVisitsBefore(handle, getCurrentDate(context)),
   }));
 }

@@ -30,7 +30,7 @@ describe("a monthly contract whose paid May invoice was voided", () => {
 
   beforeEach(async () => {
     contractId = await createTestContract(context, { billing: "monthly", firstBillingMonth: "2027-05" });
-    [juneInvoice, mayInvoice] = await listInvoices(context, { contractId, offset: 0, limit: 2 });
+    [juneInvoice, mayInvoice] = await listInvoices(context, { contractId, limit: 2 });
     await payAndVoid(mayInvoice, 50_00);
   });
 

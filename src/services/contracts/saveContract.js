@@ -1,15 +1,14 @@
 import { findBusinessProfile } from "../../database/repositories/businessProfileRepository";
 import { findContractInvoicePeriods } from "../../database/repositories/invoiceRepository";
 import { countDoneVisits } from "../../database/repositories/visitRepository";
-import { contractsTable } from "../../database/tables";
+import { contractsTable, customersTable } from "../../database/tables";
 import { getInitialLastBilledMonth, listAddedPastMonths } from "../../domain/contracts/billingMonths";
 import { sumContractLines } from "../../domain/contracts/contractLines";
 import { addMonthsToMonth, getLastDateOfMonth, toMonth } from "../../utils/dates";
 import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate, getTimestamp } from "../clock";
-import { billEndedMonths } from "./billContracts";
+import { billContract } from "./billContracts";
 import { invoiceEndedMonths } from "./contractInvoices";
-import { loadContract } from "./loadContract";
 import { insertScheduledVisits, rescheduleVisits } from "./scheduleVisits";
 
 // terms: { title, billing, lineItems, taxes, schedule, startDate, endDate }.
@@ -31,13 +30,13 @@ export function createContract(context, params) {
       lastBilledMonth: firstBillingMonth
         ? addMonthsToMonth(firstBillingMonth, -1)
         : getInitialLastBilledMonth(terms, currentDate),
-      waivedMonths: [],
       scheduledThroughDate: currentDate,
       createdAt: getTimestamp(context),
+      searchText: (await customersTable.findById(handle, customerId)).searchText,
     };
     await contractsTable.insert(handle, contract);
     await rescheduleVisits(handle, context, contract, `${firstBillingMonth ?? toMonth(currentDate)}-01`);
-    await billEndedMonths(handle, context, contract);
+    await billContract(handle, context, contract.id);
     return contract.id;
   });
 }
@@ -55,18 +54,16 @@ async function assertBillingChangeAllowed(handle, previous, { billing }) {
 }
 
 async function billAddedMonths(handle, context, contract, months) {
-  for (const month of months) {
-    const range = { firstDate: `${month}-01`, lastDate: getLastDateOfMonth(month) };
-    await insertScheduledVisits(handle, context, contract, range);
-  }
-  await invoiceEndedMonths(handle, context, contract, months);
+  const ranges = months.map((month) => ({ contract, firstDate: `${month}-01`, lastDate: getLastDateOfMonth(month) }));
+  await insertScheduledVisits(handle, ranges);
+  await invoiceEndedMonths(handle, context, [{ contract, months }]);
 }
 
 /** Ended months are billed at the previous terms first, so an edit applies from the current month on. */
 export function updateContract(context, { contractId, terms, firstBillingMonth = null }) {
   return context.database.runTransaction(async (handle) => {
     const currentDate = getCurrentDate(context);
-    const previous = await billEndedMonths(handle, context, await loadContract(handle, contractId));
+    const previous = await billContract(handle, context, contractId);
     await assertBillingChangeAllowed(handle, previous, terms);
 
     const hasNewDates = terms.startDate !== previous.startDate || terms.endDate !== previous.endDate;

@@ -1,45 +1,50 @@
 import { findContractsDueForScheduling } from "../../database/repositories/contractRepository";
-import { deleteGeneratedVisits, findScheduledDates } from "../../database/repositories/visitRepository";
+import { deleteGeneratedVisits } from "../../database/repositories/visitRepository";
 import { contractsTable, visitsTable } from "../../database/tables";
 import { listVisitDates } from "../../domain/contracts/schedule";
-import { addDaysToDate, addMonthsToMonth, getLastDateOfMonth, toMonth } from "../../utils/dates";
+import { addDaysToDate } from "../../utils/dates";
 import { getCurrentDate } from "../clock";
 
-const HORIZON_MONTH_COUNT = 2;
+// The horizon moves a day at a time, so that no launch generates a month of visits on top of a month's invoices.
+const HORIZON_DAY_COUNT = 92;
 
 function getHorizonDate(context) {
-  return getLastDateOfMonth(addMonthsToMonth(toMonth(getCurrentDate(context)), HORIZON_MONTH_COUNT));
+  return addDaysToDate(getCurrentDate(context), HORIZON_DAY_COUNT);
 }
 
-/** Inserts the scheduled visits of a date range that the contract does not have yet. */
-export async function insertScheduledVisits(handle, context, contract, { firstDate, lastDate }) {
-  const existingDates = new Set(await findScheduledDates(handle, contract.id, firstDate));
-  const visits = listVisitDates(contract, firstDate, lastDate)
-    .filter((date) => !existingDates.has(date))
-    .map((date) => ({
-      id: context.device.ids.createId(),
+/** Inserts the scheduled visits of each `{ contract, firstDate, lastDate }` that the contract does not have yet. */
+export async function insertScheduledVisits(handle, ranges) {
+  const visits = ranges.flatMap(({ contract, firstDate, lastDate }) =>
+    listVisitDates(contract, firstDate, lastDate).map((date) => ({
+      id: `${contract.id}/${date}`,
       contractId: contract.id,
       date,
       scheduledDate: date,
       status: "planned",
-    }));
-  await visitsTable.insertMany(handle, visits);
+    })),
+  );
+  await visitsTable.insertMany(handle, visits, { skipsExistingIds: true });
 }
 
-async function scheduleToHorizon(handle, context, contract, firstDate) {
-  const lastDate = getHorizonDate(context);
-  await insertScheduledVisits(handle, context, contract, { firstDate, lastDate });
-  await contractsTable.update(handle, contract.id, { scheduledThroughDate: lastDate });
+async function scheduleRanges(handle, ranges) {
+  await insertScheduledVisits(handle, ranges);
+  const lastDates = ranges.map(({ contract, lastDate }) => [contract.id, lastDate]);
+  await contractsTable.updateColumn(handle, "scheduledThroughDate", lastDates);
 }
 
 /** Replaces the generated visits from `firstDate` on. Visits that were done, skipped, moved or added stay. */
 export async function rescheduleVisits(handle, context, contract, firstDate) {
   await deleteGeneratedVisits(handle, contract, firstDate);
-  if (contract.isActive) await scheduleToHorizon(handle, context, contract, firstDate);
+  if (!contract.isActive) return;
+  await scheduleRanges(handle, [{ contract, firstDate, lastDate: getHorizonDate(context) }]);
 }
 
 export async function extendSchedules(handle, context) {
-  for (const contract of await findContractsDueForScheduling(handle, getHorizonDate(context))) {
-    await scheduleToHorizon(handle, context, contract, addDaysToDate(contract.scheduledThroughDate, 1));
-  }
+  const lastDate = getHorizonDate(context);
+  const ranges = (await findContractsDueForScheduling(handle, lastDate)).map((contract) => ({
+    contract,
+    firstDate: addDaysToDate(contract.scheduledThroughDate, 1),
+    lastDate,
+  }));
+  await scheduleRanges(handle, ranges);
 }

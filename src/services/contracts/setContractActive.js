@@ -2,8 +2,7 @@ import { contractsTable } from "../../database/tables";
 import { getInitialLastBilledMonth, includesMonth } from "../../domain/contracts/billingMonths";
 import { toMonth } from "../../utils/dates";
 import { getCurrentDate } from "../clock";
-import { billEndedMonths } from "./billContracts";
-import { loadContract } from "./loadContract";
+import { billContract } from "./billContracts";
 import { listUnbilledCharges } from "./manualBilling";
 import { rescheduleVisits } from "./scheduleVisits";
 
@@ -27,7 +26,7 @@ function getDeactivationChanges(contract, currentDate) {
 export function setContractActive(context, { contractId, isActive }) {
   return context.database.runTransaction(async (handle) => {
     const currentDate = getCurrentDate(context);
-    const previous = await billEndedMonths(handle, context, await loadContract(handle, contractId));
+    const previous = await billContract(handle, context, contractId);
     if (previous.isActive === isActive) return listUnbilledCharges(handle, context, previous);
 
     const changes = isActive

@@ -55,7 +55,7 @@ describe("weekly mowing at $50 from May to July, with the four May visits ticked
 
   test("the other nine visits await a decision, and bill $450 once ticked", async () => {
     await billContractsOn(context, "2027-08-02");
-    await tickVisits(await listUndecidedVisits(context, { offset: 0, limit: 30 }));
+    await tickVisits(await listUndecidedVisits(context, { limit: 30 }));
     expect((await billNow(context, { contractId })).totalCents).toBe(450_00);
   });
 

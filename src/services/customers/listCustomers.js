@@ -1,7 +1,7 @@
-import { countCustomers, findCustomerPage, findNewestCustomers } from "../../database/repositories/customerRepository";
+import { findCustomerPage, findNewestCustomers, hasAnyCustomer } from "../../database/repositories/customerRepository";
 
-export function listCustomers({ database }, { isArchived = false, searchText = "", offset, limit }) {
-  return database.runQuery((handle) => findCustomerPage(handle, { isArchived, searchText, offset, limit }));
+export function listCustomers({ database }, { isArchived = false, searchText = "", afterRow, limit }) {
+  return database.runQuery((handle) => findCustomerPage(handle, { isArchived, searchText, afterRow, limit }));
 }
 
 /** Returns the active customers that match `searchText`, or the newest ones when it is blank. */
@@ -9,11 +9,13 @@ export function suggestCustomers({ database }, { searchText, limit }) {
   return database.runQuery((handle) =>
     searchText.trim() === ""
       ? findNewestCustomers(handle, limit)
-      : findCustomerPage(handle, { isArchived: false, searchText, offset: 0, limit }),
+      : findCustomerPage(handle, { isArchived: false, searchText, limit }),
   );
 }
 
-/** Returns `{ activeCount, archivedCount }`. */
-export function getCustomerCounts({ database }) {
-  return database.runQuery(countCustomers);
+export function getCustomerSummary({ database }) {
+  return database.runQuery(async (handle) => ({
+    hasActive: await hasAnyCustomer(handle, { isArchived: false }),
+    hasArchived: await hasAnyCustomer(handle, { isArchived: true }),
+  }));
 }

@@ -9,7 +9,7 @@ const MEASURED_LINE = { quantity: "2", unit: "cu yd", quantityRule: { kind: "vol
 const THREE_LINES = ["A", "B", "C"].map((description) => ({ description }));
 
 const listDescriptions = ({ lineItems }) => lineItems.map((line) => line.description);
-const listLibrary = (context) => listLibraryItems(context, { searchText: "", offset: 0, limit: 10 });
+const listLibrary = (context) => listLibraryItems(context, { searchText: "", limit: 10 });
 
 describe("saveLineItem", () => {
   test("updates the stored total", async () => {

@@ -150,7 +150,7 @@ describe("cancelEstimate", () => {
   test("voids the job's invoice", async () => {
     await convertEstimateToInvoice(context, { estimateId });
     await cancelEstimate(context, { estimateId });
-    expect(await listInvoices(context, { filter: "void", offset: 0, limit: 10 })).toHaveLength(1);
+    expect(await listInvoices(context, { filter: "void", limit: 10 })).toHaveLength(1);
   });
 
   test("cannot be reversed by reopening", async () => {

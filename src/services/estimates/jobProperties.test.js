@@ -7,9 +7,11 @@ import { recordTestPayment } from "../../../dev/testing/invoiceFixtures";
 import { buildRectangleValues } from "../../../dev/testing/measurementFixtures";
 import { addTestPhoto } from "../../../dev/testing/mediaFixtures";
 import { estimatesTable } from "../../database/tables";
+import { ESTIMATE_STATUS_LABELS } from "../../domain/estimates/estimateStatus";
 import { listOutdatedLineItems } from "../../domain/materials/quantityRules";
 import { getPresetDateRange } from "../../domain/reports/dateRange";
 import { addDaysToDate } from "../../utils/dates";
+import { sumCents } from "../../utils/money";
 import { RuleError } from "../../utils/RuleError";
 import { getCurrentDate } from "../clock";
 import { buildEstimateDocument } from "../documents/buildEstimateDocument";
@@ -25,6 +27,7 @@ import { createVariant, duplicateEstimate } from "./copyEstimate";
 import { deleteDraftEstimate } from "./deleteDraftEstimate";
 import { cancelEstimate, declineEstimate, extendEstimate, markEstimateSent, reopenEstimate } from "./estimateStatus";
 import { getEstimateRecord } from "./getEstimateRecord";
+import { getEstimateSummary } from "./listEstimates";
 
 // Each action receives the record of a random estimate, with its `estimateId` and a random `size`.
 const ACTIONS = {
@@ -128,5 +131,30 @@ test("reports count every job exactly once", async () => {
     const { outcomes } = await getReports(context, getPresetDateRange("allTime", getCurrentDate(context)));
     const jobIds = new Set(records.map(({ estimate }) => estimate.measurementSetId));
     expect(outcomes.decidedCount + outcomes.openCount).toBe(jobIds.size);
+  });
+});
+
+/** Returns the estimates that count under `status`: the first variant of each job. */
+function listCountedEstimates(estimates, status) {
+  const current = estimates.filter((estimate) => estimate.replacedByEstimateId === null);
+  const wonJobIds = current.filter((estimate) => estimate.status === "accepted").map((job) => job.measurementSetId);
+  const isLostStatus = status === "declined" || status === "expired";
+  const candidates = current
+    .filter((estimate) => estimate.status === status && estimate.declineReason !== "otherVariant")
+    .filter((estimate) => !(isLostStatus && wonJobIds.includes(estimate.measurementSetId)));
+  return candidates.filter(({ measurementSetId, quoteNumber }) =>
+    candidates.every((other) => other.measurementSetId !== measurementSetId || other.quoteNumber >= quoteNumber),
+  );
+}
+
+test("the summary of each status is always the sum of its jobs", async () => {
+  await assertAfterEachStep(async (context, records) => {
+    const estimates = records.map(({ estimate }) => estimate);
+    for (const status of Object.keys(ESTIMATE_STATUS_LABELS)) {
+      const counted = listCountedEstimates(estimates, status);
+      const totalCents = sumCents(counted, (estimate) => estimate.totalCents);
+      const expected = counted.length > 0 ? [{ currency: "USD", jobCount: counted.length, totalCents }] : [];
+      expect((await getEstimateSummary(context, { status })).totals).toEqual(expected);
+    }
   });
 });

@@ -1,9 +1,9 @@
 import {
   findEstimatePage,
   findJobListRows,
+  findStatusTotals,
   hasAnyEstimate,
   searchEstimatePage,
-  sumJobsByCurrency,
 } from "../../database/repositories/estimateListRepository";
 
 /** Reads "Q-0042", "q42" and "42" as 42. Returns null for any other text. */
@@ -13,11 +13,11 @@ function parseQuoteNumber(text) {
 }
 
 /** Lists one status, or, given `searchText`, the matches of every status by customer, title or quote number. */
-export function listEstimates({ database }, { status, searchText = "", offset, limit }) {
+export function listEstimates({ database }, { status, searchText = "", afterRow, limit }) {
   return database.runQuery((handle) =>
     searchText.trim() === ""
-      ? findEstimatePage(handle, { status, offset, limit })
-      : searchEstimatePage(handle, { searchText, quoteNumber: parseQuoteNumber(searchText), offset, limit }),
+      ? findEstimatePage(handle, { status, afterRow, limit })
+      : searchEstimatePage(handle, { searchText, quoteNumber: parseQuoteNumber(searchText), afterRow, limit }),
   );
 }
 
@@ -30,6 +30,6 @@ export function getEstimateSummary({ database }, { status }) {
   return database.runQuery(async (handle) => ({
     status,
     hasEstimates: await hasAnyEstimate(handle),
-    totals: await sumJobsByCurrency(handle, status),
+    totals: await findStatusTotals(handle, status),
   }));
 }

@@ -11,7 +11,7 @@ import { getEstimateSummary, listEstimates } from "./listEstimates";
 
 let context;
 
-const listPage = (params) => listEstimates(context, { status: "draft", offset: 0, limit: 30, ...params });
+const listPage = (params) => listEstimates(context, { status: "draft", limit: 30, ...params });
 const listNumbers = async (params) => (await listPage(params)).map((row) => formatQuoteNumber(row.quoteNumber));
 
 async function createSentJobWithTwoVariants() {
@@ -32,9 +32,9 @@ test("estimates are listed newest first by number, also past Q-9999", async () =
   expect(await listNumbers()).toEqual(["Q-10001", "Q-10000", "Q-9999"]);
 });
 
-test("a page starts at its offset", async () => {
+test("a page starts after the given row", async () => {
   for (let count = 0; count < 3; count += 1) await createTestEstimate(context);
-  expect(await listNumbers({ offset: 1, limit: 1 })).toEqual(["Q-0002"]);
+  expect(await listNumbers({ afterRow: { quoteNumber: 3 }, limit: 1 })).toEqual(["Q-0002"]);
 });
 
 test("the sent variants of a job are one row", async () => {

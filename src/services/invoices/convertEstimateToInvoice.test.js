@@ -20,7 +20,7 @@ beforeEach(async () => {
   context = await createTestContext({ date: "2027-05-12", profile: { depositPercent: "30" } });
 });
 
-const listAllInvoices = () => listInvoices(context, { offset: 0, limit: 10 });
+const listAllInvoices = () => listInvoices(context, { limit: 10 });
 
 async function convertToRecord(params) {
   const invoice = await convertEstimateToInvoice(context, params);

@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 async function listNumbers(criteria) {
-  const invoices = await listInvoices(context, { offset: 0, limit: 10, ...criteria });
+  const invoices = await listInvoices(context, { limit: 10, ...criteria });
   return invoices.map((invoice) => invoice.invoiceNumber);
 }
 
@@ -68,8 +68,8 @@ test("counts the unsent invoices", async () => {
   expect(await getUnsentInvoiceCount(context)).toBe(2);
 });
 
-test("a page starts at its offset", async () => {
-  expect(await listNumbers({ offset: 1, limit: 2 })).toEqual([3, 2]);
+test("a page starts after the given row", async () => {
+  expect(await listNumbers({ afterRow: { invoiceNumber: 4 }, limit: 2 })).toEqual([3, 2]);
 });
 
 test("sorts numerically past 9999", async () => {

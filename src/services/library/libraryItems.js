@@ -1,4 +1,5 @@
 import {
+  countLibraryItems,
   findLibraryItem,
   findLibraryItemIds,
   findLibraryItemPage,
@@ -10,13 +11,19 @@ import { libraryItemsTable } from "../../database/tables";
 
 const OPTIONAL_FIELDS = { trade: null, potSize: null, priceCents: null, costCents: null, material: null };
 
-/** `params` is `{ searchText, section, isUnpricedOnly, offset, limit }`. */
+/** `params` is `{ searchText, section, isUnpricedOnly, afterRow, limit }`. */
 export function listLibraryItems(context, params) {
   return context.database.runQuery((handle) => findLibraryItemPage(handle, params));
 }
 
 export function listLibraryItemsByIds(context, { libraryItemIds }) {
   return context.database.runQuery((handle) => findLibraryItemsByIds(handle, libraryItemIds));
+}
+
+export function countUnpricedItems(context, { searchText, section }) {
+  return context.database.runQuery((handle) =>
+    countLibraryItems(handle, { searchText, section, isUnpricedOnly: true }),
+  );
 }
 
 export function listUnpricedItemIds(context, { searchText, section }) {

@@ -1,7 +1,9 @@
 import {
   clearPriceUndoPoint,
+  countPricedLibraryItems,
   findLibraryPrices,
   findPricedItemPerSection,
+  hasPriceUndoPoint,
   replaceLibraryPrices,
   restorePreviousPrices,
 } from "../../database/repositories/libraryRepository";
@@ -13,8 +15,16 @@ import { RuleError } from "../../utils/RuleError";
 
 const LAST_PERCENT_KEY = "lastPriceAdjustmentPercent";
 
-export function findLastAdjustmentPercent(handle) {
-  return getSetting(handle, LAST_PERCENT_KEY);
+/** Returns the last adjustment's percent while any of it can still be undone, otherwise null. */
+export async function findUndoablePercent(handle) {
+  return (await hasPriceUndoPoint(handle)) ? getSetting(handle, LAST_PERCENT_KEY) : null;
+}
+
+export function getAdjustmentSummary(context) {
+  return context.database.runQuery(async (handle) => ({
+    pricedCount: await countPricedLibraryItems(handle),
+    undoablePercent: await findUndoablePercent(handle),
+  }));
 }
 
 export function listAdjustmentExamples(context) {

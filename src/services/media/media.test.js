@@ -21,7 +21,7 @@ beforeEach(async () => {
 afterEach(() => context.device.controls.dispose());
 
 const listPhotos = async (id = estimateId) => (await getEstimateRecord(context, { estimateId: id })).photos;
-const listPastWork = () => listPastWorkPhotos(context, { offset: 0, limit: 30 });
+const listPastWork = () => listPastWorkPhotos(context, { limit: 30 });
 const lockEstimate = () => acceptEstimate(context, { estimateId, acceptanceNote: "By phone" });
 
 describe("importing", () => {

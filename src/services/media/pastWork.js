@@ -3,8 +3,8 @@ import { photosTable } from "../../database/tables";
 import { editEstimate } from "../estimates/editEstimate";
 import { insertPhoto, loadPhoto } from "./photoRows";
 
-export function listPastWorkPhotos({ database }, { offset, limit }) {
-  return database.runQuery((handle) => findPastWorkPhotos(handle, { offset, limit }));
+export function listPastWorkPhotos({ database }, { afterRow, limit }) {
+  return database.runQuery((handle) => findPastWorkPhotos(handle, { afterRow, limit }));
 }
 
 /** Adds the business's photo `photoId` to an estimate, or takes it off. */

@@ -66,7 +66,7 @@ test("every cent received is on the job once, and on its one current invoice", a
       await ACTIONS[action](context, job, amountCents).catch(ignoreRefusal);
 
       const expectedCents = sumReceivedCents(job.payments);
-      const invoices = await listInvoices(context, { offset: 0, limit: steps.length });
+      const invoices = await listInvoices(context, { limit: steps.length });
       const currentInvoiceCount = invoices.filter((invoice) => invoice.status !== "void").length;
       expect((await getAccount(context, job)).receivedCents).toBe(expectedCents);
       expect(currentInvoiceCount).toBeLessThanOrEqual(1);

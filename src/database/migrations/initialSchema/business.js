@@ -42,7 +42,9 @@ CREATE TABLE settings (
 ) STRICT;
 
 CREATE TABLE customers (
-  id TEXT PRIMARY KEY,
+  -- Never reused, so that Undo can insert a deleted customer again.
+  sequenceNumber INTEGER PRIMARY KEY AUTOINCREMENT,
+  id TEXT NOT NULL UNIQUE,
   name TEXT NOT NULL CHECK (name <> ''),
   phone TEXT NOT NULL DEFAULT '',
   email TEXT NOT NULL DEFAULT '',
@@ -53,5 +55,4 @@ CREATE TABLE customers (
   createdAt TEXT NOT NULL
 ) STRICT;
 CREATE INDEX customersByName ON customers (isArchived, searchText, id);
-CREATE INDEX customersForSearch ON customers (id, searchText);
 `;

@@ -1,6 +1,7 @@
 export const CONTRACTS_SCHEMA = `
 CREATE TABLE contracts (
-  id TEXT PRIMARY KEY,
+  sequenceNumber INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
   customerId TEXT NOT NULL REFERENCES customers (id),
   -- The job from whose accepted estimate the contract was started, if any.
   measurementSetId TEXT REFERENCES measurementSets (id),
@@ -21,12 +22,22 @@ CREATE TABLE contracts (
   waivedMonths TEXT NOT NULL DEFAULT '[]',
   -- The schedule has generated visits through this date.
   scheduledThroughDate TEXT NOT NULL,
-  createdAt TEXT NOT NULL
+  createdAt TEXT NOT NULL,
+  -- The customer's searchText, which the trigger below keeps current.
+  searchText TEXT NOT NULL,
+  -- Active contracts first, then the latest endDate, then the customer's name.
+  sortKey TEXT GENERATED ALWAYS AS (
+    format('%d %08d %s', NOT isActive, 99991231 - replace(coalesce(endDate, '9999-12-31'), '-', ''), searchText)
+  ) STORED
 ) STRICT;
 CREATE INDEX contractsByCustomer ON contracts (customerId);
-CREATE INDEX contractsInListOrder ON contracts (isActive, coalesce(endDate, '9999'));
+CREATE INDEX contractsInListOrder ON contracts (sortKey);
+
+CREATE TRIGGER updateContractSearchText AFTER UPDATE OF searchText ON customers
+BEGIN UPDATE contracts SET searchText = NEW.searchText WHERE customerId = NEW.id; END;
 
 CREATE TABLE visits (
+  -- "<contractId>/<scheduledDate>" for a generated visit, so that the schedule cannot generate it twice.
   id TEXT PRIMARY KEY,
   contractId TEXT NOT NULL REFERENCES contracts (id) ON DELETE CASCADE,
   date TEXT NOT NULL,
@@ -36,11 +47,10 @@ CREATE TABLE visits (
   -- The lines of a per-visit contract at the time that the visit was done.
   lineItems TEXT,
   invoiceId TEXT REFERENCES invoices (id),
-  CHECK (invoiceId IS NULL OR status = 'done'),
-  UNIQUE (contractId, scheduledDate)
+  CHECK (invoiceId IS NULL OR status = 'done')
 ) STRICT;
 CREATE INDEX visitsByContract ON visits (contractId, date);
 CREATE INDEX visitsByDate ON visits (date);
 CREATE INDEX plannedVisitsByDate ON visits (date) WHERE status = 'planned';
-CREATE INDEX visitsByInvoice ON visits (invoiceId) WHERE invoiceId IS NOT NULL;
+CREATE INDEX uninvoicedVisitsByContract ON visits (contractId, date) WHERE lineItems IS NOT NULL AND invoiceId IS NULL;
 `;

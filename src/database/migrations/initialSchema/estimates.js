@@ -42,9 +42,7 @@ CREATE TABLE estimates (
   CHECK (status <> 'accepted' OR snapshotId IS NOT NULL)
 ) STRICT;
 CREATE INDEX estimatesByStatus ON estimates (status, quoteNumber, measurementSetId);
-CREATE INDEX estimatesByStatusAndJob
-  ON estimates (status, measurementSetId, quoteNumber, replacedByEstimateId, declineReason, currency, totalCents);
-CREATE INDEX estimatesForSearch ON estimates (quoteNumber, customerId, searchText);
+CREATE INDEX estimatesByStatusAndJob ON estimates (status, measurementSetId, quoteNumber);
 CREATE INDEX estimatesForReports
   ON estimates (measurementSetId, status, replacedByEstimateId, decidedDate, currency, totalCents, id);
 CREATE INDEX estimatesByCustomer ON estimates (customerId, quoteNumber);

@@ -20,7 +20,7 @@ CREATE TABLE invoices (
   dueDate TEXT NOT NULL,
   sentDate TEXT,
   snapshotId TEXT NOT NULL REFERENCES snapshots (id),
-  -- The invoice number, quote number and title, then the customer's searchText.
+  -- The normalized invoice number, quote number and title.
   searchText TEXT NOT NULL,
   CHECK ((estimateId IS NULL) <> (contractId IS NULL)),
   CHECK ((estimateId IS NULL) = (measurementSetId IS NULL)),
@@ -31,18 +31,11 @@ CREATE UNIQUE INDEX currentInvoiceByJob ON invoices (measurementSetId) WHERE sta
 CREATE UNIQUE INDEX automaticInvoiceByMonth ON invoices (contractId, periodMonth)
   WHERE isAutomatic AND status <> 'void';
 CREATE INDEX invoicesByStatus ON invoices (status, invoiceNumber);
-CREATE INDEX invoicesBySearchText ON invoices (invoiceNumber, searchText);
 CREATE INDEX unsentInvoicesByNumber ON invoices (status, sentDate, invoiceNumber) WHERE sentDate IS NULL;
 CREATE INDEX invoicesByCustomer ON invoices (customerId, invoiceNumber);
-CREATE INDEX invoicesByContract ON invoices (contractId, invoiceNumber);
-CREATE INDEX invoicesByEstimate ON invoices (estimateId);
+CREATE INDEX invoicesByContract ON invoices (contractId, invoiceNumber, periodMonth);
+CREATE INDEX invoicesByEstimate ON invoices (estimateId) WHERE estimateId IS NOT NULL;
 CREATE INDEX invoicesByIssueDate ON invoices (currency, issueDate, status, totalCents);
-
-CREATE TRIGGER updateInvoiceSearchText AFTER UPDATE OF searchText ON customers
-BEGIN
-  UPDATE invoices SET searchText = substr(searchText, 1, length(searchText) - length(OLD.searchText)) || NEW.searchText
-  WHERE customerId = NEW.id;
-END;
 
 CREATE TRIGGER rejectInvoiceTermsUpdate
 BEFORE UPDATE OF invoiceNumber, currency, totalCents, snapshotId ON invoices

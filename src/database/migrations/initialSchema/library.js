@@ -1,6 +1,7 @@
 export const LIBRARY_SCHEMA = `
 CREATE TABLE libraryItems (
-  id TEXT PRIMARY KEY,
+  sequenceNumber INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
   section TEXT NOT NULL,
   trade TEXT,
   name TEXT NOT NULL CHECK (name <> ''),
@@ -15,7 +16,11 @@ CREATE TABLE libraryItems (
   searchText TEXT NOT NULL,
   sortKey TEXT NOT NULL
 ) STRICT;
-CREATE INDEX libraryItemsInOrder ON libraryItems (sortKey, searchText, section, priceCents);
+CREATE INDEX libraryItemsInOrder ON libraryItems (sortKey, id, searchText);
+CREATE INDEX libraryItemsBySection ON libraryItems (section, sortKey, id, searchText);
+CREATE INDEX unpricedLibraryItems ON libraryItems (sortKey, id, searchText, section)
+  WHERE priceCents IS NULL;
+CREATE INDEX adjustedLibraryItems ON libraryItems (previousPriceCents) WHERE previousPriceCents IS NOT NULL;
 CREATE INDEX libraryItemsByMaterial ON libraryItems (material, unit) WHERE material IS NOT NULL;
 
 -- id is the trade, and unitSystem the one it was last seeded in.
