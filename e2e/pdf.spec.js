@@ -47,7 +47,7 @@ const createNumberedWords = (prefix, count) => Array.from({ length: count }, (_,
 /** Loads the sample season, and returns the id of the newest estimate that matches `searchText`. */
 async function loadSampleEstimate(serviceContext, searchText) {
   await SCENARIOS.sample(serviceContext);
-  const [estimate] = await listEstimates(serviceContext, { searchText, offset: 0, limit: 1 });
+  const [estimate] = await listEstimates(serviceContext, { searchText, limit: 1 });
   return estimate.id;
 }
 
