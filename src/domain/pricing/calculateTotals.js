@@ -3,6 +3,7 @@ import { memoize } from "../../utils/memoize";
 import { sumCents } from "../../utils/money";
 
 export const NO_AMOUNT = { mode: "none" };
+const ONE_PERCENT = toBig("0.01");
 
 // Each edit prices every line several times, for its limits, totals and rows, and nearly all of them are unchanged.
 const multiplyPrice = memoize((quantity, unitPriceCents) => roundToCents(toBig(quantity).times(unitPriceCents)));
@@ -12,9 +13,13 @@ export function calculateLineAmount({ quantity, unitPriceCents }) {
   return unitPriceCents === null ? 0 : multiplyPrice(quantity, unitPriceCents);
 }
 
+function calculatePercentage(baseCents, percent) {
+  return roundToCents(toBig(baseCents).times(percent).times(ONE_PERCENT));
+}
+
 function calculateRuleAmount(amountRule, baseCents) {
   if (amountRule.mode === "fixed") return amountRule.amountCents;
-  if (amountRule.mode === "percent") return roundToCents(toBig(baseCents).times(amountRule.percent).div(100));
+  if (amountRule.mode === "percent") return calculatePercentage(baseCents, amountRule.percent);
   return 0;
 }
 
@@ -23,10 +28,12 @@ function calculateTaxAmount(tax, { amounts, linesCents, discountCents, feesAndFu
     !line.isTaxExempt && (tax.taxOn === "both" || tax.taxOn === line.costClass) ? amountCents : 0,
   );
   const taxedFeesCents = tax.includesFees ? feesAndFuelCents : 0;
-  // The undiscounted share is a fraction that is divided last, so that the tax is rounded only once.
-  const [numerator, denominator] = discountCents === 0 ? [1, 1] : [linesCents - discountCents, linesCents];
-  const scaledBase = toBig(taxableCents).times(numerator).plus(toBig(taxedFeesCents).times(denominator));
-  return roundToCents(scaledBase.times(tax.ratePercent).div(denominator * 100));
+  if (discountCents === 0) return calculatePercentage(taxableCents + taxedFeesCents, tax.ratePercent);
+  // The discount share is divided last, so that the tax is rounded only once.
+  const scaledBase = toBig(taxableCents)
+    .times(linesCents - discountCents)
+    .plus(toBig(taxedFeesCents).times(linesCents));
+  return roundToCents(scaledBase.times(tax.ratePercent).div(toBig(linesCents).times(100)));
 }
 
 /** The only source of totals, for the editor, Present, documents, invoices and reports. */
