@@ -1,14 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import {
   Button,
-  CardList,
   CheckboxRow,
   EmptyState,
   FormTextField,
+  PagedList,
   Screen,
   SectionHeader,
   showToast,
@@ -27,11 +27,24 @@ import { EstimateRecordScreen } from "../editor/EstimateRecordScreen";
 const SCREEN_PROPS = { title: "Save as template", header: "close" };
 const FORM_SCHEMA = z.object({ name: templateNameField });
 
+const TemplateLineRow = memo(function TemplateLineRow({ lineItem, unitSystem, isKept, onToggle }) {
+  const templateLine = createTemplateLine(createLibraryItemFromLineItem(lineItem), lineItem);
+  return (
+    <CheckboxRow
+      title={formatLineName(lineItem)}
+      subtitle={describeTemplateLine(templateLine, unitSystem)}
+      value={isKept}
+      onChange={() => onToggle(lineItem.id)}
+    />
+  );
+});
+
 function SaveTemplateForm({ record: { estimate, lineItems }, onClose }) {
   const runService = useServiceRunner();
   const [lineItemIds, setLineItemIds] = useState(lineItems.map(({ id }) => id));
   const form = useForm({ resolver: zodResolver(FORM_SCHEMA), defaultValues: { name: estimate.title } });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const toggleLine = useCallback((lineItemId) => setLineItemIds((ids) => toggleItem(ids, lineItemId)), []);
 
   const saveTemplate = form.handleSubmit(async ({ name }) => {
     await runService(saveEstimateAsTemplate, { estimateId: estimate.id, name, lineItemIds });
@@ -43,29 +56,33 @@ function SaveTemplateForm({ record: { estimate, lineItems }, onClose }) {
   return (
     <Screen
       {...SCREEN_PROPS}
+      layout="list"
       bottomBar={
         <Button title="Save template" haptic="save" isDisabled={lineItemIds.length === 0} onPress={saveTemplate} />
       }
     >
-      <FormTextField form={form} name="name" label="Template name" autoFocus />
-      <SectionHeader title="Lines to keep" />
-      <CardList>
-        {lineItems.map((lineItem) => (
-          <CheckboxRow
-            key={lineItem.id}
-            title={formatLineName(lineItem)}
-            subtitle={describeTemplateLine(
-              createTemplateLine(createLibraryItemFromLineItem(lineItem), lineItem),
-              estimate.unitSystem,
-            )}
-            value={lineItemIds.includes(lineItem.id)}
-            onChange={() => setLineItemIds(toggleItem(lineItemIds, lineItem.id))}
+      <PagedList
+        query={{ items: lineItems }}
+        header={
+          <>
+            <FormTextField form={form} name="name" label="Template name" autoFocus />
+            <SectionHeader title="Lines to keep" />
+          </>
+        }
+        renderRow={(lineItem) => (
+          <TemplateLineRow
+            lineItem={lineItem}
+            unitSystem={estimate.unitSystem}
+            isKept={lineItemIds.includes(lineItem.id)}
+            onToggle={toggleLine}
           />
-        ))}
-      </CardList>
-      <Text variant="caption" align="center">
-        Measured lines fit themselves to each new job. Custom lines are added to your library with their prices.
-      </Text>
+        )}
+        footer={
+          <Text variant="caption" align="center">
+            Measured lines fit themselves to each new job. Custom lines are added to your library with their prices.
+          </Text>
+        }
+      />
     </Screen>
   );
 }
