@@ -15,7 +15,12 @@ import {
 import { describeTemplateLine } from "../../domain/jobTemplates/quantityMethods";
 import { templateNameField } from "../../domain/jobTemplates/templateLines";
 import { getLibraryItemTitle } from "../../domain/library/libraryItem";
-import { deleteJobTemplate, getJobTemplate, saveJobTemplate } from "../../services/jobTemplates/jobTemplates";
+import {
+  deleteJobTemplate,
+  getJobTemplate,
+  renameJobTemplate,
+  saveJobTemplate,
+} from "../../services/jobTemplates/jobTemplates";
 import { useServiceRunner } from "../../state/ServiceProvider";
 import { useServiceQuery } from "../../state/useServiceQuery";
 import { sectionStyles } from "../../theme";
@@ -60,7 +65,7 @@ function TemplateEditor({ template, navigation }) {
         label="Template name"
         value={name}
         schema={templateNameField}
-        onSave={(typedName) => runService(saveJobTemplate, { ...template, name: typedName })}
+        onSave={(typedName) => runService(renameJobTemplate, { jobTemplateId, name: typedName })}
       />
       {lines.length === 0 ? (
         <EmptyState

@@ -5,10 +5,10 @@ import { renderApp } from "../../../dev/testing/renderApp";
 import { fillField, openMainTab, pressControl } from "../../../dev/testing/userActions";
 import { saveMeasurement } from "../../services/measurements/saveMeasurement";
 
-async function renderMeasuredEstimate() {
+async function renderMeasuredEstimate(lineItems = [{ description: "Bird bath" }]) {
   await renderApp({
     async prepare(context) {
-      const estimateId = await createTestEstimate(context, { lineItems: [{ description: "Bird bath" }] });
+      const estimateId = await createTestEstimate(context, { lineItems });
       await saveMeasurement(context, {
         estimateId,
         values: { method: "rectangle", dimensionA: "20", dimensionB: "10" },
@@ -71,6 +71,25 @@ test("lines saved as a template are offered on the next use", async () => {
   await pressControl("Save template");
   await pressControl("Use template");
   expect(await screen.findByRole("button", { name: "Garden ornaments" })).toBeOnTheScreen();
+});
+
+test("an unticked line is left out of a saved template", async () => {
+  await renderMeasuredEstimate([{ description: "Bird bath" }, { description: "Sundial" }]);
+  await pressControl("Save as template");
+  await pressControl(/Sundial/, "checkbox");
+  await fillField("Template name", "Garden ornaments");
+  await pressControl("Save template");
+  await pressControl("Use template");
+  await pressControl("Garden ornaments");
+  expect(await screen.findByRole("checkbox", { name: /Bird bath/ })).toBeOnTheScreen();
+  expect(screen.queryByRole("checkbox", { name: /Sundial/ })).toBeNull();
+});
+
+test("a renamed template is listed by its new name", async () => {
+  await renderTemplateEditor("Mulch bed");
+  await fillField("Template name", "Bark bed");
+  await pressControl("Back");
+  expect(await screen.findByRole("button", { name: "Bark bed" })).toBeOnTheScreen();
 });
 
 test("a line keeps its depth when its item is changed", async () => {

@@ -59,12 +59,12 @@ export function assertUnlocked({ id, snapshotId }) {
 }
 
 /** Runs `applyChanges(handle, record)` in one transaction and returns its result. Refuses an accepted estimate. */
-export function editEstimate(context, estimateId, applyChanges) {
+export function editEstimate(context, estimateId, applyChanges, transactionOptions) {
   return context.database.runTransaction(async (handle) => {
     const record = await loadEstimateRecord(handle, estimateId);
     assertUnlocked(record.estimate);
     const result = await applyChanges(handle, record);
     await reconcileEstimate(handle, context, estimateId);
     return result;
-  });
+  }, transactionOptions);
 }

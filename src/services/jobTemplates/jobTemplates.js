@@ -66,6 +66,12 @@ export function saveJobTemplate(context, template) {
   return context.database.runTransaction((handle) => storeJobTemplate(handle, context, template));
 }
 
+/** It runs for each typed key, so the screen reloads only when typing pauses. */
+export function renameJobTemplate(context, { jobTemplateId, name }) {
+  const saveName = (handle) => jobTemplatesTable.update(handle, jobTemplateId, { name });
+  return context.database.runTransaction(saveName, { notification: "debounced" });
+}
+
 export function deleteJobTemplate(context, { jobTemplateId }) {
   return context.database.runTransaction((handle) => jobTemplatesTable.remove(handle, jobTemplateId));
 }

@@ -5,8 +5,9 @@ import { getTimestamp } from "../clock";
 import { editEstimate } from "../estimates/editEstimate";
 
 /** Runs `applyChanges(handle)` as an edit of the estimate, or on the business's photos when `estimateId` is null. */
-export function editPhotos(context, estimateId, applyChanges) {
-  return estimateId ? editEstimate(context, estimateId, applyChanges) : context.database.runTransaction(applyChanges);
+export function editPhotos(context, estimateId, applyChanges, transactionOptions) {
+  if (!estimateId) return context.database.runTransaction(applyChanges, transactionOptions);
+  return editEstimate(context, estimateId, applyChanges, transactionOptions);
 }
 
 export function insertPhoto(handle, context, { estimateId, kind, fileId, thumbnailFileId, caption = "", drawing }) {

@@ -7,13 +7,14 @@ export function getPhoto({ database }, { photoId }) {
   return database.runQuery((handle) => findPhoto(handle, photoId));
 }
 
+/** It runs for each typed key, so the screen reloads only when typing pauses. */
 export async function setPhotoCaption(context, { photoId, caption }) {
   const { estimateId, kind, fileId } = await context.database.runQuery((handle) => loadPhoto(handle, photoId));
-  await editPhotos(context, estimateId, (handle) =>
+  const saveCaption = (handle) =>
     kind === "pastWork"
       ? updatePastWorkCaption(handle, { fileId, caption })
-      : photosTable.update(handle, photoId, { caption }),
-  );
+      : photosTable.update(handle, photoId, { caption });
+  await editPhotos(context, estimateId, saveCaption, { notification: "debounced" });
 }
 
 /** Deletes one row. Other estimates that show the same image keep it. */
