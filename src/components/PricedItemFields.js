@@ -25,7 +25,7 @@ function listCommonUnits(unitSystem) {
 
 function UnitFields({ form, unitSystem }) {
   const commonUnits = listCommonUnits(unitSystem);
-  const unit = useWatch({ control: form.control, name: "unit" });
+  const unit = useWatch({ control: form.control, name: "unit", exact: true });
   const [isOther, setIsOther] = useState(!commonUnits.includes(unit));
 
   function chooseUnit(value) {
@@ -66,7 +66,8 @@ export function PricedItemFields({
     value,
     label: localize(label),
   }));
-  const [pricingMode, typedUnit] = useWatch({ control: form.control, name: ["pricingMode", "unit"] });
+  // Without `exact`, "unit" also matches "unitPriceCents", and each key of a price would render every field.
+  const [pricingMode, typedUnit] = useWatch({ control: form.control, name: ["pricingMode", "unit"], exact: true });
   const unit = resolveUnit({ pricingMode, unit: typedUnit });
   const unitSuffix = unit === "each" || unit === "" ? undefined : unit;
   const moneyProps = { form, prefix: "$", unit: unitSuffix && `/ ${unitSuffix}` };

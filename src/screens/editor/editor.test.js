@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createTestEstimate } from "../../../dev/testing/fixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { fillField, findEditorTotal, pressControl } from "../../../dev/testing/userActions";
+import * as chipModule from "../../components/choices/Chip";
 import * as listRowModule from "../../components/lists/ListRow";
 import { addLineItems } from "../../services/estimates/addLineItems";
 
@@ -30,6 +31,16 @@ test("a changed quantity changes the total", async () => {
   await fillField("Quantity", "2.5");
   await pressControl("Save line");
   expect(await findEditorTotal("$350.00")).toBeOnTheScreen();
+});
+
+test("typing a price renders none of the form's chips again", async () => {
+  await openEditor();
+  await pressControl(/^Mulch/);
+  // The first key marks the whole form as changed.
+  await fillField("Price", "1");
+  const renderChip = jest.spyOn(chipModule, "Chip");
+  await fillField("Price", "12");
+  expect(renderChip).not.toHaveBeenCalled();
 });
 
 test("a screen reader can move a line", async () => {

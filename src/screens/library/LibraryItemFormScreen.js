@@ -17,6 +17,7 @@ function MaterialField({ form }) {
   const [pricingMode, unit, costClass] = useWatch({
     control: form.control,
     name: ["pricingMode", "unit", "costClass"],
+    exact: true,
   });
   const materials = listMaterialsForItem({ unit: resolveUnit({ pricingMode, unit }), costClass });
   if (materials.length === 0) return null;

@@ -69,6 +69,7 @@ export function LineSource({ form, record, lineItem }) {
   const [libraryItemId, settingValue, description, unit, potSize] = useWatch({
     control: form.control,
     name: ["libraryItemId", "settingValue", "description", "unit", "potSize"],
+    exact: true,
   });
   const { data: libraryItem } = useServiceQuery(
     getLibraryItem,
