@@ -16,7 +16,6 @@ import { UnsentInvoicesBanner } from "../invoices/UnsentInvoicesBanner";
 import { ReminderBanner } from "../reminders/ReminderBanner";
 import { useReminderBanners } from "../reminders/useReminderBanners";
 import { EstimateListEmptyState } from "./EstimateListEmptyState";
-import { getEstimateRouteName } from "./estimateNavigation";
 import { EstimateRow } from "./EstimateRow";
 import { EstimateSummaryCard } from "./EstimateSummaryCard";
 
@@ -33,7 +32,6 @@ export function EstimateListScreen({ navigation }) {
   const hasEstimates = summaryQuery.data?.hasEstimates;
 
   const startEstimate = () => navigation.navigate("CustomerPicker", { purpose: "newEstimate" });
-  const openEstimate = (estimate) => navigation.navigate(getEstimateRouteName(estimate), { estimateId: estimate.id });
 
   function renderList(summary) {
     const header = (
@@ -48,7 +46,7 @@ export function EstimateListScreen({ navigation }) {
         key={status}
         query={estimatesQuery}
         header={isSearching ? null : header}
-        renderRow={(estimate) => <EstimateRow estimate={estimate} onPress={() => openEstimate(estimate)} />}
+        renderRow={(estimate) => <EstimateRow estimate={estimate} />}
         empty={
           <EstimateListEmptyState
             {...summary}

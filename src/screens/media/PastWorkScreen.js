@@ -1,4 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
@@ -31,37 +33,50 @@ const EMPTY_STATE = (
   />
 );
 
+const LinkTile = memo(function LinkTile({ photo, label }) {
+  const navigation = useNavigation();
+  const openPhoto = () => navigation.navigate("Photo", { photoId: photo.id });
+  return <PhotoTile photo={photo} label={label} placeholder="Add a caption" onPress={openPhoto} />;
+});
+
+const PickableTile = memo(function PickableTile({ photo, label, estimateId, isPicked }) {
+  const runService = useServiceRunner();
+  return (
+    <PhotoTile
+      photo={photo}
+      label={label}
+      placeholder="No caption"
+      role="checkbox"
+      aria-checked={isPicked}
+      haptic="toggle"
+      onPress={() => runService(setPastWorkPicked, { estimateId, photoId: photo.id, isPicked: !isPicked })}
+    >
+      <View style={styles.checkbox}>
+        <Checkbox isChecked={isPicked} />
+      </View>
+    </PhotoTile>
+  );
+});
+
 /** The business's photos. With an `estimateId` a tap picks a photo for that estimate; without, it opens the photo. */
 export function PastWorkScreen({ navigation, route }) {
   const estimateId = route.params?.estimateId ?? null;
   const isPicking = estimateId !== null;
-  const runService = useServiceRunner();
   const photoImport = usePhotoImport({ estimateId, kind: "pastWork" });
   const query = usePagedServiceQuery(listPastWorkPhotos);
   const { data: record } = useServiceQuery(getEstimateRecord, { estimateId }, { isEnabled: isPicking });
   const pickedFileIds = record?.photos.filter(({ kind }) => kind === "pastWork").map(({ fileId }) => fileId) ?? [];
 
-  function getTileProps({ id: photoId, fileId }) {
-    if (!isPicking) return { placeholder: "Add a caption", onPress: () => navigation.navigate("Photo", { photoId }) };
-    const isPicked = pickedFileIds.includes(fileId);
-    return {
-      placeholder: "No caption",
-      role: "checkbox",
-      "aria-checked": isPicked,
-      haptic: "toggle",
-      onPress: () => runService(setPastWorkPicked, { estimateId, photoId, isPicked: !isPicked }),
-      children: (
-        <View style={styles.checkbox}>
-          <Checkbox isChecked={isPicked} />
-        </View>
-      ),
-    };
-  }
-
   function renderItem({ item: photo, index }) {
+    const label = photo.caption || `Past work photo ${index + 1}`;
+    const isPicked = pickedFileIds.includes(photo.fileId);
     return (
       <View style={styles.cell}>
-        <PhotoTile photo={photo} label={photo.caption || `Past work photo ${index + 1}`} {...getTileProps(photo)} />
+        {isPicking ? (
+          <PickableTile photo={photo} label={label} estimateId={estimateId} isPicked={isPicked} />
+        ) : (
+          <LinkTile photo={photo} label={label} />
+        )}
       </View>
     );
   }
