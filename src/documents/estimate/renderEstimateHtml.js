@@ -41,16 +41,17 @@ function renderVariantPages(model, { presentation, acceptance }, siteParts) {
 /**
  * Renders `{ title, business, logoDataUri, customer, variants, measurements, photos }`. A variant is
  * `{ presentation, acceptance }`, and a photo is `{ kind, caption, dataUri }`. Several variants open with a comparison;
- * their shared measurements and photos print once, after the last.
+ * their shared measurements and photos print once, after the last. `isFirstPageOnly` drops every later page.
  */
 export function renderEstimateHtml(model) {
-  const { title, business, variants } = model;
+  const { title, business, variants, isFirstPageOnly } = model;
   const siteParts = buildSiteParts(model);
   const presentations = variants.map(({ presentation }) => presentation);
   const pages = [
     variants.length > 1 && renderComparisonPage({ ...model, presentations }),
     ...variants.flatMap((variant) => renderVariantPages(model, variant, variant === variants.at(-1) ? siteParts : [])),
-  ];
+  ].filter(Boolean);
+  const body = isFirstPageOnly ? pages[0] : pages;
   const { paperSize } = business;
-  return renderDocument({ title, paperSize, body: pages, styles: renderEstimateStyles(paperSize) });
+  return renderDocument({ title, paperSize, body, styles: renderEstimateStyles(paperSize) });
 }

@@ -13,7 +13,7 @@ export function DocumentPreview({ kind, params }) {
   const { HtmlPreview } = useDevice().views;
   const { data, error, refetch } = useServiceQuery(DOCUMENT_KINDS[kind].buildDocument, {
     ...params,
-    includesPhotos: false,
+    isFirstPageOnly: true,
   });
 
   if (error) {

@@ -50,9 +50,12 @@ async function embedPhotos(context, records) {
 
 /**
  * Builds the document that `sendDocument.js` prints. `includesVariants` adds the job's other open, fully priced
- * variants and a comparison; `includesPhotos: false` skips the slow part, for a preview of page one.
+ * variants and a comparison; `isFirstPageOnly` leaves out the later pages, which hold the lines and photos.
  */
-export async function buildEstimateDocument(context, { estimateId, includesVariants = false, includesPhotos = true }) {
+export async function buildEstimateDocument(
+  context,
+  { estimateId, includesVariants = false, isFirstPageOnly = false },
+) {
   const records = await context.database.runQuery((handle) =>
     loadRecords(handle, context, { estimateId, includesVariants }),
   );
@@ -71,7 +74,8 @@ export async function buildEstimateDocument(context, { estimateId, includesVaria
     customer,
     variants,
     measurements,
-    photos: includesPhotos ? await embedPhotos(context, records) : [],
+    photos: isFirstPageOnly ? [] : await embedPhotos(context, records),
+    isFirstPageOnly,
   });
   return {
     html,

@@ -76,6 +76,15 @@ test("no cost reaches the document or its email", async () => {
   expect(JSON.stringify(document)).not.toMatch(/13\.?37|26\.?74|99\.?71|cost/i);
 });
 
+test("isFirstPageOnly keeps page one and drops the itemized lines", async () => {
+  const estimateId = await createDetailedEstimate("itemized");
+
+  const text = await buildText({ estimateId, isFirstPageOnly: true });
+
+  expect(text).toContain("Itemized lines follow.");
+  expect(text).not.toContain("Boxwood");
+});
+
 test("the notes on a customer stay private", async () => {
   const customerId = await createTestCustomer(context, { notes: "Slow to pay" });
   const estimateId = await createTestEstimate(context, { customerId });
