@@ -1,4 +1,5 @@
 import { createFakeDevice } from "../fakes/createFakeDevice";
+import { ids } from "../fakes/ids";
 import { FakeDatePicker, FakePager } from "../fakes/views";
 import { createBrowserDatabase } from "./browserDatabase";
 import { chooseFiles, openFile } from "./browserDialogs";
@@ -8,7 +9,6 @@ import { createBrowserImages, measureImage } from "./browserImages";
 
 /** With `isInteractive`, pickers open the browser's file dialog and shared files are downloaded. */
 export async function createBrowserDevice({ databaseName, isInteractive, ...options }) {
-  const ids = { createId: () => crypto.randomUUID() };
   const handleExport = async (uri) => isInteractive && openFile(files, uri);
   const files = createBrowserFiles({ onExport: handleExport });
 

@@ -2,9 +2,8 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import { v7 as createUuid } from "uuid";
-
 import { createFakeDevice } from "../fakes/createFakeDevice";
+import { ids } from "../fakes/ids";
 import { createNodeDatabase } from "./nodeDatabase";
 import { createNodeFiles } from "./nodeFiles";
 
@@ -22,7 +21,7 @@ export function createTestDevice({ date, views = {}, walkScripts, rootDirectory 
   const database = createNodeDatabase(join(rootDirectory, "spadework.db"));
   const files = createNodeFiles(rootDirectory);
   const device = createFakeDevice(
-    { database: database.adapter, files: files.adapter, ids: { createId: createUuid }, views },
+    { database: database.adapter, files: files.adapter, ids, views },
     { date, walkScripts },
   );
 
