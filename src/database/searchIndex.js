@@ -39,11 +39,13 @@ async function findCandidateCondition(handle, tableName, words) {
 
 /**
  * For a table that is indexed by its rowid, returns the FROM `source` and the `conditions` (for `joinConditions`) of
- * the rows whose `searchText` contains all `words`.
+ * the rows whose `searchText` contains all `searchWords`.
  */
-export async function planSearch(handle, tableName, words) {
+export async function planSearch(handle, tableName, searchWords) {
+  const words = searchWords.filter(Boolean);
   const candidateCondition = words.length > 0 && (await findCandidateCondition(handle, tableName, words));
   return {
+    // NOT INDEXED makes SQLite look up the candidates by rowid, instead of scanning the index of the list's order.
     source: candidateCondition ? `${tableName} NOT INDEXED` : tableName,
     conditions: [candidateCondition, ...words.map((word) => ["instr(searchText, ?)", word])],
   };

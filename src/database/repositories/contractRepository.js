@@ -4,11 +4,7 @@ import { planSearch } from "../searchIndex";
 import { contractsTable } from "../tables";
 
 export async function findContractPage(handle, { searchText = "", afterRow, limit }) {
-  const { source, conditions } = await planSearch(
-    handle,
-    "contracts",
-    [normalizeSearchText(searchText)].filter(Boolean),
-  );
+  const { source, conditions } = await planSearch(handle, "contracts", [normalizeSearchText(searchText)]);
   const { condition, params } = joinConditions([
     ...conditions,
     afterRow && ["(sortKey, sequenceNumber) > (?, ?)", afterRow.sortKey, afterRow.sequenceNumber],

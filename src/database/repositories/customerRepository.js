@@ -5,11 +5,7 @@ import { contractsTable, customersTable } from "../tables";
 
 /** `searchText` begins with the folded name, so its order is alphabetical. */
 export async function findCustomerPage(handle, { isArchived, searchText, afterRow, limit }) {
-  const { source, conditions } = await planSearch(
-    handle,
-    "customers",
-    [normalizeSearchText(searchText)].filter(Boolean),
-  );
+  const { source, conditions } = await planSearch(handle, "customers", [normalizeSearchText(searchText)]);
   const { condition, params } = joinConditions([
     ...conditions,
     ["isArchived = ?", Number(isArchived)],

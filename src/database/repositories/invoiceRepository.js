@@ -41,12 +41,11 @@ async function findSearchCondition(handle, { text, afterRow, limit }) {
   return ["invoiceNumber IN (SELECT value FROM json_each(?))", JSON.stringify(invoiceNumbers)];
 }
 
-function listFilterConditions({ filter, currentDate, contractId, customerId }) {
+function listFilterConditions({ filter, currentDate, contractId }) {
   return [
     filter && [FILTER_CONDITIONS[filter]],
     filter === "overdue" && ["dueDate < ?", currentDate],
     contractId && ["contractId = ?", contractId],
-    customerId && ["customerId = ?", customerId],
   ];
 }
 

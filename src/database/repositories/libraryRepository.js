@@ -68,7 +68,7 @@ export function findLibraryItemsForMaterial(handle, { material, unit }) {
 
 /** Returns the FROM and WHERE `clauses` of the items that match a filter, and their `params`. */
 async function planFilter(handle, { searchText = "", section = null, isUnpricedOnly = false, afterRow }) {
-  const words = normalizeSearchText(searchText).split(" ").filter(Boolean);
+  const words = normalizeSearchText(searchText).split(" ");
   const { source, conditions } = await planSearch(handle, "libraryItems", words);
   const { condition, params } = joinConditions([
     ...conditions,

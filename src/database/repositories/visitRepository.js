@@ -30,7 +30,8 @@ export async function findVisit(handle, visitId) {
 }
 
 export function findVisitsBetween(handle, { firstDate, lastDate, ...page }) {
-  return selectVisitPage(handle, ["date BETWEEN ? AND ?", firstDate, lastDate], page);
+  // SQLite seeks to the lower bound of BETWEEN, not to `afterRow`.
+  return selectVisitPage(handle, ["date BETWEEN ? AND ?", page.afterRow?.date ?? firstDate, lastDate], page);
 }
 
 /** Returns `{ date, visitCount, doneCount }` for each date that has a visit. Skipped visits are not counted. */
@@ -76,7 +77,7 @@ export function findUnbilledVisits(handle, contractId) {
 }
 
 /** Done visits that carry a price and were never invoiced. One that a void released waits for "Bill now". */
-export async function findUninvoicedVisits(handle, contractIds) {
+export async function findNeverInvoicedVisits(handle, contractIds) {
   const rows = await handle.getAll(
     `SELECT id, contractId, date, lineItems FROM visits
      WHERE contractId IN (SELECT value FROM json_each(?)) AND lineItems IS NOT NULL AND invoiceId IS NULL

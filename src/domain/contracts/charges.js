@@ -15,9 +15,9 @@ export function createVisitsCharge(visits, periodMonth = null) {
 }
 
 /** Lists the charge of each of `months`, in ascending order. A visit goes on the first that is not before it. */
-export function listMonthlyCharges(contract, months, uninvoicedVisits) {
+export function listChargesForMonths(contract, months, visitsToBill) {
   const charges = [];
-  let remainingVisits = uninvoicedVisits;
+  let remainingVisits = visitsToBill;
   for (const month of months) {
     const visits = remainingVisits.filter((visit) => toMonth(visit.date) <= month);
     const charge =

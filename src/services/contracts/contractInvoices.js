@@ -1,7 +1,7 @@
 import { findInvoicedMonths } from "../../database/repositories/invoiceRepository";
-import { findUninvoicedVisits } from "../../database/repositories/visitRepository";
+import { findNeverInvoicedVisits } from "../../database/repositories/visitRepository";
 import { visitsTable } from "../../database/tables";
-import { buildChargeDraft, listMonthlyCharges } from "../../domain/contracts/charges";
+import { buildChargeDraft, listChargesForMonths } from "../../domain/contracts/charges";
 import { groupItems } from "../../utils/groupItems";
 import { insertInvoices } from "../invoices/insertInvoice";
 
@@ -18,7 +18,7 @@ export async function invoiceCharges(handle, context, contractCharges, { isAutom
 
 /**
  * Raises the automatic invoices of each `{ contract, months }`, except for a month that was waived or has had an
- * invoice, even a void one. The number of statements does not depend on the number of contracts.
+ * invoice, even a void one. All contracts are read and written together, in batches.
  */
 export async function invoiceEndedMonths(handle, context, contractMonths) {
   const [firstMonth] = contractMonths.flatMap(({ months }) => months).sort();
@@ -26,14 +26,14 @@ export async function invoiceEndedMonths(handle, context, contractMonths) {
   const contractIds = contractMonths.map(({ contract }) => contract.id);
   const getContractId = (row) => row.contractId;
   const invoicesByContract = groupItems(await findInvoicedMonths(handle, contractIds, firstMonth), getContractId);
-  const visitsByContract = groupItems(await findUninvoicedVisits(handle, contractIds), getContractId);
+  const visitsByContract = groupItems(await findNeverInvoicedVisits(handle, contractIds), getContractId);
 
   const contractCharges = contractMonths.flatMap(({ contract, months }) => {
     const invoicedMonths = (invoicesByContract.get(contract.id) ?? []).map(({ periodMonth }) => periodMonth);
     const openMonths = months.filter(
       (month) => !invoicedMonths.includes(month) && !contract.waivedMonths.includes(month),
     );
-    const charges = listMonthlyCharges(contract, openMonths, visitsByContract.get(contract.id) ?? []);
+    const charges = listChargesForMonths(contract, openMonths, visitsByContract.get(contract.id) ?? []);
     return charges.map((charge) => ({ contract, charge }));
   });
   await invoiceCharges(handle, context, contractCharges, { isAutomatic: true });

@@ -5,7 +5,10 @@ import {
 } from "../../database/repositories/invoiceRepository";
 import { getCurrentDate } from "../clock";
 
-/** Lists invoices, newest first. `filter` is open, overdue, unsent, paid or void; open includes the next two. */
+/**
+ * Lists invoices, newest first, by `contractId` or `filter`: open, overdue, unsent, paid or void; open includes the next
+ * two. With `searchText`, it lists the matches among all invoices instead.
+ */
 export function listInvoices(context, criteria) {
   const currentDate = getCurrentDate(context);
   return context.database.runQuery((handle) => findInvoicePage(handle, { ...criteria, currentDate }));

@@ -52,5 +52,5 @@ CREATE TABLE visits (
 CREATE INDEX visitsByContract ON visits (contractId, date);
 CREATE INDEX visitsByDate ON visits (date);
 CREATE INDEX plannedVisitsByDate ON visits (date) WHERE status = 'planned';
-CREATE INDEX uninvoicedVisitsByContract ON visits (contractId, date) WHERE lineItems IS NOT NULL AND invoiceId IS NULL;
+CREATE INDEX neverInvoicedVisitsByContract ON visits (contractId, date) WHERE lineItems IS NOT NULL AND invoiceId IS NULL;
 `;
