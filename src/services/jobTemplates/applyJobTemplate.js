@@ -5,13 +5,13 @@ import { buildTemplateLineItem } from "../../domain/jobTemplates/templateLines";
 import { RuleError } from "../../utils/RuleError";
 import { insertLineItems } from "../estimates/addLineItems";
 import { editEstimate } from "../estimates/editEstimate";
-import { findCurrentLibraryItem } from "./jobTemplates";
+import { findCurrentLibraryItems } from "./jobTemplates";
 
 const TITLE_SEPARATOR = " + ";
 
 /** Stores a price that the library lacks, adding the item again if it was deleted. Returns the library's item. */
 async function saveMissingPrice(handle, context, item) {
-  const storedItem = await findCurrentLibraryItem(handle, item);
+  const [storedItem] = await findCurrentLibraryItems(handle, [item]);
   if (item.priceCents === null || (storedItem && storedItem.priceCents !== null)) return storedItem ?? item;
 
   const pricedItem = { ...(storedItem ?? { ...item, id: context.device.ids.createId() }), priceCents: item.priceCents };

@@ -1,5 +1,5 @@
 import { findJobTemplates } from "../../database/repositories/jobTemplateRepository";
-import { findEquivalentLibraryItem, findLibraryItem } from "../../database/repositories/libraryRepository";
+import { findEquivalentLibraryItem, findLibraryItemsByIds } from "../../database/repositories/libraryRepository";
 import { jobTemplatesTable } from "../../database/tables";
 import { createLineForItem } from "../../domain/jobTemplates/quantityMethods";
 import { removePrices } from "../../domain/jobTemplates/templateLines";
@@ -9,10 +9,16 @@ import { getLibraryItem } from "../library/libraryItems";
 // The owner's templates are listed before the seeded ones, whose indexes start at 0.
 const OWN_TEMPLATE_SORT_INDEX = -1;
 
-/** Finds the library's item for `item` by id, then by name. An item now priced in another unit does not count. */
-export async function findCurrentLibraryItem(handle, item) {
-  const itemWithId = await findLibraryItem(handle, item.id);
-  return itemWithId?.unit === item.unit ? itemWithId : findEquivalentLibraryItem(handle, item);
+/** Finds the library's item, or null, for each of `items`: by id, then by name. One in another unit does not count. */
+export async function findCurrentLibraryItems(handle, items) {
+  const itemIds = items.map(({ id }) => id);
+  const itemsById = new Map((await findLibraryItemsByIds(handle, itemIds)).map((item) => [item.id, item]));
+  const currentItems = [];
+  for (const item of items) {
+    const itemWithId = itemsById.get(item.id);
+    currentItems.push(itemWithId?.unit === item.unit ? itemWithId : await findEquivalentLibraryItem(handle, item));
+  }
+  return currentItems;
 }
 
 export function listJobTemplates(context, { unitSystem }) {
@@ -32,13 +38,12 @@ export function getJobTemplate(context, { jobTemplateId }) {
   return context.database.runQuery(async (handle) => {
     const template = await jobTemplatesTable.findById(handle, jobTemplateId);
     if (!template) return null;
-    const lines = [];
-    for (const line of template.lines) {
-      lines.push({
-        ...line,
-        libraryItem: (await findCurrentLibraryItem(handle, line.libraryItem)) ?? line.libraryItem,
-      });
-    }
+    const savedItems = template.lines.map(({ libraryItem }) => libraryItem);
+    const currentItems = await findCurrentLibraryItems(handle, savedItems);
+    const lines = template.lines.map((line, index) => ({
+      ...line,
+      libraryItem: currentItems[index] ?? line.libraryItem,
+    }));
     return { ...template, lines };
   });
 }

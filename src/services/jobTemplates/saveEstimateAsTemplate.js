@@ -1,16 +1,14 @@
-import { upsertLibraryItems } from "../../database/repositories/libraryRepository";
+import { findEquivalentLibraryItem, upsertLibraryItems } from "../../database/repositories/libraryRepository";
 import { createTemplateLine } from "../../domain/jobTemplates/templateLines";
 import { loadEstimateRecord } from "../estimates/getEstimateRecord";
 import { createLibraryCopy } from "../library/lineItemCopies";
-import { findCurrentLibraryItem, storeJobTemplate } from "./jobTemplates";
+import { findCurrentLibraryItems, storeJobTemplate } from "./jobTemplates";
 
 /** A line that was renamed on the estimate, or typed there, becomes a library item of its own. */
-async function findOrCreateLibraryItem(handle, context, lineItem) {
-  const newItem = createLibraryCopy(context, lineItem);
-  const storedItem = await findCurrentLibraryItem(handle, { ...newItem, id: lineItem.libraryItemId });
+async function findOrCreateLibraryItem(handle, newItem, storedItem) {
   if (storedItem?.name === newItem.name) return storedItem;
 
-  const equivalentItem = await findCurrentLibraryItem(handle, newItem);
+  const equivalentItem = await findEquivalentLibraryItem(handle, newItem);
   if (equivalentItem) return equivalentItem;
   await upsertLibraryItems(handle, [newItem]);
   return newItem;
@@ -20,9 +18,14 @@ async function findOrCreateLibraryItem(handle, context, lineItem) {
 export function saveEstimateAsTemplate(context, { estimateId, name, lineItemIds }) {
   return context.database.runTransaction(async (handle) => {
     const { estimate, lineItems } = await loadEstimateRecord(handle, estimateId);
+    const keptLines = lineItems.filter(({ id }) => lineItemIds.includes(id));
+    const newItems = keptLines.map((lineItem) => createLibraryCopy(context, lineItem));
+    const linkedItems = newItems.map((item, index) => ({ ...item, id: keptLines[index].libraryItemId }));
+    const storedItems = await findCurrentLibraryItems(handle, linkedItems);
     const lines = [];
-    for (const lineItem of lineItems.filter(({ id }) => lineItemIds.includes(id))) {
-      lines.push(createTemplateLine(await findOrCreateLibraryItem(handle, context, lineItem), lineItem));
+    for (const [index, lineItem] of keptLines.entries()) {
+      const libraryItem = await findOrCreateLibraryItem(handle, newItems[index], storedItems[index]);
+      lines.push(createTemplateLine(libraryItem, lineItem));
     }
     return storeJobTemplate(handle, context, { name, unitSystem: estimate.unitSystem, lines });
   });
