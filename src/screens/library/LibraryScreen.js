@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { memo, useState } from "react";
 
 import { ActionTile, ActionTileRow, Button, FloatingActionButton, Notice, Screen } from "../../components";
 import { getLibrarySummary } from "../../services/library/getLibrarySummary";
@@ -11,6 +12,13 @@ import { isFiltering, LibraryFilters, NO_FILTER } from "./LibraryFilters";
 import { LibraryItemRow } from "./LibraryItemRow";
 import { LibraryList } from "./LibraryList";
 import { useSpreadsheetMenu } from "./useSpreadsheetMenu";
+
+const EditableItemRow = memo(function EditableItemRow({ item }) {
+  const navigation = useNavigation();
+  return (
+    <LibraryItemRow item={item} onPress={() => navigation.navigate("LibraryItemForm", { libraryItemId: item.id })} />
+  );
+});
 
 export function LibraryScreen({ navigation }) {
   const [filter, setFilter] = useState(NO_FILTER);
@@ -87,12 +95,7 @@ export function LibraryScreen({ navigation }) {
         filter={filter}
         onChangeFilter={setFilter}
         header={isFiltering(filter) ? unpricedNotice : overview}
-        renderItem={(item) => (
-          <LibraryItemRow
-            item={item}
-            onPress={() => navigation.navigate("LibraryItemForm", { libraryItemId: item.id })}
-          />
-        )}
+        renderItem={(item) => <EditableItemRow item={item} />}
       />
     </Screen>
   );

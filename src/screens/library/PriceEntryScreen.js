@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { memo, useCallback, useRef, useState } from "react";
 
 import {
   AutosaveField,
@@ -23,33 +23,46 @@ import { formatMoneyInput } from "../../utils/money";
 const PAGE_SIZE = 20;
 const PRICE_FIELD = createMoneyField({ isOptional: true });
 
-function PriceFields({ items, onFinish }) {
+/** `inputsRef` holds the page's inputs by index. */
+const PriceRow = memo(function PriceRow({ item, index, inputsRef, isLast, onFinish }) {
   const runService = useServiceRunner();
   const localize = useWordLocalizer();
+  return (
+    <FieldRow
+      title={getLibraryItemTitle(item)}
+      subtitle={`${localize(COST_CLASS_LABELS[item.costClass])} · ${describePricingUnit(item.unit)}`}
+    >
+      <AutosaveField
+        as={NumberField}
+        ref={(input) => {
+          inputsRef.current[index] = input;
+        }}
+        accessibilityLabel={`Price of ${getLibraryItemTitle(item)}`}
+        prefix="$"
+        selectTextOnFocus={false}
+        autoFocus={index === 0}
+        value={formatMoneyInput(item.priceCents)}
+        schema={PRICE_FIELD}
+        onSave={(priceCents) => runService(saveLibraryItem, { id: item.id, priceCents })}
+        onNext={isLast ? onFinish : () => inputsRef.current[index + 1].focus()}
+      />
+    </FieldRow>
+  );
+});
+
+function PriceFields({ items, onFinish }) {
   const inputsRef = useRef([]);
   return (
     <CardList>
       {items.map((item, index) => (
-        <FieldRow
+        <PriceRow
           key={item.id}
-          title={getLibraryItemTitle(item)}
-          subtitle={`${localize(COST_CLASS_LABELS[item.costClass])} · ${describePricingUnit(item.unit)}`}
-        >
-          <AutosaveField
-            as={NumberField}
-            ref={(input) => {
-              inputsRef.current[index] = input;
-            }}
-            accessibilityLabel={`Price of ${getLibraryItemTitle(item)}`}
-            prefix="$"
-            selectTextOnFocus={false}
-            autoFocus={index === 0}
-            value={formatMoneyInput(item.priceCents)}
-            schema={PRICE_FIELD}
-            onSave={(priceCents) => runService(saveLibraryItem, { id: item.id, priceCents })}
-            onNext={index < items.length - 1 ? () => inputsRef.current[index + 1].focus() : onFinish}
-          />
-        </FieldRow>
+          item={item}
+          index={index}
+          inputsRef={inputsRef}
+          isLast={index === items.length - 1}
+          onFinish={onFinish}
+        />
       ))}
     </CardList>
   );
@@ -59,7 +72,7 @@ function PricePage({ libraryItemIds, offset, onChangeOffset, onClose }) {
   const endOffset = Math.min(offset + PAGE_SIZE, libraryItemIds.length);
   const isLastPage = endOffset === libraryItemIds.length;
   const query = useServiceQuery(listLibraryItemsByIds, { libraryItemIds: libraryItemIds.slice(offset, endOffset) });
-  const showNextPage = () => onChangeOffset(endOffset);
+  const showNextPage = useCallback(() => onChangeOffset(endOffset), [onChangeOffset, endOffset]);
 
   return (
     <Screen

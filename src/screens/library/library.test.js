@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { getSeededItem } from "../../../dev/testing/libraryFixtures";
 import { renderApp } from "../../../dev/testing/renderApp";
 import { fillField, openMainTab, pressControl } from "../../../dev/testing/userActions";
+import * as fieldRowModule from "../../components/fields/FieldRow";
 import { saveLibraryItem } from "../../services/library/libraryItems";
 
 async function renderLibrary(prepare) {
@@ -39,6 +40,22 @@ test("a price typed down the unpriced list is saved at once", async () => {
   await pressControl("Type prices");
   await fillField("Price of Compost", "61");
   await waitFor(async () => expect((await getSeededItem(context, "compost")).priceCents).toBe(6100));
+});
+
+test("a typed price renders only its own row again", async () => {
+  await renderLibrary(async (context) => {
+    for (const key of ["compost", "hardwood-mulch"]) {
+      await saveLibraryItem(context, { id: (await getSeededItem(context, key)).id, priceCents: null });
+    }
+  });
+  await pressControl("Type prices");
+  await screen.findByLabelText("Price of Compost");
+  const renderRow = jest.spyOn(fieldRowModule, "FieldRow");
+
+  await fillField("Price of Compost", "61");
+
+  await waitFor(() => expect(renderRow).toHaveBeenCalled());
+  expect(renderRow.mock.calls.map(([{ title }]) => title)).toEqual(["Compost"]);
 });
 
 test("an adjustment is previewed before it applies", async () => {
