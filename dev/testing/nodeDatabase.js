@@ -23,6 +23,21 @@ const toAsync =
     }
   };
 
+/** Prepares a query that returns arrays of values. Like expo-sqlite, `composeRow` names them in JavaScript. */
+function prepareQuery(database, sql) {
+  const statement = database.prepare(sql);
+  statement.setReturnArrays(true);
+  const columnNames = statement.columns().map((column) => column.name);
+
+  function composeRow(values) {
+    const row = {};
+    for (let index = 0; index < columnNames.length; index += 1) row[columnNames[index]] = values[index];
+    return row;
+  }
+
+  return { statement, composeRow };
+}
+
 function openConnection(path) {
   const database = new DatabaseSync(path, { enableForeignKeyConstraints: false });
   database.exec("PRAGMA synchronous = OFF");
@@ -35,10 +50,14 @@ function openConnection(path) {
       const { changes, lastInsertRowid } = database.prepare(sql).run(...params);
       return { changes, lastInsertRowId: lastInsertRowid };
     }),
-    getAllAsync: toAsync((sql, params) => Array.from(database.prepare(sql).all(...params), (row) => ({ ...row }))),
+    getAllAsync: toAsync((sql, params) => {
+      const { statement, composeRow } = prepareQuery(database, sql);
+      return Array.from(statement.all(...params), composeRow);
+    }),
     getFirstAsync: toAsync((sql, params) => {
-      const row = database.prepare(sql).get(...params);
-      return row ? { ...row } : null;
+      const { statement, composeRow } = prepareQuery(database, sql);
+      const values = statement.get(...params);
+      return values ? composeRow(values) : null;
     }),
     closeAsync: toAsync(() => database.close()),
   };
