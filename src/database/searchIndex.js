@@ -6,7 +6,7 @@ import { joinConditions } from "./joinConditions";
 
 const TRIGRAM_LENGTH = 3;
 // With more candidates than this, reading a list in its order fills a page sooner than sorting the candidates does.
-export const MAX_CANDIDATE_COUNT = 300;
+export const MAX_CANDIDATE_COUNT = 250;
 
 /** Lists the fewest trigrams that cover `word`: "mulch" gives "mul" and "lch". A shorter word has none. */
 function listTrigrams(word) {

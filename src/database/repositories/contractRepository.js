@@ -7,12 +7,16 @@ export async function findContractPage(handle, { searchText = "", afterRow, limi
   const { source, conditions } = await planSearch(handle, "contracts", [normalizeSearchText(searchText)]);
   const { condition, params } = joinConditions([
     ...conditions,
-    afterRow && ["(sortKey, sequenceNumber) > (?, ?)", afterRow.sortKey, afterRow.sequenceNumber],
+    afterRow && ["(sortKey, rowid) > (SELECT sortKey, rowid FROM contracts WHERE id = ?)", afterRow.id],
   ]);
+  // The subquery sorts the keys alone; only the page's rows are read and joined.
   const rows = await handle.getAll(
-    `SELECT id, title, billing, amountCents, currency, schedule, startDate, endDate, isActive, sortKey, sequenceNumber,
-       (SELECT name FROM customers WHERE id = customerId) AS customerName
-     FROM ${source} WHERE ${condition} ORDER BY sortKey, sequenceNumber LIMIT ?`,
+    `SELECT contracts.id, title, billing, amountCents, currency, schedule, startDate, endDate, isActive,
+       customers.name AS customerName
+     FROM (SELECT rowid AS pageRowId, sortKey FROM ${source} WHERE ${condition} ORDER BY sortKey, rowid LIMIT ?) AS page
+     JOIN contracts ON contracts.rowid = pageRowId
+     JOIN customers ON customers.id = customerId
+     ORDER BY page.sortKey, pageRowId`,
     [...params, limit],
   );
   return rows.map(contractsTable.parseRow);
