@@ -39,12 +39,16 @@ export async function findContractsDueForBilling(handle, lastEndedMonth) {
   return rows.map(contractsTable.parseRow);
 }
 
-/** Returns the schedule and dates of the active contracts that have visits to generate up to `horizonDate`. */
-export async function findContractsDueForScheduling(handle, horizonDate) {
+/**
+ * Returns the schedule and dates of the active contracts whose visits are not yet generated through `date`. With a
+ * `limit`, it returns those that are furthest behind.
+ */
+export async function findContractsDueForScheduling(handle, { date, limit = -1 }) {
   const rows = await handle.getAll(
     `SELECT id, schedule, startDate, endDate, scheduledThroughDate FROM contracts
-     WHERE isActive AND scheduledThroughDate < ? AND (endDate IS NULL OR endDate > scheduledThroughDate)`,
-    [horizonDate],
+     WHERE isActive AND scheduledThroughDate < ? AND (endDate IS NULL OR endDate > scheduledThroughDate)
+     ORDER BY scheduledThroughDate LIMIT ?`,
+    [date, limit],
   );
   return rows.map(contractsTable.parseRow);
 }

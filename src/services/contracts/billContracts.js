@@ -22,7 +22,7 @@ export async function billContract(handle, context, contractId) {
   return loadContract(handle, contractId);
 }
 
-/** Generates upcoming visits and raises every invoice that is due. Running it again adds nothing. */
+/** Generates upcoming visits and raises every invoice that is due. Running it again adds no invoice. */
 export function billContracts(context) {
   return context.database.runTransaction(async (handle) => {
     await extendSchedules(handle, context);

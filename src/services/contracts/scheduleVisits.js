@@ -5,8 +5,9 @@ import { listVisitDates } from "../../domain/contracts/schedule";
 import { addDaysToDate } from "../../utils/dates";
 import { getCurrentDate } from "../clock";
 
-// The horizon moves a day at a time, so that no launch generates a month of visits on top of a month's invoices.
 const HORIZON_DAY_COUNT = 92;
+const MIN_HORIZON_DAY_COUNT = 60;
+export const SCHEDULING_BATCH_SIZE = 50;
 
 function getHorizonDate(context) {
   return addDaysToDate(getCurrentDate(context), HORIZON_DAY_COUNT);
@@ -39,12 +40,18 @@ export async function rescheduleVisits(handle, context, contract, firstDate) {
   await scheduleRanges(handle, [{ contract, firstDate, lastDate: getHorizonDate(context) }]);
 }
 
-export async function extendSchedules(handle, context) {
+async function extendToHorizon(handle, context, criteria) {
   const lastDate = getHorizonDate(context);
-  const ranges = (await findContractsDueForScheduling(handle, lastDate)).map((contract) => ({
+  const ranges = (await findContractsDueForScheduling(handle, criteria)).map((contract) => ({
     contract,
     firstDate: addDaysToDate(contract.scheduledThroughDate, 1),
     lastDate,
   }));
   await scheduleRanges(handle, ranges);
+}
+
+/** Extends every schedule that is below the minimum horizon, and one batch of the others, to keep a launch short. */
+export async function extendSchedules(handle, context) {
+  await extendToHorizon(handle, context, { date: addDaysToDate(getCurrentDate(context), MIN_HORIZON_DAY_COUNT) });
+  await extendToHorizon(handle, context, { date: getHorizonDate(context), limit: SCHEDULING_BATCH_SIZE });
 }
