@@ -1,4 +1,5 @@
 import { formatDecimal } from "../../utils/decimal";
+import { memoize } from "../../utils/memoize";
 import { formatMoney } from "../../utils/money";
 import { RuleError } from "../../utils/RuleError";
 import { MAX_AMOUNT_CENTS, MAX_LINE_ITEM_COUNT } from "../limits";
@@ -27,9 +28,12 @@ export function formatLineName({ description, potSize }) {
   return /^#|\d ?(gal|mm|cm|in|l)$/i.test(potSize) ? `${description}, ${potSize} pot` : `${description}, ${potSize}`;
 }
 
+// Each tick or edit formats every line again.
+const formatQuantity = memoize((quantity) => formatDecimal(quantity, { maxDigits: 4 }));
+
 /** "2.75 cu yd", "3 loads", or "8" for a count. */
 export function formatLineQuantity({ quantity, unit }) {
-  const amount = formatDecimal(quantity, { maxDigits: 4 });
+  const amount = formatQuantity(quantity);
   if (unit === "each" || unit === "") return amount;
   return COUNTABLE_UNITS.has(unit) && amount !== "1" ? `${amount} ${unit}s` : `${amount} ${unit}`;
 }
